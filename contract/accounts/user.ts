@@ -1,0 +1,42 @@
+import { z } from "zod"
+import { saying } from "../fieldMessages"
+import { id, line } from "../fields"
+import { language } from "../language"
+
+export const roles = ["customer", "agent", "merchandiser"] as const
+export type Role = (typeof roles)[number]
+
+export const MIN_PASSWORD_LENGTH = 8
+export const CODE_MINUTES = 15
+
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true })
+  .refine(
+    (address) => z.regexes.html5Email.test(address) && /\.[a-z][a-z\d-]+$/.test(address),
+    saying({ de: "Bitte geben Sie eine gültige E-Mail-Adresse ein.", en: "Please enter a valid e-mail address." }),
+  )
+
+export const password = z.string().min(1).max(200)
+export const newPassword = z.string().min(MIN_PASSWORD_LENGTH).max(200)
+export const personName = line(60)
+
+export const mailedCode = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, ""))
+  .refine((code) => /^\d{6}$/.test(code), saying({ de: "Der Code hat sechs Ziffern.", en: "The code has six digits." }))
+
+export const user = z.object({
+  id,
+  email: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+  language,
+  role: z.enum(roles),
+})
+export type User = z.infer<typeof user>
+
+export const session = z.object({ token: z.string(), user })
+export type Session = z.infer<typeof session>

@@ -1,0 +1,14 @@
+import { z } from "zod"
+import { queryInteger } from "../fields"
+import { defineRoute, file } from "../route"
+import { PICTURE_PATH } from "./pictures"
+
+export const mediaRoutes = {
+  picture: defineRoute({
+    method: "GET",
+    path: `${PICTURE_PATH}:hash`,
+    access: "public",
+    input: z.object({ hash: z.string().regex(/^[0-9a-f]{32}$/), width: queryInteger(10_000).optional() }),
+    output: file,
+  }),
+}

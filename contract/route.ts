@@ -1,0 +1,40 @@
+import { z } from "zod"
+
+/**
+ * Who may call a route. `public` ignores the session token; `guest` works without one, but answers for the person
+ * when there is one; `customer` is anyone who is signed in; the staff roles are exact.
+ */
+export type Access = "public" | "guest" | "customer" | "agent" | "merchandiser"
+
+export interface Route {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE"
+  /** `:name` takes the input field of that name. */
+  path: string
+  access: Access
+  /** All that the caller sends, as one object. What is in neither path nor headers travels as query or JSON body. */
+  input: z.ZodType<object, object>
+  /** Input fields that travel as headers: field name to header name. */
+  headers?: Record<string, string>
+  output: z.ZodType
+  status?: 201 | 202
+}
+
+export const defineRoute = <const Declared extends Route>(route: Declared) => route
+
+export type RouteInput<R extends Route> = z.input<R["input"]>
+export type CheckedInput<R extends Route> = z.output<R["input"]>
+export type RouteOutput<R extends Route> = z.output<R["output"]>
+
+export const nothing = z.object({})
+
+export interface FileAnswer {
+  mediaType: string
+  bytes: Uint8Array
+  /** Set for content that never changes under its address and is nobody's secret. */
+  cacheForGood?: boolean
+}
+
+/** The output of a route that answers with a file in place of JSON. */
+export const file = z.custom<FileAnswer>()
+
+export const hasBody = (route: Route) => route.method !== "GET" && route.method !== "DELETE"

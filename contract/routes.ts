@@ -1,0 +1,28 @@
+import { accountRoutes } from "./accounts/routes"
+import { addressRoutes } from "./addresses/routes"
+import { cartRoutes } from "./cart/routes"
+import { catalogueRoutes } from "./catalogue/routes"
+import { favouriteRoutes } from "./favourites/routes"
+import { healthRoute } from "./health"
+import { homeRoutes } from "./home/routes"
+import { inspirationRoutes } from "./inspiration/routes"
+import { listingRoutes } from "./listing/routes"
+import { mediaRoutes } from "./media/routes"
+import { orderRoutes } from "./orders/routes"
+import type { Route } from "./route"
+
+const groups: Record<string, Route>[] = [
+  { healthRoute },
+  accountRoutes,
+  addressRoutes,
+  cartRoutes,
+  catalogueRoutes,
+  favouriteRoutes,
+  homeRoutes,
+  inspirationRoutes,
+  listingRoutes,
+  mediaRoutes,
+  orderRoutes,
+]
+
+export const allRoutes = groups.flatMap((group) => Object.values(group))
