@@ -1,12 +1,15 @@
 import { defineConfig } from "vitest/config"
 
+const project = (name) => ({ extends: true, test: { name, include: [`${name}/**/*.test.ts`] } })
+
 export default defineConfig({
   test: {
     root: import.meta.dirname,
-    projects: [
-      { test: { name: "rules", include: ["rules/**/*.test.ts"] } },
-      { test: { name: "scanner", include: ["scanner/**/*.test.ts"], testTimeout: 120_000 } },
-      { test: { name: "demo", include: ["demo/**/*.test.ts"], testTimeout: 120_000 } },
-    ],
+    setupFiles: ["support/seed.ts"],
+    testTimeout: 120_000,
+    hookTimeout: 60_000,
+    // Each API test file opens up to 14 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
+    projects: ["rules", "api", "scanner", "demo"].map(project),
   },
 })

@@ -1,0 +1,22 @@
+import { readSettings } from "@zwirn/server/platform/settings"
+
+export const devDatabaseUrl = process.env.DATABASE_URL || "postgres://postgres:postgres@localhost:5432/zwirn_dev"
+
+/** What development, tests and benchmarks run with, so that they need no .env. */
+export const devEnvironment = {
+  DATABASE_URL: devDatabaseUrl,
+  HOST: "127.0.0.1",
+  PORT: "0",
+  SMTP_URL: "smtp://127.0.0.1:1025",
+  APP_SECRET: "a secret for development and tests only",
+  LOG_LEVEL: "warn",
+  RETAILER_NAME: "Zwirn Mode GmbH",
+  RETAILER_STREET: "Garnweg 12",
+  RETAILER_POSTCODE: "20095",
+  RETAILER_CITY: "Hamburg",
+  RETAILER_EMAIL: "service@zwirn.example",
+  RETAILER_PHONE: "0800 000 00 00",
+}
+
+export const devSettings = (overrides: Record<string, string | undefined> = {}) =>
+  readSettings({ ...devEnvironment, ...overrides })

@@ -1,0 +1,74 @@
+import { PgBoss } from "pg-boss"
+import { findViewer } from "#modules/accounts/sessions"
+import type { Clock } from "#platform/clock"
+import type { Context } from "#platform/context"
+import { openDatabase } from "#platform/database/database"
+import { healthEndpoint } from "#platform/health"
+import { createHttpApp } from "#platform/http/httpApp"
+import { listen } from "#platform/http/listen"
+import { counterSweeper } from "#platform/http/rateLimits"
+import { createJobQueue } from "#platform/jobs/queue"
+import { createQueues, startWorkers } from "#platform/jobs/worker"
+import { createLog, type Log } from "#platform/log"
+import type { Mailer } from "#platform/mail/mailer"
+import { mailWorker } from "#platform/mail/outbox"
+import { createSecrets } from "#platform/secrets"
+import type { Settings } from "#platform/settings"
+import { shopModules, type ModuleParts } from "./shopModules"
+
+/** What an entry point hands in: the real things in production, and stand-ins in development and tests. */
+export interface ServerParts extends ModuleParts {
+  settings: Settings
+  mailer: Mailer
+  clock: Clock
+  log?: Log
+}
+
+/** Builds the server on a migrated database. It does nothing until `serve` or `work` is called. */
+export async function createServer({
+  settings,
+  mailer,
+  clock,
+  log = createLog(settings.LOG_LEVEL),
+  ...parts
+}: ServerParts) {
+  const db = openDatabase(settings.DATABASE_URL, {
+    size: settings.DATABASE_POOL_SIZE,
+    onLostConnection: (error) => log.warn({ err: error }, "A database connection was lost"),
+  })
+  const boss = new PgBoss({ connectionString: settings.DATABASE_URL, max: 3, useListenNotify: true })
+  boss.on("error", (error) => log.error({ err: error }, "The job queue failed"))
+
+  const secrets = createSecrets(settings.APP_SECRET)
+  const context: Context = { settings, db, jobs: createJobQueue(boss), clock, secrets, log }
+
+  const modules = shopModules(parts)
+  const endpoints = [healthEndpoint, ...modules.flatMap((module) => module.endpoints ?? [])]
+  const workers = [mailWorker(mailer), counterSweeper, ...modules.flatMap((module) => module.workers ?? [])]
+
+  await boss.start()
+  await createQueues(boss, workers)
+
+  let listener: Awaited<ReturnType<typeof listen>> | undefined
+  return {
+    context,
+
+    /** Starts answering calls, and gives the address. */
+    async serve() {
+      listener = await listen(createHttpApp(context, endpoints, findViewer), settings.HOST, settings.PORT)
+      return listener.url
+    },
+
+    work: () => startWorkers(boss, context, workers),
+
+    /** Lets running calls and jobs finish, then lets go of everything. */
+    async stop() {
+      await listener?.close()
+      await boss.stop({ graceful: true, timeout: 15_000 })
+      mailer.close()
+      await db.close()
+    },
+  }
+}
+
+export type Server = Awaited<ReturnType<typeof createServer>>

@@ -1,0 +1,40 @@
+import type { CartChange, cartRoutes } from "@zwirn/contract/cart/routes"
+import { berlinDay } from "#platform/berlinTime"
+import type { Context } from "#platform/context"
+import type { Call } from "#platform/http/endpoint"
+import { claimChanges, lockCart, takeGuestItems } from "./queries"
+import { settleCart, type Wish } from "./settle"
+
+type Combine = (held: number, named: number) => number
+const replace: Combine = (_held, named) => named
+
+/** Gives `wishes` itself if there is nothing to apply. */
+function apply(wishes: Wish[], changes: Pick<CartChange, "variantId" | "quantity">[], combine: Combine) {
+  if (changes.length === 0) return wishes
+  const byVariant = new Map(wishes.map((wish) => [wish.variantId, wish]))
+  for (const { variantId, quantity } of changes) {
+    const held = byVariant.get(variantId)
+    byVariant.set(variantId, { ...held, variantId, quantity: combine(held?.quantity ?? 0, quantity) })
+  }
+  return [...byVariant.values()].filter(({ quantity }) => quantity > 0)
+}
+
+/** Applies the changes that are new. With a session, the device's guest cart joins the account's on the way. */
+export function syncCart(context: Context, { input, viewer, audience }: Call<typeof cartRoutes.sync>) {
+  const { deviceId } = input
+  const today = berlinDay(context.clock.now())
+
+  return context.db.transaction(async (tx) => {
+    const cart = await lockCart(tx, viewer ? { userId: viewer.id } : { deviceId }, today)
+    const changeIds = input.changes.map(({ id }) => id)
+    const unapplied = await claimChanges(tx, changeIds, today)
+    const changes = input.changes.filter(({ id }) => unapplied.delete(id))
+    if (!viewer) return settleCart(context, tx, cart, audience, apply(cart.items, changes, replace))
+
+    const madeAsGuest = changes.filter(({ asGuest }) => asGuest)
+    const madeSignedIn = changes.filter(({ asGuest }) => !asGuest)
+    const onDevice = apply(await takeGuestItems(tx, deviceId), madeAsGuest, replace)
+    const merged = apply(cart.items, onDevice, Math.max)
+    return settleCart(context, tx, cart, audience, apply(merged, madeSignedIn, replace))
+  })
+}

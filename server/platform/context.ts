@@ -1,0 +1,16 @@
+import type { Clock } from "./clock"
+import type { Database } from "./database/database"
+import type { JobQueue } from "./jobs/queue"
+import type { Log } from "./log"
+import type { Secrets } from "./secrets"
+import type { Settings } from "./settings"
+
+/** What every route and job is given. */
+export interface Context {
+  settings: Settings
+  db: Database
+  jobs: JobQueue
+  clock: Clock
+  secrets: Secrets
+  log: Log
+}

@@ -1,0 +1,16 @@
+import pg from "pg"
+
+export const NO_SUCH_DATABASE = "3D000"
+export const NOT_PERMITTED = "42501"
+
+export const hasSqlState = (error: unknown, state: string) => error instanceof pg.DatabaseError && error.code === state
+
+// Connection exceptions, insufficient resources, operator intervention, and the socket's own faults.
+const OUTAGE_CODE = /^(08|53|57P|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN))/
+// pg raises these without a code.
+const OUTAGE_MESSAGE = /^(timeout exceeded when trying to connect|Connection terminated|Client has encountered a conn)/
+
+/** Whether the database is away or overloaded, so that the same call may succeed later. */
+export const isOutage = (error: unknown) =>
+  error instanceof Error &&
+  (OUTAGE_MESSAGE.test(error.message) || ("code" in error && OUTAGE_CODE.test(String(error.code))))

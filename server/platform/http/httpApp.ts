@@ -1,0 +1,59 @@
+import { file, type FileAnswer, type Route } from "@zwirn/contract/route"
+import cors from "cors"
+import express, { type RequestHandler, type Response } from "express"
+import helmet from "helmet"
+import type { Context } from "../context"
+import type { Endpoint } from "./endpoint"
+import { errorHandler } from "./errorHandler"
+import { languageOf, readInput } from "./input"
+import { limitCalls, networkOf } from "./rateLimits"
+import { notFound } from "./refusal"
+import { admit, type FindViewer } from "./viewer"
+
+const BODY_LIMIT = "64kb"
+
+const VERBS = { GET: "get", POST: "post", PUT: "put", PATCH: "patch", DELETE: "delete" } as const
+
+function sendFile(response: Response, { mediaType, bytes, cacheForGood }: FileAnswer) {
+  if (cacheForGood) {
+    response.set({
+      "Cache-Control": "public, max-age=31536000, immutable",
+      "Cross-Origin-Resource-Policy": "cross-origin",
+    })
+  }
+  response.type(mediaType).send(bytes)
+}
+
+function send(response: Response, route: Route, answer: unknown) {
+  // Prices depend on the viewer, so no cache on the way may keep an answer.
+  response.status(route.status ?? 200).set("Cache-Control", "no-store")
+  if (route.output === file) sendFile(response, file.parse(answer))
+  else response.json(answer)
+}
+
+const serve =
+  (context: Context, endpoint: Endpoint, findViewer: FindViewer): RequestHandler =>
+  async (request, response) => {
+    const { route } = endpoint
+    const viewer = await admit(context, route.access, request.get("Authorization"), findViewer)
+    const audience = { language: languageOf(request), isMember: viewer?.isMember ?? false }
+    const input = readInput(route, request, audience.language)
+    send(response, route, await endpoint.answer(context, { input, viewer, audience, network: networkOf(request) }))
+  }
+
+export function createHttpApp(context: Context, endpoints: Endpoint[], findViewer: FindViewer) {
+  const { ALLOWED_ORIGINS, CALLS_PER_MINUTE, TRUSTED_PROXIES } = context.settings
+  const app = express().set("trust proxy", TRUSTED_PROXIES).set("etag", false)
+
+  app.use(helmet())
+  if (ALLOWED_ORIGINS.length > 0) app.use(cors({ origin: ALLOWED_ORIGINS, maxAge: 7200 }))
+  app.use(limitCalls(CALLS_PER_MINUTE), express.json({ limit: BODY_LIMIT }))
+
+  for (const endpoint of endpoints) {
+    app[VERBS[endpoint.route.method]](endpoint.route.path, serve(context, endpoint, findViewer))
+  }
+
+  app.use((_request, _response, next) => next(notFound()))
+  app.use(errorHandler(context.log))
+  return app
+}

@@ -1,0 +1,23 @@
+import type { PgBoss } from "pg-boss"
+import type { z } from "zod"
+import type { Transaction } from "../database/database"
+
+/** A kind of job. A lower module declares one to tell a higher module, which works it, without importing that. */
+export interface Job<Data extends object = object> {
+  name: string
+  /** Checked when the job is worked, since an earlier release may have queued it. */
+  data: z.ZodType<Data>
+}
+
+export const defineJob = <Data extends object>(name: string, data: z.ZodType<Data>): Job<Data> => ({ name, data })
+
+export interface JobQueue {
+  /** The job exists only if the transaction commits. It may run more than once, so its work must bear repeating. */
+  enqueue<Data extends object>(tx: Transaction, job: Job<Data>, data: Data): Promise<void>
+}
+
+export const createJobQueue = (boss: PgBoss): JobQueue => ({
+  async enqueue(tx, job, data) {
+    await boss.send(job.name, data, { db: { executeSql: (text, values) => tx.client.query(text, values) } })
+  },
+})

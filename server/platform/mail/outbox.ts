@@ -1,0 +1,38 @@
+import type { Language } from "@zwirn/contract/language"
+import { z } from "zod"
+import type { Context } from "../context"
+import type { Transaction } from "../database/database"
+import { defineJob } from "../jobs/queue"
+import { work } from "../jobs/worker"
+import { renderLetter, type Letter } from "./letter"
+import { mail, type Mailer } from "./mailer"
+
+export interface Recipient {
+  email: string
+  language: Language
+}
+
+// A waiting mail may hold a sign-in code, so it is sealed. The recipient's fingerprint lets it be found again.
+const sendMail = defineJob("send-mail", z.object({ recipient: z.string(), sealed: z.string() }))
+
+/** The mail goes out once the transaction has committed, and is tried again while the mail server is away. */
+export async function queueMail(context: Context, tx: Transaction, recipient: Recipient, letter: Letter) {
+  const content = { to: recipient.email, ...renderLetter(letter, recipient.language, context.settings) }
+  await context.jobs.enqueue(tx, sendMail, {
+    recipient: context.secrets.fingerprint(recipient.email),
+    sealed: context.secrets.seal(JSON.stringify(content)),
+  })
+}
+
+// RFC 5321: these replies to RCPT mean that there is no such mailbox, so another try is pointless.
+const unknownMailbox = z.object({ command: z.literal("RCPT TO"), responseCode: z.literal([550, 551, 553]) })
+
+export const mailWorker = (mailer: Mailer) =>
+  work(sendMail, async ({ secrets, log }, { sealed }) => {
+    try {
+      await mailer.send(mail.parse(JSON.parse(secrets.unseal(sealed))))
+    } catch (error) {
+      if (!unknownMailbox.safeParse(error).success) throw error
+      log.warn({ err: error }, "The mail server refused a recipient")
+    }
+  })

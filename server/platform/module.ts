@@ -1,0 +1,7 @@
+import type { Endpoint } from "./http/endpoint"
+import type { Worker } from "./jobs/worker"
+
+export interface ServerModule {
+  endpoints?: Endpoint[]
+  workers?: Worker[]
+}

@@ -1,0 +1,80 @@
+import { email } from "@zwirn/contract/accounts/user"
+import { parseMoney } from "@zwirn/contract/money"
+import { z } from "zod"
+import { SetupError } from "./setupError"
+
+type Environment = Record<string, string | undefined>
+
+const text = z.string().trim().min(1)
+const wholeNumber = (min: number, max: number) => z.coerce.number<string>().int().min(min).max(max)
+const euros = z
+  .string()
+  .transform((amount) => parseMoney(amount).cents)
+  .pipe(z.int())
+const listOf = (entry: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(entry))
+
+const origin = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin)
+const proxy = z.union([z.enum(["loopback", "linklocal", "uniquelocal"]), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+const dayRange = z
+  .string()
+  .transform((range) => range.split("-").map(Number))
+  .pipe(z.tuple([z.int().min(1), z.int().max(60)]))
+  .refine(([min, max]) => min < max)
+  .transform(([min, max]) => ({ min, max }))
+
+// Each description completes the sentence "Set it to …".
+const databaseSettings = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .describe("PostgreSQL's address, such as postgres://user:password@host:5432/zwirn"),
+})
+
+const serverSettings = databaseSettings.extend({
+  DATABASE_POOL_SIZE: wholeNumber(2, 500).prefault("10").describe("a number of connections from 2 to 500"),
+  HOST: text.prefault("127.0.0.1").describe("the address to listen on"),
+  PORT: wholeNumber(0, 65_535).prefault("3000").describe("a port number"),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).describe("the mail server's address, such as smtps://user:password@host"),
+  APP_SECRET: z.string().min(32).describe("32 or more random characters, such as from `openssl rand -hex 32`"),
+  ALLOWED_ORIGINS: listOf(origin).prefault("").describe("browser origins between commas, such as https://shop.example"),
+  TRUSTED_PROXIES: listOf(proxy).prefault("loopback").describe("addresses or subnets between commas, or loopback"),
+  CALLS_PER_MINUTE: wholeNumber(60, 1e9).prefault("3000").describe("a number of calls, 60 or more"),
+  LOG_LEVEL: z
+    .enum(["debug", "info", "warn", "error", "silent"])
+    .prefault("info")
+    .describe("debug, info, warn, error or silent"),
+  SHIPPING_FEE: euros.prefault("4.95").describe("an amount in euros, such as 4.95"),
+  INVOICE_LIMIT: euros.prefault("2000").describe("an amount in euros, such as 2000"),
+  DELIVERY_DAYS: dayRange.prefault("2-4").describe("a range of working days, such as 2-4"),
+  RETAILER_NAME: text.describe("the retailer's legal name"),
+  RETAILER_STREET: text.describe("the retailer's street and number"),
+  RETAILER_POSTCODE: text.regex(/^\d{5}$/).describe("the retailer's five-digit postcode"),
+  RETAILER_CITY: text.describe("the retailer's city"),
+  RETAILER_EMAIL: email.describe("the address that mail is sent from"),
+  RETAILER_PHONE: text.regex(/^\+?[\d\s()/-]{5,}$/).describe("the customer service's phone number"),
+})
+
+export type Settings = z.output<typeof serverSettings>
+
+export const settingNames = Object.keys(serverSettings.shape)
+
+function read<Shape extends Record<string, z.ZodType>>(schema: z.ZodObject<Shape>, environment: Environment) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()))
+  const result = schema.safeParse(given)
+  if (result.success) return result.data
+
+  // The value stays out of the message, since it may be a secret.
+  const faulty = new Set(result.error.issues.map((issue) => String(issue.path[0])))
+  const advice = [...faulty].map(
+    (name) => `${name} is ${name in given ? "wrong" : "missing"}: set it to ${schema.shape[name]?.description}.`,
+  )
+  throw new SetupError(advice.join(" "))
+}
+
+export const readSettings = (environment: Environment): Settings => read(serverSettings, environment)
+
+export const readDatabaseUrl = (environment: Environment) => read(databaseSettings, environment).DATABASE_URL

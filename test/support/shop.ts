@@ -1,0 +1,61 @@
+import { createServer } from "@zwirn/server/createServer"
+import { invoice } from "@zwirn/server/modules/payments/invoice"
+import { later } from "@zwirn/server/platform/berlinTime"
+import { setTimeout as pause } from "node:timers/promises"
+import { devSettings } from "../../dev/server/devSettings"
+import { createScratchDatabase } from "../../dev/server/scratchDatabase"
+import { clientFor } from "./client"
+
+/** Runs with the real time until a test moves it. */
+function movableClock() {
+  let offset = 0
+  const now = () => new Date(Date.now() + offset)
+  const set = (instant) => void (offset = new Date(instant).getTime() - Date.now())
+  return { now, set, advance: (duration) => set(later(now(), duration)), reset: () => void (offset = 0) }
+}
+
+function memoryMailbox() {
+  const unread = []
+  return {
+    unread,
+    send: async (mail) => void unread.push(mail),
+    close() {},
+
+    /** Waits for the oldest unread mail to this address, and takes it out. */
+    async take(address) {
+      for (let waited = 0; waited < 20_000; waited += 20) {
+        const index = unread.findIndex(({ to }) => to === address)
+        if (index >= 0) return unread.splice(index, 1)[0]
+        await pause(20)
+      }
+      throw new Error(`No mail reached ${address}`)
+    },
+  }
+}
+
+export const codeIn = (mail) => /^\d{6}$/m.exec(mail.text)?.[0]
+
+/** The real server and its worker on a database of their own. `parts` replaces what the entry point hands in. */
+export async function startShop({ environment = {}, ...parts } = {}) {
+  const database = await createScratchDatabase()
+  const clock = movableClock()
+  const mailbox = memoryMailbox()
+  const settings = devSettings({ DATABASE_URL: database.url, ...environment })
+  const server = await createServer({ settings, clock, mailer: mailbox, paymentMethods: [invoice], ...parts })
+  const url = await server.serve()
+  await server.work()
+
+  return {
+    ...clientFor(url),
+    url,
+    databaseUrl: database.url,
+    context: server.context,
+    db: server.context.db,
+    clock,
+    mailbox,
+    async stop() {
+      await server.stop()
+      await database.drop()
+    },
+  }
+}
