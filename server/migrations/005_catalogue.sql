@@ -48,6 +48,8 @@ CREATE TABLE colourways (
 
 CREATE TABLE variants (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- A short key for tables with many rows for each variant.
+  number integer NOT NULL GENERATED ALWAYS AS IDENTITY,
   colourway_id integer NOT NULL REFERENCES colourways,
   ean text COLLATE "C" NOT NULL UNIQUE CHECK (length(ean) = 13),
   sku text COLLATE "C",

@@ -1,0 +1,26 @@
+CREATE TABLE stores (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- A short key for store_stock.
+  number integer NOT NULL GENERATED ALWAYS AS IDENTITY UNIQUE,
+  -- What feeds call the store, in upper case.
+  code text COLLATE "C" NOT NULL UNIQUE,
+  name text NOT NULL,
+  street text,
+  postcode text,
+  city text NOT NULL,
+  lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+  lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+  -- Seven lists of {opens, closes}, from Monday. NULL while the hours aren't known.
+  opening_hours jsonb,
+  last_feed_at timestamptz
+);
+
+-- Feeds rewrite this table all day, so it has short keys and no foreign keys, whose checks would take longer than the
+-- writes. Neither variants nor stores are ever deleted.
+CREATE TABLE store_stock (
+  variant_number integer NOT NULL,
+  store_number integer NOT NULL,
+  updated_at timestamptz NOT NULL,
+  quantity integer NOT NULL CHECK (quantity >= 0),
+  PRIMARY KEY (variant_number, store_number)
+) WITH (fillfactor = 50);

@@ -1,0 +1,108 @@
+import { foldedWords } from "@zwirn/contract/fold"
+import type { Queryable } from "#platform/database/database"
+import { knownCategories, type Category } from "./categoryTree"
+import { departmentsIn, isDepartmentWord } from "./departmentWords"
+
+/** The same for `Jacken & Mäntel` and `Maentel und Jacken`. */
+const spellingOf = (name: string) =>
+  name
+    .split(/[&+]| (?:and|und) /i)
+    .map((part) =>
+      foldedWords(part)
+        .join("")
+        .replace(/([aou])e/g, "$1"),
+    )
+    .sort()
+    .join("&")
+
+const knownBySlug = new Map(knownCategories.map((category) => [category.slug, category]))
+
+// Reversed, so that of two categories with one name the first has it: "Tops" alone means all tops.
+const knownBySpelling = new Map(
+  knownCategories
+    .flatMap((known) =>
+      [known.slug, known.name, known.nameEn ?? known.name, ...known.synonyms].map(
+        (name) => [spellingOf(name), known] as const,
+      ),
+    )
+    .reverse(),
+)
+
+const GROUPINGS = new Set(
+  `Apparel & Accessories, Bekleidung & Accessoires, Apparel, Clothing, Clothes, Bekleidung, Kleidung, Fashion, Mode,
+   Bottoms, Unterteile, Home, Startseite, Shop, All, Alle, Products, Produkte, Default Category, Uncategorized, &, `
+    .split(",")
+    .map(spellingOf),
+)
+
+const SHORTEST_ENDING = 4
+
+/** The kind that a longer name ends in: `Maxi Dresses`, `Sommerkleider`. */
+function kindOf(name: string) {
+  const lastWord = spellingOf(foldedWords(name).at(-1) ?? "")
+  for (let start = 0; start === 0 || start <= lastWord.length - SHORTEST_ENDING; start++) {
+    const kind = knownBySpelling.get(lastWord.slice(start))
+    if (kind) return kind
+  }
+  return undefined
+}
+
+const placeOf = (category: Category | undefined): Category[] =>
+  category ? [...placeOf(knownBySlug.get(category.parent ?? "")), category] : []
+
+const slugOf = (name: string) => foldedWords(name).join("-")
+
+/** Sets a department apart from what it is joined to: `Damenjacken`, `Men's`. */
+const loosen = (path: string) => path.replace(/['’]s?(?!\p{L})/giu, "").replace(/\b(damen|herren|kinder)-?/gi, "$1 ")
+
+function withoutDepartment(segment: string) {
+  const words = segment.split(/\s+/).filter((word) => !isDepartmentWord(slugOf(word)))
+  return words
+    .join(" ")
+    .replace(/^[\s&:-]+|[\s&:-]+$/g, "")
+    .replace(/^./, (initial) => initial.toUpperCase())
+}
+
+function descend(above: Category[], name: string): Category[] {
+  const spelling = spellingOf(name)
+  if (GROUPINGS.has(spelling) || /^[\d&]*$/.test(spelling)) return above
+
+  const isTankTop = spelling === "tops" && above[0]?.slug === "tops"
+  const known = isTankTop ? knownBySlug.get("tank-tops") : knownBySpelling.get(spelling)
+  const slug = known?.slug ?? slugOf(name)
+  if (above.some((category) => category.slug === slug)) return above
+  if (known) return placeOf(known)
+
+  const parents = above.length > 0 ? above : placeOf(kindOf(name))
+  const parent = parents.at(-1)?.slug ?? null
+  return [...parents, { slug, parent, name, nameEn: null, position: knownCategories.length }]
+}
+
+/**
+ * Where a feed's path, such as `Damen > Tops > Jackets`, lies in the shop: its categories from the top down, and the
+ * departments that it names. Of several paths between commas, the first with a known category counts.
+ */
+export function resolveCategoryPath(path: string) {
+  const loosened = loosen(path)
+  const places = loosened.split(/[,;]/).map((one) =>
+    one
+      .split(/[>/|»›]/)
+      .map(withoutDepartment)
+      .reduce(descend, []),
+  )
+  const categories = places.find(([top]) => top && knownBySlug.has(top.slug)) ?? places.find(([top]) => top) ?? []
+  return { categories, departments: departmentsIn(loosened) }
+}
+
+/** One slug for all names of a category: `Dresses`, `kleider` and `Damen > Kleider` are `dresses`. */
+export const categorySlug = (nameOrSlug: string) =>
+  resolveCategoryPath(nameOrSlug).categories.at(-1)?.slug ?? slugOf(nameOrSlug)
+
+/** Adds those of the categories that the shop doesn't have yet. */
+export const saveCategories = (db: Queryable, categories: Category[]) =>
+  db.run(
+    `INSERT INTO categories (slug, parent, name, name_en, position)
+     SELECT * FROM json_to_recordset($1) AS given (slug text, parent text, name text, "nameEn" text, position integer)
+     ON CONFLICT DO NOTHING`,
+    [JSON.stringify(categories)],
+  )
