@@ -1,8 +1,13 @@
 import { accountsModule } from "#modules/accounts/module"
 import { addressesModule } from "#modules/addresses/module"
 import { cartModule } from "#modules/cart/module"
+import { catalogueModule } from "#modules/catalogue/module"
+import { homeModule } from "#modules/home/module"
+import { inspirationModule } from "#modules/inspiration/module"
+import { listingModule } from "#modules/listing/module"
 import { ordersModule } from "#modules/orders/module"
 import type { PaymentMethod } from "#modules/payments/paymentMethod"
+import { selectionsModule } from "#modules/selections/module"
 import type { ServerModule } from "#platform/module"
 
 export interface ModuleParts {
@@ -12,6 +17,11 @@ export interface ModuleParts {
 export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => [
   accountsModule,
   addressesModule,
+  catalogueModule,
+  selectionsModule,
+  listingModule,
+  inspirationModule,
+  homeModule,
   cartModule,
   ordersModule(paymentMethods),
 ]

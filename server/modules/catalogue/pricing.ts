@@ -23,3 +23,9 @@ export function priceFor<Row extends PriceColumns>(
   }
   return Object.assign(row, pricing)
 }
+
+export type PaysColumn = "guest_pays" | "member_pays"
+
+/** The column of variants and listings by which this audience's lists are filtered and sorted. */
+export const paysColumn = ({ isMember }: Pick<Audience, "isMember">): PaysColumn =>
+  isMember ? "member_pays" : "guest_pays"

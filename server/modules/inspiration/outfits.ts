@@ -1,0 +1,75 @@
+import type { Department } from "@zwirn/contract/catalogue/department"
+import type { OutfitCard, OutfitPiece } from "@zwirn/contract/inspiration/routes"
+import { COLOURWAY_JSON, presentColourway, type StoredColourway } from "#modules/catalogue/colourways"
+import type { Context } from "#platform/context"
+import { prepared, type Queryable } from "#platform/database/database"
+import { notFound } from "#platform/http/refusal"
+import type { Audience } from "#platform/http/viewer"
+
+const MAX_CARDS = 8
+
+export interface NewOutfit {
+  title: string
+  titleEn?: string
+  image: string
+  department: Department
+  /** In the order in which the pieces are shown. */
+  colourwayIds: number[]
+  /** Shoppers see the outfit from then on. Null for a draft. */
+  publishedAt: Date | null
+}
+
+/** Gives the new outfit's id. */
+export async function insertOutfit(db: Queryable, outfit: NewOutfit) {
+  const { title, titleEn, image, department, publishedAt, colourwayIds } = outfit
+  const { id } = await db.one<{ id: string }>(
+    `WITH outfit AS (
+       INSERT INTO outfits (title, title_en, image, department, published_at) VALUES ($1, $2, $3, $4, $5) RETURNING id
+     ), pieces AS (
+       INSERT INTO outfit_pieces (outfit_id, colourway_id, position)
+       SELECT * FROM outfit, unnest($6::integer[]) WITH ORDINALITY
+     )
+     SELECT id FROM outfit`,
+    [title, titleEn, image, department, publishedAt, [...new Set(colourwayIds)]],
+  )
+  return id
+}
+
+const COLUMNS = "o.id, in_language($1, o.title, o.title_en) AS title, o.image"
+
+function cardsWhere<Value>(condition: string) {
+  const statement = prepared(`
+    SELECT ${COLUMNS}, (SELECT count(*) FROM outfit_pieces WHERE outfit_id = o.id) AS "pieceCount"
+    FROM outfits o WHERE o.published_at <= $2 AND ${condition}
+    ORDER BY o.published_at DESC, o.id LIMIT ${MAX_CARDS}`)
+  return ({ db, clock }: Context, value: Value, { language }: Audience) =>
+    db.all<OutfitCard>(statement, [language, clock.now(), value])
+}
+
+export const listOutfits = cardsWhere<Department>("o.department = $3")
+
+export const listOutfitsWithProduct = cardsWhere<string>(
+  "o.id IN (SELECT outfit_id FROM outfit_pieces JOIN colourways c ON c.id = colourway_id WHERE c.product_id = $3)",
+)
+
+const OUTFIT = prepared(`
+  SELECT ${COLUMNS}, to_json(ARRAY(
+    SELECT json_build_object('productId', p.id, 'name', in_language($1, p.name, p.name_en), 'brand', b.name,
+                             'material', p.material, 'colourway', ${COLOURWAY_JSON})
+    FROM outfit_pieces piece
+    JOIN colourways c ON c.id = piece.colourway_id
+    JOIN products p ON p.id = c.product_id
+    JOIN brands b ON b.id = p.brand_id
+    WHERE piece.outfit_id = o.id ORDER BY piece.position)) AS pieces
+  FROM outfits o WHERE o.published_at <= $2 AND o.id = $3`)
+
+interface StoredOutfit extends Omit<OutfitCard, "pieceCount"> {
+  pieces: (Omit<OutfitPiece, "colourway"> & { colourway: StoredColourway })[]
+}
+
+export async function readOutfit({ db, clock }: Context, outfitId: string, audience: Audience) {
+  const outfit = await db.first<StoredOutfit>(OUTFIT, [audience.language, clock.now(), outfitId])
+  if (!outfit) throw notFound()
+  const pieces = outfit.pieces.map((piece) => ({ ...piece, colourway: presentColourway(audience, piece.colourway) }))
+  return { ...outfit, pieces }
+}

@@ -1,0 +1,81 @@
+import type { Filter } from "@zwirn/contract/listing/filter"
+import { brandKey } from "#modules/catalogue/brandKey"
+import { categorySlug } from "#modules/catalogue/categories"
+import { knownCategories } from "#modules/catalogue/categoryTree"
+import type { PaysColumn } from "#modules/catalogue/pricing"
+
+/** Adds a value to a statement, and gives its placeholder. */
+export type Bind = (value: unknown) => string
+
+export function placeholders() {
+  const values: unknown[] = []
+  const bind: Bind = (value) => `$${values.push(value)}`
+  return { values, bind }
+}
+
+/** SQL about the columns of one row of listings. A filter that isn't set has none. */
+export type Condition = string | undefined
+
+export const allOf = (conditions: Condition[]) => conditions.filter(Boolean).join(" AND ") || "true"
+
+const topCategories = new Map(knownCategories.map(({ slug, parent }) => [slug, parent ?? slug]))
+
+function inCategory(slug: string, bind: Bind) {
+  const top = topCategories.get(slug)
+  return allOf([top && `top_category = ${bind(top)}`, top === slug ? undefined : `category_path @> ${bind([slug])}`])
+}
+
+function oneOf(column: string, values: string[] | undefined, bind: Bind) {
+  return values?.length ? `${column} IN (${values.map(bind).join(", ")})` : undefined
+}
+
+/** The conditions that all sizes of a colourway meet alike. */
+export const tileConditions = (filter: Filter, bind: Bind) => ({
+  department: filter.department && `department = ${bind(filter.department)}`,
+  category: filter.category && inCategory(categorySlug(filter.category), bind),
+  brand: oneOf("brand_key", filter.brand?.map(brandKey), bind),
+  colour: oneOf("colour_family", filter.colour, bind),
+  fit: oneOf("fit", filter.fit, bind),
+})
+
+/** Keeps a unisex piece from showing twice where no department is chosen. */
+export const onceOnly = (filters: Filter[]): Condition =>
+  filters.some(({ department }) => department) ? undefined : "first_department"
+
+export const REDUCED = "reference_price IS NOT NULL"
+
+/** The conditions that one price level of a colourway may meet and another not. */
+export function levelConditions({ minPrice, maxPrice, sale }: Filter, pays: PaysColumn, bind: Bind) {
+  const bounds = [
+    minPrice === undefined ? undefined : `${pays} >= ${bind(minPrice)}`,
+    maxPrice === undefined ? undefined : `${pays} <= ${bind(maxPrice)}`,
+  ]
+  return { price: bounds.some(Boolean) ? allOf(bounds) : undefined, sale: sale ? REDUCED : undefined }
+}
+
+/** The sizes that all the filters accept, if any of them names sizes. */
+export function acceptedSizes(filters: Filter[]) {
+  const [first, ...others] = filters.flatMap(({ size }) => (size?.length ? [size] : []))
+  return first?.filter((size) => others.every((list) => list.includes(size)))
+}
+
+/** A subquery for those sizes of a row that the filters' stores have, if any of them names a store. */
+export function sizesInStore(filters: Filter[], bind: Bind) {
+  const stores = filters.flatMap(({ store }) => store ?? [])
+  if (stores.length === 0) return undefined
+  const onShelf = (store: string) => `
+    (SELECT quantity FROM store_stock
+     WHERE variant_number = offered.number AND store_number = (SELECT number FROM stores WHERE id = ${bind(store)})) > 0`
+  return `SELECT size FROM unnest(sizes, variant_numbers) offered (size, number) WHERE ${allOf(stores.map(onShelf))}`
+}
+
+/** One and the same variant has an accepted size and is in the chosen store. */
+export function variantCondition(filters: Filter[], bind: Bind) {
+  const accepted = acceptedSizes(filters)
+  const sizes = accepted && `${bind(accepted)}::text[]`
+  const inStore = sizesInStore(filters, bind)
+  return allOf([
+    sizes && `sizes && ${sizes}`,
+    inStore && `EXISTS (${allOf([inStore, sizes && `size = ANY (${sizes})`])})`,
+  ])
+}

@@ -1,0 +1,20 @@
+import type { Pricing } from "@zwirn/contract/catalogue/product"
+import type { Tile } from "@zwirn/contract/listing/tile"
+import { priceColumns, type PaysColumn, type PriceColumns } from "#modules/catalogue/pricing"
+
+export type TileRow = Omit<Tile, keyof Pricing> & PriceColumns
+
+const otherLevel = (condition: string) => `
+  EXISTS (SELECT FROM listings WHERE colourway_id = l.colourway_id AND ${condition})`
+
+/** Of a colourway's levels that are `matching`, the row `l` is the cheapest, and so the one that its tile shows. */
+export const isCheapest = (pays: PaysColumn, matching = "true") =>
+  `(l.only_level OR NOT ${otherLevel(`(${pays} + 0, price_level) < (l.${pays}, l.price_level) AND ${matching}`)})`
+
+/** Selects a `TileRow` from the row `l`. */
+export const tileColumns = (pays: PaysColumn, language: string, matching = "true") => `
+  l.colourway_id AS "colourwayId", l.product_id AS "productId", in_language(${language}, l.name, l.name_en) AS name,
+  b.name AS brand, b.exclusive, l.colour, l.image, ${priceColumns("l")},
+  NOT l.only_level AND ${otherLevel(`${pays} + 0 > l.${pays} AND ${matching}`)} AS "priceVaries"`
+
+export const WITH_BRAND = "JOIN brands b ON b.key = l.brand_key"

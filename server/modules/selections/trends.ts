@@ -1,0 +1,45 @@
+import type { Department } from "@zwirn/contract/catalogue/department"
+import type { Trend } from "@zwirn/contract/inspiration/routes"
+import { filter, type Filter } from "@zwirn/contract/listing/filter"
+import type { Context } from "#platform/context"
+import { prepared, type Queryable } from "#platform/database/database"
+import { notFound } from "#platform/http/refusal"
+import type { Audience } from "#platform/http/viewer"
+
+const MAX_ON_HOME = 8
+
+export interface NewTrend {
+  title: string
+  titleEn?: string
+  image: string
+  filter: Filter
+  publishedAt: Date
+}
+
+/** Gives the new trend's id. */
+export async function insertTrend(db: Queryable, trend: NewTrend) {
+  const { id } = await db.one<{ id: string }>(
+    "INSERT INTO trends (title, title_en, image, filter, published_at) VALUES ($1, $2, $3, $4, $5) RETURNING id",
+    [trend.title, trend.titleEn, trend.image, filter.parse(trend.filter), trend.publishedAt],
+  )
+  return id
+}
+
+const COLUMNS = "id, in_language($1, title, title_en) AS title, image"
+
+const BY_ID = prepared(`SELECT ${COLUMNS}, filter FROM trends WHERE published_at <= $2 AND id = $3`)
+
+export async function readTrend({ db, clock }: Context, trendId: string, { language }: Audience) {
+  const row = await db.first<Trend & { filter: Filter }>(BY_ID, [language, clock.now(), trendId])
+  if (!row) throw notFound()
+  const { filter, ...trend } = row
+  return { trend, filter }
+}
+
+const ON_HOME = prepared(`
+  SELECT ${COLUMNS} FROM trends
+  WHERE published_at <= $2 AND coalesce(filter ->> 'department', $3) = $3
+  ORDER BY published_at DESC, id LIMIT ${MAX_ON_HOME}`)
+
+export const listTrends = ({ db, clock }: Context, department: Department, { language }: Audience) =>
+  db.all<Trend>(ON_HOME, [language, clock.now(), department])
