@@ -2,6 +2,7 @@ import { accountsModule } from "#modules/accounts/module"
 import { addressesModule } from "#modules/addresses/module"
 import { cartModule } from "#modules/cart/module"
 import { catalogueModule } from "#modules/catalogue/module"
+import { favouritesModule } from "#modules/favourites/module"
 import { homeModule } from "#modules/home/module"
 import { inspirationModule } from "#modules/inspiration/module"
 import { listingModule } from "#modules/listing/module"
@@ -22,6 +23,7 @@ export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => 
   listingModule,
   inspirationModule,
   homeModule,
+  favouritesModule,
   cartModule,
   ordersModule(paymentMethods),
 ]

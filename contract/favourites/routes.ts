@@ -3,6 +3,8 @@ import { article, colourwayId } from "../catalogue/product"
 import { cents, deviceId, id } from "../fields"
 import { defineRoute } from "../route"
 
+export const MAX_FAVOURITES = 200
+
 /** A withdrawn piece stays on the list, without stock. */
 export const favourite = article.extend({
   colourwayId: z.int(),

@@ -69,7 +69,7 @@ export const listingRoutes = {
     method: "GET",
     path: "/suggestions",
     access: "public",
-    input: z.object({ q: searchText }),
+    input: z.object({ q: searchText.default("") }),
     output: z.object({ brands: z.array(brand), categories: z.array(categoryName.extend({ department })) }),
   }),
 }

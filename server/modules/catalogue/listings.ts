@@ -1,3 +1,4 @@
+import { indexProducts, type SearchableProduct } from "#modules/search/indexing"
 import type { Transaction } from "#platform/database/database"
 
 // Rows go in by category and department, so that a list finds its rows on few pages.
@@ -21,12 +22,36 @@ const INSERT_LEVELS = `
   WHERE c.id = ANY ($1)
   ORDER BY category, department COLLATE "C", c.id`
 
+const CHANGED_TEXTS = `
+  SELECT to_json(array_remove(ARRAY[p.name, p.name_en], NULL)) AS names, b.name AS brand,
+         to_json(array_remove(ARRAY[p.description, p.description_en], NULL)) AS descriptions,
+         to_json(p.departments) AS departments, concat_ws(' ', p.material, p.fit) AS traits,
+         to_json(ARRAY(SELECT to_json(array_remove(ARRAY[name, name_en], NULL)) FROM categories
+                       WHERE slug = ANY (p.category_path) ORDER BY array_position(p.category_path, slug))) AS categories,
+         json_agg(json_build_object('id', c.id, 'colour', c.colour, 'family', c.colour_family,
+                                    'fingerprint', texts.fingerprint)) AS colourways
+  FROM colourways c
+  JOIN products p ON p.id = c.product_id AND p.active
+  JOIN brands b ON b.id = p.brand_id
+  CROSS JOIN LATERAL (
+    SELECT md5(concat_ws('|', p.name, p.name_en, b.name, p.description, p.description_en, p.departments, p.material,
+                         p.fit, p.category_path, c.colour, c.colour_family))::uuid AS fingerprint) texts
+  WHERE c.id = ANY ($1)
+    AND texts.fingerprint IS DISTINCT FROM (SELECT fingerprint FROM search_documents WHERE colourway_id = c.id)
+  GROUP BY p.id, b.id
+  ORDER BY p.category_path`
+
+const SLICE = 5000
+
 /**
  * Brings what lists and search know of these colourways up to date. Whatever changes a product, its brand's name, a
  * price or the stock calls this in the same transaction, and has locked the colourways before, in the order of their ids.
  */
 export async function refreshListings(tx: Transaction, colourwayIds: number[]) {
-  if (colourwayIds.length === 0) return
-  await tx.run("DELETE FROM listings WHERE colourway_id = ANY ($1)", [colourwayIds])
-  await tx.run(INSERT_LEVELS, [colourwayIds])
+  for (let start = 0; start < colourwayIds.length; start += SLICE) {
+    const slice = [colourwayIds.slice(start, start + SLICE)]
+    await tx.run("DELETE FROM listings WHERE colourway_id = ANY ($1)", slice)
+    await tx.run(INSERT_LEVELS, slice)
+    await indexProducts(tx, await tx.all<SearchableProduct>(CHANGED_TEXTS, slice))
+  }
 }

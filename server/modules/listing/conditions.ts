@@ -4,6 +4,12 @@ import { categorySlug } from "#modules/catalogue/categories"
 import { knownCategories } from "#modules/catalogue/categoryTree"
 import type { PaysColumn } from "#modules/catalogue/pricing"
 
+/** A filter whose `q` has been read: as a tsquery for search documents, or as the EAN of one colourway's variant. */
+export interface Criteria extends Omit<Filter, "q"> {
+  terms?: string
+  colourwayId?: number
+}
+
 /** Adds a value to a statement, and gives its placeholder. */
 export type Bind = (value: unknown) => string
 
@@ -30,22 +36,31 @@ function oneOf(column: string, values: string[] | undefined, bind: Bind) {
 }
 
 /** The conditions that all sizes of a colourway meet alike. */
-export const tileConditions = (filter: Filter, bind: Bind) => ({
-  department: filter.department && `department = ${bind(filter.department)}`,
+export const tileConditions = (filter: Criteria, bind: Bind) => ({
   category: filter.category && inCategory(categorySlug(filter.category), bind),
+  text:
+    filter.terms === undefined
+      ? undefined
+      : `colourway_id IN (SELECT colourway_id FROM search_documents WHERE terms @@ ${bind(filter.terms)}::tsquery)`,
+  colourway: filter.colourwayId === undefined ? undefined : `colourway_id = ${bind(filter.colourwayId)}`,
   brand: oneOf("brand_key", filter.brand?.map(brandKey), bind),
   colour: oneOf("colour_family", filter.colour, bind),
   fit: oneOf("fit", filter.fit, bind),
 })
 
-/** Keeps a unisex piece from showing twice where no department is chosen. */
-export const onceOnly = (filters: Filter[]): Condition =>
-  filters.some(({ department }) => department) ? undefined : "first_department"
+/** Picks one row of a unisex piece, whether the filters name none of its departments or both. */
+export function departmentCondition(filters: Criteria[], bind: Bind) {
+  const [first, ...others] = new Set(filters.flatMap(({ department }) => department ?? []))
+  return allOf([
+    first ? `department = ${bind(first)}` : "first_department",
+    ...others.map((other) => `colourway_id IN (SELECT colourway_id FROM listings WHERE department = ${bind(other)})`),
+  ])
+}
 
 export const REDUCED = "reference_price IS NOT NULL"
 
 /** The conditions that one price level of a colourway may meet and another not. */
-export function levelConditions({ minPrice, maxPrice, sale }: Filter, pays: PaysColumn, bind: Bind) {
+export function levelConditions({ minPrice, maxPrice, sale }: Criteria, pays: PaysColumn, bind: Bind) {
   const bounds = [
     minPrice === undefined ? undefined : `${pays} >= ${bind(minPrice)}`,
     maxPrice === undefined ? undefined : `${pays} <= ${bind(maxPrice)}`,
@@ -54,13 +69,13 @@ export function levelConditions({ minPrice, maxPrice, sale }: Filter, pays: Pays
 }
 
 /** The sizes that all the filters accept, if any of them names sizes. */
-export function acceptedSizes(filters: Filter[]) {
+export function acceptedSizes(filters: Criteria[]) {
   const [first, ...others] = filters.flatMap(({ size }) => (size?.length ? [size] : []))
   return first?.filter((size) => others.every((list) => list.includes(size)))
 }
 
 /** A subquery for those sizes of a row that the filters' stores have, if any of them names a store. */
-export function sizesInStore(filters: Filter[], bind: Bind) {
+export function sizesInStore(filters: Criteria[], bind: Bind) {
   const stores = filters.flatMap(({ store }) => store ?? [])
   if (stores.length === 0) return undefined
   const onShelf = (store: string) => `
@@ -70,7 +85,7 @@ export function sizesInStore(filters: Filter[], bind: Bind) {
 }
 
 /** One and the same variant has an accepted size and is in the chosen store. */
-export function variantCondition(filters: Filter[], bind: Bind) {
+export function variantCondition(filters: Criteria[], bind: Bind) {
   const accepted = acceptedSizes(filters)
   const sizes = accepted && `${bind(accepted)}::text[]`
   const inStore = sizesInStore(filters, bind)

@@ -10,25 +10,25 @@ import { compareNames } from "./brands"
 import {
   acceptedSizes,
   allOf,
+  departmentCondition,
   levelConditions,
-  onceOnly,
   placeholders,
   REDUCED,
   sizesInStore,
   tileConditions,
   variantCondition,
   type Bind,
+  type Criteria,
 } from "./conditions"
-import { readScope, type Scope } from "./scope"
+import { readScope } from "./scope"
 
-function countsStatement({ chosen, given }: Scope, audience: Audience, bind: Bind) {
+function countsStatement(chosen: Criteria, given: Criteria[], audience: Audience, bind: Bind) {
   const pays = paysColumn(audience)
   const filters = [chosen, ...given]
-  const { department, category, ...ofTile } = tileConditions(chosen, bind)
+  const { brand, colour, fit, ...frame } = tileConditions(chosen, bind)
   const fixed = allOf([
-    department,
-    category,
-    onceOnly(filters),
+    ...Object.values(frame),
+    departmentCondition(filters, bind),
     ...given.flatMap((filter) =>
       Object.values({ ...tileConditions(filter, bind), ...levelConditions(filter, pays, bind) }),
     ),
@@ -39,7 +39,7 @@ function countsStatement({ chosen, given }: Scope, audience: Audience, bind: Bin
       list.map(({ size }) => ({ size })),
       bind,
     )
-  const choices = { ...ofTile, ...levelConditions(chosen, pays, bind), size: sizeOnly(filters) }
+  const choices = { brand, colour, fit, ...levelConditions(chosen, pays, bind), size: sizeOnly(filters) }
   const made = Object.entries(choices).filter(([, condition]) => condition)
   const apartFrom = (facet?: keyof typeof choices) =>
     allOf(made.filter(([name]) => name !== facet).map(([name]) => `meets_${name}`))
@@ -69,9 +69,10 @@ function countsStatement({ chosen, given }: Scope, audience: Audience, bind: Bin
 
 export async function countFacets(context: Context, { input, audience }: Call<typeof listingRoutes.facets>) {
   const scope = await readScope(context, input, audience)
+  const given = [...scope.given, scope.found.all]
   const { values, bind } = placeholders()
-  const facets = await context.db.one<Facets>(countsStatement(scope, audience, bind), values)
-  const offered = acceptedSizes(scope.given)
+  const facets = await context.db.one<Facets>(countsStatement(scope.chosen, given, audience, bind), values)
+  const offered = acceptedSizes(given)
   return {
     ...facets,
     brands: facets.brands.sort((a, b) => compareNames(a.value, b.value)),

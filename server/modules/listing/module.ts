@@ -5,6 +5,7 @@ import { listBrands } from "./brands"
 import { listCategories } from "./categories"
 import { countFacets } from "./facets"
 import { listProducts } from "./pages"
+import { suggest } from "./suggestions"
 
 export const listingModule: ServerModule = {
   endpoints: [
@@ -14,5 +15,6 @@ export const listingModule: ServerModule = {
       categories: await listCategories(db, input.department, audience.language),
     })),
     handle(listingRoutes.brands, async ({ db }, { input }) => ({ brands: await listBrands(db, input.department) })),
+    handle(listingRoutes.suggestions, ({ db }, { input, audience }) => suggest(db, input.q, audience.language)),
   ],
 }

@@ -1,43 +1,82 @@
+import type { Sort } from "@zwirn/contract/listing/filter"
 import { PAGE_SIZE, type listingRoutes } from "@zwirn/contract/listing/routes"
+import type { Tile } from "@zwirn/contract/listing/tile"
 import { paysColumn, priceFor } from "#modules/catalogue/pricing"
 import type { Context } from "#platform/context"
+import type { Queryable } from "#platform/database/database"
 import type { Call } from "#platform/http/endpoint"
-import { allOf, levelConditions, onceOnly, placeholders, tileConditions, variantCondition } from "./conditions"
-import { readCursor, writeCursor } from "./cursor"
+import type { Audience } from "#platform/http/viewer"
+import {
+  allOf,
+  departmentCondition,
+  levelConditions,
+  placeholders,
+  tileConditions,
+  variantCondition,
+  type Criteria,
+} from "./conditions"
+import { readCursor, writeCursor, type Position } from "./cursor"
 import { readScope } from "./scope"
 import { isCheapest, tileColumns, WITH_BRAND, type TileRow } from "./tiles"
 
-export async function listProducts(context: Context, { input, audience }: Call<typeof listingRoutes.products>) {
-  const { cursor, sort = "newest", ...selection } = input
-  const pays = paysColumn(audience)
-  const list = [selection, sort]
-  const after = cursor ? readCursor(list, cursor) : undefined
-  const { chosen, given } = await readScope(context, selection, audience)
-  const filters = [chosen, ...given]
+interface Stretch {
+  sort: Sort
+  after: Position | undefined
+  length: number
+}
+
+const isByPrice = (sort: Sort) => sort === "price_asc" || sort === "price_desc"
+
+async function readTiles(db: Queryable, filters: Criteria[], { sort, after, length }: Stretch, audience: Audience) {
   const { values, bind } = placeholders()
+  const pays = paysColumn(audience)
+  const [direction, beyond] = sort === "price_asc" ? ["ASC", ">"] : ["DESC", "<"]
+  const keys = isByPrice(sort) ? [pays, "colourway_id"] : ["colourway_id"]
+  const order = keys.map((key) => `l.${key} ${direction}`).join(", ")
+  const lastKeys = after && [after.rank, after.colourwayId].slice(-keys.length).map(bind)
+
   const matching = allOf([
     ...filters.flatMap((filter) => Object.values(levelConditions(filter, pays, bind))),
     variantCondition(filters, bind),
   ])
-  const byPrice = sort === "price_asc" || sort === "price_desc"
-  const keys = byPrice ? [pays, "colourway_id"] : ["colourway_id"]
-  const order = keys.map((key) => `l.${key} ${sort === "price_asc" ? "ASC" : "DESC"}`).join(", ")
-  const last = after && [...(byPrice ? [after.rank] : []), after.colourwayId].map(bind)
   const where = allOf([
     ...filters.flatMap((filter) => Object.values(tileConditions(filter, bind))),
-    ...filters.map(({ q }) => q && `strpos(lower(name || ' ' || brand_key), ${bind(q.toLowerCase())}) > 0`),
-    onceOnly(filters),
+    departmentCondition(filters, bind),
     matching,
     isCheapest(pays, matching),
-    last && `(${keys.join(", ")}) ${sort === "price_asc" ? ">" : "<"} (${last.join(", ")})`,
+    lastKeys && `(${keys.join(", ")}) ${beyond} (${lastKeys.join(", ")})`,
   ])
-  const rows = await context.db.all<TileRow>(
+  const rows = await db.all<TileRow>(
     `SELECT ${tileColumns(pays, bind(audience.language), matching)}
-     FROM (SELECT * FROM listings l WHERE ${where} ORDER BY ${order} LIMIT ${PAGE_SIZE + 1}) l ${WITH_BRAND}
+     FROM (SELECT * FROM listings l WHERE ${where} ORDER BY ${order} LIMIT ${length}) l ${WITH_BRAND}
      ORDER BY ${order}`,
     values,
   )
-  const items = rows.slice(0, PAGE_SIZE).map((row) => priceFor(audience, row))
-  const end = rows.length > PAGE_SIZE ? items.at(-1) : undefined
-  return { items, nextCursor: end ? writeCursor(list, { ...end, rank: end.price }) : null, correctedQuery: null }
+  return rows.map((row) => priceFor(audience, row))
+}
+
+export async function listProducts(context: Context, { input, audience }: Call<typeof listingRoutes.products>) {
+  const { cursor, sort = input.q ? "relevance" : "newest", ...selection } = input
+  const list = [selection, sort, isByPrice(sort) && audience.isMember]
+  const position = cursor ? readCursor(list, cursor) : undefined
+  const { chosen, found, given } = await readScope(context, selection, audience)
+
+  // A list by relevance is its tiers one after the other, each with its newest first.
+  const tiers = sort === "relevance" ? found.tiers : [found.all]
+  const firstTier = sort === "relevance" ? (position?.rank ?? 0) : 0
+  const ranked: { tile: Tile; rank: number }[] = []
+  for (const [tier, criteria] of [...tiers.entries()].slice(firstTier)) {
+    // One tile more than a page tells whether another page follows.
+    const stretch = { sort, after: tier === firstTier ? position : undefined, length: PAGE_SIZE + 1 - ranked.length }
+    if (stretch.length === 0) break
+    const tiles = await readTiles(context.db, [chosen, criteria, ...given], stretch, audience)
+    ranked.push(...tiles.map((tile) => ({ tile, rank: isByPrice(sort) ? tile.price : tier })))
+  }
+
+  const last = ranked.length > PAGE_SIZE ? ranked[PAGE_SIZE - 1] : undefined
+  return {
+    items: ranked.slice(0, PAGE_SIZE).map(({ tile }) => tile),
+    nextCursor: last ? writeCursor(list, { rank: last.rank, colourwayId: last.tile.colourwayId }) : null,
+    correctedQuery: found.correctedQuery,
+  }
 }

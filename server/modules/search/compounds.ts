@@ -1,0 +1,47 @@
+import { NEVER_ENDINGS, UNDIVIDED } from "./lexicon"
+import { lookUp, stemOf } from "./meanings"
+import { plain, plainSet, wordsOf } from "./spelling"
+
+/** A compound is what its `head` says: a Lederjacke is a Jacke. */
+export interface Cut {
+  front: string
+  head: string
+}
+
+const SHORTEST_PART = 3
+const SHORTEST_GUESS = 4
+
+const undivided = new Set(wordsOf(UNDIVIDED).map(stemOf))
+const neverEndings = plainSet(NEVER_ENDINGS)
+
+const ENGLISH_GERUND = /[aeiour]ring$/i
+const STARTS_LIKE_A_WORD =
+  /^(sch[lmnrw]?|s[pt][lr]?|s[chklmnw]|[cptw]h|pf[lr]?|[bcfgkp][lr]|[dtw]r|kn|[tz]w|qu|.)?[aeiouy]/
+const ENDS_LIKE_A_WORD = /[aeiouy][hw]?[lmnr]{0,2}(t?s?ch|ck|pf|tz|[pst]h|([bdfgkpstvxz])\2?)?t?s?$/
+
+function cutsOf(word: string, shortest: number): Cut[] {
+  if (undivided.has(stemOf(word))) return []
+  const cuts = []
+  for (let at = shortest; at <= word.length - shortest; at++)
+    cuts.push({ front: word.slice(0, at), head: word.slice(at) })
+  // Other scripts have no such compounds, and some of their letters take two places in a string.
+  return /^[\p{Script=Latin}\d]+$/u.test(word) && !/[\ud800-\udfff]/.test(word) ? cuts : []
+}
+
+const isKnownHead = (head: string) =>
+  undivided.has(stemOf(head)) || (lookUp(head) !== undefined && !neverEndings.has(stemOf(head)))
+
+/** Cuts a word before the longest ending that the lexicon knows. */
+export const knownCut = (word: string) =>
+  ENGLISH_GERUND.test(word) && !/ohrring$/i.test(word)
+    ? undefined
+    : cutsOf(word, SHORTEST_PART).find(({ front, head }) => isKnownHead(head) && /[aeiouy]/.test(plain(front)))
+
+/** For a word whose head the lexicon lacks: every cut that leaves two parts that could be words. */
+export const guessedCuts = (word: string) =>
+  lookUp(word)
+    ? []
+    : cutsOf(word, SHORTEST_GUESS).filter(
+        ({ front, head }) =>
+          !lookUp(head) && ENDS_LIKE_A_WORD.test(plain(front)) && STARTS_LIKE_A_WORD.test(plain(head)),
+      )

@@ -1,0 +1,32 @@
+import { addProduct } from "../../support/goods"
+
+const inColours = (...colours) => colours.map((colour) => ({ colour }))
+
+// Later ones are newer, so a loose match that came first by age would show.
+const RANGE = [
+  ["Jacke Ida", "Jacken", { material: "100 % Lammleder" }],
+  ["Lederjacke", "Jacken", { variants: inColours("Schwarz") }],
+  ["Steppjacke", "Jacken", { description: "Wasserdicht, mit Besatz aus Leder. Passt zu jedem Kleid." }],
+  ["Blouson", "Jacken"],
+  ["Wollmantel", "Mäntel"],
+  ["Trachtenjanker", "Trachten"],
+  ["Sommerkleid", "Kleider", { variants: [{ size: "38", salePrice: 3000 }, { size: "40" }] }],
+  ["Jackenkleid", "Kleider"],
+  ["Little Black Dress", "Dresses", { variants: inColours("Ivory") }],
+  ["Ledergürtel", "Gürtel"],
+  ["Hose mit Gürtel", "Hosen"],
+  ["Strickmütze", "Mützen"],
+  ["Strohhut", "Hüte"],
+  ["Faltenrock", "Röcke", { variants: inColours("Weiß") }],
+  ["Oxfordhemd", "Hemden", { department: "men", variants: inColours("Marine", "Hellblau", "Weiß") }],
+  ["Leinenhemd", "Hemden", { variants: inColours("Blau") }],
+  ["Flanellhemd", "Hemden", { department: "men", brand: "Blaues Wunder" }],
+  ["T-Shirt Brot & Barock", "T-Shirts", { brand: "Jack & Söhne", variants: inColours("Grau") }],
+  ["Trockenes Sonnenschutz-Top Rocker", "Tanks", { brand: "Léon D'Été", variants: inColours("Grau") }],
+  ["Chelsea-Stiefelette", "Stiefel", { brand: "Mulligan's" }],
+  ["Lederhandschuhe", "Handschuhe", { brand: "Sønder Hav", exclusive: true }],
+]
+
+export async function addRange(shop) {
+  for (const [name, category, more] of RANGE) await addProduct(shop, { name, category, ...more })
+}
