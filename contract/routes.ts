@@ -10,6 +10,7 @@ import { listingRoutes } from "./listing/routes"
 import { mediaRoutes } from "./media/routes"
 import { orderRoutes } from "./orders/routes"
 import type { Route } from "./route"
+import { storeRoutes } from "./stores/routes"
 
 const groups: Record<string, Route>[] = [
   { healthRoute },
@@ -23,6 +24,7 @@ const groups: Record<string, Route>[] = [
   listingRoutes,
   mediaRoutes,
   orderRoutes,
+  storeRoutes,
 ]
 
 export const allRoutes = groups.flatMap((group) => Object.values(group))

@@ -6,9 +6,11 @@ import { favouritesModule } from "#modules/favourites/module"
 import { homeModule } from "#modules/home/module"
 import { inspirationModule } from "#modules/inspiration/module"
 import { listingModule } from "#modules/listing/module"
+import { mediaModule } from "#modules/media/module"
 import { ordersModule } from "#modules/orders/module"
 import type { PaymentMethod } from "#modules/payments/paymentMethod"
 import { selectionsModule } from "#modules/selections/module"
+import { storesModule } from "#modules/stores/module"
 import type { ServerModule } from "#platform/module"
 
 export interface ModuleParts {
@@ -16,9 +18,11 @@ export interface ModuleParts {
 }
 
 export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => [
+  mediaModule(),
   accountsModule,
   addressesModule,
   catalogueModule,
+  storesModule,
   selectionsModule,
   listingModule,
   inspirationModule,

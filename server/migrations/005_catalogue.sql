@@ -31,6 +31,8 @@ CREATE TABLE products (
   material text,
   maker_contact text,
   withdrawn boolean NOT NULL DEFAULT false,
+  -- Withdrawn only because a full feed left it out, so the next file that describes it brings it back.
+  left_out_of_feed boolean NOT NULL DEFAULT false,
   active boolean NOT NULL GENERATED ALWAYS AS (NOT withdrawn AND cardinality(departments) > 0) STORED,
   created_at timestamptz NOT NULL
 );
@@ -52,6 +54,8 @@ CREATE TABLE variants (
   number integer NOT NULL GENERATED ALWAYS AS IDENTITY,
   colourway_id integer NOT NULL REFERENCES colourways,
   ean text COLLATE "C" NOT NULL UNIQUE CHECK (length(ean) = 13),
+  -- Made by the importer, and replaced as soon as a feed brings the maker's own.
+  ean_is_in_house boolean NOT NULL DEFAULT false,
   sku text COLLATE "C",
   size text NOT NULL,
   size_key text NOT NULL,
@@ -112,3 +116,13 @@ CREATE TRIGGER price_changes BEFORE UPDATE OF price, sale_price, member_price ON
   FOR EACH ROW
   WHEN ((OLD.price, OLD.sale_price, OLD.member_price) IS DISTINCT FROM (NEW.price, NEW.sale_price, NEW.member_price))
   EXECUTE FUNCTION record_price_change();
+
+-- For imports: the first value that is not NULL.
+CREATE FUNCTION first_of_two(anyelement, anyelement) RETURNS anyelement
+  LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS 'SELECT $1';
+CREATE AGGREGATE first_given(anyelement) (SFUNC = first_of_two, STYPE = anyelement, PARALLEL = SAFE);
+
+-- For imports: colours that differ only in letter case are one, whatever the cluster's locale.
+CREATE FUNCTION colour_key(colour text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN replace(replace(replace(replace(lower(colour COLLATE "C"), 'Ä', 'ä'), 'Ö', 'ö'), 'Ü', 'ü'), 'ß', 'ss');

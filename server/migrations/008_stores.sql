@@ -12,7 +12,9 @@ CREATE TABLE stores (
   lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
   -- Seven lists of {opens, closes}, from Monday. NULL while the hours aren't known.
   opening_hours jsonb,
-  last_feed_at timestamptz
+  last_feed_at timestamptz,
+  -- Closed for good: shoppers no longer see it, but receipts may refer to it.
+  closed boolean NOT NULL DEFAULT false
 );
 
 -- Feeds rewrite this table all day, so it has short keys and no foreign keys, whose checks would take longer than the

@@ -1,0 +1,22 @@
+import type { Transaction } from "#platform/database/database"
+import { refreshListings } from "../listings"
+
+const SLICE = 20_000
+
+/** Locks the colourways whose ids a query gives, in the order in which everyone does. */
+export const lockColourways = (tx: Transaction, ids: string) =>
+  tx.run(`SELECT count(*) FROM (SELECT FROM colourways WHERE id IN (${ids}) ORDER BY id FOR NO KEY UPDATE) AS locked`)
+
+/** Refreshes the listings of the colourways whose ids a query gives, however many they are. */
+export async function refreshInSlices(tx: Transaction, ids: string) {
+  await tx.run(`DECLARE stale NO SCROLL CURSOR FOR SELECT DISTINCT id FROM (${ids}) AS given (id) ORDER BY id`)
+  for (;;) {
+    const slice = await tx.all<{ id: number }>(`FETCH ${SLICE} FROM stale`)
+    if (slice.length === 0) break
+    await refreshListings(
+      tx,
+      slice.map(({ id }) => id),
+    )
+  }
+  await tx.run("CLOSE stale")
+}

@@ -1,0 +1,49 @@
+import { assignments } from "#modules/feeds/assignments"
+import { countRows, keep } from "#modules/feeds/staging"
+import type { Transaction } from "#platform/database/database"
+import { lockColourways, refreshInSlices } from "./colourwayBatches"
+
+// "In stock" without a number is worth one piece: more could sell what isn't there.
+const shelf = assignments("v", {
+  shelf_stock: "CASE WHEN r.is_exact THEN r.quantity ELSE greatest(v.shelf_stock, 1) END",
+})
+
+const SET_SHELF = `
+  WITH counted AS (
+    UPDATE variants v SET ${shelf.set}
+    FROM changed_shelves r JOIN variants before ON before.id = r.variant_id
+    WHERE v.id = r.variant_id
+    RETURNING v.colourway_id, (v.online_stock > 0) <> (before.online_stock > 0) AS flipped)
+  SELECT colourway_id FROM counted WHERE flipped`
+
+/**
+ * Plans the warehouse's count. `counts` is a table with `row`, `variant_id`, `quantity` and `is_exact`; a refused
+ * row has no quantity.
+ */
+export async function planShelf(tx: Transaction, counts: string, full: boolean) {
+  const all = await keep(
+    tx,
+    "changed_shelves",
+    `SELECT r.row, v.id AS variant_id, v.colourway_id, r.quantity, r.is_exact
+     FROM ${counts} r JOIN variants v ON v.id = r.variant_id WHERE r.quantity IS NOT NULL AND ${shelf.differ}
+     UNION ALL
+     SELECT NULL, id, colourway_id, 0, true FROM variants v
+     WHERE $1 AND shelf_stock > 0 AND NOT EXISTS (SELECT FROM ${counts} WHERE variant_id = v.id)`,
+    [full],
+  )
+  const changed = await countRows(tx, "changed_shelves WHERE row IS NOT NULL")
+
+  return {
+    changes: { variants: { added: 0, changed, removed: all - changed } },
+    differences: await shelf.list(
+      tx,
+      "changed_shelves r JOIN variants v ON v.id = r.variant_id WHERE row IS NOT NULL",
+      "v.ean",
+    ),
+    async apply() {
+      await lockColourways(tx, "SELECT colourway_id FROM changed_shelves")
+      await keep(tx, "flipped_colourways", SET_SHELF)
+      await refreshInSlices(tx, "TABLE flipped_colourways")
+    },
+  }
+}

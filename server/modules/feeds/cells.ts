@@ -1,0 +1,107 @@
+import { readEan } from "@zwirn/contract/ean"
+import { parseMoney } from "@zwirn/contract/money"
+import { LRUCache } from "lru-cache"
+import * as causes from "./causes"
+import { looseSpelling } from "./columns"
+import { MAX_QUANTITY } from "./limits"
+import { RowFault, type CellReader } from "./row"
+
+/** For cells whose values recur, such as sizes and prices. */
+export function remembering<Value>(reader: CellReader<Value>): CellReader<Value> {
+  const recent = new LRUCache<string, [Value]>({
+    max: 5000,
+    maxSize: 1_000_000,
+    sizeCalculation: (_, cell) => cell.length + 1,
+  })
+  return (cell) => {
+    let known = recent.get(cell)
+    if (!known) recent.set(cell, (known = [reader(cell)]))
+    return known[0]
+  }
+}
+
+// An export puts an apostrophe before what a spreadsheet would take for a formula.
+const FORMULA_GUARD = /^'(?=[=+\-@＝＋－＠])/
+const INVISIBLE = /[^\P{Cc}\t\n\v\r]|[\u200b\ufeff]/gu
+
+function withinLength(value: string, maxLength: number) {
+  if (value.length > maxLength) throw new RowFault(causes.tooLong(maxLength))
+  return value || undefined
+}
+
+const visible = (cell: string) => cell.replace(FORMULA_GUARD, "").replace(INVISIBLE, "").normalize("NFC").trim()
+
+/** Text that keeps its line breaks. */
+export const paragraphs = (maxLength: number) => (cell: string) =>
+  withinLength(visible(cell).replace(/\r\n?|\v/g, "\n"), maxLength)
+
+export const line = (maxLength: number) => (cell: string) => {
+  if (cell.includes("\n") && /([,;\t|]).*\1/s.test(cell)) throw new RowFault(causes.swallowedRows)
+  return withinLength(visible(cell).replace(/\s+/g, " "), maxLength)
+}
+
+// Both keep a spreadsheet from taking a code for a number: '00710 and ="00710".
+const unguarded = (cell: string) => cell.replace(/^'|^="(.*)"$/, "$1")
+const SCIENTIFIC = /^\d(?:[.,](\d+)E\+?|E\+)(\d{1,3})$/i
+const codeLine = line(255)
+
+/** A number or name by which something is found again. It is text, so its zeros stay. */
+export function code(cell: string) {
+  const text = unguarded(cell)
+  const [isScientific, decimals = "", exponent] = SCIENTIFIC.exec(text) ?? []
+  if (!isScientific) return codeLine(text)
+  if (decimals.length !== Number(exponent)) throw new RowFault(causes.ruinedNumber(cell))
+  return text.charAt(0) + decimals
+}
+
+/** The EAN-13, or nothing for a number that was never meant as one. */
+export function gtin(cell: string) {
+  const digits = /^\d+$/.test(cell) ? cell : (code(cell) ?? "").replace(/[.,]0{1,2}$/, "").replace(/[.,'\s-]/g, "")
+  if (/^0*$/.test(digits)) return undefined
+  // A spreadsheet takes the leading zero off a UPC.
+  if (digits.length === 11) return readEan(`0${digits}`).ean
+
+  const { ean, fault } = readEan(digits)
+  if (fault !== "check_digit") return ean
+  throw new RowFault(digits.endsWith("000000") ? causes.ruinedNumber(cell) : causes.wrongCheckDigit(digits))
+}
+
+export const money = remembering((cell) => {
+  const { cents, fault } = parseMoney(unguarded(cell))
+  if (fault) throw new RowFault(causes.moneyCauses[fault](cell))
+  return cents
+})
+
+const PIECES =
+  /^([+\-−–])?\s*(?:([1-9]\d{0,2}(?:([.,'’\s])\d{3})(?:\3\d{3})*)|(\d+))(?:[.,]0+)?(?:\s*(?:st(?:ü?c?k)?|pcs?)\.?)?$/i
+
+/** A number of pieces. They are whole, so `1.200` is 1200. A negative number counts as none. */
+export const quantity = remembering((cell) => {
+  const [isNumber, sign = "+", grouped, , plain] = PIECES.exec(unguarded(cell)) ?? []
+  if (!isNumber) throw new RowFault(causes.notAQuantity(cell))
+  const pieces = sign === "+" ? Number(plain ?? grouped?.replace(/\D/g, "")) : 0
+  if (pieces > MAX_QUANTITY) throw new RowFault(causes.quantityTooLarge(cell))
+  return pieces
+})
+
+/** Reads one of a few values, each with its spellings between commas. */
+export function oneOf<const Value>(choices: [Value, string][]) {
+  const values = new Map(
+    choices.flatMap(([value, spellings]) => spellings.split(",").map((one) => [looseSpelling(one), value] as const)),
+  )
+  return remembering((cell) => values.get(looseSpelling(cell)))
+}
+
+export const yesOrNo = oneOf([
+  [true, "true, wahr, yes, ja, y, j, x, 1, active, aktiv, enabled, published, publish, online"],
+  [false, "false, falsch, no, nein, n, 0, inactive, inaktiv, disabled, unpublished, unlisted, private, offline"],
+  [false, "draft, entwurf, archived, archiviert"],
+])
+
+export const availability = oneOf([
+  ["in_stock", "in stock, available, auf Lager, verfügbar, lieferbar, sofort lieferbar, vorrätig, yes, ja, true, 1"],
+  ["few", "limited availability, begrenzte Verfügbarkeit, eingeschränkt verfügbar, wenige"],
+  ["none", "out of stock, sold out, unavailable, discontinued, nicht auf Lager, nicht verfügbar, nicht lieferbar"],
+  ["none", "nicht vorrätig, ausverkauft, vergriffen, no, nein, false, 0"],
+  ["none", "preorder, backorder, on display to order, vorbestellt, Vorbestellung, Lieferrückstand"],
+])

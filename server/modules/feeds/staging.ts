@@ -1,0 +1,66 @@
+import { pipeline } from "node:stream/promises"
+import { from as copyFrom } from "pg-copy-streams"
+import type { Queryable } from "#platform/database/database"
+import { Row } from "./row"
+import type { Feed } from "./runImport"
+
+type Value = string | number | boolean | string[] | undefined
+
+export type Staged<Column extends string> = Partial<Record<Column, Value>>
+
+const SPECIAL = /[\\\t\n\r]/g
+const ESCAPES: Record<string, string> = { "\t": "\\t", "\n": "\\n", "\r": "\\r" }
+
+/** A value in the text format of COPY. */
+function copyText(value: Value): string {
+  if (value === undefined) return "\\N"
+  if (typeof value === "string") return value.replace(SPECIAL, (mark) => ESCAPES[mark] ?? "\\\\")
+  if (!Array.isArray(value)) return String(value)
+  return copyText(`{${value.map((entry) => `"${entry.replace(/["\\]/g, "\\$&")}"`).join(",")}}`)
+}
+
+/**
+ * Streams the file into the temporary table `staged`, which has a column `row` and those of `types`. `read` makes a
+ * row's values, or throws a `RowFault`.
+ */
+export async function stage<Field extends string, Column extends string>(
+  { tx, table, remarks, onProgress }: Feed<Field>,
+  types: Record<Column, string>,
+  read: (row: Row<Field>) => Staged<NoInfer<Column>>,
+) {
+  const columns = Object.keys(types) as Column[]
+  const definitions = columns.map((column) => `${column} ${types[column].replace(/^text(\[\])?/, '$& COLLATE "C"')}`)
+  await tx.run(`CREATE TEMP TABLE staged (row integer, ${definitions.join(", ")}) ON COMMIT DROP`)
+
+  async function* copyLines() {
+    let done = 0
+    for await (const batch of table.lines()) {
+      let text = ""
+      for (const line of batch) {
+        const misfit = table.misfit(line)
+        if (misfit) {
+          remarks.refuse(line.row, undefined, misfit)
+          continue
+        }
+        const row = new Row(line, table.placement, remarks)
+        const values = row.attempt(() => read(row))
+        if (values) text += `${line.row}\t${columns.map((column) => copyText(values[column])).join("\t")}\n`
+      }
+      onProgress({ step: "reading", done: (done += batch.length) })
+      if (text) yield text
+    }
+  }
+  await pipeline(copyLines, tx.client.query(copyFrom("COPY staged FROM STDIN")))
+  onProgress({ step: "comparing" })
+  await tx.run("ANALYZE staged")
+}
+
+/** Keeps a query's rows until the import ends, and gives their number. */
+export async function keep(tx: Queryable, name: string, query: string, values?: unknown[]) {
+  const count = await tx.run(`CREATE TEMP TABLE ${name} ON COMMIT DROP AS ${query}`, values)
+  await tx.run(`ANALYZE ${name}`)
+  return count
+}
+
+export const countRows = async (tx: Queryable, source: string) =>
+  (await tx.one<{ count: number }>(`SELECT count(*) FROM ${source}`)).count

@@ -1,0 +1,102 @@
+import { createReadStream } from "node:fs"
+import { pipeline } from "node:stream"
+import { buffer } from "node:stream/consumers"
+import { CsvError, parse, type Options } from "csv-parse"
+import { parse as parseAtOnce } from "csv-parse/sync"
+import { fileTooLarge, notUtf8, rowTooLong, unclosedQuote } from "./fileFaults"
+import { HEAD_ROWS, MAX_ROW_BYTES, MAX_ROWS } from "./limits"
+import type { Line, Sheet } from "./sheet"
+
+const SEPARATORS = [",", ";", "\t", "|"]
+const HEAD_BYTES = 256 * 1024
+
+const dialect = (delimiter: string) =>
+  ({
+    delimiter,
+    record_delimiter: ["\r\n", "\n", "\r"],
+    bom: true,
+    ltrim: true,
+    // Tab-separated feeds leave an inch mark unquoted, and titles and footers are shorter than the header.
+    relax_quotes: true,
+    relax_column_count: true,
+    max_record_size: MAX_ROW_BYTES,
+  }) satisfies Options
+
+const occurrences = (text: string, mark: string) => text.split(mark).length - 1
+
+/** A quick pass over the whole file, so that one in another encoding or past the limit is refused before any work. */
+async function survey(path: string) {
+  const decoder = new TextDecoder("utf-8", { fatal: true })
+  const decode = (bytes?: Buffer) => {
+    try {
+      return decoder.decode(bytes, { stream: bytes !== undefined })
+    } catch {
+      throw notUtf8()
+    }
+  }
+
+  let rows = 0
+  let quotes = 0
+  let text = ""
+  for await (const bytes of createReadStream(path) as AsyncIterable<Buffer>) {
+    text = decode(bytes)
+    if (text.includes("\0")) throw notUtf8()
+    const parts = text.split('"')
+    rows += occurrences(parts.filter((_, index) => (quotes + index) % 2 === 0).join(""), "\n")
+    quotes += parts.length - 1
+    if (rows > MAX_ROWS) throw fileTooLarge()
+  }
+  decode()
+  return { endsInLineBreak: /[\r\n]/.test(text.slice(-1)) }
+}
+
+/** An opening quote without its partner runs on to the next quote in the file, and takes the rows between with it. */
+const swallowsRows = (cells: string[], width: number, separator: string) =>
+  cells.length !== width && cells.some((cell) => cell.includes("\n") && occurrences(cell, separator) >= width / 2)
+
+async function* readLines(path: string, separator: string, first: Line, start: number, endsInLineBreak: boolean) {
+  // The parser passes on a failure of either stream.
+  const parser = pipeline(createReadStream(path, { start }), parse(dialect(separator)), () => undefined)
+  const next = () => parser.read() as string[] | null
+  let row = first.row
+  let batch: Line[] = []
+  try {
+    for await (const record of parser as AsyncIterable<string[]>) {
+      yield batch
+      batch = []
+      for (let cells: string[] | null = record; cells; cells = next()) {
+        if (swallowsRows(cells, first.cells.length, separator)) throw unclosedQuote(row)
+        batch.push({ row: row++, cells })
+      }
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error
+    throw (error.code === "CSV_MAX_RECORD_SIZE" ? rowTooLong : unclosedQuote)(first.row + parser.info.records)
+  }
+  yield batch.map((line) => ({ ...line, unfinished: line.row === row - 1 && !endsInLineBreak }))
+}
+
+/** The file as it reads with each of the usual separators. */
+export async function textSheets(path: string): Promise<Sheet[]> {
+  const { endsInLineBreak } = await survey(path)
+  const headBytes = await buffer(createReadStream(path, { end: HEAD_BYTES }))
+
+  return SEPARATORS.map((separator) => {
+    const starts = [0]
+    const head = parseAtOnce(headBytes, {
+      ...dialect(separator),
+      to: HEAD_ROWS,
+      skip_records_with_error: true,
+      on_record(cells, { bytes }) {
+        starts.push(bytes)
+        return cells
+      },
+    }).map((cells, index) => ({ row: index + 1, cells }))
+
+    return {
+      name: null,
+      head,
+      linesFrom: (first) => readLines(path, separator, first, starts[first.row - 1] ?? 0, endsInLineBreak),
+    }
+  })
+}

@@ -1,0 +1,61 @@
+import { createHash } from "node:crypto"
+import { PICTURE_PATH } from "@zwirn/contract/media/pictures"
+import sharp from "sharp"
+import { prepared, type Queryable } from "#platform/database/database"
+import { Refusal } from "#platform/http/refusal"
+
+const MAX_MEGABYTES = 20
+const MAX_MEGAPIXELS = 50
+export const MAX_PICTURE_BYTES = MAX_MEGABYTES * 1024 * 1024
+
+const FORMATS = ["jpeg", "png", "webp", "gif", "tiff"]
+
+const notAPicture = () =>
+  new Refusal(422, "not_a_picture", {
+    de: "Die Datei ist kein Bild im Format JPEG, PNG, WebP, AVIF, GIF oder TIFF.",
+    en: "The file is not a picture in JPEG, PNG, WebP, AVIF, GIF or TIFF format.",
+  })
+
+export const pictureTooLarge = () =>
+  new Refusal(413, "picture_too_large", {
+    de: `Ein Bild darf höchstens ${MAX_MEGABYTES} MB und ${MAX_MEGAPIXELS} Megapixel haben.`,
+    en: `A picture may have at most ${MAX_MEGABYTES} MB and ${MAX_MEGAPIXELS} megapixels.`,
+  })
+
+export interface CheckedPicture {
+  hash: string
+  /** Where it is served once it is saved. */
+  path: string
+  bytes: Uint8Array
+}
+
+/** Refuses whatever is not a raster image within the limits. */
+export async function checkPicture(bytes: Uint8Array): Promise<CheckedPicture> {
+  if (bytes.length > MAX_PICTURE_BYTES) throw pictureTooLarge()
+  if (bytes.length === 0) throw notAPicture()
+  const { format, compression, width, height } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(() => Promise.reject(notAPicture()))
+  // AVIF shares its container with HEIC, which sharp can't decode.
+  if (!FORMATS.includes(format) && compression !== "av1") throw notAPicture()
+  if (width * height > MAX_MEGAPIXELS * 1e6) throw pictureTooLarge()
+
+  const hash = createHash("sha256").update(bytes).digest("hex").slice(0, 32)
+  return { hash, path: PICTURE_PATH + hash, bytes }
+}
+
+const SAVE = prepared("INSERT INTO pictures (hash, bytes) VALUES ($1, $2) ON CONFLICT DO NOTHING")
+
+export const savePicture = (db: Queryable, { hash, bytes }: CheckedPicture) => db.run(SAVE, [hash, bytes])
+
+/** Gives the path under which the picture is served. */
+export async function storePicture(db: Queryable, bytes: Uint8Array) {
+  const picture = await checkPicture(bytes)
+  await savePicture(db, picture)
+  return picture.path
+}
+
+/** The SQL condition that `path`, an SQL expression, is that of a stored picture. */
+export const isStoredPicture = (path: string) =>
+  `(starts_with(${path}, '${PICTURE_PATH}')
+    AND EXISTS (SELECT FROM pictures WHERE hash = substr(${path}, ${PICTURE_PATH.length + 1})))`
