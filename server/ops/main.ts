@@ -1,11 +1,12 @@
 import { Command } from "commander"
 import { loadEnvFile } from "#platform/envFile"
 import { runCommand } from "#platform/setupError"
+import { exportCommand } from "./export"
 import { importCommand } from "./import"
 import { migrateCommand } from "./migrate"
 
 const ops = new Command("npm run ops --").description("Runs Zwirn's operator commands on DATABASE_URL.")
-for (const command of [migrateCommand, importCommand]) ops.addCommand(command)
+for (const command of [migrateCommand, importCommand, exportCommand]) ops.addCommand(command)
 
 loadEnvFile()
 await runCommand(async () => void (await ops.parseAsync()))

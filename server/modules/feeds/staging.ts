@@ -1,6 +1,6 @@
 import { pipeline } from "node:stream/promises"
 import { from as copyFrom } from "pg-copy-streams"
-import type { Queryable } from "#platform/database/database"
+import type { Queryable, Transaction } from "#platform/database/database"
 import { Row } from "./row"
 import type { Feed } from "./runImport"
 
@@ -64,3 +64,11 @@ export async function keep(tx: Queryable, name: string, query: string, values?: 
 
 export const countRows = async (tx: Queryable, source: string) =>
   (await tx.one<{ count: number }>(`SELECT count(*) FROM ${source}`)).count
+
+/** A query's rows, a few at a time. Between batches, the transaction is free for other statements. */
+export async function* inBatches<Result extends object>(tx: Transaction, query: string, size: number) {
+  await tx.run(`DECLARE batches NO SCROLL CURSOR FOR ${query}`)
+  const next = () => tx.all<Result>(`FETCH ${size} FROM batches`)
+  for (let batch = await next(); batch.length > 0; batch = await next()) yield batch
+  await tx.run("CLOSE batches")
+}

@@ -1,3 +1,4 @@
+import { inBatches } from "#modules/feeds/staging"
 import type { Transaction } from "#platform/database/database"
 import { refreshListings } from "../listings"
 
@@ -9,14 +10,11 @@ export const lockColourways = (tx: Transaction, ids: string) =>
 
 /** Refreshes the listings of the colourways whose ids a query gives, however many they are. */
 export async function refreshInSlices(tx: Transaction, ids: string) {
-  await tx.run(`DECLARE stale NO SCROLL CURSOR FOR SELECT DISTINCT id FROM (${ids}) AS given (id) ORDER BY id`)
-  for (;;) {
-    const slice = await tx.all<{ id: number }>(`FETCH ${SLICE} FROM stale`)
-    if (slice.length === 0) break
+  const inOrder = `SELECT DISTINCT id FROM (${ids}) AS given (id) ORDER BY id`
+  for await (const slice of inBatches<{ id: number }>(tx, inOrder, SLICE)) {
     await refreshListings(
       tx,
       slice.map(({ id }) => id),
     )
   }
-  await tx.run("CLOSE stale")
 }
