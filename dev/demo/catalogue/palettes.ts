@@ -1,0 +1,76 @@
+import type { Colour } from "../garments/fabrics/colours"
+
+const classic: Colour[] = [
+  "Schwarz",
+  "Anthrazit",
+  "Grau",
+  "Hellgrau",
+  "Ecru",
+  "Sand",
+  "Beige",
+  "Taupe",
+  "Camel",
+  "Dunkelbraun",
+  "Bordeaux",
+  "Oliv",
+  "Salbei",
+  "Dunkelgrün",
+  "Marine",
+  "Petrol",
+]
+const casual: Colour[] = [
+  ...classic,
+  "Weiß",
+  "Creme",
+  "Rot",
+  "Terrakotta",
+  "Senfgelb",
+  "Grün",
+  "Mittelblau",
+  "Hellblau",
+  "Königsblau",
+  "Altrosa",
+  "Aubergine",
+]
+const bright: Colour[] = ["Rosa", "Pink", "Orange", "Apricot", "Gelb", "Hellgelb", "Mint", "Flieder"]
+const hides: Colour[] = [
+  "Schwarz",
+  "Anthrazit",
+  "Dunkelbraun",
+  "Cognac",
+  "Camel",
+  "Taupe",
+  "Sand",
+  "Bordeaux",
+  "Marine",
+  "Oliv",
+  "Dunkelgrün",
+]
+
+/** The colours in which a kind of product is believable. */
+export const palettes = {
+  classic,
+  casual,
+  all: [...casual, ...bright],
+  playful: [
+    ...bright,
+    "Weiß",
+    "Ecru",
+    "Hellgrau",
+    "Sand",
+    "Rot",
+    "Altrosa",
+    "Terrakotta",
+    "Senfgelb",
+    "Salbei",
+    "Grün",
+    "Oliv",
+    "Marine",
+    "Königsblau",
+    "Hellblau",
+    "Petrol",
+  ],
+  denim: ["Indigo", "Dunkelblau", "Mittelblau", "Jeansblau", "Hellblau", "Schwarz", "Anthrazit", "Grau", "Ecru"],
+  hides,
+  dyedHides: [...hides, "Creme", "Weiß", "Rot", "Altrosa", "Salbei", "Hellblau", "Gold", "Silber"],
+} satisfies Record<string, Colour[]>

@@ -1,0 +1,16 @@
+import { accessories } from "./accessories"
+import { dresses } from "./dresses"
+import { outerwear } from "./outerwear"
+import { shoes } from "./shoes"
+import { tops } from "./tops"
+import { trousers } from "./trousers"
+import type { Garment, Style } from "./style"
+
+export const styles: Record<Garment, Style> = {
+  ...dresses,
+  ...tops,
+  ...outerwear,
+  ...trousers,
+  ...shoes,
+  ...accessories,
+}
