@@ -19,7 +19,7 @@ const words = {
   french: "Aubrelle Brisaille Célandre Doucerive Éloane Fauvrette Givrelle Lunaive Mirevaux Orélune Rivanne Sauveline",
   afterApostrophe: "Aubrine Éclisse Ormelle Ivrelle Ourlette Ambrune Estavie Orvanne",
   italian:
-    "Belcorvo Castelvino Dorvani Fioralba Lanterri Montevaro Orsenna Pellavio Ravellini Solvetti Tessaro Valdorno",
+    "Belcorvi Castelvino Dorvani Fioralba Lanterri Montevaro Orsenna Pellavio Ravellini Solvetti Tessavio Valdorno",
   house: "Atelier Maison Studio",
   landscape: "Elb Watt Fjell Moor Küsten Birken Kiesel Dünen Tannen Nebel Schilf Flachs Harz Förde",
   craft: "faden naht saum tuch zeug garn masche spule",
@@ -67,7 +67,7 @@ function inventName(trade: Trade, random: Random) {
       kids: [
         `${any("little")} ${any("animals")}`,
         `${any("play")}${any("playmate")}`,
-        `${any("her")}'s ${any("animals")}`,
+        `${any("her")} & die ${any("animals")}`,
       ],
       shoes: [`${any("italian")} ${any("shoes")}`, `${any("surname")} ${any("shoes")}`],
       bags: [`${any("italian")} ${any("bags")}`, `${any("surname")} ${any("bags")}`],

@@ -26,6 +26,7 @@ export interface Design extends Slot {
   cloth: ClothName
   print: Print
   colours: Colour[]
+  isFeatured?: boolean
   percentOff?: number
 }
 
@@ -58,7 +59,7 @@ export const slotsOf = (garments: Garment[]): Slot[] =>
   )
 
 /** Designs products so that no picture occurs twice in the shop, and none in a department differs by its weave alone. */
-export function designer(random: Random) {
+export function designer(random: Random, colourCounts: number[]) {
   const taken = new Set<string>()
   const claims = ({ garment, department, cloth, print }: Design, colour: Colour) =>
     [department, cloths[cloth].weave].map((scope) => [scope, garment, print, colour].join())
@@ -78,7 +79,7 @@ export function designer(random: Random) {
     /** Nothing, if the department has this look already. */
     copy: ({ colour, cloth, ...look }: Look & Slot): Design[] => {
       const design = (cloth ? [cloth] : clothsFor(look))
-        .map((cloth): Design => ({ ...look, cloth, colours: [] }))
+        .map((cloth): Design => ({ ...look, cloth, colours: [], isFeatured: true }))
         .find((candidate) => isFree(candidate, colour))
       return design ? [withColours(design, [colour])] : []
     },
@@ -91,10 +92,7 @@ export function designer(random: Random) {
       )
       const isPrinted = !unprinted.includes(cloth) && random.chance(Math.min(0.6, prints.length * 0.17))
       const print = isPrinted ? random.pick(prints) : "solid"
-      const design = withMoreColours(
-        { ...slot, cloth, print, colours: [] },
-        random.pick([1, 1, 1, 1, 1, 1, 1, 2, 2, 3]),
-      )
+      const design = withMoreColours({ ...slot, cloth, print, colours: [] }, random.pick(colourCounts))
       return design.colours.length > 0 ? [design] : []
     },
   }

@@ -29,13 +29,15 @@ export interface Product extends Design {
   tiles: Tile[]
 }
 
-const productCount = { small: 100, full: 2020 }
-/** Close-ups take twice as long to draw, so only the fabrics of this many of the newest products get one. */
-const withCloseUps = { small: 6, full: 220 }
+/** Close-ups take twice as long to draw, so only the fabrics of the newest products get one. */
+const scales = {
+  small: { products: 100, withCloseUps: 2, colourCounts: [1] },
+  full: { products: 2020, withCloseUps: 220, colourCounts: [1, 1, 1, 1, 1, 1, 1, 2, 2, 3] },
+}
 const letterSizedDresses: Garment[] = ["wrapDress", "tieredDress", "slipDress"]
 
 function designRange(size: ShopSize, featured: (Look & Slot)[], random: Random) {
-  const { copy, invent, withMoreColours } = designer(random)
+  const { copy, invent, withMoreColours } = designer(random, scales[size].colourCounts)
   // Every featured look is claimed before any product gets a further colour.
   const designs = featured.flatMap(copy).map((design, index) => withMoreColours(design, index % 4 === 0 ? 1 : 0))
   if (size === "small")
@@ -45,8 +47,8 @@ function designRange(size: ShopSize, featured: (Look & Slot)[], random: Random) 
   const slots = slotsOf(
     size === "small" ? [...new Set(designs.map(({ garment }) => garment))] : (Object.keys(styles) as Garment[]),
   )
-  while (designs.length < productCount[size]) designs.push(...random.shuffled(slots).flatMap(invent))
-  return designs.slice(0, productCount[size])
+  while (designs.length < scales[size].products) designs.push(...random.shuffled(slots).flatMap(invent))
+  return designs.slice(0, scales[size].products)
 }
 
 function tradeOf({ garment, department }: Design): Trade {
@@ -76,7 +78,7 @@ export function inventProducts(size: ShopSize, featured: (Look & Slot)[]): Produ
     const brand = pickBrand(tradeOf(design))
     const sizes = random.pick(sizeRuns[styles[design.garment].sizes][design.department])
     const tiles = design.colours.map((colour, colourIndex): Tile => ({
-      ...tileLook(design, colour, index < withCloseUps[size]),
+      ...tileLook(design, colour, index < scales[size].withCloseUps),
       variants: sizes.map((size, sizeIndex) => ({
         size,
         gtin: withCheckDigit(`20${number}${10 + colourIndex}${10 + sizeIndex}`),

@@ -30,9 +30,10 @@ const modelNames: Record<Department, string[]> = {
   kids: "Bo Charlie Eli Jona Kim Lou Luca Mika Niki Robin Sam Toni".split(" "),
 }
 
-export function titleOf({ garment, department, cloth, print }: Design, random: Random): Text {
+export function titleOf({ garment, department, cloth, print, isFeatured }: Design, random: Random): Text {
   const { names, namesForMen = names } = styles[garment]
-  const noun = random.pick(department === "men" ? namesForMen : names)
+  const nouns = department === "men" ? namesForMen : names
+  const noun = random.pick(isFeatured ? nouns.slice(0, 1) : nouns)
   const { name } = cloths[cloth]
   const trait = print === "solid" ? { de: `aus ${name.de}`, en: name.en } : printNames[print]
   const model = random.pick(modelNames[department])

@@ -1,5 +1,5 @@
 import sharp from "sharp"
-import { type Fabric, loadFabric } from "./fabrics/fabric"
+import { type Fabric, loadFabric, type Tiles } from "./fabrics/fabric"
 import { neutralWeave, tileSize } from "./fabrics/tile"
 import { frame, pictureGround } from "./frame"
 import { flatLight, readRender, type Render } from "./renders"
@@ -10,8 +10,8 @@ const [sines, cosines] = [Float32Array.from(turns, Math.sin), Float32Array.from(
 
 /** Finds for each pixel of cloth its spot on a fabric's tile, so that prints turn with a sleeve and bend in a fold. */
 function mapCloth({ white, grain }: Render, texelsPerPixel: number) {
-  const pixels = new Uint32Array(white.length)
-  const texels = new Uint32Array(white.length)
+  const pixels = new Int32Array(white.length)
+  const texels = new Int32Array(white.length)
   let count = 0
   for (let pixel = 0; pixel < white.length; pixel++) {
     // Fainter values are the noise of lossy compression.
@@ -26,8 +26,10 @@ function mapCloth({ white, grain }: Render, texelsPerPixel: number) {
     pixels[count] = pixel
     texels[count++] = row * tileSize + column
   }
-  return { pixels: pixels.subarray(0, count), texels }
+  return { pixels: pixels.subarray(0, count), texels, white }
 }
+
+type ClothMap = ReturnType<typeof mapCloth>
 
 /** The part of the frame that a shape and its shadow take up. Shapes are centred, so the margins are even. */
 function visibleRegion({ black }: Render) {
@@ -41,47 +43,47 @@ function visibleRegion({ black }: Render) {
   return { left, top, width: frame.width - 2 * left, height: frame.height - 2 * top }
 }
 
+const lightUnit = Math.round(2 ** 22 / (flatLight * neutralWeave))
+
+/** Runs for every picture, so it keeps to integers: `light` has twelve bits behind the point. */
+function addCloth(
+  picture: Uint8ClampedArray,
+  channels: number,
+  { pixels, texels, white }: ClothMap,
+  { print, weave, palette }: Tiles,
+) {
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index]!
+    const texel = texels[index]!
+    const light = (white[pixel]! * weave[texel]! * lightUnit) >> 10
+    const colour = palette[print[texel]!]!
+    const at = pixel * channels
+    picture[at]! += ((colour >> 16) * light) >> 12
+    picture[at + 1]! += (((colour >> 8) & 255) * light) >> 12
+    picture[at + 2]! += ((colour & 255) * light) >> 12
+  }
+}
+
 export type Dyer = Awaited<ReturnType<typeof loadDyer>>
 
 /** Prepares a shape once, after which each fabric costs a single pass: black + fabric × white. */
 export async function loadDyer(shape: ShapeName) {
   const render = await readRender(shape)
-  const { black, white } = render
-  const { pixels, texels } = mapCloth(render, shape === "swatch" ? 1 : 2)
-  const onGround = await sharp(black, { raw: { ...frame, channels: 4 } })
+  const cloth = mapCloth(render, shape === "swatch" ? 1 : 2)
+  const onGround = await sharp(render.black, { raw: { ...frame, channels: 4 } })
     .flatten({ background: pictureGround })
     .raw()
     .toBuffer()
 
   async function dye(fabric: Fabric, base: Uint8Array, channels: 3 | 4) {
-    const { print, weave, palette } = await loadFabric(fabric)
+    const tiles = await loadFabric(fabric)
     const picture = new Uint8Array(base)
-    addCloth(picture, channels, print, weave, palette)
+    addCloth(new Uint8ClampedArray(picture.buffer), channels, cloth, tiles)
     return sharp(picture, { raw: { ...frame, channels } })
-  }
-
-  function addCloth(
-    picture: Uint8Array,
-    channels: number,
-    print: Uint16Array,
-    weave: Uint8Array,
-    palette: Uint32Array,
-  ) {
-    const unit = Math.round(2 ** 22 / (flatLight * neutralWeave))
-    for (let index = 0; index < pixels.length; index++) {
-      const pixel = pixels[index]!
-      const texel = texels[index]!
-      const light = (white[pixel]! * weave[texel]! * unit) >> 10
-      const colour = palette[print[texel]!]!
-      const at = pixel * channels
-      picture[at] = Math.min(255, picture[at]! + (((colour >> 16) * light) >> 12))
-      picture[at + 1] = Math.min(255, picture[at + 1]! + ((((colour >> 8) & 255) * light) >> 12))
-      picture[at + 2] = Math.min(255, picture[at + 2]! + (((colour & 255) * light) >> 12))
-    }
   }
 
   return {
     onGround: (fabric: Fabric) => dye(fabric, onGround, 3),
-    cutOut: async (fabric: Fabric) => (await dye(fabric, black, 4)).extract(visibleRegion(render)),
+    cutOut: async (fabric: Fabric) => (await dye(fabric, render.black, 4)).extract(visibleRegion(render)),
   }
 }

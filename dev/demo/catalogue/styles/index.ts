@@ -1,5 +1,6 @@
 import { accessories } from "./accessories"
 import { dresses } from "./dresses"
+import { knitwear } from "./knitwear"
 import { outerwear } from "./outerwear"
 import { shoes } from "./shoes"
 import { tops } from "./tops"
@@ -9,6 +10,7 @@ import type { Garment, Style } from "./style"
 export const styles: Record<Garment, Style> = {
   ...dresses,
   ...tops,
+  ...knitwear,
   ...outerwear,
   ...trousers,
   ...shoes,

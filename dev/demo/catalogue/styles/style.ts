@@ -13,6 +13,7 @@ export interface Style {
   productType: string
   /** How often it comes up in each department that has it. */
   share: Partial<Record<Department, number>>
+  /** The best-known name comes first. */
   names: Text[]
   namesForMen?: Text[]
   /** A sentence on what the picture shows. */

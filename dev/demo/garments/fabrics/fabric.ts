@@ -1,6 +1,7 @@
 import { fold } from "@zwirn/contract/fold"
 import sharp from "sharp"
 import { type Rgb, rgb } from "../frame"
+import { clamp } from "../kit/geometry"
 import { type Colour, colours } from "./colours"
 import { type Print, prints } from "./prints"
 import { neutralWeave, tileSize } from "./tile"
@@ -32,7 +33,8 @@ const weaveTile = remembered((weave: Weave) =>
 /** Each spot holds four bits per ink, which together are its place in a palette. */
 const printTile = remembered(async (print: Print) => {
   const svg = `<svg width="${tileSize}" height="${tileSize}"><rect width="100%" height="100%"/>${prints[print]()}</svg>`
-  const inks = await sharp(Buffer.from(svg)).removeAlpha().blur().raw().toBuffer()
+  // A picture takes every second spot, so sharp edges would show as steps.
+  const inks = await sharp(Buffer.from(svg)).removeAlpha().blur({ sigma: 0.95, minAmplitude: 0.05 }).raw().toBuffer()
   return new Uint16Array(tileSize ** 2).map(
     (_, texel) => ((inks[texel * 3]! >> 4) << 8) | ((inks[texel * 3 + 1]! >> 4) << 4) | (inks[texel * 3 + 2]! >> 4),
   )
@@ -48,22 +50,32 @@ const darkInks: Partial<Record<Colour, string>> = {
   Hellgrau: "#33353B",
 }
 
+const channels = [0, 1, 2] as const
+
+/** The colour, as 0xRRGGBB, of every mixture of the three inks on a ground. */
 const paletteOf = remembered((colour: Colour) => {
   const ground = rgb(colours[colour])
   const [red, green, blue] = ground
   const isDark = red + green + blue < 165
   const contrast = rgb(darkInks[colour] ?? "#EFE9DC")
-  const accent = rgb(red > blue * 1.15 && !isDark && red > green ? "#8E2F35" : "#DDA85C")
+  const isWarmAndLight = red > blue * 1.15 && red > green && green > 110
+  const accent = rgb(isWarmAndLight ? "#8E2F35" : "#DDA85C")
   const shade: Rgb = isDark ? [red + 30, green + 36, blue + 34] : [red * 0.52, green * 0.55, blue * 0.55]
   return new Uint32Array(16 ** 3).map((_, inks) => {
-    const blend = (channel: 0 | 1 | 2) => {
-      const pull = (ink: Rgb, amount: number) => ((ink[channel] - ground[channel]) * (amount & 15)) / 15
-      const value = ground[channel] + pull(contrast, inks >> 8) + pull(accent, inks >> 4) + pull(shade, inks)
-      return Math.min(255, Math.max(0, value))
+    let packed = 0
+    for (const channel of channels) {
+      const base = ground[channel]
+      const pull =
+        (contrast[channel] - base) * (inks >> 8) +
+        (accent[channel] - base) * ((inks >> 4) & 15) +
+        (shade[channel] - base) * (inks & 15)
+      packed = (packed << 8) | clamp(base + pull / 15, 0, 255)
     }
-    return (blend(0) << 16) | (blend(1) << 8) | blend(2)
+    return packed
   })
 })
+
+export type Tiles = Awaited<ReturnType<typeof loadFabric>>
 
 export const loadFabric = async ({ weave, print, colour }: Fabric) => ({
   weave: weaveTile(weave),

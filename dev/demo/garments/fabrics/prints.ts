@@ -7,11 +7,14 @@ const [contrast, accent, shade] = ["#f00", "#0f0", "#00f"]
 const times = (count: number, draw: (index: number) => string) =>
   Array.from({ length: count }, (_, index) => draw(index)).join("")
 
+/** Keeps stripes off the edge of the tile, where they could not be softened. */
+const seamAllowance = 4
+
 const rows = (count: number, height: number, ink: string, opacity = 1, offset = 0) =>
   times(
     count,
     (row) =>
-      `<rect y="${(row * tileSize) / count + offset}" width="${tileSize}" height="${height}" fill="${ink}" opacity="${opacity}"/>`,
+      `<rect y="${(row * tileSize) / count + offset + seamAllowance}" width="${tileSize}" height="${height}" fill="${ink}" opacity="${opacity}"/>`,
   )
 
 const upright = (stripes: string) => `<g transform="matrix(0 1 1 0 0 0)">${stripes}</g>`

@@ -1,3 +1,4 @@
+import { mix } from "../kit/geometry"
 import { seededRandom } from "../random"
 import { tileSize } from "./tile"
 
@@ -6,11 +7,13 @@ const specks = new Float32Array(256 * 256).map(() => fraction() * 2 - 1)
 
 /** Smooth noise in cells of the given size. Sizes are powers of two, so that it repeats with the tile. */
 function fleck(x: number, y: number, width: number, height: number) {
-  const [column, row] = [Math.floor(x / width), Math.floor(y / height)]
-  const [right, down] = [x / width - column, y / height - row]
-  const next = (column + 1) % (tileSize / width)
-  const inRow = (start: number) => specks[start + column]! * (1 - right) + specks[start + next]! * right
-  return inRow(row * 256) * (1 - down) + inRow(((row + 1) % (tileSize / height)) * 256) * down
+  const left = Math.floor(x / width)
+  const right = (left + 1) % (tileSize / width)
+  const row = Math.floor(y / height)
+  const nextRow = (row + 1) % (tileSize / height)
+  const above = mix(specks[row * 256 + left]!, specks[row * 256 + right]!, x / width - left)
+  const below = mix(specks[nextRow * 256 + left]!, specks[nextRow * 256 + right]!, x / width - left)
+  return mix(above, below, y / height - row)
 }
 
 const wave = (distance: number, period: number) => Math.sin((2 * Math.PI * distance) / period)
