@@ -51,7 +51,7 @@ CREATE TABLE colourways (
 CREATE TABLE variants (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   -- A short key for tables with many rows for each variant.
-  number integer NOT NULL GENERATED ALWAYS AS IDENTITY,
+  number integer NOT NULL GENERATED ALWAYS AS IDENTITY UNIQUE,
   colourway_id integer NOT NULL REFERENCES colourways,
   ean text COLLATE "C" NOT NULL UNIQUE CHECK (length(ean) = 13),
   -- Made by the importer, and replaced as soon as a feed brings the maker's own.

@@ -14,7 +14,7 @@ import { readDatabaseUrl } from "#platform/settings"
 import { SetupError } from "#platform/setupError"
 import { describeReport, progressPrinter } from "./importReport"
 
-const importers = { catalogue: importCatalogue, stores: importStores, stock: importStock }
+export const importers = { catalogue: importCatalogue, stores: importStores, stock: importStock }
 
 interface Flags {
   dryRun?: boolean

@@ -28,24 +28,29 @@ const knownBySpelling = new Map(
     .reverse(),
 )
 
+// Names that are no category: mere groupings, other shops' types of record, and nothing at all.
 const GROUPINGS = new Set(
   `Apparel & Accessories, Bekleidung & Accessoires, Apparel, Clothing, Clothes, Bekleidung, Kleidung, Fashion, Mode,
-   Bottoms, Unterteile, Home, Startseite, Shop, All, Alle, Products, Produkte, Default Category, Uncategorized, &, `
+   Bottoms, Unterteile, Home, Startseite, Shop, All, Alle, Products, Produkte, Default Category, Uncategorized,
+   Simple, Variable, Variation, Configurable, &, `
     .split(",")
     .map(spellingOf),
 )
 
-const SHORTEST_ENDING = 4
+// Only these may end a compound, or laptops would be tops.
+const COMPOUND_END =
+  /(kleid|(strick|sweat)?jacke|mantel|(bade|strumpf)?hose|rock|(nacht)?hemd|bluse|pullover|pulli|(sweat|polo)?shirt|weste|blazer|sakko|jeans|(hand)?schuh|stiefel|tasche|schal|mutze|socke|gurtel|dress|coat)(e[nrs]?|[ns])?$/
 
-/** The kind that a longer name ends in: `Maxi Dresses`, `Sommerkleider`. */
-function kindOf(name: string) {
-  const lastWord = spellingOf(foldedWords(name).at(-1) ?? "")
-  for (let start = 0; start === 0 || start <= lastWord.length - SHORTEST_ENDING; start++) {
-    const kind = knownBySpelling.get(lastWord.slice(start))
-    if (kind) return kind
-  }
-  return undefined
-}
+const kindOfWord = (word: string) => knownBySpelling.get(spellingOf(word))
+
+// To a German, a Ringelshirt is a T-shirt.
+const kindOfCompound = (word: string) =>
+  knownBySpelling.get(COMPOUND_END.exec(spellingOf(word))?.[0].replace(/^shirt/, "tshirt") ?? "")
+
+const wordsOf = (name: string) => foldedWords(name.replace(/\b(t|polo)[ -](?=shirt)/gi, "$1"))
+
+/** The last of the words that names a kind of garment. */
+const kindIn = (words: string[]) => words.map((word) => kindOfWord(word) ?? kindOfCompound(word)).findLast(Boolean)
 
 const placeOf = (category: Category | undefined): Category[] =>
   category ? [...placeOf(knownBySlug.get(category.parent ?? "")), category] : []
@@ -73,7 +78,8 @@ function descend(above: Category[], name: string): Category[] {
   if (above.some((category) => category.slug === slug)) return above
   if (known) return placeOf(known)
 
-  const parents = above.length > 0 ? above : placeOf(kindOf(name))
+  // `Maxi Dresses` and `Sommerkleider` go below dresses.
+  const parents = above.length > 0 ? above : placeOf(kindIn(wordsOf(name).slice(-1)))
   const parent = parents.at(-1)?.slug ?? null
   return [...parents, { slug, parent, name, nameEn: null, position: knownCategories.length }]
 }
@@ -97,6 +103,10 @@ export function resolveCategoryPath(path: string) {
 /** One slug for all names of a category: `Dresses`, `kleider` and `Damen > Kleider` are `dresses`. */
 export const categorySlug = (nameOrSlug: string) =>
   resolveCategoryPath(nameOrSlug).categories.at(-1)?.slug ?? slugOf(nameOrSlug)
+
+/** The known category that a product's name suggests, from the top down: `Leinenkleid mit Gürtel` is a dress. */
+export const categoriesOfName = (name: string) =>
+  placeOf(kindIn(wordsOf(name.replace(/ (?:mit|aus|für|zum|with|in|for) .*/i, ""))))
 
 /** Adds those of the categories that the shop doesn't have yet. */
 export const saveCategories = (db: Queryable, categories: Category[]) =>

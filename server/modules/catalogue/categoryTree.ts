@@ -19,13 +19,13 @@ const TREE: Entry[] = [
     ["blazers", "Blazer & Sakkos", "Blazers", "Blazer, Sakkos, Sakko, Jacketts, Jackett, Sport coats"],
     ["gilets", "Westen", "Gilets", "Weste, Gilet, Vests, Vest, Waistcoats, Waistcoat"],
   ]],
-  ["trousers", "Hosen", "Trousers", "Hose, Trouser, Pants, Pant, Pants & Shorts, Hosen & Shorts, Chinos, Chino, Leggings"],
+  ["trousers", "Hosen", "Trousers", "Hose, Trouser, Pants, Pant, Pants & Shorts, Hosen & Shorts, Chinos, Chino, Leggings, Joggers, Sweatpants, Hosen & Jeans"],
   ["jeans", "Jeans", "Jeans", "Jean, Jeanshosen, Jeanshose, Denim"],
   ["shorts", "Shorts", "Shorts", "Kurze Hosen, Kurze Hose, Bermudas, Bermuda"],
   ["skirts", "Röcke", "Skirts", "Rock, Skirt"],
   ["jumpsuits", "Jumpsuits", "Jumpsuits", "Jumpsuit, Overalls, Overall, Playsuits, Rompers, Romper, Jumpsuits & Rompers"],
   ["suits", "Anzüge", "Suits", "Anzug, Suit"],
-  ["underwear", "Wäsche", "Underwear", "Unterwäsche, Dessous, Lingerie, Underwear & Socks"],
+  ["underwear", "Wäsche", "Underwear", "Unterwäsche, Dessous, Lingerie, Underwear & Socks, Undergarments, Bras, Bra, Bralette, BHs"],
   ["nightwear", "Nachtwäsche", "Nightwear", "Schlafanzüge, Schlafanzug, Nachthemden, Nachthemd, Pyjamas, Pyjama, Pajamas, Sleepwear, Sleepwear & Loungewear"],
   ["swimwear", "Bademode", "Swimwear", "Badeanzüge, Badeanzug, Badehosen, Badehose, Bikinis, Bikini, Swimsuits, Swimsuit, Swim"],
   ["shoes", "Schuhe", "Shoes", "Schuh, Shoe, Footwear", [
@@ -44,7 +44,7 @@ const TREE: Entry[] = [
     ["gloves", "Handschuhe", "Gloves", "Handschuh, Glove, Gloves & Mittens"],
     ["belts", "Gürtel", "Belts", "Belt"],
     ["socks", "Socken", "Socks", "Socke, Sock, Strümpfe, Strumpfhosen, Strumpfhose, Socken & Strümpfe, Hosiery, Tights"],
-    ["jewellery", "Schmuck", "Jewellery", "Jewelry"],
+    ["jewellery", "Schmuck", "Jewellery", "Jewelry, Earrings, Ohrringe, Necklaces, Necklace, Bracelets, Bracelet, Rings, Ring, Ringe"],
   ]],
 ]
 

@@ -1,7 +1,6 @@
 import type { Queryable } from "#platform/database/database"
+import { LISTED_DIFFERENCES } from "./limits"
 import type { Difference } from "./report"
-
-const LISTED_DIFFERENCES = 100
 
 /**
  * The new values of a table's columns, as SQL expressions. The dry run and the update are both made from them, so they

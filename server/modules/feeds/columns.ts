@@ -33,6 +33,7 @@ const spellingsOf = (header: string) =>
 
 const MAX_HEADER_LENGTH = 200
 const BY_HAND = -1
+const LESS_SURE = 0.5
 
 /** Tells which field a header means. Of two columns for one field, that with the lower rank is the surer. */
 export function headerReader<Field extends string>({ fields, lists = [] }: Layout<Field>, map: ColumnMap) {
@@ -58,7 +59,8 @@ export function headerReader<Field extends string>({ fields, lists = [] }: Layou
     if (byHand.has(spelling)) return byHand.get(spelling)
     const unnumbered = meanings.get(spelling.replace(/\d+/, ""))
     if (unnumbered && lists.includes(unnumbered.field)) return unnumbered
-    return [spelling, ...others].map((one) => meanings.get(one)).find(Boolean)
+    const likely = others.map((one) => meanings.get(one)).find(Boolean)
+    return meanings.get(spelling) ?? (likely && { ...likely, rank: likely.rank + LESS_SURE })
   }
 }
 

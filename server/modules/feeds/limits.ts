@@ -7,5 +7,7 @@ export const MAX_QUANTITY = 1_000_000_000
 /** The header is looked for in so many rows. */
 export const HEAD_ROWS = 50
 
-/** A report counts all refused rows, and lists so many. */
-export const MAX_LISTED_REFUSALS = 100_000
+// A report counts everything, and lists so many refused rows, warnings of a kind, and changed rows of a kind.
+export const LISTED_REFUSALS = 100_000
+export const LISTED_WARNINGS = 100
+export const LISTED_DIFFERENCES = 100

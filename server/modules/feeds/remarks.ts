@@ -1,11 +1,9 @@
 import type { Language } from "@zwirn/contract/language"
 import type { Queryable } from "#platform/database/database"
 import type { Cause } from "./causes"
-import { MAX_LISTED_REFUSALS } from "./limits"
+import { LISTED_REFUSALS, LISTED_WARNINGS } from "./limits"
 import type { Remark } from "./report"
 import type { Table } from "./table"
-
-const LISTED_WARNINGS = 100
 
 /** Made from the `detail` that the query gives for the row. */
 type CauseOf = (detail: string) => Cause
@@ -25,7 +23,7 @@ export class Remarks<Field extends string> {
 
   /** Without a field, the remark is about the row's end. */
   refuse(row: number, field: Field | undefined, cause: Cause) {
-    if (this.refusedCount++ < MAX_LISTED_REFUSALS) this.refused.push(this.remark(row, field, cause))
+    if (this.refusedCount++ < LISTED_REFUSALS) this.refused.push(this.remark(row, field, cause))
   }
 
   warn(row: number, field: Field, cause: Cause) {
@@ -34,7 +32,7 @@ export class Remarks<Field extends string> {
 
   /** Refuses the rows that a statement gives, as `row`, `field` and `detail`. */
   async refuseAll(statement: string, causeOf: CauseOf) {
-    const { listed, further } = await this.find(statement, MAX_LISTED_REFUSALS)
+    const { listed, further } = await this.find(statement, LISTED_REFUSALS)
     for (const { row, field, detail } of listed) this.refuse(row, field, causeOf(detail))
     this.refusedCount += further
   }

@@ -44,10 +44,13 @@ export async function stage<Field extends string, Column extends string>(
         }
         const row = new Row(line, table.placement, remarks)
         const values = row.attempt(() => read(row))
-        if (values) text += `${line.row}\t${columns.map((column) => copyText(values[column])).join("\t")}\n`
+        if (!values) continue
+        text += line.row
+        for (const column of columns) text += `\t${copyText(values[column])}`
+        text += "\n"
       }
       onProgress({ step: "reading", done: (done += batch.length) })
-      if (text) yield text
+      if (text) yield Buffer.from(text)
     }
   }
   await pipeline(copyLines, tx.client.query(copyFrom("COPY staged FROM STDIN")))
@@ -62,8 +65,8 @@ export async function keep(tx: Queryable, name: string, query: string, values?: 
   return count
 }
 
-export const countRows = async (tx: Queryable, source: string) =>
-  (await tx.one<{ count: number }>(`SELECT count(*) FROM ${source}`)).count
+export const countRows = async (tx: Queryable, source: string, values?: unknown[]) =>
+  (await tx.one<{ count: number }>(`SELECT count(*) FROM ${source}`, values)).count
 
 /** A query's rows, a few at a time. Between batches, the transaction is free for other statements. */
 export async function* inBatches<Result extends object>(tx: Transaction, query: string, size: number) {

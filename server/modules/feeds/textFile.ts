@@ -1,4 +1,4 @@
-import { createReadStream } from "node:fs"
+import { createReadStream, type ReadStream } from "node:fs"
 import { pipeline } from "node:stream"
 import { buffer } from "node:stream/consumers"
 import { CsvError, parse, type Options } from "csv-parse"
@@ -47,38 +47,61 @@ async function survey(path: string) {
     if (rows > MAX_ROWS) throw fileTooLarge()
   }
   decode()
-  return { endsInLineBreak: /[\r\n]/.test(text.slice(-1)) }
+  return { hasQuotes: quotes > 0, endsInLineBreak: /[\r\n]/.test(text.slice(-1)) }
 }
 
 /** An opening quote without its partner runs on to the next quote in the file, and takes the rows between with it. */
 const swallowsRows = (cells: string[], width: number, separator: string) =>
   cells.length !== width && cells.some((cell) => cell.includes("\n") && occurrences(cell, separator) >= width / 2)
 
-async function* readLines(path: string, separator: string, first: Line, start: number, endsInLineBreak: boolean) {
+async function* quotedRecords(input: ReadStream, separator: string, first: Line) {
   // The parser passes on a failure of either stream.
-  const parser = pipeline(createReadStream(path, { start }), parse(dialect(separator)), () => undefined)
+  const parser = pipeline(input, parse(dialect(separator)), () => undefined)
   const next = () => parser.read() as string[] | null
   let row = first.row
-  let batch: Line[] = []
   try {
     for await (const record of parser as AsyncIterable<string[]>) {
-      yield batch
-      batch = []
-      for (let cells: string[] | null = record; cells; cells = next()) {
+      const records: string[][] = []
+      for (let cells: string[] | null = record; cells; cells = next(), row++) {
         if (swallowsRows(cells, first.cells.length, separator)) throw unclosedQuote(row)
-        batch.push({ row: row++, cells })
+        records.push(cells)
       }
+      yield records
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error
     throw (error.code === "CSV_MAX_RECORD_SIZE" ? rowTooLong : unclosedQuote)(first.row + parser.info.records)
   }
-  yield batch.map((line) => ({ ...line, unfinished: line.row === row - 1 && !endsInLineBreak }))
+}
+
+/** Most stock feeds hold no quote at all, and are split in a fifth of the time that parsing takes. */
+async function* plainRecords(input: ReadStream, separator: string, first: Line) {
+  let row = first.row
+  let rest = ""
+  for await (const text of input.setEncoding("utf8") as AsyncIterable<string>) {
+    const lines = (rest + text).split(/\r?\n|\r(?!$)/)
+    rest = lines.pop() ?? ""
+    row += lines.length
+    if (rest.length > MAX_ROW_BYTES) throw rowTooLong(row)
+    if (lines.length > 0) yield lines.map((line) => line.split(separator))
+  }
+  if (rest) yield [rest.split(separator)]
+}
+
+async function* numbered(records: AsyncIterable<string[][]>, firstRow: number, endsInLineBreak: boolean) {
+  let row = firstRow
+  let held: Line[] = []
+  for await (const batch of records) {
+    yield held
+    held = batch.map((cells) => ({ row: row++, cells }))
+  }
+  yield held.map((line) => ({ ...line, unfinished: line.row === row - 1 && !endsInLineBreak }))
 }
 
 /** The file as it reads with each of the usual separators. */
 export async function textSheets(path: string): Promise<Sheet[]> {
-  const { endsInLineBreak } = await survey(path)
+  const { hasQuotes, endsInLineBreak } = await survey(path)
+  const readRecords = hasQuotes ? quotedRecords : plainRecords
   const headBytes = await buffer(createReadStream(path, { end: HEAD_BYTES }))
 
   return SEPARATORS.map((separator) => {
@@ -96,7 +119,10 @@ export async function textSheets(path: string): Promise<Sheet[]> {
     return {
       name: null,
       head,
-      linesFrom: (first) => readLines(path, separator, first, starts[first.row - 1] ?? 0, endsInLineBreak),
+      linesFrom(first) {
+        const input = createReadStream(path, { start: starts[first.row - 1] })
+        return numbered(readRecords(input, separator, first), first.row, endsInLineBreak)
+      },
     }
   })
 }

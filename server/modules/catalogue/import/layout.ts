@@ -50,7 +50,7 @@ const fields = {
   option2_value: "option2, attribute 2 values, variationswertname 2",
   option3_name: "attribute 3 name, variationsname 3",
   option3_value: "option3, attribute 3 values, variationswertname 3",
-  price: `variant price, preis, regular price, verkaufspreis, vk, vk preis, bruttopreis, normalpreis, regulärer preis,
+  price: `variant price, price, preis, regular price, verkaufspreis, vk, vk preis, bruttopreis, normalpreis, regulärer preis,
     selling price, retail price, unit price, einzelpreis, ladenpreis, endpreis`,
   sale_price: `angebotspreis, aktionspreis, sonderpreis, sonderangebotspreis, sale preis, reduzierter preis,
     special price, reduced price, discounted price, discount price`,

@@ -9,7 +9,7 @@ const NO_BRAND = "Ohne Marke"
 
 const PLANNED = `
   SELECT first.row, first.product_id AS id, p.id IS NULL AS is_new, g.group_key, g.name, g.name_en, g.description,
-         g.description_en, g.exclusive, g.category_path, g.fit, g.material, g.maker_contact, g.withdrawn,
+         g.description_en, g.exclusive, g.category_path, g.suggested_path, g.fit, g.material, g.maker_contact, g.withdrawn,
          coalesce(g.brand_key, b.key, $1) AS brand_key, coalesce(g.brand, b.name, $2) AS brand,
          coalesce(g.departments, nullif(p.departments, '{}'), $3) AS departments
   FROM (SELECT DISTINCT ON (product_id) product_id, group_key, min(row) AS row
@@ -28,7 +28,7 @@ const INSERT = `
   INSERT INTO products (id, group_key, brand_id, name, name_en, description, description_en, departments, category_path,
                         fit, material, maker_contact, withdrawn, created_at)
   SELECT r.id, group_key, b.id, coalesce(r.name, name_en), name_en, description, description_en, departments,
-         coalesce(category_path, '{}'), fit, material, maker_contact, coalesce(withdrawn, false), $1
+         coalesce(category_path, suggested_path, '{}'), fit, material, maker_contact, coalesce(withdrawn, false), $1
   FROM planned_products r JOIN planned_brands b ON b.key = r.brand_key
   WHERE r.is_new ORDER BY r.row DESC`
 

@@ -17,7 +17,7 @@ const SET_SHELF = `
   SELECT colourway_id FROM counted WHERE flipped`
 
 /**
- * Plans the warehouse's count. `counts` is a table with `row`, `variant_id`, `quantity` and `is_exact`; a refused
+ * Plans the warehouse's count. `counts` is a table with `row`, `variant_number`, `quantity` and `is_exact`; a refused
  * row has no quantity.
  */
 export async function planShelf(tx: Transaction, counts: string, full: boolean) {
@@ -25,10 +25,10 @@ export async function planShelf(tx: Transaction, counts: string, full: boolean) 
     tx,
     "changed_shelves",
     `SELECT r.row, v.id AS variant_id, v.colourway_id, r.quantity, r.is_exact
-     FROM ${counts} r JOIN variants v ON v.id = r.variant_id WHERE r.quantity IS NOT NULL AND ${shelf.differ}
+     FROM ${counts} r JOIN variants v ON v.number = r.variant_number WHERE r.quantity IS NOT NULL AND ${shelf.differ}
      UNION ALL
      SELECT NULL, id, colourway_id, 0, true FROM variants v
-     WHERE $1 AND shelf_stock > 0 AND NOT EXISTS (SELECT FROM ${counts} WHERE variant_id = v.id)`,
+     WHERE $1 AND shelf_stock > 0 AND NOT EXISTS (SELECT FROM ${counts} WHERE variant_number = v.number)`,
     [full],
   )
   const changed = await countRows(tx, "changed_shelves WHERE row IS NOT NULL")

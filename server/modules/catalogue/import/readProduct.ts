@@ -3,7 +3,7 @@ import { fitKey } from "@zwirn/contract/catalogue/fits"
 import { foldedWords } from "@zwirn/contract/fold"
 import { line, oneOf, paragraphs, remembering, yesOrNo } from "#modules/feeds/cells"
 import { brandKey } from "../brandKey"
-import { resolveCategoryPath } from "../categories"
+import { categoriesOfName, resolveCategoryPath } from "../categories"
 import { knownCategories } from "../categoryTree"
 import { departmentsIn, isDepartmentWord } from "../departmentWords"
 import { plainText, withoutEntities } from "./html"
@@ -93,6 +93,7 @@ export function readProduct(row: CatalogueRow, options: Options) {
   const brandName = row.read("brand", brand)
   const fit = row.read("fit", line(100)) ?? row.read("size_type", line(100))
   const { categories, departments } = readPlace(row)
+  const suggested = name && !categories ? categoriesOfName(name) : undefined
 
   const facts = {
     name,
@@ -105,9 +106,10 @@ export function readProduct(row: CatalogueRow, options: Options) {
     exclusive: row.readKnown("exclusive", yesOrNo)[0],
     departments: readDepartments(row, departments),
     category_path: categories?.map(({ slug }) => slug),
+    suggested_path: suggested?.map(({ slug }) => slug),
     fit: fit && fitKey(fit),
     material: row.read("material", paragraphs(2000)),
     maker_contact: row.read("maker_contact", paragraphs(2000)),
   }
-  return { facts, categories: categories ?? [] }
+  return { facts, categories: categories ?? suggested ?? [] }
 }

@@ -25,6 +25,8 @@ export const FACTS = {
   exclusive: "boolean",
   departments: "text[]",
   category_path: "text[]",
+  /** For a new product without a category. */
+  suggested_path: "text[]",
   fit: "text",
   material: "text",
   maker_contact: "text",

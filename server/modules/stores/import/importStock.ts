@@ -1,43 +1,45 @@
 import { planShelf } from "#modules/catalogue/import/planShelf"
-import { assignments } from "#modules/feeds/assignments"
 import { looseSpelling, type ColumnMap } from "#modules/feeds/columns"
+import { LISTED_DIFFERENCES } from "#modules/feeds/limits"
+import type { Difference } from "#modules/feeds/report"
 import { runImport, type Feed, type ImportOptions, type Plan } from "#modules/feeds/runImport"
 import { countRows } from "#modules/feeds/staging"
 import type { Database } from "#platform/database/database"
 import { perhapsStoreColumn } from "./causes"
-import { stageCounts, stockLayout, type StockField } from "./stageCounts"
+import { stageCounts, stockLayout, type CountTotals, type StockField } from "./stageCounts"
 
-const ACCEPTED = "(SELECT * FROM counts WHERE quantity IS NOT NULL) r"
 const SAME_ENTRY = "s.variant_number = r.variant_number AND s.store_number = r.store_number"
-const IS_LEFT_OUT = `s.store_number IN (SELECT store_number FROM ${ACCEPTED}) AND NOT EXISTS (SELECT FROM counts r WHERE ${SAME_ENTRY})`
+const LEFT_OUT = `store_stock s WHERE store_number = ANY ($1) AND NOT EXISTS (SELECT FROM counts r WHERE ${SAME_ENTRY})`
 
-const count = assignments("s", { quantity: "r.quantity" })
+const DIFFERENCES = `
+  SELECT row, store.code || ' ' || v.ean AS item, 'quantity' AS field, before::text, quantity::text AS after
+  FROM (SELECT * FROM counts WHERE quantity <> before ORDER BY row LIMIT ${LISTED_DIFFERENCES}) AS changed
+  JOIN stores store ON store.number = store_number
+  JOIN variants v ON v.number = variant_number
+  ORDER BY row`
 
-async function planStoreStock({ tx, now, full }: Feed<StockField>) {
-  const { added, changed } = await tx.one<{ added: number; changed: number }>(
-    `SELECT count(*) - count(s.quantity) AS added, count(*) FILTER (WHERE s.quantity <> r.quantity) AS changed
-     FROM ${ACCEPTED} LEFT JOIN store_stock s ON ${SAME_ENTRY}`,
-  )
-  const removed = full ? await countRows(tx, `store_stock s WHERE quantity > 0 AND ${IS_LEFT_OUT}`) : 0
-  const item = `(SELECT code FROM stores WHERE number = r.store_number) || ' ' || (SELECT ean FROM variants WHERE id = r.variant_id)`
+const UPDATE = `
+  UPDATE store_stock s SET quantity = r.quantity, updated_at = $1
+  FROM counts r WHERE ${SAME_ENTRY} AND r.quantity IS NOT NULL AND before IS NOT NULL`
 
+const INSERT = `
+  INSERT INTO store_stock (variant_number, store_number, quantity, updated_at)
+  SELECT variant_number, store_number, quantity, $1 FROM counts WHERE quantity IS NOT NULL AND before IS NULL`
+
+async function planStoreStock(
+  { tx, now, full }: Feed<StockField>,
+  { accepted, added, changed, storeNumbers }: CountTotals,
+) {
+  const removed = full ? await countRows(tx, `${LEFT_OUT} AND quantity > 0`, [storeNumbers]) : 0
   return {
     changes: { stock: { added, changed, removed } },
-    differences:
-      changed > 0
-        ? await count.list(tx, `${ACCEPTED} JOIN store_stock s ON ${SAME_ENTRY} AND ${count.differ}`, item)
-        : [],
+    differences: changed > 0 ? await tx.all<Difference>(DIFFERENCES) : [],
 
     async apply() {
-      if (full) await tx.run(`DELETE FROM store_stock s WHERE ${IS_LEFT_OUT}`)
-      await tx.run(
-        `MERGE INTO store_stock s USING ${ACCEPTED} ON ${SAME_ENTRY}
-         WHEN MATCHED THEN UPDATE SET ${count.set}, updated_at = $1
-         WHEN NOT MATCHED THEN INSERT (variant_number, store_number, quantity, updated_at)
-                               VALUES (r.variant_number, r.store_number, r.quantity, $1)`,
-        [now],
-      )
-      await tx.run(`UPDATE stores SET last_feed_at = $1 WHERE number IN (SELECT store_number FROM ${ACCEPTED})`, [now])
+      if (full) await tx.run(`DELETE FROM ${LEFT_OUT}`, [storeNumbers])
+      if (added < accepted) await tx.run(UPDATE, [now])
+      if (added > 0) await tx.run(INSERT, [now])
+      await tx.run("UPDATE stores SET last_feed_at = $2 WHERE number = ANY ($1)", [storeNumbers, now])
     },
   }
 }
@@ -56,9 +58,9 @@ function checkIsWarehouse({ table }: Feed<StockField>, map: ColumnMap) {
 async function planStock(feed: Feed<StockField>, map: ColumnMap = {}): Promise<Plan> {
   const isWarehouse = !feed.table.placement.store_code
   if (isWarehouse) checkIsWarehouse(feed, map)
-  await stageCounts(feed)
-  const plan = isWarehouse ? await planShelf(feed.tx, "counts", feed.full) : await planStoreStock(feed)
-  return { accepted: await countRows(feed.tx, ACCEPTED), ...plan }
+  const totals = await stageCounts(feed)
+  const plan = isWarehouse ? await planShelf(feed.tx, "counts", feed.full) : await planStoreStock(feed, totals)
+  return { accepted: totals.accepted, ...plan }
 }
 
 /** Sets the stock of stores or, from a file without a store column, of the warehouse. It never changes a price. */

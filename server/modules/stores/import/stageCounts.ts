@@ -12,6 +12,8 @@ import type { Queryable } from "#platform/database/database"
 import { ambiguousSku, unknownStore, unknownVariant } from "./causes"
 import { STORE_CODE_HEADERS, storeCode } from "./storeCode"
 
+const WAREHOUSE = 0
+
 const fields = {
   ...stockFields,
   store_code: `${STORE_CODE_HEADERS}, store, filiale, branch, location, standort, store name, filialname`,
@@ -55,51 +57,72 @@ function readCount(row: Row<StockField>) {
   return { pieces: LEAST_PIECES[status], isExact: status === "none" }
 }
 
+const SKUS = `
+  SELECT sku, CASE WHEN count(*) = 1 THEN min(number) END AS number
+  FROM variants WHERE $1 AND sku IN (SELECT sku FROM staged) GROUP BY sku`
+
+const withVariants = (rows: string) => `
+  (SELECT s.*, coalesce(by_ean.number, by_sku.number) AS variant_number, by_sku.sku IS NOT NULL AS has_known_sku
+   FROM ${rows} s LEFT JOIN variants by_ean USING (ean) LEFT JOIN skus by_sku ON by_sku.sku = s.sku) AS found`
+
 // In the order of store_stock's key, in which it is quickest to write.
 const COUNTS = `
-  SELECT row, store_number, variant_number, variant_id, is_exact, unknown, namesakes,
-         CASE WHEN first = row AND unknown IS NULL THEN quantity END AS quantity,
-         CASE WHEN first < row AND unknown IS NULL AND quantity IS NOT NULL THEN first END AS repeats
-  FROM (SELECT *, min(row) FILTER (WHERE quantity IS NOT NULL) OVER (PARTITION BY variant_number::bigint << 32 | store_number) AS first
-        FROM (SELECT row, store_number, quantity, is_exact, by_sku.namesakes,
-                     coalesce(by_ean.number, by_sku.number) AS variant_number, coalesce(by_ean.id, by_sku.id) AS variant_id,
-                     CASE WHEN coalesce(by_ean.id, by_sku.id) IS NULL AND quantity IS NOT NULL THEN coalesce(s.ean, s.sku) END AS unknown
-              FROM staged s
-              LEFT JOIN variants by_ean USING (ean)
-              LEFT JOIN skus by_sku ON by_sku.sku = s.sku) AS found) AS ranked`
+  SELECT firsts.*, s.quantity AS before
+  FROM (SELECT DISTINCT ON (variant_number, store_number) variant_number, store_number, row, quantity, is_exact
+        FROM ${withVariants("staged")} WHERE variant_number IS NOT NULL
+        ORDER BY variant_number, store_number, quantity IS NULL, row) AS firsts
+  LEFT JOIN store_stock s USING (variant_number, store_number)`
 
-const SKUS = `
-  SELECT sku, count(*)::integer AS namesakes, CASE WHEN count(*) = 1 THEN min(number) END AS number,
-         CASE WHEN count(*) = 1 THEN first_given(id) END AS id
-  FROM variants WHERE sku IN (SELECT sku FROM staged WHERE $1) GROUP BY sku`
+export interface CountTotals {
+  accepted: number
+  added: number
+  changed: number
+  storeNumbers: number[]
+}
+
+const TOTALS = `
+  SELECT coalesce(sum(accepted), 0)::integer AS accepted, coalesce(sum(accepted - known), 0)::integer AS added,
+         coalesce(sum(changed), 0)::integer AS changed, coalesce(array_agg(store_number), '{}') AS "storeNumbers"
+  FROM (SELECT store_number, count(*) AS accepted, count(before) AS known,
+               count(*) FILTER (WHERE quantity <> before) AS changed
+        FROM counts WHERE quantity IS NOT NULL GROUP BY store_number) AS by_store`
+
+const LEFT_OVER = `
+  SELECT found.*, counts.row AS first
+  FROM ${withVariants("(SELECT * FROM staged s WHERE quantity IS NOT NULL AND NOT EXISTS (SELECT FROM counts WHERE row = s.row))")}
+  LEFT JOIN counts USING (variant_number, store_number)`
+
+async function refuseLeftOver({ tx, table, remarks }: Feed<StockField>) {
+  await keep(tx, "left_over", LEFT_OVER)
+  const field = table.placement.gtin ? "CASE WHEN ean IS NULL THEN 'sku' ELSE 'gtin' END" : "'sku'"
+  await remarks.refuseAll(`SELECT row, ${field}, first FROM left_over WHERE first IS NOT NULL`, repeatsRow)
+  await remarks.refuseAll("SELECT row, 'sku', sku FROM left_over WHERE first IS NULL AND has_known_sku", ambiguousSku)
+  await remarks.refuseAll(
+    `SELECT row, ${field}, coalesce(ean, sku) FROM left_over WHERE first IS NULL AND NOT has_known_sku`,
+    unknownVariant,
+  )
+}
 
 /**
- * Reads the file into `counts`, with a row's variant and store. The warehouse is store 0. A refused row stays, without
- * a quantity, so that a full feed leaves its stock alone.
+ * Reads the file into `counts`: a row for each variant and store, with the quantity that the store had `before`. A
+ * refused row stays, without a quantity, so that a full feed leaves its stock alone.
  */
 export async function stageCounts(feed: Feed<StockField>) {
-  const { tx, table, remarks } = feed
+  const { tx, table } = feed
   const findStore = await storeFinder(tx)
   const columns = { store_number: "integer", quantity: "integer", is_exact: "boolean", ean: "text", sku: "text" }
+  let readable = 0
   await stage(feed, columns, (row) => {
-    const store = row.hasColumn("store_code") ? row.require("store_code", findStore) : 0
+    const store = row.hasColumn("store_code") ? row.require("store_code", findStore) : WAREHOUSE
     const { ean, sku } = readVariant(row)
     const count = row.attempt(() => readCount(row))
+    if (count) readable++
     return { store_number: store, quantity: count?.pieces, is_exact: count?.isExact, ean, sku }
   })
 
   await keep(tx, "skus", SKUS, [table.placement.sku !== undefined])
   await keep(tx, "counts", COUNTS)
-  await keep(tx, "faulty", "SELECT * FROM counts WHERE unknown IS NOT NULL OR repeats IS NOT NULL")
-
-  const field = table.placement.gtin ? "'gtin'" : "'sku'"
-  await remarks.refuseAll(
-    `SELECT row, ${field}, unknown FROM faulty WHERE unknown IS NOT NULL AND namesakes IS NULL`,
-    unknownVariant,
-  )
-  await remarks.refuseAll(
-    "SELECT row, 'sku', unknown FROM faulty WHERE unknown IS NOT NULL AND namesakes > 1",
-    ambiguousSku,
-  )
-  await remarks.refuseAll(`SELECT row, ${field}, repeats FROM faulty WHERE repeats IS NOT NULL`, repeatsRow)
+  const totals = await tx.one<CountTotals>(TOTALS)
+  if (totals.accepted < readable) await refuseLeftOver(feed)
+  return totals
 }
