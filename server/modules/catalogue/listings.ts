@@ -1,14 +1,18 @@
-import { indexProducts, type SearchableProduct } from "#modules/search/indexing"
+import { buildIndexEntries, saveIndexEntries, type SearchableProduct } from "#modules/search/indexing"
 import type { Transaction } from "#platform/database/database"
+import { knownCategories } from "./categoryTree"
+
+const KINDS = knownCategories.map(({ slug }) => slug)
 
 // Rows go in by category and department, so that a list finds its rows on few pages.
 const INSERT_LEVELS = `
   INSERT INTO listings (colourway_id, price_level, only_level, guest_pays, member_pays, reference_price, sizes,
-                        variant_numbers, department, first_department, top_category, category_path, category,
-                        product_id, brand_key, fit, name, name_en, colour_family, colour, image)
+                        variant_numbers, department, first_department, kind, category_path, category,
+                        product_id, brand_key, brand, fit, name, name_en, colour_family, colour, image)
   SELECT c.id, level.*, department, department = p.departments[1],
-         p.category_path[1], p.category_path, p.category_path[cardinality(p.category_path)] COLLATE "C" AS category,
-         p.id, b.key, p.fit, p.name, p.name_en, c.colour_family, c.colour, c.images[1]
+         p.category_path[CASE WHEN p.category_path[2] = ANY ($2) THEN 2 ELSE 1 END],
+         p.category_path, p.category_path[cardinality(p.category_path)] COLLATE "C" AS category,
+         p.id, b.key, b.name, p.fit, p.name, p.name_en, c.colour_family, c.colour, c.images[1]
   FROM colourways c
   JOIN products p ON p.id = c.product_id AND p.active
   JOIN brands b ON b.id = p.brand_id
@@ -49,9 +53,14 @@ const SLICE = 5000
  */
 export async function refreshListings(tx: Transaction, colourwayIds: number[]) {
   for (let start = 0; start < colourwayIds.length; start += SLICE) {
-    const slice = [colourwayIds.slice(start, start + SLICE)]
-    await tx.run("DELETE FROM listings WHERE colourway_id = ANY ($1)", slice)
-    await tx.run(INSERT_LEVELS, slice)
-    await indexProducts(tx, await tx.all<SearchableProduct>(CHANGED_TEXTS, slice))
+    const slice = colourwayIds.slice(start, start + SLICE)
+    const changed = await tx.all<SearchableProduct>(CHANGED_TEXTS, [slice])
+    await tx.run("DELETE FROM listings WHERE colourway_id = ANY ($1)", [slice])
+    // The words are worked out here while the database writes.
+    const [, entries] = await Promise.all([
+      tx.run(INSERT_LEVELS, [slice, KINDS]),
+      Promise.resolve(changed).then(buildIndexEntries),
+    ])
+    await saveIndexEntries(tx, entries)
   }
 }

@@ -1,6 +1,7 @@
 import type { Department } from "@zwirn/contract/catalogue/department"
 import type { OutfitCard, OutfitPiece } from "@zwirn/contract/inspiration/routes"
 import { COLOURWAY_JSON, presentColourway, type StoredColourway } from "#modules/catalogue/colourways"
+import type { Visit } from "#modules/selections/visit"
 import type { Context } from "#platform/context"
 import { prepared, type Queryable } from "#platform/database/database"
 import { notFound } from "#platform/http/refusal"
@@ -35,25 +36,27 @@ export async function insertOutfit(db: Queryable, outfit: NewOutfit) {
   return id
 }
 
-const COLUMNS = "o.id, in_language($1, o.title, o.title_en) AS title, o.image"
+const columns = (language: string) => `o.id, in_language(${language}, o.title, o.title_en) AS title, o.image`
 
-function cardsWhere<Value>(condition: string) {
-  const statement = prepared(`
-    SELECT ${COLUMNS}, (SELECT count(*) FROM outfit_pieces WHERE outfit_id = o.id) AS "pieceCount"
-    FROM outfits o WHERE o.published_at <= $2 AND ${condition}
-    ORDER BY o.published_at DESC, o.id LIMIT ${MAX_CARDS}`)
-  return ({ db, clock }: Context, value: Value, { language }: Audience) =>
-    db.all<OutfitCard>(statement, [language, clock.now(), value])
-}
+const cardsWhere = (condition: string, { language, now }: Pick<Visit, "language" | "now">) => `
+  SELECT ${columns(language)}, (SELECT count(*) FROM outfit_pieces WHERE outfit_id = o.id) AS "pieceCount"
+  FROM outfits o WHERE o.published_at <= ${now} AND ${condition}
+  ORDER BY o.published_at DESC, o.id LIMIT ${MAX_CARDS}`
 
-export const listOutfits = cardsWhere<Department>("o.department = $3")
+export const latestOutfits = (visit: Visit) => cardsWhere(`o.department = ${visit.department}`, visit)
 
-export const listOutfitsWithProduct = cardsWhere<string>(
-  "o.id IN (SELECT outfit_id FROM outfit_pieces JOIN colourways c ON c.id = colourway_id WHERE c.product_id = $3)",
+const WITH_PRODUCT = prepared(
+  cardsWhere(
+    "o.id IN (SELECT outfit_id FROM outfit_pieces JOIN colourways c ON c.id = colourway_id WHERE c.product_id = $3)",
+    { language: "$1", now: "$2" },
+  ),
 )
 
+export const listOutfitsWithProduct = ({ db, clock }: Context, productId: string, { language }: Audience) =>
+  db.all<OutfitCard>(WITH_PRODUCT, [language, clock.now(), productId])
+
 const OUTFIT = prepared(`
-  SELECT ${COLUMNS}, to_json(ARRAY(
+  SELECT ${columns("$1")}, to_json(ARRAY(
     SELECT json_build_object('productId', p.id, 'name', in_language($1, p.name, p.name_en), 'brand', b.name,
                              'material', p.material, 'colourway', ${COLOURWAY_JSON})
     FROM outfit_pieces piece

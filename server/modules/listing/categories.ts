@@ -1,6 +1,7 @@
 import type { Department } from "@zwirn/contract/catalogue/department"
 import type { Language } from "@zwirn/contract/language"
 import type { Category } from "@zwirn/contract/listing/routes"
+import type { Visit } from "#modules/selections/visit"
 import { prepared, type Queryable } from "#platform/database/database"
 
 interface Shelf {
@@ -11,12 +12,16 @@ interface Shelf {
   images: string[] | null
 }
 
+/** The newest pieces that lie directly in the category `c`, those with a picture first. */
+const newestPieces = (department: string, count: number) => `
+  SELECT category_path, image FROM listings WHERE category = c.slug AND department = ${department}
+  ORDER BY image IS NOT NULL DESC, colourway_id DESC LIMIT ${count}`
+
 const SHELVES = prepared(`
   SELECT c.slug, in_language($2, c.name, c.name_en) AS name, shelf.*
   FROM categories c, LATERAL (
     SELECT to_json(min(category_path)) AS path, json_agg(image) FILTER (WHERE image IS NOT NULL) AS images
-    FROM (SELECT category_path, image FROM listings WHERE category = c.slug AND department = $1
-          ORDER BY image IS NOT NULL DESC, colourway_id DESC LIMIT 4) newest) shelf
+    FROM (${newestPieces("$1", 6)}) newest) shelf
   ORDER BY c.position, c.slug`)
 
 /** The categories with something to buy, each with the picture of one of its newest pieces. */
@@ -29,14 +34,28 @@ export async function listCategories(db: Queryable, department: Department, lang
     const path = within[0]?.path
     if (!path) return []
 
-    const borrowed = within.flatMap((shelf) => shelf.images ?? [])
-    // Neighbours are often one product in several colours, so the last picture differs most from those shown.
-    const image =
-      images?.[0] ??
-      within[0]?.images?.findLast((one) => !shown.has(one)) ??
-      borrowed.find((one) => !shown.has(one)) ??
-      borrowed[0]
+    // Neighbours are often one product in several colours, so a child's last picture differs most from its first.
+    const borrowed = within.flatMap((shelf) => shelf.images?.toReversed() ?? [])
+    const image = images?.[0] ?? borrowed.find((one) => !shown.has(one)) ?? borrowed[0]
     shown.add(image)
     return { slug, name, parent: path[path.indexOf(slug) - 1] ?? null, image: image ?? null }
   })
 }
+
+export const topCategories = ({ language, department }: Visit) => `
+  SELECT DISTINCT ON (top.position, top.slug)
+         top.slug, in_language(${language}, top.name, top.name_en) AS name, NULL AS parent, newest.image
+  FROM categories c, LATERAL (${newestPieces(department, 1)}) newest, categories top
+  WHERE top.slug = newest.category_path[1]
+  ORDER BY top.position, top.slug, newest.image IS NULL, c.position`
+
+const IN_EACH_DEPARTMENT = prepared(`
+  SELECT slug, in_language($2, name, name_en) AS name, asked AS department
+  FROM (SELECT DISTINCT asked, unnest(newest.category_path) AS slug
+        FROM categories c, unnest($1::text[]) asked, LATERAL (${newestPieces("asked", 1)}) newest) stocked
+  JOIN categories USING (slug)
+  ORDER BY position, slug, array_position($1, asked)`)
+
+/** A category comes once for each of the departments in which it has something to buy. */
+export const listCategoriesAcross = (db: Queryable, departments: readonly Department[], language: Language) =>
+  db.all<{ slug: string; name: string; department: Department }>(IN_EACH_DEPARTMENT, [departments, language])

@@ -24,24 +24,23 @@ export type Condition = string | undefined
 
 export const allOf = (conditions: Condition[]) => conditions.filter(Boolean).join(" AND ") || "true"
 
-const topCategories = new Map(knownCategories.map(({ slug, parent }) => [slug, parent ?? slug]))
-
-function inCategory(slug: string, bind: Bind) {
-  const top = topCategories.get(slug)
-  return allOf([top && `top_category = ${bind(top)}`, top === slug ? undefined : `category_path @> ${bind([slug])}`])
-}
-
 function oneOf(column: string, values: string[] | undefined, bind: Bind) {
   return values?.length ? `${column} IN (${values.map(bind).join(", ")})` : undefined
 }
 
+function inCategory(slug: string, bind: Bind) {
+  const kinds = knownCategories.filter((known) => known.slug === slug || known.parent === slug).map((kind) => kind.slug)
+  return oneOf("kind", kinds, bind) ?? `category_path @> ${bind([slug])}`
+}
+
+// As an array, the matches come from the text index in one go. In a join, the planner would try document after document.
+const withTerms = (terms: string, bind: Bind) =>
+  `colourway_id = ANY (ARRAY(SELECT colourway_id FROM search_documents WHERE terms @@ ${bind(terms)}::tsquery))`
+
 /** The conditions that all sizes of a colourway meet alike. */
 export const tileConditions = (filter: Criteria, bind: Bind) => ({
   category: filter.category && inCategory(categorySlug(filter.category), bind),
-  text:
-    filter.terms === undefined
-      ? undefined
-      : `colourway_id IN (SELECT colourway_id FROM search_documents WHERE terms @@ ${bind(filter.terms)}::tsquery)`,
+  text: filter.terms && withTerms(filter.terms, bind),
   colourway: filter.colourwayId === undefined ? undefined : `colourway_id = ${bind(filter.colourwayId)}`,
   brand: oneOf("brand_key", filter.brand?.map(brandKey), bind),
   colour: oneOf("colour_family", filter.colour, bind),
@@ -84,13 +83,13 @@ export function sizesInStore(filters: Criteria[], bind: Bind) {
   return `SELECT size FROM unnest(sizes, variant_numbers) offered (size, number) WHERE ${allOf(stores.map(onShelf))}`
 }
 
-/** One and the same variant has an accepted size and is in the chosen store. */
-export function variantCondition(filters: Criteria[], bind: Bind) {
+export function sizeCondition(filters: Criteria[], bind: Bind): Condition {
   const accepted = acceptedSizes(filters)
-  const sizes = accepted && `${bind(accepted)}::text[]`
-  const inStore = sizesInStore(filters, bind)
-  return allOf([
-    sizes && `sizes && ${sizes}`,
-    inStore && `EXISTS (${allOf([inStore, sizes && `size = ANY (${sizes})`])})`,
-  ])
+  return accepted && `sizes && ${bind(accepted)}`
+}
+
+/** One and the same variant has an accepted size and is in the chosen store. */
+export function storeCondition(filters: Criteria[], bind: Bind): Condition {
+  const [inStore, accepted] = [sizesInStore(filters, bind), acceptedSizes(filters)]
+  return inStore && `EXISTS (${allOf([inStore, accepted && `size = ANY (${bind(accepted)})`])})`
 }

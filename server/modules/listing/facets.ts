@@ -14,10 +14,11 @@ import {
   levelConditions,
   placeholders,
   REDUCED,
+  sizeCondition,
   sizesInStore,
   tileConditions,
-  variantCondition,
   type Bind,
+  type Condition,
   type Criteria,
 } from "./conditions"
 import { readScope } from "./scope"
@@ -26,55 +27,52 @@ function countsStatement(chosen: Criteria, given: Criteria[], audience: Audience
   const pays = paysColumn(audience)
   const filters = [chosen, ...given]
   const { brand, colour, fit, ...frame } = tileConditions(chosen, bind)
-  const fixed = allOf([
-    ...Object.values(frame),
-    departmentCondition(filters, bind),
-    ...given.flatMap((filter) =>
-      Object.values({ ...tileConditions(filter, bind), ...levelConditions(filter, pays, bind) }),
-    ),
-  ])
+  const fixed = [
+    frame,
+    ...given.flatMap((filter) => [tileConditions(filter, bind), levelConditions(filter, pays, bind)]),
+  ]
+  const rows = `listings WHERE ${allOf([departmentCondition(filters, bind), ...fixed.flatMap(Object.values<Condition>)])}`
+
+  // OFFSET keeps the store from being asked again for each count.
   const inStore = sizesInStore(filters, bind)
-  const sizeOnly = (list: typeof filters) =>
-    variantCondition(
-      list.map(({ size }) => ({ size })),
-      bind,
-    )
-  const choices = { brand, colour, fit, ...levelConditions(chosen, pays, bind), size: sizeOnly(filters) }
-  const made = Object.entries(choices).filter(([, condition]) => condition)
-  const apartFrom = (facet?: keyof typeof choices) =>
-    allOf(made.filter(([name]) => name !== facet).map(([name]) => `meets_${name}`))
-  const countBy = (value: string, facet: keyof typeof choices) => `
-    SELECT value, count(*) FROM (SELECT DISTINCT colourway_id, ${value} AS value FROM levels WHERE ${apartFrom(facet)}) tiles
-    WHERE value IS NOT NULL GROUP BY value`
-  const asJson = (counts: string) => `(SELECT coalesce(json_agg(counts), '[]') FROM (${counts}) counts)`
+  const levels = `
+    SELECT colourway_id, only_level, brand_key, brand, colour_family, fit, ${pays}, reference_price,
+           ${inStore ? `nullif(ARRAY(${inStore}), '{}') AS sizes FROM ${rows} OFFSET 0` : `sizes FROM ${rows}`}`
+
+  const choices = { brand, colour, fit, ...levelConditions(chosen, pays, bind), size: sizeCondition(filters, bind) }
+  const where = (changed: Partial<typeof choices>) =>
+    `FILTER (WHERE ${allOf(Object.values({ ...choices, ...changed }))})`
+  const apartFrom = (choice: keyof typeof choices) => where({ [choice]: undefined })
+  const countBy = (values: string, choice: keyof typeof choices) => `
+    count_tiles(array_agg(${values}) ${apartFrom(choice)},
+                array_agg(CASE WHEN NOT only_level THEN colourway_id END) ${apartFrom(choice)})`
 
   return `
-    WITH levels AS (
-      SELECT * ${made.map(([name, condition]) => `, ${condition} AS meets_${name}`).join("")}
-      FROM (SELECT colourway_id, brand_key, colour_family, fit, ${pays}, reference_price,
-                   ${inStore ? `ARRAY(${inStore})` : "sizes"} AS sizes
-            FROM listings WHERE ${fixed} OFFSET 0) l
-      WHERE cardinality(sizes) > 0 AND ${sizeOnly(given)})
-    SELECT (SELECT count(DISTINCT colourway_id) FROM levels WHERE ${apartFrom()}) AS total,
-           (SELECT count(DISTINCT colourway_id) FROM levels WHERE ${apartFrom("sale")} AND ${REDUCED}) AS sale,
-           (SELECT json_build_object('min', min(${pays}), 'max', max(${pays}))
-            FROM levels WHERE ${apartFrom("price")} HAVING count(*) > 0) AS price,
-           ${asJson(`SELECT name AS value, count FROM (${countBy("brand_key", "brand")}) keys JOIN brands ON key = value`)} AS brands,
-           ${asJson(countBy("unnest(sizes)", "size"))} AS sizes,
-           ${asJson(countBy("colour_family", "colour"))} AS colours,
-           ${asJson(countBy("fit", "fit"))} AS fits,
+    SELECT count(DISTINCT colourway_id) ${where({})} AS total,
+           count(DISTINCT colourway_id) ${where({ sale: REDUCED })} AS sale,
+           min(${pays}) ${apartFrom("price")}, max(${pays}) ${apartFrom("price")},
+           ${countBy("brand", "brand")} AS brands, ${countBy("array_to_string(sizes, '\t')", "size")} AS sizes,
+           ${countBy("colour_family", "colour")} AS colours, ${countBy("fit", "fit")} AS fits,
            (SELECT json_build_object('slug', slug, 'name', in_language(${bind(audience.language)}, name, name_en))
-            FROM categories WHERE slug = ${bind(chosen.category && categorySlug(chosen.category))}) AS category`
+            FROM categories WHERE slug = ${bind(chosen.category && categorySlug(chosen.category))}) AS category
+    FROM (${levels}) levels
+    WHERE ${sizeCondition(given, bind) ?? "sizes IS NOT NULL"}`
 }
+
+type CountsRow = Omit<Facets, "price"> & ({ min: number; max: number } | { min: null; max: null })
 
 export async function countFacets(context: Context, { input, audience }: Call<typeof listingRoutes.facets>) {
   const scope = await readScope(context, input, audience)
   const given = [...scope.given, scope.found.all]
   const { values, bind } = placeholders()
-  const facets = await context.db.one<Facets>(countsStatement(scope.chosen, given, audience, bind), values)
+  const { min, max, ...facets } = await context.db.one<CountsRow>(
+    countsStatement(scope.chosen, given, audience, bind),
+    values,
+  )
   const offered = acceptedSizes(given)
   return {
     ...facets,
+    price: min === null ? null : { min, max },
     brands: facets.brands.sort((a, b) => compareNames(a.value, b.value)),
     sizes: facets.sizes
       .filter(({ value }) => offered?.includes(value) ?? true)

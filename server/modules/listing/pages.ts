@@ -11,13 +11,14 @@ import {
   departmentCondition,
   levelConditions,
   placeholders,
+  sizeCondition,
+  storeCondition,
   tileConditions,
-  variantCondition,
   type Criteria,
 } from "./conditions"
 import { readCursor, writeCursor, type Position } from "./cursor"
 import { readScope } from "./scope"
-import { isCheapest, tileColumns, WITH_BRAND, type TileRow } from "./tiles"
+import { isCheapest, tileColumns, type TileRow } from "./tiles"
 
 interface Stretch {
   sort: Sort
@@ -32,12 +33,13 @@ async function readTiles(db: Queryable, filters: Criteria[], { sort, after, leng
   const pays = paysColumn(audience)
   const [direction, beyond] = sort === "price_asc" ? ["ASC", ">"] : ["DESC", "<"]
   const keys = isByPrice(sort) ? [pays, "colourway_id"] : ["colourway_id"]
-  const order = keys.map((key) => `l.${key} ${direction}`).join(", ")
+  const order = keys.map((key) => `${key} ${direction}`).join(", ")
   const lastKeys = after && [after.rank, after.colourwayId].slice(-keys.length).map(bind)
 
   const matching = allOf([
     ...filters.flatMap((filter) => Object.values(levelConditions(filter, pays, bind))),
-    variantCondition(filters, bind),
+    sizeCondition(filters, bind),
+    storeCondition(filters, bind),
   ])
   const where = allOf([
     ...filters.flatMap((filter) => Object.values(tileConditions(filter, bind))),
@@ -48,8 +50,7 @@ async function readTiles(db: Queryable, filters: Criteria[], { sort, after, leng
   ])
   const rows = await db.all<TileRow>(
     `SELECT ${tileColumns(pays, bind(audience.language), matching)}
-     FROM (SELECT * FROM listings l WHERE ${where} ORDER BY ${order} LIMIT ${length}) l ${WITH_BRAND}
-     ORDER BY ${order}`,
+     FROM listings l WHERE ${where} ORDER BY ${order} LIMIT ${length}`,
     values,
   )
   return rows.map((row) => priceFor(audience, row))

@@ -1,61 +1,60 @@
-import type { Department } from "@zwirn/contract/catalogue/department"
-import type { Tile } from "@zwirn/contract/listing/tile"
-import { paysColumn, priceFor, type PaysColumn } from "#modules/catalogue/pricing"
+import { paysColumn, priceFor } from "#modules/catalogue/pricing"
+import type { Visit } from "#modules/selections/visit"
 import { prepared, type Queryable } from "#platform/database/database"
 import type { Audience } from "#platform/http/viewer"
 import { REDUCED } from "./conditions"
-import { isCheapest, tileColumns, WITH_BRAND, type TileRow } from "./tiles"
+import { isCheapest, tileColumns, type TileRow } from "./tiles"
 
 const RAIL_LENGTH = 10
 // Enough colourways to find that many products among them.
-const CANDIDATES = 4 * RAIL_LENGTH
+const NEWEST_CANDIDATES = 30
+const SIMILAR_CANDIDATES = 200
 
-/** A short row of tiles. `rows` selects them from listings with a `place` each, and takes its values from $2 on. */
-function rail<Values extends unknown[]>(rows: (pays: PaysColumn) => string, matching?: string) {
-  const statementFor = (pays: PaysColumn) =>
-    prepared(`
-      SELECT ${tileColumns(pays, "$1", matching)}
-      FROM (SELECT * FROM (${rows(pays)}) candidates ORDER BY place LIMIT 12) l ${WITH_BRAND} ORDER BY place`)
-  const statements = { guest_pays: statementFor("guest_pays"), member_pays: statementFor("member_pays") }
+/** Selects the first tiles of the candidates in some order, with each product once. */
+const rail = (columns: string, candidates: string, order: string) => `
+  SELECT ${columns}
+  FROM (SELECT DISTINCT ON (product_id) * FROM (${candidates}) candidates ORDER BY product_id, ${order}) l
+  ORDER BY ${order} LIMIT ${RAIL_LENGTH}`
 
-  return async (db: Queryable, audience: Audience, ...values: Values): Promise<Tile[]> => {
-    const found = await db.all<TileRow>(statements[paysColumn(audience)], [audience.language, ...values])
-    return found.map((row) => priceFor(audience, row))
-  }
-}
-
-const newestProducts = (matching: string) =>
-  rail<[Department]>(
-    (pays) => `
-      SELECT DISTINCT ON (product_id) *, -colourway_id AS place
-      FROM (SELECT * FROM listings l WHERE department = $2 AND ${matching} AND ${isCheapest(pays, matching)}
-            ORDER BY colourway_id DESC LIMIT ${CANDIDATES}) newest
-      ORDER BY product_id, place`,
-    matching,
+const newestWhere = (matching: string) => (visit: Visit) =>
+  rail(
+    tileColumns(paysColumn(visit), visit.language, matching),
+    `SELECT * FROM listings l
+     WHERE department = ${visit.department} AND ${matching} AND ${isCheapest(paysColumn(visit), matching)}
+     ORDER BY colourway_id DESC LIMIT ${NEWEST_CANDIDATES}`,
+    "colourway_id DESC",
   )
 
-export const newestTiles = newestProducts("true")
+export const newestTiles = newestWhere("true")
 
-export const reducedTiles = newestProducts(REDUCED)
+export const reducedTiles = newestWhere(REDUCED)
 
-/** Those of the colourways that can be bought, in the given order. */
-export const tilesOf = rail<[colourwayIds: number[]]>(
-  (pays) => `
-    SELECT *, array_position($2::integer[], colourway_id) AS place
-    FROM listings l WHERE colourway_id = ANY ($2) AND first_department AND ${isCheapest(pays)}`,
-)
+/** Selects those of the colourways that can be bought, in the given order. */
+export const tilesOf = (visit: Visit, colourwayIds: string) => `
+  SELECT ${tileColumns(paysColumn(visit), visit.language)} FROM listings l
+  WHERE colourway_id = ANY (${colourwayIds}) AND first_department AND ${isCheapest(paysColumn(visit))}
+  ORDER BY array_position(${colourwayIds}, colourway_id)`
 
-/** Other products of the same category and department, the nearest in price first. */
-export const similarTiles = rail<[productId: string]>(
-  (pays) => `
-    SELECT DISTINCT ON (product_id) newest.*, ARRAY[abs(${pays} - own.price), colourway_id] AS place
+function similarStatement(isMember: boolean) {
+  const pays = paysColumn({ isMember })
+  const candidates = `
+    SELECT newest.*, abs(${pays} - own.price) AS gap
     FROM products p,
     LATERAL (SELECT min(v.${pays}) AS price
              FROM colourways c JOIN variants v ON v.colourway_id = c.id WHERE c.product_id = p.id) own,
     LATERAL (SELECT * FROM listings l
              WHERE category = p.category_path[cardinality(p.category_path)] AND department = p.departments[1]
                AND product_id <> p.id AND ${isCheapest(pays)}
-             ORDER BY image IS NOT NULL DESC, colourway_id DESC LIMIT ${5 * CANDIDATES}) newest
-    WHERE p.id = $2
-    ORDER BY product_id, place`,
-)
+             ORDER BY image IS NOT NULL DESC, colourway_id DESC LIMIT ${SIMILAR_CANDIDATES}) newest
+    WHERE p.id = $2`
+  return prepared(rail(tileColumns(pays, "$1"), candidates, "gap, colourway_id"))
+}
+
+const SIMILAR = { forMembers: similarStatement(true), forGuests: similarStatement(false) }
+
+/** Other products of the same category and department, the nearest in price first. */
+export async function listSimilar(db: Queryable, productId: string, audience: Audience) {
+  const statement = audience.isMember ? SIMILAR.forMembers : SIMILAR.forGuests
+  const rows = await db.all<TileRow>(statement, [audience.language, productId])
+  return rows.map((row) => priceFor(audience, row))
+}

@@ -14,7 +14,5 @@ export const isCheapest = (pays: PaysColumn, matching = "true") =>
 /** Selects a `TileRow` from the row `l`. */
 export const tileColumns = (pays: PaysColumn, language: string, matching = "true") => `
   l.colourway_id AS "colourwayId", l.product_id AS "productId", in_language(${language}, l.name, l.name_en) AS name,
-  b.name AS brand, b.exclusive, l.colour, l.image, ${priceColumns("l")},
+  l.brand, (SELECT exclusive FROM brands WHERE key = l.brand_key), l.colour, l.image, ${priceColumns("l")},
   NOT l.only_level AND ${otherLevel(`${pays} + 0 > l.${pays} AND ${matching}`)} AS "priceVaries"`
-
-export const WITH_BRAND = "JOIN brands b ON b.key = l.brand_key"

@@ -1,6 +1,7 @@
 import { colourSwatch } from "@zwirn/contract/catalogue/colours"
 import { guessedCuts, knownCut } from "./compounds"
 import { colourOf, departmentOf, isFiller, isGarment, lookUp, meaningOf, stemOf, widerKinds } from "./meanings"
+import { remembering } from "./remembering"
 import { plain, runsOf, wordsOf } from "./spelling"
 import { MARK, type Mark, type Term } from "./terms"
 
@@ -16,20 +17,6 @@ export interface ProductTexts {
 }
 
 const DESCRIPTION_WORDS = 40
-const REMEMBERED_TEXTS = 5000
-
-/** A catalogue uses the same few words over and over. */
-function remembering<Result>(read: (text: string) => Result) {
-  const results = new Map<string, Result>()
-  return (text: string) => {
-    const known = results.get(text)
-    if (known !== undefined) return known
-    if (results.size === REMEMBERED_TEXTS) results.clear()
-    const result = read(text)
-    results.set(text, result)
-    return result
-  }
-}
 
 const asWritten = (mark: Mark, word: string, spelling = word): Term => ({ mark, stem: stemOf(word), spelling })
 const literally = (word: string): Term => ({ mark: MARK.literal, stem: plain(word) })

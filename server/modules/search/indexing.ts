@@ -25,9 +25,7 @@ const ADD_WORDS = `
 const SORT_IN =
   "SELECT gin_clean_pending_list('search_documents_terms'), gin_clean_pending_list('search_words_typo_keys')"
 
-/** Makes these colourways findable by their present texts. */
-export async function indexProducts(tx: Transaction, products: SearchableProduct[]) {
-  if (products.length === 0) return
+export function buildIndexEntries(products: SearchableProduct[]) {
   const words = new Map<string, Term>()
   const noted = (terms: Term[]) =>
     terms.map((term) => {
@@ -45,7 +43,15 @@ export async function indexProducts(tx: Transaction, products: SearchableProduct
     }))
   })
   const vocabulary = [...words.values()].map((term) => ({ ...term, keys: term.spelling && typoKeys(term.stem) }))
+  return { documents, vocabulary }
+}
 
+/** Makes the colourways findable by their present texts. */
+export async function saveIndexEntries(
+  tx: Transaction,
+  { documents, vocabulary }: ReturnType<typeof buildIndexEntries>,
+) {
+  if (documents.length === 0) return
   await tx.run(SAVE_DOCUMENTS, [JSON.stringify(documents)])
   await tx.run(ADD_WORDS, [JSON.stringify(vocabulary)])
   await tx.run(SORT_IN)

@@ -9,9 +9,9 @@ export interface Candidate {
   mark?: Mark
 }
 
-const SHORTEST_TYPO = 4
+export const SHORTEST_TYPO = 4
 const LONG_WORD = 8
-export const SHORTEST_BEGINNING = 3
+const SHORTEST_BEGINNING = 3
 
 /**
  * Two stems that are a slip apart share one of these keys: the stem with one letter left out or, if it is long, its

@@ -1,4 +1,3 @@
-import type { Department } from "@zwirn/contract/catalogue/department"
 import type { Campaign } from "@zwirn/contract/inspiration/routes"
 import { filter, type Filter } from "@zwirn/contract/listing/filter"
 import type { Context } from "#platform/context"
@@ -6,6 +5,7 @@ import { prepared, type Queryable } from "#platform/database/database"
 import { notFound } from "#platform/http/refusal"
 import type { Audience } from "#platform/http/viewer"
 import { campaignEnded, campaignNotStarted, membersOnly } from "./refusals"
+import { showsIn, type Visit } from "./visit"
 
 const TEASER_DAYS = 14
 const MAX_ON_HOME = 8
@@ -31,30 +31,24 @@ export async function insertCampaign(db: Queryable, campaign: NewCampaign) {
   return id
 }
 
-type Stored = Omit<Campaign, "startsAt" | "endsAt" | "phase"> & { startsAt: Date; endsAt: Date }
+const asInstant = (column: string) => `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
 
-const COLUMNS = `
-  id, in_language($1, title, title_en) AS title, image,
-  starts_at AS "startsAt", ends_at AS "endsAt", members_only AS "membersOnly"`
+const columns = (language: string, now: string) => `
+  id, in_language(${language}, title, title_en) AS title, image, members_only AS "membersOnly",
+  ${asInstant("starts_at")} AS "startsAt", ${asInstant("ends_at")} AS "endsAt",
+  CASE WHEN starts_at <= ${now} THEN 'running' ELSE 'coming' END AS phase`
 
-const present = (stored: Stored, now: Date): Campaign => ({
-  ...stored,
-  startsAt: stored.startsAt.toISOString(),
-  endsAt: stored.endsAt.toISOString(),
-  phase: stored.startsAt <= now ? "running" : "coming",
-})
-
-const BY_ID = prepared(`SELECT ${COLUMNS}, filter FROM campaigns WHERE id = $2`)
+const BY_ID = prepared(`SELECT ${columns("$1", "$2")}, filter FROM campaigns WHERE id = $3`)
 
 /** A campaign that is running or coming, if this audience may see it. */
 export async function readCampaign({ db, clock }: Context, campaignId: string, audience: Audience) {
-  const row = await db.first<Stored & { filter: Filter }>(BY_ID, [audience.language, campaignId])
   const now = clock.now()
+  const row = await db.first<Campaign & { filter: Filter }>(BY_ID, [audience.language, now, campaignId])
   if (!row) throw notFound()
-  if (row.endsAt <= now) throw campaignEnded()
+  if (new Date(row.endsAt) <= now) throw campaignEnded()
   if (row.membersOnly && !audience.isMember) throw membersOnly()
-  const { filter, ...stored } = row
-  return { campaign: present(stored, now), filter }
+  const { filter, ...campaign } = row
+  return { campaign, filter }
 }
 
 /** What a campaign's listing holds. It opens at the campaign's start. */
@@ -64,15 +58,9 @@ export async function readCampaignFilter(context: Context, campaignId: string, a
   return filter
 }
 
-const ON_HOME = prepared(`
-  SELECT ${COLUMNS} FROM campaigns
-  WHERE ends_at > $2 AND starts_at < $2 + interval '${TEASER_DAYS} days'
-    AND coalesce(filter ->> 'department', $3) = $3 AND ($4 OR NOT members_only)
-  ORDER BY greatest(starts_at, $2), starts_at DESC, id LIMIT ${MAX_ON_HOME}`)
-
-/** The running campaigns, latest first, and then the coming ones, next first. */
-export async function listCampaigns({ db, clock }: Context, department: Department, audience: Audience) {
-  const now = clock.now()
-  const rows = await db.all<Stored>(ON_HOME, [audience.language, now, department, audience.isMember])
-  return rows.map((row) => present(row, now))
-}
+/** Selects the running campaigns, latest first, and then the coming ones, next first. */
+export const currentCampaigns = ({ language, now, department, isMember }: Visit) => `
+  SELECT ${columns(language, now)} FROM campaigns
+  WHERE ends_at > ${now} AND starts_at < ${now} + interval '${TEASER_DAYS} days'
+    AND ${showsIn(department)} AND (${isMember} OR NOT members_only)
+  ORDER BY greatest(starts_at, ${now}), starts_at DESC, id LIMIT ${MAX_ON_HOME}`

@@ -1,10 +1,10 @@
-import type { Department } from "@zwirn/contract/catalogue/department"
 import type { Trend } from "@zwirn/contract/inspiration/routes"
 import { filter, type Filter } from "@zwirn/contract/listing/filter"
 import type { Context } from "#platform/context"
 import { prepared, type Queryable } from "#platform/database/database"
 import { notFound } from "#platform/http/refusal"
 import type { Audience } from "#platform/http/viewer"
+import { showsIn, type Visit } from "./visit"
 
 const MAX_ON_HOME = 8
 
@@ -25,9 +25,9 @@ export async function insertTrend(db: Queryable, trend: NewTrend) {
   return id
 }
 
-const COLUMNS = "id, in_language($1, title, title_en) AS title, image"
+const columns = (language: string) => `id, in_language(${language}, title, title_en) AS title, image`
 
-const BY_ID = prepared(`SELECT ${COLUMNS}, filter FROM trends WHERE published_at <= $2 AND id = $3`)
+const BY_ID = prepared(`SELECT ${columns("$1")}, filter FROM trends WHERE published_at <= $2 AND id = $3`)
 
 export async function readTrend({ db, clock }: Context, trendId: string, { language }: Audience) {
   const row = await db.first<Trend & { filter: Filter }>(BY_ID, [language, clock.now(), trendId])
@@ -36,10 +36,6 @@ export async function readTrend({ db, clock }: Context, trendId: string, { langu
   return { trend, filter }
 }
 
-const ON_HOME = prepared(`
-  SELECT ${COLUMNS} FROM trends
-  WHERE published_at <= $2 AND coalesce(filter ->> 'department', $3) = $3
-  ORDER BY published_at DESC, id LIMIT ${MAX_ON_HOME}`)
-
-export const listTrends = ({ db, clock }: Context, department: Department, { language }: Audience) =>
-  db.all<Trend>(ON_HOME, [language, clock.now(), department])
+export const latestTrends = ({ language, now, department }: Visit) => `
+  SELECT ${columns(language)} FROM trends WHERE published_at <= ${now} AND ${showsIn(department)}
+  ORDER BY published_at DESC, id LIMIT ${MAX_ON_HOME}`

@@ -1,0 +1,65 @@
+import type { homeRoutes, HomeSection } from "@zwirn/contract/home/routes"
+import type { Campaign, OutfitCard, Trend } from "@zwirn/contract/inspiration/routes"
+import type { Brand, Category } from "@zwirn/contract/listing/routes"
+import { priceFor } from "#modules/catalogue/pricing"
+import { latestOutfits } from "#modules/inspiration/outfits"
+import { exclusiveBrands, fromAToZ } from "#modules/listing/brands"
+import { topCategories } from "#modules/listing/categories"
+import { newestTiles, reducedTiles, tilesOf } from "#modules/listing/rails"
+import type { TileRow } from "#modules/listing/tiles"
+import { currentCampaigns } from "#modules/selections/campaigns"
+import { latestTrends } from "#modules/selections/trends"
+import type { Context } from "#platform/context"
+import { prepared } from "#platform/database/database"
+import type { Call } from "#platform/http/endpoint"
+
+interface Rows extends Record<"newIn" | "sale" | "recentlyViewed", TileRow[]> {
+  campaigns: Campaign[]
+  outfits: OutfitCard[]
+  categories: Category[]
+  trends: Trend[]
+  exclusiveBrands: Brand[]
+}
+
+/** One statement for all sections, since a round trip costs more than any of them. */
+function homeStatement(isMember: boolean) {
+  // In subqueries the values are hidden from the planner, which would otherwise plan all this anew for each visit.
+  const visit = { language: "$1", department: "(SELECT $2)", now: "(SELECT $3::timestamptz)", isMember }
+  const parts: Record<keyof Rows, string> = {
+    campaigns: currentCampaigns(visit),
+    outfits: latestOutfits(visit),
+    categories: topCategories(visit),
+    trends: latestTrends(visit),
+    newIn: newestTiles(visit),
+    sale: reducedTiles(visit),
+    exclusiveBrands: exclusiveBrands(visit),
+    recentlyViewed: tilesOf(visit, "(SELECT $4::integer[])::integer[]"),
+  }
+  const columns = Object.entries(parts).map(
+    ([name, rows]) => `(SELECT coalesce(json_agg(item), '[]') FROM (${rows}) item) AS "${name}"`,
+  )
+  return prepared(`SELECT ${columns.join(", ")}`)
+}
+
+const HOME = { forMembers: homeStatement(true), forGuests: homeStatement(false) }
+
+export async function readHome({ db, clock }: Context, { input, audience }: Call<typeof homeRoutes.home>) {
+  const values = [audience.language, input.department, clock.now(), input.viewed ?? []]
+  const rows = await db.one<Rows>(audience.isMember ? HOME.forMembers : HOME.forGuests, values)
+  const priced = (tiles: TileRow[]) => tiles.map((tile) => priceFor(audience, tile))
+  const newIn = priced(rows.newIn)
+  const opensWithCampaign = rows.campaigns.some(({ phase }) => phase === "running")
+
+  const sections: HomeSection[] = [
+    { kind: "welcome", items: opensWithCampaign ? [] : newIn.filter(({ image }) => image).slice(0, 1) },
+    { kind: "campaigns", items: rows.campaigns },
+    { kind: "outfits", items: rows.outfits },
+    { kind: "categories", items: rows.categories },
+    { kind: "trends", items: rows.trends },
+    { kind: "newIn", items: newIn },
+    { kind: "sale", items: priced(rows.sale) },
+    { kind: "exclusiveBrands", items: fromAToZ(rows.exclusiveBrands) },
+    { kind: "recentlyViewed", items: priced(rows.recentlyViewed) },
+  ]
+  return { sections: sections.filter(({ items }) => items.length > 0) }
+}
