@@ -1,10 +1,14 @@
 import { z } from "zod"
 
+/** The retailer's other systems. Each has a bearer token in the server's settings. */
+export type Partner = "warehouse" | "till"
+
 /**
  * Who may call a route. `public` ignores the session token; `guest` works without one, but answers for the person
- * when there is one; `customer` is anyone who is signed in; the staff roles are exact.
+ * when there is one; `customer` is anyone who is signed in; the staff roles are exact; `signed` is a body that the
+ * warehouse has signed.
  */
-export type Access = "public" | "guest" | "customer" | "agent" | "merchandiser"
+export type Access = "public" | "guest" | "customer" | "agent" | "merchandiser" | Partner | "signed"
 
 export interface Route {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE"
@@ -15,6 +19,8 @@ export interface Route {
   input: z.ZodType<object, object>
   /** Input fields that travel as headers: field name to header name. */
   headers?: Record<string, string>
+  /** For a route that takes more than the usual 64 KB. */
+  maxBodyBytes?: number
   output: z.ZodType
   status?: 201 | 202
 }

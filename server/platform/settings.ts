@@ -27,6 +27,12 @@ const dayRange = z
   .transform(([min, max]) => ({ min, max }))
 
 // Each description completes the sentence "Set it to …".
+const partnerToken = z
+  .string()
+  .regex(/^\S{32,}$/)
+  .optional()
+  .describe("32 or more random characters without spaces")
+
 const databaseSettings = z.object({
   DATABASE_URL: z
     .string()
@@ -47,6 +53,13 @@ const serverSettings = databaseSettings.extend({
     .enum(["debug", "info", "warn", "error", "silent"])
     .prefault("info")
     .describe("debug, info, warn, error or silent"),
+  WAREHOUSE_TOKEN: partnerToken,
+  WAREHOUSE_WEBHOOK_SECRET: z
+    .string()
+    .regex(/^whsec_([A-Za-z\d+/]{4}){8,}([A-Za-z\d+/]{2}==|[A-Za-z\d+/]{3}=)?$/)
+    .optional()
+    .describe("whsec_ followed by the output of `openssl rand -base64 32`"),
+  TILL_TOKEN: partnerToken,
   SHIPPING_FEE: euros.prefault("4.95").describe("an amount in euros, such as 4.95"),
   INVOICE_LIMIT: euros.prefault("2000").describe("an amount in euros, such as 2000"),
   DELIVERY_DAYS: dayRange.prefault("2-4").describe("a range of working days, such as 2-4"),

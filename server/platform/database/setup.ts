@@ -34,9 +34,11 @@ export async function checkDatabase(url: string) {
 /** The address of another database on the same server. */
 export const siblingDatabaseUrl = (url: string, name: string) => url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`)
 
+export const quotedDatabaseName = (url: string) => pg.escapeIdentifier(new pg.Client(url).database ?? "")
+
 /** Runs a statement about the database at `url` from outside it. `statementFor` gets its quoted name. */
 export async function administer(url: string, statementFor: (quotedName: string) => string) {
-  const statement = statementFor(pg.escapeIdentifier(new pg.Client(url).database ?? ""))
+  const statement = statementFor(quotedDatabaseName(url))
   await withDatabase(siblingDatabaseUrl(url, "postgres"), (db) => db.run(statement)).catch((error: unknown) => {
     if (!hasSqlState(error, NOT_PERMITTED)) throw error
     throw new SetupError("The role in DATABASE_URL may not create databases: give it CREATEDB, or name another.")

@@ -3,14 +3,13 @@ import cors from "cors"
 import express, { type RequestHandler, type Response } from "express"
 import helmet from "helmet"
 import type { Context } from "../context"
+import { admissionTo } from "./admission"
 import type { Endpoint } from "./endpoint"
 import { errorHandler } from "./errorHandler"
 import { languageOf, readInput } from "./input"
 import { limitCalls, networkOf } from "./rateLimits"
 import { notFound } from "./refusal"
-import { admit, type FindViewer } from "./viewer"
-
-const BODY_LIMIT = "64kb"
+import type { FindViewer } from "./viewer"
 
 const VERBS = { GET: "get", POST: "post", PUT: "put", PATCH: "patch", DELETE: "delete" } as const
 
@@ -31,15 +30,16 @@ function send(response: Response, route: Route, answer: unknown) {
   else response.json(answer)
 }
 
-const serve =
-  (context: Context, endpoint: Endpoint, findViewer: FindViewer): RequestHandler =>
-  async (request, response) => {
-    const { route } = endpoint
-    const viewer = await admit(context, route.access, request.get("Authorization"), findViewer)
+function serve(context: Context, endpoint: Endpoint, findViewer: FindViewer): RequestHandler {
+  const { route } = endpoint
+  const admit = admissionTo(route, context, findViewer)
+  return async (request, response) => {
+    const viewer = await admit(request, response)
     const audience = { language: languageOf(request), isMember: viewer?.isMember ?? false }
     const input = readInput(route, request, audience.language)
     send(response, route, await endpoint.answer(context, { input, viewer, audience, network: networkOf(request) }))
   }
+}
 
 export function createHttpApp(context: Context, endpoints: Endpoint[], findViewer: FindViewer) {
   const { ALLOWED_ORIGINS, CALLS_PER_MINUTE, TRUSTED_PROXIES } = context.settings
@@ -47,7 +47,7 @@ export function createHttpApp(context: Context, endpoints: Endpoint[], findViewe
 
   app.use(helmet())
   if (ALLOWED_ORIGINS.length > 0) app.use(cors({ origin: ALLOWED_ORIGINS, maxAge: 7200 }))
-  app.use(limitCalls(CALLS_PER_MINUTE), express.json({ limit: BODY_LIMIT }))
+  app.use(limitCalls(CALLS_PER_MINUTE))
 
   for (const endpoint of endpoints) {
     app[VERBS[endpoint.route.method]](endpoint.route.path, serve(context, endpoint, findViewer))

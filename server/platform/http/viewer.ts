@@ -2,7 +2,6 @@ import type { Role } from "@zwirn/contract/accounts/user"
 import type { Language } from "@zwirn/contract/language"
 import type { Access } from "@zwirn/contract/route"
 import type { Context } from "../context"
-import { forbidden, sessionEnded, signInRequired } from "./refusal"
 
 /** The signed-in person behind a call. */
 export interface Viewer {
@@ -21,20 +20,4 @@ export interface Audience {
 
 export type FindViewer = (context: Context, token: string) => Promise<Viewer | undefined>
 
-export type ViewerFor<A extends Access> = A extends "public"
-  ? undefined
-  : A extends "guest"
-    ? Viewer | undefined
-    : Viewer
-
-/** The role check of every route. A stale token is refused even where guests may call, so that the app learns of it. */
-export async function admit(context: Context, access: Access, authorization: string | undefined, find: FindViewer) {
-  if (access === "public" || (access === "guest" && !authorization)) return undefined
-
-  const token = /^Bearer (\S+)$/i.exec(authorization ?? "")?.[1]
-  if (!token) throw signInRequired()
-  const viewer = await find(context, token)
-  if (!viewer) throw sessionEnded()
-  if (access !== "guest" && access !== "customer" && access !== viewer.role) throw forbidden()
-  return viewer
-}
+export type ViewerFor<A extends Access> = A extends Role ? Viewer : A extends "guest" ? Viewer | undefined : undefined

@@ -16,6 +16,7 @@ export interface Letter {
   subject: string
   title: string
   blocks: Block[]
+  files?: { name: string; bytes: Uint8Array }[]
 }
 
 const INK = "#0B0B0B"
@@ -47,7 +48,7 @@ function blockAsText(block: Block) {
   return block.table.map(({ label, detail, amount }) => `${label}${detail ? ` (${detail})` : ""}: ${amount}`).join("\n")
 }
 
-export function renderLetter({ subject, title, blocks }: Letter, language: string, settings: Settings) {
+export function renderLetter({ subject, title, blocks, files }: Letter, language: string, settings: Settings) {
   const sender = [
     `${settings.RETAILER_NAME}, ${settings.RETAILER_STREET}, ${settings.RETAILER_POSTCODE} ${settings.RETAILER_CITY}`,
     `${settings.RETAILER_PHONE} · ${settings.RETAILER_EMAIL}`,
@@ -65,5 +66,10 @@ export function renderLetter({ subject, title, blocks }: Letter, language: strin
   </div>
 </body>
 </html>`
-  return { subject, text, html }
+  const attachments = files?.map(({ name, bytes }) => ({
+    filename: name,
+    content: Buffer.from(bytes).toString("base64"),
+    encoding: "base64",
+  }))
+  return { subject, text, html, attachments }
 }

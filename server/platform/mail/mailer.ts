@@ -2,7 +2,15 @@ import { createTransport } from "nodemailer"
 import { z } from "zod"
 import type { Settings } from "../settings"
 
-export const mail = z.object({ to: z.string(), subject: z.string(), text: z.string(), html: z.string() })
+const attachment = z.object({ filename: z.string(), content: z.string(), encoding: z.literal("base64") })
+
+export const mail = z.object({
+  to: z.string(),
+  subject: z.string(),
+  text: z.string(),
+  html: z.string(),
+  attachments: z.array(attachment).optional(),
+})
 export type Mail = z.infer<typeof mail>
 
 export interface Mailer {
