@@ -8,3 +8,12 @@ export const fold = (text: string) =>
 
 /** The folded words of a text, without the punctuation between them. */
 export const foldedWords = (text: string): string[] => fold(text).match(/[\p{L}\p{N}]+/gu) ?? []
+
+// "Müller" is typed as "mueller" and as "muller".
+const letters = (text: string) =>
+  foldedWords(text)
+    .join("")
+    .replace(/([aou])e/g, "$1")
+
+/** Whether a name holds what was typed, whatever their accents, punctuation and spaces. */
+export const includesLoosely = (name: string, typed: string) => letters(name).includes(letters(typed))

@@ -8,6 +8,9 @@ const formats = { de: euros("de"), en: euros("en") }
 
 export const formatMoney = (cents: number, language: Language) => formats[language].format(cents / 100)
 
+/** An amount for a form's field, which `parseMoney` reads back unchanged. */
+export const formatAmount = (cents: number, language: Language) => formatMoney(cents, language).replace(/[€\s]/g, "")
+
 export type MoneyFault = "shape" | "currency" | "ambiguous" | "too_large"
 export type MoneyReading = { cents: number; fault?: undefined } | { cents?: undefined; fault: MoneyFault }
 

@@ -59,3 +59,13 @@ export const article = pricing.extend({
   onlineStock: count,
 })
 export type Article = z.infer<typeof article>
+
+export type ProductFacts = Pick<Product, "id" | "name" | "brand" | "material">
+
+export function toArticle(
+  { id: productId, name, brand, material }: ProductFacts,
+  { colour, images }: Colourway,
+  { id: variantId, ean, ...offer }: Variant,
+): Article {
+  return { ...offer, variantId, productId, name, brand, material, colour, image: images[0] ?? null }
+}

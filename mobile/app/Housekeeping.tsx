@@ -1,0 +1,36 @@
+import { use, useEffect } from "react"
+import { useProfileSync } from "@/features/account/api"
+import { useCartSync } from "@/features/cart/api"
+import { useLostOrderRecovery } from "@/features/checkout/api"
+import { watchConnectivity } from "@/lib/api/connectivity"
+import { CacheOwner } from "@/lib/api/queries"
+import { queryClient } from "@/lib/api/queryClient"
+import { keepCacheStored, keepOnlyAnswersFor } from "@/lib/api/storedCache"
+import { i18n } from "@/lib/i18n/language"
+import { rootNavigation } from "@/lib/navigation/root"
+import { useSessionRejection } from "@/store/session"
+
+function refetchOnLanguageChange() {
+  const refetch = () => void queryClient.invalidateQueries()
+  i18n.on("languageChanged", refetch)
+  return () => void i18n.off("languageChanged", refetch)
+}
+
+/** What goes on whichever screen is open. */
+export function Housekeeping() {
+  const owner = use(CacheOwner)
+  const rejection = useSessionRejection()
+
+  useEffect(watchConnectivity, [])
+  useEffect(keepCacheStored, [])
+  useEffect(refetchOnLanguageChange, [])
+  useEffect(() => keepOnlyAnswersFor(owner), [owner])
+  useEffect(() => {
+    if (rejection) rootNavigation.navigate("SignIn")
+  }, [rejection])
+
+  useCartSync()
+  useProfileSync()
+  useLostOrderRecovery()
+  return null
+}

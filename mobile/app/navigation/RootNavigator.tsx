@@ -1,0 +1,38 @@
+import { AccountScreen } from "@/features/account/AccountScreen"
+import { AddressesScreen } from "@/features/addresses/AddressesScreen"
+import { EditAddressScreen } from "@/features/addresses/EditAddressScreen"
+import { RegisterScreen } from "@/features/auth/RegisterScreen"
+import { ResetPasswordScreen } from "@/features/auth/ResetPasswordScreen"
+import { SignedInOnly } from "@/features/auth/SignedInOnly"
+import { SignInScreen } from "@/features/auth/SignInScreen"
+import { CartScreen } from "@/features/cart/CartScreen"
+import { CheckoutScreen } from "@/features/checkout/CheckoutScreen"
+import { OrderConfirmationScreen } from "@/features/checkout/OrderConfirmationScreen"
+import { MenuScreen } from "@/features/navigation/MenuScreen"
+import { ProductScreen } from "@/features/product/ProductScreen"
+import { DeadEnd } from "@/ui/feedback/DeadEnd"
+import { browseScreens, Stack, withBackHeader, withoutHeader } from "./browseScreens"
+import { TabNavigator } from "./TabNavigator"
+
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={withBackHeader}>
+      <Stack.Screen name="Tabs" component={TabNavigator} options={withoutHeader} />
+      <Stack.Screen name="Menu" component={MenuScreen} options={{ ...withoutHeader, animation: "slide_from_left" }} />
+      <Stack.Screen name="Product" component={ProductScreen} options={withoutHeader} />
+      {browseScreens}
+      <Stack.Screen name="Cart" component={CartScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="NotFound" component={DeadEnd} />
+      <Stack.Group screenLayout={({ children }) => <SignedInOnly>{children}</SignedInOnly>}>
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="OrderConfirmation" component={OrderConfirmationScreen} />
+        <Stack.Screen name="Addresses" component={AddressesScreen} />
+        <Stack.Screen name="EditAddress" component={EditAddressScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  )
+}

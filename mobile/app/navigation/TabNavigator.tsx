@@ -1,0 +1,59 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs"
+import { FavouritesScreen } from "@/features/favourites/FavouritesScreen"
+import { useNavigationTexts } from "@/features/navigation/texts"
+import { CategoriesScreen } from "@/features/shop/CategoriesScreen"
+import type { TabRoutes } from "@/lib/navigation/routes"
+import { TabBar } from "@/ui/nav/TabBar"
+import { browseScreens, Stack, withBackHeader, withMenuHeader, withoutHeader } from "./browseScreens"
+import { DepartmentNavigator } from "./DepartmentNavigator"
+
+function HomeTab() {
+  return (
+    <Stack.Navigator screenOptions={withBackHeader}>
+      <Stack.Screen name="Home" component={DepartmentNavigator} options={withMenuHeader} />
+      {browseScreens}
+    </Stack.Navigator>
+  )
+}
+
+function ShopTab() {
+  return (
+    <Stack.Navigator screenOptions={withBackHeader}>
+      <Stack.Screen name="Categories" component={CategoriesScreen} options={withMenuHeader} />
+      {browseScreens}
+    </Stack.Navigator>
+  )
+}
+
+const TABS = [
+  { name: "HomeTab", icon: "home", component: HomeTab, options: withoutHeader },
+  { name: "ShopTab", icon: "grid", component: ShopTab, options: withoutHeader },
+  { name: "Favourites", icon: "heart", component: FavouritesScreen, options: withMenuHeader },
+] as const
+
+function ShopTabBar({ state, navigation }: BottomTabBarProps) {
+  const t = useNavigationTexts()
+  const tabs = TABS.map(({ name, icon }, index) => ({
+    label: t(name),
+    icon,
+    selected: index === state.index,
+    onPress() {
+      // On the open tab, this event pops its stack or scrolls it to the top.
+      navigation.emit({ type: "tabPress", target: state.routes[index]?.key, canPreventDefault: true })
+      if (index !== state.index) navigation.navigate(name)
+    },
+  }))
+  return <TabBar tabs={tabs} />
+}
+
+const Tabs = createBottomTabNavigator<TabRoutes>()
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator tabBar={(props) => <ShopTabBar {...props} />}>
+      {TABS.map(({ name, component, options }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Tabs.Navigator>
+  )
+}

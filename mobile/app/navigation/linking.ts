@@ -1,0 +1,53 @@
+import type { LinkingOptions } from "@react-navigation/native"
+import { createURL } from "expo-linking"
+import type { Routes } from "@/lib/navigation/routes"
+
+// Every stack has the browsing screens, and each copy needs paths of its own. The Shop tab's are the public ones.
+const browsePaths = (prefix: string) => ({
+  Listing: `${prefix}products`,
+  Search: `${prefix}search`,
+  Brands: `${prefix}brands`,
+  Outfit: `${prefix}outfits/:outfitId`,
+})
+
+export const createLinking = (): LinkingOptions<Routes> => ({
+  prefixes: [createURL("")],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          HomeTab: {
+            initialRouteName: "Home",
+            screens: {
+              Home: { path: "", screens: { women: "women", men: "men", kids: "kids" } },
+              ...browsePaths("home/"),
+            },
+          },
+          ShopTab: {
+            initialRouteName: "Categories",
+            screens: {
+              Categories: "shop",
+              ...browsePaths(""),
+              Listing: { path: "products", alias: ["campaigns/:campaign", "trends/:trend"] },
+            },
+          },
+          Favourites: "favourites",
+        },
+      },
+      ...browsePaths("more/"),
+      Menu: "menu",
+      Product: "products/:productId",
+      Cart: "cart",
+      Checkout: "checkout",
+      OrderConfirmation: "orders/:orderId/confirmation",
+      SignIn: "sign-in",
+      Register: "register",
+      ResetPassword: "reset-password",
+      Account: "account",
+      Addresses: "account/addresses",
+      EditAddress: "account/addresses/edit",
+      NotFound: "*",
+    },
+  },
+})

@@ -1,0 +1,24 @@
+import { accountRoutes } from "@zwirn/contract/accounts/routes"
+import { api } from "@/lib/api/client"
+import { fleeting, useRouteQuery } from "@/lib/api/queries"
+import { currentLanguage } from "@/lib/i18n/language"
+import { updateUser, useUser } from "@/store/session"
+
+/** Keeps the stored profile current, and has the server write its mails in the language that the app shows. */
+export function useProfileSync() {
+  useRouteQuery(
+    accountRoutes.me,
+    {},
+    {
+      ...fleeting,
+      enabled: useUser() !== null,
+      async queryFn() {
+        const language = currentLanguage()
+        const known = await api(accountRoutes.me, {})
+        const user = known.language === language ? known : await api(accountRoutes.updateMe, { language })
+        updateUser(user)
+        return user
+      },
+    },
+  )
+}

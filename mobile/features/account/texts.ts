@@ -1,0 +1,11 @@
+import { defineTexts } from "@/lib/i18n/defineTexts"
+
+export const useAccountTexts = defineTexts("account", {
+  title: { de: "Mein Konto", en: "My account" },
+  welcome: { de: "Willkommen bei Zwirn", en: "Welcome to Zwirn" },
+  addresses: { de: "Adressen", en: "Addresses" },
+  addressesHint: { de: "Wohin wir liefern", en: "Where we deliver" },
+  language: { de: "Sprache", en: "Language" },
+  signOut: { de: "Abmelden", en: "Sign out" },
+  signedOut: { de: "Sie sind abgemeldet.", en: "You are signed out." },
+})

@@ -1,0 +1,50 @@
+import { postalAddress, type PostalAddress } from "@zwirn/contract/addresses/routes"
+import { View } from "react-native"
+import { useCheckedForm } from "@/lib/forms/useCheckedForm"
+import { useUser } from "@/store/session"
+import { Field } from "@/ui/forms/Field"
+import { Text } from "@/ui/primitives/Text"
+import { useAddressTexts } from "./texts"
+
+/** A new address starts with the customer's own name. */
+export function useAddressForm(existing?: PostalAddress) {
+  const user = useUser()
+  const blank = { name: user ? `${user.firstName} ${user.lastName}` : "", street: "", postcode: "", city: "" }
+  return useCheckedForm(postalAddress, existing ?? blank)
+}
+
+export type AddressForm = ReturnType<typeof useAddressForm>
+
+export function AddressFields({ form, onDone }: { form: AddressForm; onDone?: () => void }) {
+  const t = useAddressTexts()
+  const words = { autoCapitalize: "words", autoCorrect: false } as const
+  return (
+    <View className="gap-3">
+      <Field form={form} name="name" next="street" label={t("name")} autoComplete="name" {...words} />
+      <Field form={form} name="street" next="postcode" label={t("street")} autoComplete="address-line1" {...words} />
+      <View className="flex-row gap-2">
+        <Field
+          form={form}
+          name="postcode"
+          next="city"
+          label={t("postcode")}
+          autoComplete="postal-code"
+          inputMode="numeric"
+          className="flex-[2]"
+        />
+        <Field
+          form={form}
+          name="city"
+          next={onDone}
+          label={t("city")}
+          textContentType="addressCity"
+          className="flex-[3]"
+          {...words}
+        />
+      </View>
+      <Text size="small" tone="muted">
+        {t("germanyOnly")}
+      </Text>
+    </View>
+  )
+}

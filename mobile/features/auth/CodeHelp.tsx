@@ -1,0 +1,27 @@
+import { useMutation } from "@tanstack/react-query"
+import { View } from "react-native"
+import { FailureNotice } from "@/ui/feedback/Notice"
+import { showToast } from "@/ui/feedback/Toast"
+import { TextLink } from "@/ui/primitives/TextLink"
+import { useAuthTexts } from "./texts"
+
+/** What to do when a mailed code doesn't come. */
+export function CodeHelp({
+  sendAgain,
+  onChangeEmail,
+}: {
+  sendAgain: () => Promise<unknown>
+  onChangeEmail: () => void
+}) {
+  const t = useAuthTexts()
+  const sending = useMutation({ mutationFn: sendAgain, onSuccess: () => showToast(t("sentAgain"), "mail") })
+  return (
+    <>
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        <TextLink label={t("sendAgain")} onPress={() => !sending.isPending && sending.mutate()} />
+        <TextLink label={t("changeEmail")} onPress={onChangeEmail} />
+      </View>
+      <FailureNotice error={sending.error} />
+    </>
+  )
+}

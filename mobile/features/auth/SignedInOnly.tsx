@@ -1,0 +1,30 @@
+import { Fragment, type ReactNode } from "react"
+import { useGo } from "@/lib/navigation/useGo"
+import { useUser } from "@/store/session"
+import { EmptyState } from "@/ui/feedback/EmptyState"
+import { Button } from "@/ui/primitives/Button"
+import { useAuthTexts } from "./texts"
+
+export function SignInButtons() {
+  const t = useAuthTexts()
+  const go = useGo()
+  return (
+    <>
+      <Button label={t("signIn")} onPress={() => go.navigate("SignIn")} />
+      <Button variant="outline" label={t("register")} onPress={() => go.navigate("Register")} />
+    </>
+  )
+}
+
+/** Stands before a screen that a link can lead a guest to. The screen appears once they have signed in. */
+export function SignedInOnly({ children }: { children: ReactNode }) {
+  const t = useAuthTexts()
+  const user = useUser()
+  if (user) return <Fragment key={user.id}>{children}</Fragment>
+
+  return (
+    <EmptyState icon="user" title={t("signInFirst")} hint={t("signInBenefits")}>
+      <SignInButtons />
+    </EmptyState>
+  )
+}

@@ -1,0 +1,34 @@
+import { accountRoutes } from "@zwirn/contract/accounts/routes"
+import type { Session } from "@zwirn/contract/accounts/user"
+import { syncCart } from "@/features/cart/api"
+import { api } from "@/lib/api/client"
+import { parts } from "@/lib/device/device"
+import type { AfterSignIn } from "@/lib/navigation/routes"
+import { leaveSteps } from "@/lib/navigation/root"
+import { beginSession, endSession } from "@/store/session"
+import { clearPersonalStates } from "@/store/storedState"
+import { showToast } from "@/ui/feedback/Toast"
+import { useAuthTexts } from "./texts"
+
+export function useFinishSignIn(after: AfterSignIn) {
+  const t = useAuthTexts()
+  return async (session: Session) => {
+    await beginSession(session)
+    const next = after?.next === "Checkout" ? { name: after.next } : undefined
+    leaveSteps(["SignIn", "Register", "ResetPassword"], next)
+    showToast(t("signedIn"))
+  }
+}
+
+/** Takes the person's session and data off the phone. */
+export async function forgetPerson() {
+  await Promise.all([endSession(), clearPersonalStates()])
+  parts().fileSharer.forget()
+}
+
+/** Works without a connection too: the token is then gone from the phone, and expires on the server by itself. */
+export async function signOut() {
+  await Promise.allSettled([syncCart()])
+  // The call has taken the token with it before the next line removes it.
+  await Promise.all([Promise.allSettled([api(accountRoutes.logout, {})]), forgetPerson()])
+}

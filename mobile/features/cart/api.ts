@@ -1,0 +1,49 @@
+import { useQuery } from "@tanstack/react-query"
+import { cartRoutes, MAX_CHANGES } from "@zwirn/contract/cart/routes"
+import type { Article } from "@zwirn/contract/catalogue/product"
+import { api } from "@/lib/api/client"
+import { fleeting, outdate, useQueryKey } from "@/lib/api/queries"
+import { acceptServerCart, handCartTo, queueChange, useCartState } from "@/store/cart"
+import { usePreferences } from "@/store/preferences"
+import { currentUser } from "@/store/session"
+
+async function sendChanges(): Promise<void> {
+  const userId = currentUser()?.id ?? null
+  if (userId) handCartTo(userId)
+  const { ownerId, pending } = useCartState.getState()
+  // After a rejected session, the account's cart waits on the phone for the next sign-in.
+  if (ownerId !== userId) return
+
+  const changes = pending
+    .slice(0, MAX_CHANGES)
+    .map(({ article, ...change }) => ({ ...change, variantId: article.variantId }))
+  const cart = await api(cartRoutes.sync, { deviceId: usePreferences.getState().deviceId, changes })
+  if (useCartState.getState().ownerId !== ownerId) return
+
+  acceptServerCart(
+    cart,
+    changes.map(({ id }) => id),
+  )
+  if (pending.length > MAX_CHANGES) return sendChanges()
+}
+
+let lastSync = Promise.resolve()
+
+/** Syncs take turns, so that an older answer never overwrites a newer one. */
+export const syncCart = () => (lastSync = lastSync.then(sendChanges, sendChanges))
+
+/** As a query, the sync runs again by itself when the connection, the app or another person comes back. */
+export function useCartSync() {
+  return useQuery({
+    ...fleeting,
+    queryKey: useQueryKey(cartRoutes.sync),
+    queryFn: () => syncCart().then(() => null),
+    staleTime: 0,
+  })
+}
+
+/** Changes the cart at once, and tells the server when it can. */
+export function setQuantity(article: Article, quantity: number) {
+  queueChange(article, quantity)
+  void outdate(cartRoutes.sync)
+}

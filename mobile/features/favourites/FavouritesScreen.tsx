@@ -1,0 +1,41 @@
+import { favouriteRoutes } from "@zwirn/contract/favourites/routes"
+import { useRefreshOnReturn } from "@/lib/api/queries"
+import { EmptyState } from "@/ui/feedback/EmptyState"
+import { Loaded } from "@/ui/feedback/Loaded"
+import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
+import { CardList } from "@/ui/layout/CardList"
+import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
+import { Heading } from "@/ui/primitives/Text"
+import { PricesNote } from "@/ui/product/PricesNote"
+import { useFavourites } from "./api"
+import { FavouriteCard } from "./FavouriteCard"
+import { useFavouriteTexts } from "./texts"
+
+export function FavouritesScreen() {
+  const t = useFavouriteTexts()
+  const query = useFavourites((favourites) => favourites)
+  const pull = usePullToRefresh(query.refetch)
+  useRefreshOnReturn(favouriteRoutes.list)
+
+  return (
+    <Loaded query={query}>
+      {(favourites) =>
+        favourites.length === 0 ? (
+          <EmptyState icon="heart" title={t("empty")} hint={t("emptyHint")}>
+            <KeepShoppingButton />
+          </EmptyState>
+        ) : (
+          <CardList
+            items={favourites}
+            keyOf={({ variantId }) => variantId}
+            header={<Heading>{t("title")}</Heading>}
+            footer={<PricesNote />}
+            {...pull}
+          >
+            {(favourite) => <FavouriteCard favourite={favourite} />}
+          </CardList>
+        )
+      }
+    </Loaded>
+  )
+}

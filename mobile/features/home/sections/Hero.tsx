@@ -1,0 +1,63 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { useColumn } from "@/ui/layout/useColumn"
+import { Badge } from "@/ui/primitives/Badge"
+import { Tappable } from "@/ui/primitives/Tappable"
+import { Text } from "@/ui/primitives/Text"
+
+export const HERO_HEIGHT = 360
+
+// The hero's height is fixed, so its large words can grow only so far.
+const MAX_TEXT_SCALE = 1.3
+const SMALL_PHONE = 360
+
+interface Props {
+  eyebrow: string
+  title: string
+  action: string
+  badge?: string
+  onPress: () => void
+  /** The picture behind the words. */
+  children: ReactNode
+}
+
+export function Hero({ eyebrow, title, action, badge, onPress, children }: Props) {
+  const { width } = useColumn()
+  return (
+    <Tappable
+      role="link"
+      label={[badge, eyebrow, title, action].filter(Boolean).join(", ")}
+      onPress={onPress}
+      className="bg-ink"
+      style={{ width, height: HERO_HEIGHT }}
+    >
+      {children}
+      <View className="absolute bottom-9 left-5 w-[54%] items-start gap-2">
+        {badge ? <Badge shape="tag" look="surface" label={badge} /> : null}
+        <Text
+          size="caption"
+          weight="semibold"
+          tone="surface"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          className="uppercase tracking-[1.5px]"
+        >
+          {eyebrow}
+        </Text>
+        <Text
+          size={width < SMALL_PHONE ? "title" : "display"}
+          weight="bold"
+          tone="surface"
+          numberOfLines={4}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {title}
+        </Text>
+        <View className="mt-1 min-h-11 justify-center rounded-pill bg-surface px-5">
+          <Text size="small" weight="semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {action}
+          </Text>
+        </View>
+      </View>
+    </Tappable>
+  )
+}

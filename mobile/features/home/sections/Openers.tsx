@@ -1,0 +1,79 @@
+import { departmentNames } from "@zwirn/contract/catalogue/department"
+import { useFormats } from "@/lib/i18n/formats"
+import { useLanguage } from "@/lib/i18n/language"
+import { useGo } from "@/lib/navigation/useGo"
+import { useColumn } from "@/ui/layout/useColumn"
+import { Picture } from "@/ui/media/Picture"
+import { Scrim } from "@/ui/media/Scrim"
+import { Slides } from "@/ui/media/Slides"
+import { useHomeTexts } from "../texts"
+import { Hero, HERO_HEIGHT } from "./Hero"
+import type { SectionProps } from "./props"
+import { Ticker } from "./Ticker"
+
+const BANNER_RATIO = 1.6
+
+export function Campaigns({ items, department }: SectionProps<"campaigns">) {
+  const t = useHomeTexts()
+  const go = useGo()
+  const { day, dayAndTime } = useFormats()
+  const { width } = useColumn()
+
+  return (
+    <>
+      <Slides items={items} width={width} height={HERO_HEIGHT} dots="light">
+        {({ id, title, image, phase, startsAt, endsAt, membersOnly }) => (
+          <Hero
+            title={title}
+            // A campaign that ends at midnight has the day before as its last.
+            eyebrow={
+              phase === "coming"
+                ? t("from", { time: dayAndTime(startsAt) })
+                : t("until", { day: day(Date.parse(endsAt) - 1) })
+            }
+            action={t(phase === "coming" ? "soon" : "discover")}
+            badge={membersOnly ? t("membersOnly") : undefined}
+            onPress={() => go.navigate("Listing", { campaign: id, department })}
+          >
+            <Picture
+              source={image}
+              width={width}
+              height={HERO_HEIGHT}
+              drawnWidth={Math.max(width, HERO_HEIGHT * BANNER_RATIO)}
+              contentPosition="right"
+            />
+            <Scrim />
+          </Hero>
+        )}
+      </Slides>
+      <Ticker />
+    </>
+  )
+}
+
+export function Welcome({ items: [newest], department }: SectionProps<"welcome">) {
+  const t = useHomeTexts()
+  const go = useGo()
+  const language = useLanguage()
+  const pictureWidth = Math.min(useColumn().width * 0.42, HERO_HEIGHT * 0.8)
+
+  return (
+    <>
+      <Hero
+        title={t("welcome")}
+        eyebrow={departmentNames[department][language]}
+        action={t("discover")}
+        onPress={() => go.navigate("Listing", { department, sort: "newest" })}
+      >
+        <Picture
+          source={newest?.image}
+          width={pictureWidth}
+          height={HERO_HEIGHT}
+          drawnWidth={HERO_HEIGHT}
+          className="self-end"
+        />
+      </Hero>
+      <Ticker />
+    </>
+  )
+}

@@ -1,0 +1,30 @@
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { useGo } from "@/lib/navigation/useGo"
+import { EmptyState } from "@/ui/feedback/EmptyState"
+import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
+import { Button } from "@/ui/primitives/Button"
+import type { Choice } from "./filters/choice"
+import { useListingTexts } from "./texts"
+
+export function NoTiles({ choice, isSearch, onReset }: { choice: Choice; isSearch: boolean; onReset: () => void }) {
+  const t = useListingTexts()
+  const common = useCommonTexts()
+  const go = useGo()
+
+  if (Object.values(choice).some((value) => value !== undefined)) {
+    return (
+      <EmptyState icon="sliders" title={t("noMatch")}>
+        <Button label={t("resetFilters")} onPress={onReset} />
+      </EmptyState>
+    )
+  }
+  return isSearch ? (
+    <EmptyState icon="search" title={t("nothingFound")} hint={t("nothingFoundHint")}>
+      <Button label={t("search")} onPress={() => go.navigate("Search", undefined, { pop: true })} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="tag" title={t("nothingHere")}>
+      <KeepShoppingButton />
+    </EmptyState>
+  )
+}

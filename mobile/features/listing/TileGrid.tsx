@@ -1,0 +1,72 @@
+import { FlashList } from "@shopify/flash-list"
+import type { Tile } from "@zwirn/contract/listing/tile"
+import { useWindowDimensions, View } from "react-native"
+import { usePreferences } from "@/store/preferences"
+import { space } from "@/theme/tokens"
+import { FailureNotice } from "@/ui/feedback/Notice"
+import { Skeleton, Spinner } from "@/ui/feedback/Skeleton"
+import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
+import { useColumn } from "@/ui/layout/useColumn"
+import { PricesNote } from "@/ui/product/PricesNote"
+import { TileBones } from "@/ui/product/TileCard"
+import type { useTiles } from "./api"
+import { ShopTile } from "./ShopTile"
+
+const USUAL_TILE_WIDTH = 240
+const LARGE_TEXT_SCALE = 1.6
+
+function useGrid() {
+  const { width, margin } = useColumn()
+  const isLarge = usePreferences((state) => state.largeTiles)
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE
+  const columns = Math.max(2, Math.floor(width / USUAL_TILE_WIDTH)) - (isLarge || hasLargeText ? 1 : 0)
+  const tileWidth = (width - 2 * space.page - (columns - 1) * space.grid) / columns
+  return { columns, tileWidth, margin }
+}
+
+export function TileGrid({ tiles, query }: { tiles: Tile[]; query: ReturnType<typeof useTiles> }) {
+  const { columns, tileWidth, margin } = useGrid()
+  const pull = usePullToRefresh(query.refetch)
+  const loadMore = () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage())
+
+  return (
+    <FlashList
+      {...pull}
+      data={tiles}
+      numColumns={columns}
+      keyExtractor={(tile) => String(tile.colourwayId)}
+      renderItem={({ item }) => (
+        <View className="items-center pb-4">
+          <ShopTile tile={item} width={tileWidth} />
+        </View>
+      )}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: margin + space.page - space.grid / 2 }}
+      ListFooterComponent={
+        <View className="gap-3 px-1 pb-10">
+          {query.isFetchingNextPage ? (
+            <Spinner />
+          ) : (
+            query.isFetchNextPageError && <FailureNotice error={query.error} onRetry={loadMore} />
+          )}
+          <PricesNote />
+        </View>
+      }
+    />
+  )
+}
+
+export function TileGridSkeleton() {
+  const { columns, tileWidth } = useGrid()
+  return (
+    <View className="flex-1 overflow-hidden">
+      <Skeleton className="w-full max-w-shop flex-row flex-wrap justify-between self-center px-4">
+        {Array.from({ length: columns * 3 }, (_, index) => (
+          <TileBones key={index} width={tileWidth} />
+        ))}
+      </Skeleton>
+    </View>
+  )
+}

@@ -1,0 +1,62 @@
+import { departmentNames, departments } from "@zwirn/contract/catalogue/department"
+import { View } from "react-native"
+import { LanguagePicker } from "@/features/account/LanguagePicker"
+import { useOpenCategories } from "@/features/shop/useOpenCategories"
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { useLanguage } from "@/lib/i18n/language"
+import { useGo } from "@/lib/navigation/useGo"
+import { useDepartment } from "@/store/preferences"
+import { Stitch } from "@/ui/brand/Stitch"
+import { Page } from "@/ui/layout/Page"
+import { TopBar } from "@/ui/nav/TopBar"
+import { IconButton } from "@/ui/primitives/IconButton"
+import { Tappable } from "@/ui/primitives/Tappable"
+import { Text, type Tone } from "@/ui/primitives/Text"
+import { openFromMenu, ServiceLinks } from "./ServiceLinks"
+import { useNavigationTexts } from "./texts"
+
+/** The full-width drawer. */
+export function MenuScreen() {
+  const t = useNavigationTexts()
+  const common = useCommonTexts()
+  const language = useLanguage()
+  const go = useGo()
+  const openCategories = useOpenCategories()
+  const usualDepartment = useDepartment()
+
+  return (
+    <>
+      <TopBar left={<IconButton icon="x" iconSize={24} label={common("close")} onPress={() => go.goBack()} />} />
+      <Page ground="white">
+        <View className="mb-4">
+          {departments.map((department) => (
+            <MenuLink
+              key={department}
+              label={departmentNames[department][language]}
+              onPress={() => openCategories(department)}
+            />
+          ))}
+          <MenuLink label={t("brands")} onPress={() => openFromMenu({ name: "Brands" })} />
+          <MenuLink
+            tone="accent"
+            label={t("sale")}
+            onPress={() => openFromMenu({ name: "Listing", params: { department: usualDepartment, sale: true } })}
+          />
+        </View>
+        <Stitch />
+        <ServiceLinks />
+        <LanguagePicker />
+      </Page>
+    </>
+  )
+}
+
+function MenuLink({ label, tone, onPress }: { label: string; tone?: Tone; onPress: () => void }) {
+  return (
+    <Tappable role="link" label={label} onPress={onPress} className="py-1.5">
+      <Text size="display" weight="extrabold" tone={tone}>
+        {label}
+      </Text>
+    </Tappable>
+  )
+}

@@ -1,0 +1,42 @@
+import type { OutfitCard } from "@zwirn/contract/inspiration/routes"
+import { useWindowDimensions, View } from "react-native"
+import { useGo } from "@/lib/navigation/useGo"
+import { space } from "@/theme/tokens"
+import { useColumn } from "@/ui/layout/useColumn"
+import { Poster } from "@/ui/media/Poster"
+import { Slides } from "@/ui/media/Slides"
+import { useOutfitTexts } from "./texts"
+
+export const OUTFIT_RATIO = 4 / 3
+const CAPTION_HEIGHT = 50
+
+export function OutfitCarousel({ outfits }: { outfits: OutfitCard[] }) {
+  const t = useOutfitTexts()
+  const go = useGo()
+  const { width, isWide } = useColumn()
+  const { fontScale } = useWindowDimensions()
+  const cardWidth = Math.round(width * (isWide ? 0.42 : 0.74))
+  const pictureHeight = Math.round(cardWidth / OUTFIT_RATIO)
+
+  return (
+    <View className="pl-4">
+      <Slides
+        items={outfits}
+        width={width - space.page}
+        height={pictureHeight + CAPTION_HEIGHT * fontScale}
+        slideWidth={cardWidth + space.grid}
+      >
+        {({ id, title, image, pieceCount }) => (
+          <Poster
+            title={title}
+            detail={t("pieces", { count: pieceCount })}
+            image={image}
+            width={cardWidth}
+            height={pictureHeight}
+            onPress={() => go.push("Outfit", { outfitId: id })}
+          />
+        )}
+      </Slides>
+    </View>
+  )
+}

@@ -1,0 +1,27 @@
+import { defineTexts } from "@/lib/i18n/defineTexts"
+
+export const useProductTexts = defineTexts("product", {
+  colour: { de: "Farbe", en: "Colour" },
+  colourNamed: { de: "Farbe {{colour}}", en: "Colour {{colour}}" },
+  enlarge: { de: "Bild {{number}} vergrößern", en: "Enlarge picture {{number}}" },
+  pictures: { de: "Bilder", en: "Pictures" },
+  zoomIn: { de: "Heranzoomen", en: "Zoom in" },
+  zoomOut: { de: "Herauszoomen", en: "Zoom out" },
+  previous: { de: "Vorheriges Bild", en: "Previous picture" },
+  next: { de: "Nächstes Bild", en: "Next picture" },
+  share: { de: "Teilen", en: "Share" },
+  shareText: { de: "{{name}} von {{brand}} bei Zwirn: {{link}}", en: "{{name}} by {{brand}} at Zwirn: {{link}}" },
+  inStock: { de: "Online verfügbar", en: "Available online" },
+  fewLeft_one: { de: "Online nur noch 1 Stück", en: "Only 1 left online" },
+  fewLeft_other: { de: "Online nur noch {{count}} Stück", en: "Only {{count}} left online" },
+  description: { de: "Beschreibung", en: "Description" },
+  details: { de: "Material und Details", en: "Material and details" },
+  material: { de: "Material", en: "Material" },
+  fit: { de: "Passform", en: "Fit" },
+  ean: { de: "Artikelnummer", en: "Item number" },
+  maker: { de: "Hersteller", en: "Manufacturer" },
+  moreOfBrand: { de: "Alles von dieser Marke", en: "Everything by this brand" },
+  exclusiveBrand: { de: "Diese Marke gibt es nur bei Zwirn", en: "This brand is sold only at Zwirn" },
+  outfits: { de: "So können Sie es tragen", en: "Ways to wear it" },
+  similar: { de: "Ähnliche Artikel", en: "Similar items" },
+})

@@ -1,0 +1,25 @@
+import type { FileSharer } from "./fileSharer"
+import type { TokenStore } from "./tokenStore"
+
+/** The parts of a phone that the app knows only by their interface. */
+export interface Device {
+  tokenStore: TokenStore
+  fileSharer: FileSharer
+  shareText(message: string): Promise<void>
+}
+
+/** What an entry point hands to `createApp`. */
+export interface AppParts extends Device {
+  apiUrl: string
+}
+
+let installed: AppParts | undefined
+
+export function installParts(given: AppParts) {
+  installed = given
+}
+
+export function parts(): AppParts {
+  if (!installed) throw new Error("createApp has not been called")
+  return installed
+}

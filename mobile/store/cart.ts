@@ -1,0 +1,88 @@
+import { cart, cartNotice, totalsOf, type Cart, type CartLine } from "@zwirn/contract/cart/cart"
+import { article, type Article } from "@zwirn/contract/catalogue/product"
+import { randomUUID } from "expo-crypto"
+import { useMemo } from "react"
+import { z } from "zod"
+import { defineStoredState } from "./storedState"
+
+const pendingChange = z.object({ id: z.string(), article, quantity: z.int(), asGuest: z.boolean() })
+type PendingChange = z.infer<typeof pendingChange>
+
+const cartState = z.object({
+  /** The account whose cart this is. It stays when the session is rejected, and so does the cart. */
+  ownerId: z.string().nullable(),
+  /** The server's last word. If its shape is out of date, the next sync brings it again. */
+  confirmed: cart.nullable().catch(null),
+  /** What the server has not confirmed yet, oldest first. */
+  pending: z.array(pendingChange),
+  /** Kept until the customer has dismissed them. */
+  notices: z.array(cartNotice),
+})
+type CartState = z.infer<typeof cartState>
+
+export const useCartState = defineStoredState({
+  name: "cart",
+  schema: cartState,
+  initial: { ownerId: null, confirmed: null, pending: [], notices: [] },
+  personal: true,
+})
+
+/** The cart as the customer has made it, whether or not the server knows yet. */
+export function linesOf({ confirmed, pending }: Pick<CartState, "confirmed" | "pending">): CartLine[] {
+  const lines = new Map(confirmed?.lines.map((line) => [line.variantId, line]))
+  for (const change of pending) {
+    const { variantId } = change.article
+    if (change.quantity === 0) lines.delete(variantId)
+    else lines.set(variantId, { ...(lines.get(variantId) ?? change.article), quantity: change.quantity })
+  }
+  return [...lines.values()]
+}
+
+export function useCart() {
+  const { confirmed, pending, notices } = useCartState()
+  return useMemo(() => {
+    const lines = linesOf({ confirmed, pending })
+    const isConfirmed = confirmed !== null && pending.length === 0
+    // Until the server has been reached once, the shipping fee is unknown.
+    const shippingTerms = confirmed?.shippingTerms
+    const totals = isConfirmed ? confirmed : totalsOf(lines, shippingTerms ?? { standardFee: 0, waivedByCard: false })
+    return { lines, totals, shippingTerms, notices, isConfirmed }
+  }, [confirmed, pending, notices])
+}
+export type ShownCart = ReturnType<typeof useCart>
+
+export const usePieceCount = () => useCartState((state) => linesOf(state).reduce((sum, line) => sum + line.quantity, 0))
+
+const changeTo = (changed: Article, quantity: number, asGuest: boolean): PendingChange => ({
+  id: randomUUID(),
+  article: changed,
+  quantity,
+  asGuest,
+})
+
+export const queueChange = (changed: Article, quantity: number) =>
+  void useCartState.setState(({ pending, ownerId }) => ({
+    pending: [...pending, changeTo(changed, quantity, ownerId === null)],
+  }))
+
+/** Gives the cart to whoever signed in. What another account left on this phone joins theirs as a guest's cart would. */
+export const handCartTo = (ownerId: string) =>
+  void useCartState.setState((state) =>
+    state.ownerId === null || state.ownerId === ownerId
+      ? { ownerId }
+      : { ownerId, confirmed: null, pending: linesOf(state).map((line) => changeTo(line, line.quantity, true)) },
+  )
+
+export const acceptServerCart = (confirmed: Cart, appliedIds: string[] = []) =>
+  void useCartState.setState(({ pending, notices }) => ({
+    confirmed,
+    pending: pending.filter(({ id }) => !appliedIds.includes(id)),
+    notices: [
+      ...notices.filter((old) => !confirmed.notices.some(({ variantId }) => variantId === old.variantId)),
+      ...confirmed.notices,
+    ],
+  }))
+
+export const dismissNotices = () => void useCartState.setState({ notices: [] })
+
+export const emptyOrderedCart = () => void useCartState.setState({ confirmed: null, notices: [] })

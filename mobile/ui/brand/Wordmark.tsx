@@ -1,0 +1,17 @@
+import { Text, type Tone } from "../primitives/Text"
+
+export function Wordmark({ tone }: { tone?: Tone }) {
+  // The padding balances the spacing after the last letter.
+  return (
+    <Text
+      size="heading"
+      weight="extrabold"
+      tone={tone}
+      allowFontScaling={false}
+      className="pl-1 uppercase"
+      style={{ letterSpacing: 4 }}
+    >
+      Zwirn
+    </Text>
+  )
+}

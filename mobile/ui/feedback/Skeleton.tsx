@@ -1,0 +1,56 @@
+import { cx } from "class-variance-authority"
+import type { ReactNode } from "react"
+import { ActivityIndicator, View, type ViewProps } from "react-native"
+import Animated, { css, useReducedMotion } from "react-native-reanimated"
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { colours } from "@/theme/tokens"
+
+const styles = css.create({
+  pulse: {
+    animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+    animationDuration: 800,
+    animationDirection: "alternate",
+    animationIterationCount: "infinite",
+  },
+})
+
+/** Pulses its `Bone`s, which stand in the shape of what is being loaded. */
+export function Skeleton({ className, children }: { className?: string; children: ReactNode }) {
+  const t = useCommonTexts()
+  const isStill = useReducedMotion()
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t("loading")} style={isStill ? undefined : styles.pulse}>
+      <View className={className}>{children}</View>
+    </Animated.View>
+  )
+}
+
+export function Bone({ className, style }: Pick<ViewProps, "className" | "style">) {
+  return <View className={cx("rounded-tile bg-border", className)} style={style} />
+}
+
+export function CardsSkeleton() {
+  return (
+    <Skeleton className="w-full max-w-form gap-3 self-center p-4">
+      <Bone className="h-8 w-40" />
+      <Bone className="h-32" />
+      <Bone className="h-32" />
+      <Bone className="h-20" />
+    </Skeleton>
+  )
+}
+
+export function RowsSkeleton() {
+  return (
+    <Skeleton className="w-full max-w-shop gap-3 self-center p-4">
+      {Array.from({ length: 7 }, (_, row) => (
+        <Bone key={row} className="h-12" />
+      ))}
+    </Skeleton>
+  )
+}
+
+export function Spinner() {
+  const t = useCommonTexts()
+  return <ActivityIndicator aria-label={t("loading")} color={colours.ink} className="p-4" />
+}

@@ -1,0 +1,81 @@
+import { cva } from "class-variance-authority"
+import { useState, type ComponentRef, type Ref } from "react"
+import { TextInput, View, type TextInputProps } from "react-native"
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { colours } from "@/theme/tokens"
+import { useAnnouncement } from "../feedback/useAnnouncement"
+import { IconButton } from "../primitives/IconButton"
+import { Text } from "../primitives/Text"
+
+const field = cva("w-full border bg-surface pl-4 font-regular text-[16px] text-ink", {
+  variants: {
+    state: { rest: "border-outline", focused: "border-ink", invalid: "border-danger" },
+    multiline: { true: "min-h-32 rounded-sheet py-3 align-top", false: "min-h-12 rounded-pill" },
+    secret: { true: "pr-12", false: "pr-4" },
+  },
+})
+
+export interface InputProps extends Omit<TextInputProps, "secureTextEntry"> {
+  label: string
+  hint?: string
+  error?: string
+  /** A password, with a button that shows it. */
+  secret?: boolean
+  ref?: Ref<ComponentRef<typeof TextInput>>
+}
+
+export function Input({
+  label,
+  hint,
+  error,
+  secret = false,
+  multiline = false,
+  className,
+  onBlur,
+  ...props
+}: InputProps) {
+  const t = useCommonTexts()
+  const [isFocused, setFocused] = useState(false)
+  const [isShown, setShown] = useState(false)
+  useAnnouncement(error)
+  const restingState = isFocused ? "focused" : "rest"
+
+  return (
+    <View className={className}>
+      <Text size="small" weight="semibold" className="mb-1.5">
+        {label}
+      </Text>
+      <View className="justify-center">
+        <TextInput
+          {...props}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          multiline={multiline}
+          secureTextEntry={secret && !isShown}
+          placeholderTextColor={colours.muted}
+          onFocus={() => setFocused(true)}
+          onBlur={(event) => {
+            setFocused(false)
+            onBlur?.(event)
+          }}
+          className={field({ state: error ? "invalid" : restingState, multiline, secret })}
+        />
+        {secret && (
+          <IconButton
+            icon={isShown ? "eye-off" : "eye"}
+            iconSize={18}
+            label={t(isShown ? "hidePassword" : "showPassword")}
+            onPress={() => setShown(!isShown)}
+            className="absolute right-1"
+          />
+        )}
+      </View>
+      {(error ?? hint) ? (
+        <Text role={error ? "alert" : undefined} size="small" tone={error ? "danger-ink" : "muted"} className="mt-1">
+          {error ?? hint}
+        </Text>
+      ) : null}
+    </View>
+  )
+}

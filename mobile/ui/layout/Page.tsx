@@ -1,0 +1,51 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { Heading, Text } from "../primitives/Text"
+import { PinnedBar } from "./PinnedBar"
+
+// Room for a field's error and the next control above the keyboard.
+const KEYBOARD_CLEARANCE = 96
+
+interface Props {
+  title?: string
+  /** Shown beside the title, such as a status. */
+  aside?: ReactNode
+  intro?: string
+  /** Grey carries cards, and white carries a form. */
+  ground?: "grey" | "white"
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** A scrolling screen in a narrow column, which keeps the focused field above the keyboard. */
+export function Page({ title, aside, intro, ground = "grey", footer, children }: Props) {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <View className={ground === "grey" ? "flex-1 bg-base" : "flex-1 bg-surface"}>
+      <KeyboardAwareScrollView
+        tabIndex={0}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+      >
+        <View className="w-full max-w-form gap-3 self-center p-4 pb-6">
+          {title ? (
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+              <Heading className="shrink">{title}</Heading>
+              {aside}
+            </View>
+          ) : null}
+          {intro ? (
+            <Text tone="secondary" className="mb-1">
+              {intro}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer && <PinnedBar>{footer}</PinnedBar>}
+    </View>
+  )
+}

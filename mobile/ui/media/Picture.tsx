@@ -1,0 +1,54 @@
+import { pictureUrl } from "@zwirn/contract/media/pictures"
+import { cx } from "class-variance-authority"
+import { Image, type ImageProps } from "expo-image"
+import { useState } from "react"
+import { PixelRatio, StyleSheet, View } from "react-native"
+import { parts } from "@/lib/device/device"
+import { durations } from "@/theme/tokens"
+import { Icon } from "../primitives/Icon"
+
+export const PRODUCT_RATIO = 3 / 4
+
+interface Props extends Pick<ImageProps, "contentFit" | "contentPosition" | "allowDownscaling"> {
+  source: string | null | undefined
+  width: number
+  height?: number
+  /** How wide the whole picture is drawn, if cropping makes that more than `width`. */
+  drawnWidth?: number
+  className?: string
+}
+
+/** Loads a picture at the size shown. It is a decoration: the control around it or the text beside it names it. */
+export function Picture({
+  source,
+  width,
+  height = width / PRODUCT_RATIO,
+  drawnWidth = width,
+  className,
+  ...props
+}: Props) {
+  const [brokenSource, setBrokenSource] = useState<string>()
+  return (
+    <View
+      aria-hidden
+      className={cx("items-center justify-center overflow-hidden bg-ground", className)}
+      style={{ width, height }}
+    >
+      {source && source !== brokenSource ? (
+        <Image
+          {...props}
+          alt=""
+          source={pictureUrl(parts().apiUrl, source, PixelRatio.getPixelSizeForLayoutSize(drawnWidth))}
+          recyclingKey={source}
+          cachePolicy="memory-disk"
+          transition={durations.quick}
+          draggable={false}
+          onError={() => setBrokenSource(source)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="image" size={Math.min(width / 3, 32)} colour="outline" />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,20 @@
+import { useId } from "react"
+import { StyleSheet } from "react-native"
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg"
+import { colours } from "@/theme/tokens"
+
+/** Darkens a picture's left side, so that white words can be read on whatever it shows. */
+export function Scrim() {
+  const id = useId()
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={id}>
+          <Stop offset={0.2} stopColor={colours.ink} stopOpacity={0.45} />
+          <Stop offset={0.7} stopColor={colours.ink} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
+  )
+}

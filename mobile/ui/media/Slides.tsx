@@ -1,0 +1,61 @@
+import { cva } from "class-variance-authority"
+import { useRef, useState, type ReactElement } from "react"
+import { View } from "react-native"
+import { Carousel, type CarouselRef } from "react-native-reanimated-carousel"
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { Tappable } from "../primitives/Tappable"
+
+const dot = cva("h-1.5 rounded-full", {
+  variants: { tone: { light: "bg-surface", dark: "bg-ink" }, active: { true: "w-5", false: "w-1.5 opacity-40" } },
+})
+
+// A swipe has to be clearly sideways, or the page could not be scrolled from here.
+const SWIPE_THRESHOLD: [number, number] = [-10, 10]
+
+interface Props<Item> {
+  items: Item[]
+  width: number
+  height: number
+  /** Less than `width` lets the next slide peek in. */
+  slideWidth?: number
+  dots?: "light" | "dark"
+  children: (item: Item, index: number) => ReactElement
+}
+
+export function Slides<Item>({ items, width, height, slideWidth = width, dots, children }: Props<Item>) {
+  const t = useCommonTexts()
+  const carousel = useRef<CarouselRef>(null)
+  const [shown, setShown] = useState(0)
+
+  return (
+    <View style={{ width, height }}>
+      <Carousel
+        ref={carousel}
+        data={items}
+        loop={false}
+        overscrollEnabled={false}
+        scrollEnabled={items.length * slideWidth > width}
+        itemSize={slideWidth}
+        style={{ width, height }}
+        onConfigurePanGesture={(gesture) => gesture.activeOffsetX(SWIPE_THRESHOLD)}
+        onSnapToItem={setShown}
+        renderItem={({ item, index }) => children(item, index)}
+      />
+      {dots && items.length > 1 && (
+        <View className="absolute bottom-1 flex-row self-center">
+          {items.map((_, index) => (
+            <Tappable
+              key={index}
+              label={t("slide", { number: index + 1, total: items.length })}
+              hitSlop={{ top: 10, bottom: 10 }}
+              onPress={() => carousel.current?.scrollTo({ index })}
+              className="h-6 w-6 items-center justify-center"
+            >
+              <View className={dot({ tone: dots, active: index === shown })} />
+            </Tappable>
+          ))}
+        </View>
+      )}
+    </View>
+  )
+}
