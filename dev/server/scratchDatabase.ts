@@ -1,5 +1,11 @@
 import { randomBytes } from "node:crypto"
-import { administer, createDatabaseIfMissing, migrate, siblingDatabaseUrl } from "@zwirn/server/platform/database/setup"
+import {
+  administer,
+  createDatabaseIfMissing,
+  migrate,
+  quotedDatabaseName,
+  siblingDatabaseUrl,
+} from "@zwirn/server/platform/database/setup"
 import { devDatabaseUrl } from "./devSettings"
 
 export const dropDatabase = (url: string) => administer(url, (name) => `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`)
@@ -8,10 +14,14 @@ export const dropDatabase = (url: string) => administer(url, (name) => `DROP DAT
 export const scratchDatabaseUrl = () =>
   siblingDatabaseUrl(devDatabaseUrl, `zwirn_scratch_${randomBytes(6).toString("hex")}`)
 
-/** An empty, migrated database for one test file or benchmark. */
-export async function createScratchDatabase() {
+/** A database for one test file or benchmark: a copy of another scratch database, or else empty and migrated. */
+export async function createScratchDatabase(copyOf?: string) {
   const url = scratchDatabaseUrl()
-  await createDatabaseIfMissing(url)
-  await migrate(url)
+  if (copyOf) {
+    await administer(url, (name) => `CREATE DATABASE ${name} TEMPLATE ${quotedDatabaseName(copyOf)}`)
+  } else {
+    await createDatabaseIfMissing(url)
+    await migrate(url)
+  }
   return { url, drop: () => dropDatabase(url) }
 }

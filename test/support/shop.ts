@@ -36,8 +36,8 @@ function memoryMailbox() {
 export const codeIn = (mail) => /^\d{6}$/m.exec(mail.text)?.[0]
 
 /** The real server and its worker on a database of their own. `parts` replaces what the entry point hands in. */
-export async function startShop({ environment = {}, ...parts } = {}) {
-  const database = await createScratchDatabase()
+export async function startShop({ environment = {}, copyOf = undefined, ...parts } = {}) {
+  const database = await createScratchDatabase(copyOf)
   const clock = movableClock()
   const mailbox = memoryMailbox()
   const settings = devSettings({ DATABASE_URL: database.url, ...environment })
@@ -49,6 +49,7 @@ export async function startShop({ environment = {}, ...parts } = {}) {
     ...clientFor(url),
     url,
     databaseUrl: database.url,
+    server,
     context: server.context,
     db: server.context.db,
     clock,

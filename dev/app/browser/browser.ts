@@ -1,0 +1,25 @@
+import type { AppParts } from "@/lib/device/device"
+import { i18n } from "@/lib/i18n/language"
+import { showToast } from "@/ui/feedback/Toast"
+import { downloadingFileSharer } from "./fileSharer"
+import { browserTokenStore } from "./tokenStore"
+
+async function copyText(text: string) {
+  await navigator.clipboard.writeText(text)
+  showToast(i18n.language === "de" ? "Link kopiert" : "Link copied")
+}
+
+/** What a browser has in place of a phone's parts. */
+export function browser(apiUrl: string): AppParts {
+  const markLanguage = () => (document.documentElement.lang = i18n.language)
+  markLanguage()
+  i18n.on("languageChanged", markLanguage)
+
+  return {
+    // The journeys share one build among several servers.
+    apiUrl: localStorage.getItem("dev.apiUrl") ?? apiUrl,
+    tokenStore: browserTokenStore,
+    fileSharer: downloadingFileSharer,
+    shareText: copyText,
+  }
+}

@@ -1,0 +1,28 @@
+import { randomUUID } from "node:crypto"
+import { withCheckDigit } from "@zwirn/contract/ean"
+import { hashPassword } from "@zwirn/server/modules/accounts/passwords"
+import { insertUser } from "@zwirn/server/modules/accounts/users"
+import { saveAddress } from "@zwirn/server/modules/addresses/addressBook"
+import type { Context } from "@zwirn/server/platform/context"
+import { DEMO_PASSWORD, demoLogins } from "./logins"
+
+export async function fillPeople({ db, clock }: Context) {
+  const passwordHash = await hashPassword(DEMO_PASSWORD)
+  for (const login of Object.values(demoLogins)) {
+    const user = await insertUser(db, { ...login, language: "de", passwordHash }, clock.now())
+    if (user?.role !== "customer") continue
+    const address = {
+      name: `${user.firstName} ${user.lastName}`,
+      street: "Lindenallee 14",
+      postcode: "20259",
+      city: "Hamburg",
+    }
+    await saveAddress(db, user.id, { addressId: randomUUID(), ...address })
+  }
+
+  await db.run(
+    `INSERT INTO loyalty_cards (card_number, birth_date, tier, user_id, linked_at)
+     SELECT $1, '1988-04-12', 'premium', id, $3 FROM users WHERE email = $2`,
+    [withCheckDigit("290000123456"), demoLogins.cardHolder.email, clock.now()],
+  )
+}

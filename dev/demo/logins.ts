@@ -1,0 +1,7 @@
+export const DEMO_PASSWORD = "zwirn-demo"
+
+/** The demo shop's people. They exist only in a database that is marked as a demo. */
+export const demoLogins = {
+  customer: { email: "kundin@zwirn.example", firstName: "Mara", lastName: "Vogel", role: "customer" },
+  cardHolder: { email: "karte@zwirn.example", firstName: "Jonas", lastName: "Albrecht", role: "customer" },
+} as const

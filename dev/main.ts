@@ -1,0 +1,61 @@
+import { once } from "node:events"
+import { runCommand } from "@zwirn/server/platform/setupError"
+import { stopOnSignal } from "@zwirn/server/platform/shutdown"
+import { Command } from "commander"
+import { lanNetwork } from "lan-network"
+import { DEMO_PASSWORD, demoLogins } from "./demo/logins"
+import { spawnExpo } from "./expo"
+import { startMailbox } from "./server/mailbox"
+import { startDevServer } from "./server/startDevServer"
+
+const options = new Command("npm run dev --")
+  .description("Starts the demo shop: server, worker, mailbox and app.")
+  .option("--phone", "serve a phone in the same network too")
+  .option("--api <url>", "start only the app, for a server that is already running")
+  .option("--port-offset <number>", "add this to every port", Number, 0)
+  .parse()
+  .opts<{ phone?: boolean; api?: string; portOffset: number }>()
+
+const port = (usual: number) => usual + options.portOffset
+const appPort = port(8081)
+
+async function startBackend(host: string) {
+  const apiPort = process.env.PORT || String(port(3000))
+  const mailbox = await startMailbox({ smtp: port(1025), web: port(1080) })
+  const server = await startDevServer({
+    HOST: options.phone ? "0.0.0.0" : "127.0.0.1",
+    PORT: apiPort,
+    SMTP_URL: mailbox.smtpUrl,
+    ALLOWED_ORIGINS: ["localhost", "127.0.0.1", host].map((name) => `http://${name}:${appPort}`).join(),
+  })
+
+  const apiUrl = `http://${host}:${apiPort}`
+  const logins = Object.values(demoLogins).map(({ email }) => email)
+  console.log(`
+  Shop      http://localhost:${appPort}  (the first load takes about a minute)
+  Mailbox   ${mailbox.url}
+  API       ${apiUrl}
+  Logins    ${logins.join(", ")}
+  Password  ${DEMO_PASSWORD}
+`)
+  return { apiUrl, stop: () => server.stop().then(mailbox.stop) }
+}
+
+await runCommand(async () => {
+  const host = options.phone ? (await lanNetwork()).address : "127.0.0.1"
+  const backend = options.api ? { apiUrl: options.api, stop: () => Promise.resolve() } : await startBackend(host)
+  const expo = spawnExpo(["start", "--web", options.phone ? "--lan" : "--localhost", "--port", String(appPort)], {
+    project: "dev/app",
+    // Without a terminal nobody is there to look at a browser.
+    env: { EXPO_PUBLIC_API_URL: backend.apiUrl, ...(!process.stdout.isTTY && { BROWSER: "none" }) },
+  })
+
+  // Expo takes over the keyboard, so Ctrl-C ends it first.
+  const finished = once(expo, "exit").then(backend.stop)
+  stopOnSignal(() => {
+    expo.kill()
+    return finished
+  })
+  await finished
+  process.exit(expo.exitCode ?? 0)
+})

@@ -1,0 +1,27 @@
+import { defineConfig } from "@playwright/test"
+import which from "which"
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ["chromium", "chromium-browser", "google-chrome"].map((name) => which.sync(name, { nothrow: true })).find(Boolean)
+if (!executablePath) throw new Error("Chromium is not on the path. Install it, or set CHROMIUM_PATH.")
+
+export default defineConfig({
+  testMatch: "*.spec.ts",
+  globalSetup: "./support/globalSetup.ts",
+  outputDir: "../../test-results/browser",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "de-DE",
+    timezoneId: "Europe/Berlin",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath },
+  },
+})
