@@ -12,3 +12,18 @@ CREATE TABLE loyalty_cards (
 
 -- Those who get member prices and free shipping.
 CREATE VIEW members AS SELECT user_id FROM loyalty_cards WHERE status = 'active' AND user_id IS NOT NULL;
+
+-- The ledger behind "savings so far". Rows are only added: a reversal is a row with negative pieces.
+CREATE TABLE card_savings (
+  card_id uuid NOT NULL REFERENCES loyalty_cards,
+  order_id uuid NOT NULL,
+  -- 'order', 'all_back', or the id of a return.
+  cause text COLLATE "C" NOT NULL,
+  -- NULL stands for the order's shipping.
+  variant_id uuid,
+  pieces integer NOT NULL CHECK (pieces <> 0 AND (pieces > 0) = (cause = 'order')),
+  saved_each cents NOT NULL,
+  at timestamptz NOT NULL,
+  UNIQUE NULLS NOT DISTINCT (order_id, cause, variant_id)
+);
+CREATE INDEX ON card_savings (card_id);
