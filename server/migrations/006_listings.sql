@@ -43,7 +43,7 @@ CREATE INDEX ON listings (brand_key, department);
 CREATE INDEX ON listings (colour_family, kind, department);
 CREATE INDEX ON listings (fit, department) WHERE fit IS NOT NULL;
 CREATE INDEX ON listings (department, colourway_id) WHERE reference_price IS NOT NULL;
-CREATE INDEX ON listings USING gin (sizes, category_path) WITH (gin_pending_list_limit = 64);
+CREATE INDEX ON listings USING gin (sizes, category_path) WITH (gin_pending_list_limit = 512);
 
 -- Counts the tiles with each value, as [{value, count}]. Each row brings its values between tabs and, if its tile has
 -- several rows, the tile's id. As a function it is planned once, and not with every filter.

@@ -9,21 +9,20 @@ const INSERT_LEVELS = `
   INSERT INTO listings (colourway_id, price_level, only_level, guest_pays, member_pays, reference_price, sizes,
                         variant_numbers, department, first_department, kind, category_path, category,
                         product_id, brand_key, brand, fit, name, name_en, colour_family, colour, image)
-  SELECT c.id, level.*, department, department = p.departments[1],
+  SELECT level.*, department, department = p.departments[1],
          p.category_path[CASE WHEN p.category_path[2] = ANY ($2) THEN 2 ELSE 1 END],
          p.category_path, p.category_path[cardinality(p.category_path)] COLLATE "C" AS category,
          p.id, b.key, b.name, p.fit, p.name, p.name_en, c.colour_family, c.colour, c.images[1]
-  FROM colourways c
+  FROM (SELECT colourway_id, row_number() OVER by_price, count(*) OVER (PARTITION BY colourway_id) = 1,
+               guest_pays, member_pays, reference_price, array_agg(size_key), array_agg(number)
+        FROM variants
+        WHERE colourway_id = ANY ($1) AND online_stock > 0
+        GROUP BY colourway_id, guest_pays, member_pays, reference_price
+        WINDOW by_price AS (PARTITION BY colourway_id ORDER BY guest_pays, member_pays, reference_price)) level
+  JOIN colourways c ON c.id = level.colourway_id AND c.id = ANY ($1)
   JOIN products p ON p.id = c.product_id AND p.active
   JOIN brands b ON b.id = p.brand_id
-  CROSS JOIN LATERAL (
-    SELECT row_number() OVER (ORDER BY guest_pays, member_pays, reference_price), count(*) OVER () = 1,
-           guest_pays, member_pays, reference_price, array_agg(size_key), array_agg(number)
-    FROM variants
-    WHERE colourway_id = c.id AND online_stock > 0
-    GROUP BY guest_pays, member_pays, reference_price) level
   CROSS JOIN unnest(p.departments) department
-  WHERE c.id = ANY ($1)
   ORDER BY category, department COLLATE "C", c.id`
 
 const CHANGED_TEXTS = `

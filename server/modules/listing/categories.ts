@@ -43,11 +43,12 @@ export async function listCategories(db: Queryable, department: Department, lang
 }
 
 export const topCategories = ({ language, department }: Visit) => `
-  SELECT DISTINCT ON (top.position, top.slug)
-         top.slug, in_language(${language}, top.name, top.name_en) AS name, NULL AS parent, newest.image
-  FROM categories c, LATERAL (${newestPieces(department, 1)}) newest, categories top
-  WHERE top.slug = newest.category_path[1]
-  ORDER BY top.position, top.slug, newest.image IS NULL, c.position`
+  SELECT slug, in_language(${language}, name, name_en) AS name, NULL AS parent, image
+  FROM (SELECT DISTINCT ON (1) newest.category_path[1] AS slug, newest.image
+        FROM categories c, LATERAL (${newestPieces(department, 1)}) newest
+        ORDER BY 1, newest.image IS NULL, c.position) stocked
+  JOIN categories USING (slug)
+  ORDER BY position, slug`
 
 const IN_EACH_DEPARTMENT = prepared(`
   SELECT slug, in_language($2, name, name_en) AS name, asked AS department

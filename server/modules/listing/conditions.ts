@@ -79,13 +79,16 @@ export function sizesInStore(filters: Criteria[], bind: Bind) {
   if (stores.length === 0) return undefined
   const onShelf = (store: string) => `
     (SELECT quantity FROM store_stock
-     WHERE variant_number = offered.number AND store_number = (SELECT number FROM stores WHERE id = ${bind(store)})) > 0`
+     WHERE variant_number = offered.number
+       AND store_number = (SELECT number FROM stores WHERE id = ${bind(store)} AND NOT closed)) > 0`
   return `SELECT size FROM unnest(sizes, variant_numbers) offered (size, number) WHERE ${allOf(stores.map(onShelf))}`
 }
 
 export function sizeCondition(filters: Criteria[], bind: Bind): Condition {
   const accepted = acceptedSizes(filters)
-  return accepted && `sizes && ${bind(accepted)}`
+  // IS TRUE rules out the index of sizes, which for a common size costs more to read than a category or a brand.
+  const isNarrow = filters.some(({ category, brand, terms }) => category ?? terms ?? brand?.length)
+  return accepted && `(sizes && ${bind(accepted)})${isNarrow ? " IS TRUE" : ""}`
 }
 
 /** One and the same variant has an accepted size and is in the chosen store. */

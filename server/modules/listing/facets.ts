@@ -2,7 +2,7 @@ import { colourFamilies } from "@zwirn/contract/catalogue/colourFamilies"
 import { compareSizes } from "@zwirn/contract/catalogue/sizes"
 import type { Facets, listingRoutes } from "@zwirn/contract/listing/routes"
 import { categorySlug } from "#modules/catalogue/categories"
-import { paysColumn } from "#modules/catalogue/pricing"
+import { paysColumn, type PaysColumn } from "#modules/catalogue/pricing"
 import type { Context } from "#platform/context"
 import type { Call } from "#platform/http/endpoint"
 import type { Audience } from "#platform/http/viewer"
@@ -23,40 +23,48 @@ import {
 } from "./conditions"
 import { readScope } from "./scope"
 
+/** The rows that every count starts from, whatever the shopper ticks. In a store, each has only the sizes there. */
+function countedRows(chosen: Criteria, given: Criteria[], pays: PaysColumn, bind: Bind) {
+  const filters = [chosen, ...given]
+  const where = allOf([
+    departmentCondition(filters, bind),
+    ...[{ category: chosen.category }, ...given].flatMap((filter) =>
+      Object.values({ ...tileConditions(filter, bind), ...levelConditions(filter, pays, bind) }),
+    ),
+  ])
+  const inStore = sizesInStore(filters, bind)
+  // OFFSET keeps PostgreSQL from asking the store anew wherever the sizes are used.
+  return `
+    (SELECT colourway_id, only_level, brand_key, brand, colour_family, fit, ${pays}, reference_price,
+            ${inStore ? `nullif(ARRAY(${inStore}), '{}')` : "sizes"} AS sizes
+     FROM listings WHERE ${where} ${inStore ? "OFFSET 0" : ""}) offered
+    WHERE ${sizeCondition(given, bind) ?? "sizes IS NOT NULL"}`
+}
+
 function countsStatement(chosen: Criteria, given: Criteria[], audience: Audience, bind: Bind) {
   const pays = paysColumn(audience)
-  const filters = [chosen, ...given]
-  const { brand, colour, fit, ...frame } = tileConditions(chosen, bind)
-  const fixed = [
-    frame,
-    ...given.flatMap((filter) => [tileConditions(filter, bind), levelConditions(filter, pays, bind)]),
-  ]
-  const rows = `listings WHERE ${allOf([departmentCondition(filters, bind), ...fixed.flatMap(Object.values<Condition>)])}`
-
-  // OFFSET keeps the store from being asked again for each count.
-  const inStore = sizesInStore(filters, bind)
-  const levels = `
-    SELECT colourway_id, only_level, brand_key, brand, colour_family, fit, ${pays}, reference_price,
-           ${inStore ? `nullif(ARRAY(${inStore}), '{}') AS sizes FROM ${rows} OFFSET 0` : `sizes FROM ${rows}`}`
-
-  const choices = { brand, colour, fit, ...levelConditions(chosen, pays, bind), size: sizeCondition(filters, bind) }
-  const where = (changed: Partial<typeof choices>) =>
-    `FILTER (WHERE ${allOf(Object.values({ ...choices, ...changed }))})`
-  const apartFrom = (choice: keyof typeof choices) => where({ [choice]: undefined })
+  const choices = {
+    ...tileConditions({ ...chosen, category: undefined }, bind),
+    ...levelConditions(chosen, pays, bind),
+    size: sizeCondition([chosen, ...given], bind),
+  }
+  const made = Object.entries(choices).filter(([, condition]) => condition)
+  const verdicts = made.map(([name, condition]) => `${condition} AS meets_${name}`)
+  const allBut = (choice?: keyof typeof choices) =>
+    allOf(made.filter(([name]) => name !== choice).map(([name]) => `meets_${name}`))
   const countBy = (values: string, choice: keyof typeof choices) => `
-    count_tiles(array_agg(${values}) ${apartFrom(choice)},
-                array_agg(CASE WHEN NOT only_level THEN colourway_id END) ${apartFrom(choice)})`
+    count_tiles(array_agg(${values}) FILTER (WHERE ${allBut(choice)}),
+                array_agg(CASE WHEN NOT only_level THEN colourway_id END) FILTER (WHERE ${allBut(choice)}))`
 
   return `
-    SELECT count(DISTINCT colourway_id) ${where({})} AS total,
-           count(DISTINCT colourway_id) ${where({ sale: REDUCED })} AS sale,
-           min(${pays}) ${apartFrom("price")}, max(${pays}) ${apartFrom("price")},
+    SELECT count(DISTINCT colourway_id) FILTER (WHERE ${allBut()}) AS total,
+           count(DISTINCT colourway_id) FILTER (WHERE ${allBut()} AND ${REDUCED}) AS sale,
+           min(${pays}) FILTER (WHERE ${allBut("price")}), max(${pays}) FILTER (WHERE ${allBut("price")}),
            ${countBy("brand", "brand")} AS brands, ${countBy("array_to_string(sizes, '\t')", "size")} AS sizes,
            ${countBy("colour_family", "colour")} AS colours, ${countBy("fit", "fit")} AS fits,
            (SELECT json_build_object('slug', slug, 'name', in_language(${bind(audience.language)}, name, name_en))
             FROM categories WHERE slug = ${bind(chosen.category && categorySlug(chosen.category))}) AS category
-    FROM (${levels}) levels
-    WHERE ${sizeCondition(given, bind) ?? "sizes IS NOT NULL"}`
+    FROM (SELECT ${["*", ...verdicts].join(", ")} FROM ${countedRows(chosen, given, pays, bind)} OFFSET 0) judged`
 }
 
 type CountsRow = Omit<Facets, "price"> & ({ min: number; max: number } | { min: null; max: null })

@@ -37,9 +37,12 @@ async function find(db: Queryable, text: string | undefined): Promise<Found> {
   const { ean } = readEan(text)
   if (ean) return equallyRelevant((await db.first<Criteria>(BY_EAN, [ean])) ?? NOTHING)
 
-  const { tiers, filter, correctedQuery } = await interpret(db, text)
+  const search = await interpret(db, text)
+  if (!search) return equallyRelevant(NOTHING)
+  const { tiers, filter, correctedQuery } = search
+  if (tiers.length === 0) return { ...equallyRelevant(filter), correctedQuery }
   return {
-    all: tiers.length > 0 ? { ...filter, terms: tiers.at(-1) } : NOTHING,
+    all: { ...filter, terms: tiers.at(-1) },
     tiers: tiers.map((terms, tier) => ({ ...filter, terms: tier > 0 ? `${terms} & !(${tiers[tier - 1]})` : terms })),
     correctedQuery,
   }

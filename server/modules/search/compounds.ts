@@ -1,5 +1,6 @@
 import { NEVER_ENDINGS, UNDIVIDED } from "./lexicon"
-import { lookUp, stemOf } from "./meanings"
+import { isGarment, lookUp, stemOf } from "./meanings"
+import { remembering } from "./remembering"
 import { plain, plainSet, wordsOf } from "./spelling"
 
 /** A compound is what its `head` says: a Lederjacke is a Jacke. */
@@ -14,7 +15,7 @@ const SHORTEST_GUESS = 4
 const undivided = new Set(wordsOf(UNDIVIDED).map(stemOf))
 const neverEndings = plainSet(NEVER_ENDINGS)
 
-const ENGLISH_GERUND = /[aeiour]ring$/i
+const ENGLISH_GERUND = /[aeiou]ring$/i
 const STARTS_LIKE_A_WORD =
   /^(sch[lmnrw]?|s[pt][lr]?|s[chklmnw]|[cptw]h|pf[lr]?|[bcfgkp][lr]|[dtw]r|kn|[tz]w|qu|.)?[aeiouy]/
 const ENDS_LIKE_A_WORD = /[aeiouy][hw]?[lmnr]{0,2}(t?s?ch|ck|pf|tz|[pst]h|([bdfgkpstvxz])\2?)?t?s?$/
@@ -33,9 +34,15 @@ const isKnownHead = (head: string) =>
 
 /** Cuts a word before the longest ending that the lexicon knows. */
 export const knownCut = (word: string) =>
-  ENGLISH_GERUND.test(word) && !/ohrring$/i.test(word)
+  ENGLISH_GERUND.test(word)
     ? undefined
     : cutsOf(word, SHORTEST_PART).find(({ front, head }) => isKnownHead(head) && /[aeiouy]/.test(plain(front)))
+
+export const namesGarment = remembering((word) => isGarment(word) || isGarment(knownCut(word)?.head ?? ""))
+
+/** Cuts a word after the longest beginning that the lexicon knows. */
+export const cutAfterKnownFront = (word: string) =>
+  cutsOf(word, SHORTEST_GUESS).findLast(({ front }) => lookUp(front)?.stem === plain(front))
 
 /** For a word whose head the lexicon lacks: every cut that leaves two parts that could be words. */
 export const guessedCuts = (word: string) =>

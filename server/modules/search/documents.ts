@@ -1,6 +1,6 @@
 import { colourSwatch } from "@zwirn/contract/catalogue/colours"
-import { guessedCuts, knownCut } from "./compounds"
-import { colourOf, departmentOf, isFiller, isGarment, lookUp, meaningOf, stemOf, widerKinds } from "./meanings"
+import { guessedCuts, knownCut, namesGarment } from "./compounds"
+import { actsAsFilter, isFiller, isGarment, lookUp, meaningOf, stemOf, widerKinds } from "./meanings"
 import { remembering } from "./remembering"
 import { plain, runsOf, wordsOf } from "./spelling"
 import { MARK, type Mark, type Term } from "./terms"
@@ -31,16 +31,16 @@ const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(
 /** What a word and its parts mean. A garment that the piece is not, such as the Hemd of a Hemdkleid, is a mention. */
 function senseTerms(word: string, isWhatItIs: boolean, mark: Mark = MARK.part): Term[] {
   const cut = knownCut(word)
-  const isMention = !isWhatItIs && isGarment(cut?.head ?? word)
+  const isMention = !isWhatItIs && namesGarment(word)
   const own = isMention
-    ? [byMeaning(MARK.mention, word)]
+    ? [asWritten(MARK.mention, word)]
     : [byMeaning(mark, word), ...widerKinds(word).map((stem) => ({ mark: MARK.kind, stem }))]
 
   if (!cut) {
     const guesses = mark === MARK.part ? guessedCuts(word) : []
     return own.concat(
       guesses.flatMap(({ front, head }) => [
-        { mark: MARK.mention, stem: meaningOf(front) },
+        { mark: MARK.mention, stem: stemOf(front) },
         byMeaning(mark, capitalised(head)),
       ]),
     )
@@ -51,9 +51,6 @@ function senseTerms(word: string, isWhatItIs: boolean, mark: Mark = MARK.part): 
     senseTerms(cut.front, false, mark),
   )
 }
-
-const actsAsFilter = remembering((word) => Boolean(departmentOf(word) ?? colourOf(word)?.basic))
-const namesGarment = remembering((word) => isGarment(knownCut(word)?.head ?? word))
 
 const nameWord = (isWhatItIs: boolean) =>
   remembering((word) => {
@@ -68,7 +65,7 @@ function phraseTerms(phrase: string, leads: boolean) {
   const words = wordsOf(phrase).filter((word) => !isFiller(word))
   const termsAt = (word: string, last: number) => {
     const [own = "", next = ""] = words.slice(last)
-    const qualifiesNext = namesGarment(next) && [" ", "-"].some((gap) => phrase.includes(own + gap + next))
+    const qualifiesNext = phrase.includes(`${own}-${next}`) || (namesGarment(next) && phrase.includes(`${own} ${next}`))
     return leads && !qualifiesNext ? leadingWord(word) : sideWord(word)
   }
 
@@ -87,16 +84,16 @@ function phraseTerms(phrase: string, leads: boolean) {
   })
 }
 
-const nameTerms = (name: string) =>
-  name.split(/ (?:mit|with|für|for|inkl\.?) /i).flatMap((phrase, place) => phraseTerms(phrase, place === 0))
+const nameTerms = (name: string, leads: boolean) =>
+  name.split(/ (?:mit|with|für|for|inkl\.?) /i).flatMap((phrase, place) => phraseTerms(phrase, leads && place === 0))
 
 const brandTerms = remembering((brand) => {
   const words = wordsOf(brand).filter((word) => !isFiller(word))
   const wholes = [words, ...["", " und ", " and "].map((and) => wordsOf(brand.replace(/[&+]/g, and)))]
   return [
-    ...wholes.map((whole) => asWritten(MARK.word, whole.join(""), brand)),
-    ...runsOf(words).map(({ joined }) => ({ mark: MARK.word, stem: stemOf(joined) })),
-    ...words.map((word) => (isGarment(word) || actsAsFilter(word) ? literally(word) : asWritten(MARK.word, word))),
+    ...wholes.map((whole) => ({ mark: MARK.brand, stem: plain(whole.join("")), spelling: brand })),
+    ...runsOf(words).map(({ joined }) => ({ mark: MARK.brandWord, stem: stemOf(joined) })),
+    ...words.map((word) => (isGarment(word) || actsAsFilter(word) ? literally(word) : asWritten(MARK.brandWord, word))),
   ]
 })
 
@@ -121,12 +118,13 @@ const descriptionWord = remembering((word) =>
 )
 
 export function productTerms(product: ProductTexts): Term[] {
-  const isNamed = product.names.some((name) => wordsOf(name).some(namesGarment))
+  // The first name that says what the piece is counts, so that a Hemd doesn't become a Shirt by its translation.
+  const tellingName = product.names.find((name) => wordsOf(name).some(namesGarment))
   return [
-    product.names.flatMap(nameTerms),
+    product.names.flatMap((name) => nameTerms(name, name === tellingName)),
     brandTerms(product.brand),
     product.categories.flatMap((names) =>
-      names.flatMap(isNamed || names !== product.categories.at(-1) ? categoryOfNamed : categoryOfUnnamed),
+      names.flatMap(tellingName || names !== product.categories.at(-1) ? categoryOfNamed : categoryOfUnnamed),
     ),
     kindTerms(product.traits),
     product.departments.map((stem) => ({ mark: MARK.department, stem })),

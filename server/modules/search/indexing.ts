@@ -42,7 +42,7 @@ export function buildIndexEntries(products: SearchableProduct[]) {
       terms: [shared, ...noted(colourTerms(colour, family))].join(" "),
     }))
   })
-  const vocabulary = [...words.values()].map((term) => ({ ...term, keys: term.spelling && typoKeys(term.stem) }))
+  const vocabulary = [...words.values()].map((term) => ({ ...term, keys: term.spelling && typoKeys(term.spelling) }))
   return { documents, vocabulary }
 }
 

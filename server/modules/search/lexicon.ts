@@ -20,6 +20,7 @@ export const GARMENTS = `
   Hose trouser pant; Jeans Jeanshose < Hose; Chino Chinohose < Hose; Leggings legging Leggins < Hose; Culotte < Hose
   Jogginghose Jogger sweatpant jogging-pant < Hose; Latzhose dungarees < Hose; Caprihose capris < Hose
   Shorts kurze-Hose; Bermuda < Shorts
+  Jeansjacke denim-jacket; Jeanshemd denim-shirt; Jeansrock denim-skirt; Jeanskleid denim-dress; Jeansshorts denim-shorts
 
   Unterwäsche Dessous underwear lingerie; BH Büstenhalter bra bralette < Unterwäsche; Body bodysuit
   Slip Unterhose briefs panty knickers < Unterwäsche; Boxershorts boxer < Slip; Unterhemd undershirt < Unterwäsche
@@ -50,7 +51,8 @@ export const QUALITIES = `
   Flecht geflochten braided; Wickel wrap; gefüttert lined; wasserdicht waterproof; Stretch elastisch
 
   Streifen gestreift Ringel geringelt stripe striped; Karo kariert check checked plaid; Punkt gepunktet Tupfen dot dotted
-  Blume geblümt Blümchen floral flower; Print bedruckt printed; Stickerei bestickt embroidered
+  Blume Blüte geblümt Blümchen floral flower; Muster gemustert pattern patterned
+  Print bedruckt printed; Stickerei bestickt embroidered
 
   Kapuze hood hooded; Kragen collar; Rollkragen roll-neck; Ärmel sleeve sleeved; Rundhals crew-neck; V-Ausschnitt v-neck
   ärmellos ohne-Ärmel sleeveless; Kurzarm kurzärmlig kurzärmelig short-sleeve short-sleeved; Reißverschluss zip zipper
@@ -61,16 +63,17 @@ export const QUALITIES = `
   Hochzeit wedding; Sport; Lauf running; Wander hiking; Bade swim`
 
 /** English words that German splits in several. */
-export const WIDER_IN_ENGLISH = { hat: "Hut Mütze Cap", top: "Top Oberteil" }
+export const WIDER_IN_ENGLISH = { hat: "Hut Mütze Cap", short: "Shorts" }
 
 /** Words that only seem to end in another: a Handschuh is no Schuh. */
 export const UNDIVIDED = `
   Handschuh Baumwolle Baumwoll Hosenträger Laptop Desktop Ripstop Nonstop Barock Hardrock Punkrock Shamrock address
-  Handicap pursuit String Kuckucksuhr Marschall Pauschal Reboot Segelboot Rakete insgesamt Rekord record Accord`
+  Handicap waistcoat Petticoat String Sparring Shirring Herring Marschall Segelboot insgesamt Rekord record Accord`
 
-/** Words too short or too common to be told from the chance ending of another: guarantee, harvest, entlang. */
-export const NEVER_ENDINGS = "tee hat tie bra vest belt tank tote cami mule dot sun rain bio zip lace lined heel felt"
+/** Words too short or too common to be told from the chance ending of another: guarantee, harvest, Swea-tshirt. */
+export const NEVER_ENDINGS = `
+  tee hat tie bra vest belt tank tote cami mule dot sun rain bio zip lace lined heel felt lang wide down suit Tshirt`
 
 export const FILLERS = `
   und and n oder or mit with für for aus in im von by of der die das den dem the ein eine einen a an zum zur Größe Gr size
-  Farbe colour color`
+  Farbe colour color Kleidung Bekleidung Mode clothes clothing`

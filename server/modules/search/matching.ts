@@ -1,3 +1,4 @@
+import { colourSwatch } from "@zwirn/contract/catalogue/colours"
 import { guessedCuts, knownCut } from "./compounds"
 import { shadeTerms } from "./documents"
 import { WIDER_IN_ENGLISH } from "./lexicon"
@@ -15,6 +16,13 @@ export const TIER = { exact: 0, part: 1, kind: 2, mention: 3, description: 4 } a
 interface Way {
   tier: number
   query: string
+}
+
+export interface TypedWord {
+  word: string
+  ways: Way[]
+  /** Neither the catalogue nor the lexicon has it, so it may be mistyped. */
+  isUnknown: boolean
 }
 
 const widerMeanings = new Map(
@@ -38,28 +46,32 @@ const way = (tier: number, term: Term): Way => ({ tier, query: lexeme(term) })
 function waysByText(word: string, vocabulary: Vocabulary) {
   const byMeaning = (tier: number, mark: Mark) => meaningsOf(word).map((stem) => way(tier, { mark, stem }))
   return [
+    way(TIER.exact, { mark: MARK.brand, stem: plain(word) }),
     way(TIER.exact, { mark: MARK.word, stem: stemOf(word) }),
     way(TIER.exact, { mark: MARK.colourName, stem: stemOf(word) }),
+    way(TIER.part, { mark: MARK.brandWord, stem: stemOf(word) }),
     ...byMeaning(TIER.part, MARK.part),
     ...byMeaning(TIER.kind, MARK.kind),
-    ...byMeaning(TIER.mention, MARK.mention),
+    way(TIER.mention, { mark: MARK.mention, stem: stemOf(word) }),
     ...byMeaning(TIER.description, MARK.text),
   ].filter(({ query }) => vocabulary.has(query))
 }
 
 function waysAsOneWord(word: string, vocabulary: Vocabulary): Way[] {
   const byText = waysByText(word, vocabulary)
-  const asName = byText.filter(({ query }) => query.startsWith(MARK.word))
+  const asBrand = byText.filter(({ query }) => query.startsWith(MARK.brand))
   const department = departmentOf(word)
-  if (department) return [way(TIER.exact, { mark: MARK.department, stem: department }), ...asName]
+  if (department) return [way(TIER.exact, { mark: MARK.department, stem: department }), ...asBrand]
 
   const colour = colourOf(word)
   if (!colour) return byText
   const family = { mark: MARK.family, stem: colour.family }
-  if (colour.basic) return [way(TIER.exact, family), ...asName]
-  // Where Jade or Ruby is also a name, it doesn't stand for all that is green or red.
+  if (colour.basic) return [way(TIER.exact, family), ...asBrand]
+  // Where Jade or Schnee is also in a name, it doesn't stand for all that is plain green or white.
+  const isInName = [MARK.word, MARK.part].some((mark) => vocabulary.has(lexeme({ mark, stem: stemOf(word) })))
+  if (isInName && colour.swatch === colourSwatch(colour.family)) return byText
   const shade = shadeTerms(colour.swatch).map((term) => way(TIER.part, term))
-  return [...byText, ...shade, ...(asName.length > 0 ? [] : [way(TIER.mention, family)])]
+  return [...byText, ...shade, ...(isInName ? [] : [way(TIER.mention, family)])]
 }
 
 function anyUpTo(tier: number, ways: Way[]) {
@@ -77,8 +89,13 @@ const waysInParts = (word: string, vocabulary: Vocabulary): Way[] =>
     })
   })
 
+function isInLexicon(word: string): boolean {
+  const cut = knownCut(word)
+  return widerMeanings.has(stemOf(word)) || lookUp(word) !== undefined || (cut !== undefined && isInLexicon(cut.front))
+}
+
 /** For each word, the ways in which a piece can match it: by itself, in parts, or as one with its neighbours. */
-export function waysToMatch(words: string[], vocabulary: Vocabulary) {
+export function waysToMatch(words: string[], vocabulary: Vocabulary): TypedWord[] {
   const runs = runsOf(words).map((run) => ({ ...run, ways: waysByText(run.joined, vocabulary) }))
   return words.map((word, place) => {
     const covering = runs.filter(({ from, to }) => from <= place && place < to)
@@ -89,13 +106,13 @@ export function waysToMatch(words: string[], vocabulary: Vocabulary) {
       ...covering.flatMap((run) => run.ways),
       ...(words.length === 1 && vocabulary.has(literal.query) ? [literal] : []),
     ]
-    const isRealWord = widerMeanings.has(stemOf(word)) || [word, ...covering.map(({ joined }) => joined)].some(lookUp)
+    const isRealWord = isInLexicon(word) || covering.some(({ joined }) => lookUp(joined))
     return { word, ways, isUnknown: ways.length === 0 && !isRealWord }
   })
 }
 
 /** The tsquery for the pieces that match every word at least as well as the tier says, unless none can. */
-export function queryUpTo(tier: number, words: { ways: Way[] }[]) {
+export function queryUpTo(tier: number, words: TypedWord[]) {
   const each = words.map(({ ways }) => anyUpTo(tier, ways))
   return each.includes(undefined) ? undefined : each.join(" & ") || undefined
 }

@@ -2,6 +2,7 @@ import { colourFamilyTable } from "@zwirn/contract/catalogue/colourFamilies"
 import { colourFamily, colourSwatch } from "@zwirn/contract/catalogue/colours"
 import { departments, type Department } from "@zwirn/contract/catalogue/department"
 import { FILLERS, GARMENTS, QUALITIES } from "./lexicon"
+import { remembering } from "./remembering"
 import { plain, plainSet, wordsOf } from "./spelling"
 
 interface Entry {
@@ -59,12 +60,12 @@ export const widerKinds = (word: string): string[] =>
 export const isGarment = (word: string) => lookUp(word)?.isGarment ?? false
 
 const fillers = plainSet(FILLERS)
-export const isFiller = (word: string) => fillers.has(plain(word))
+export const isFiller = remembering((word) => fillers.has(plain(word)))
 
 const DEPARTMENT_WORDS: Record<Department, string> = {
-  women: "Damen Dame Damenmode Frauen Frau women womens woman ladies",
-  men: "Herren Herr Herrenmode Männer Mann men mens man",
-  kids: "Kinder Kind Kindermode Mädchen Jungen Jungs Baby Babys kids kid children childrens girls girl boys boy",
+  women: "Damen Dame Damenmode Damenkleidung Frauen Frau women womens woman ladies",
+  men: "Herren Herr Herrenmode Herrenkleidung Männer Mann men mens man",
+  kids: "Kinder Kind Kindermode Kinderkleidung Mädchen Jungen Jungs Baby Babys kids children childrens girls boys",
 }
 const departmentsByWord = new Map(
   departments.flatMap((department) => wordsOf(DEPARTMENT_WORDS[department]).map((word) => [plain(word), department])),
@@ -83,6 +84,8 @@ export function colourOf(word: string) {
   const { de, en } = colourFamilyTable[family].name
   return { name, family, swatch: colourSwatch(name), basic: [de, en, "gray"].map(plain).includes(plain(name)) }
 }
+
+export const actsAsFilter = remembering((word) => Boolean(departmentOf(word) ?? colourOf(word)?.basic))
 
 /** All the words that mean something whatever the catalogue holds. */
 export const builtInWords = [

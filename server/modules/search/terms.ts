@@ -1,6 +1,9 @@
 /** A term is a mark and a stem. The mark says how the word belongs to the piece, and so how well it matches. */
 export const MARK = {
-  /** A word of its name or brand. */
+  /** Its brand as a whole, in that very form. */
+  brand: "b",
+  brandWord: "r",
+  /** A word of its name. */
   word: "w",
   /** A synonym of such a word, or a part of one that says what the piece is or is like. */
   part: "p",

@@ -1,5 +1,5 @@
 import { fold } from "@zwirn/contract/fold"
-import { builtInWords, colourOf, lookUp, stemOf } from "./meanings"
+import { actsAsFilter, builtInWords, lookUp, stemOf } from "./meanings"
 import { plain, wordsOf } from "./spelling"
 import { MARK, type Mark } from "./terms"
 
@@ -17,7 +17,7 @@ const SHORTEST_BEGINNING = 3
  * Two stems that are a slip apart share one of these keys: the stem with one letter left out or, if it is long, its
  * beginning or its end. A number is never taken for another.
  */
-export function typoKeys(stem: string) {
+function keysOf(stem: string) {
   if (!/^[a-z]{3,}$/.test(stem)) return []
   const shortened = [...stem].map((_, place) => stem.slice(0, place) + stem.slice(place + 1))
   return [
@@ -26,13 +26,20 @@ export function typoKeys(stem: string) {
   ]
 }
 
+const asOneWord = (spelling: string) => fold(wordsOf(spelling).join(""))
+
+const keysOfAll = (forms: string[]) => [...new Set(forms.flatMap(keysOf))]
+
+/** The keys under which a word is filed for `keysToTry` to find. */
+export const typoKeys = (spelling: string) => keysOfAll([asOneWord(spelling), stemOf(asOneWord(spelling))])
+
 /** A typed word, also without what may be its ending. */
 function formsOf(typed: string) {
   const bare = [/[ens]$/, /e[mnrs]$/].map((ending) => fold(typed).replace(ending, ""))
   return [...new Set([fold(typed), plain(typed), ...bare])].filter(({ length }) => length >= SHORTEST_TYPO)
 }
 
-export const keysToTry = (typed: string) => [...new Set([stemOf(typed), ...formsOf(typed)].flatMap(typoKeys))]
+export const keysToTry = (typed: string) => keysOfAll([stemOf(typed), ...formsOf(typed)])
 
 // Neighbours on a keyboard, and letters that sound alike.
 const SLIPS = "qwertzuiop asdfghjkl yxcvbnm tyu zx dt sz ckg bp fvw iy ae"
@@ -69,34 +76,42 @@ function tolerance(typed: string, meant: string) {
   return typed.length > SHORTEST_TYPO ? 1 : 0.9
 }
 
-const COMPLETION = 1.4
+// What speaks against a candidate, in the units of `distance`.
+const DOUBT = {
+  onlyBegun: 1.4,
+  inOtherForm: 0.1,
+  uncommon: 0.2,
+  notInCatalogue: 0.25,
+  described: 0.3,
+  otherInitial: 0.2,
+}
 
-function doubt(typed: string, { spelling, mark }: Candidate) {
-  const meant = fold(wordsOf(spelling).join(""))
-  const slips = formsOf(typed).flatMap((form, place) =>
+function slipsBetween(typed: string, meant: string) {
+  const costs = formsOf(typed).flatMap((form, place) =>
     [...new Set([meant, stemOf(meant)])]
       .filter((target) => Math.abs(target.length - form.length) <= 2)
       .map((target) => distance(form, target))
       .filter((cost) => cost <= tolerance(form, meant))
-      .map((cost) => cost + place * 0.1),
+      .map((cost) => cost + place * DOUBT.inOtherForm),
   )
   const isBegun = typed.length >= SHORTEST_BEGINNING && plain(meant).startsWith(plain(typed))
-  const least = Math.min(...slips, isBegun ? COMPLETION + meant.length / 100 : Infinity)
-  if (least === Infinity) return least
+  return Math.min(...costs, isBegun ? DOUBT.onlyBegun + meant.length / 100 : Infinity)
+}
 
-  const isCommon = lookUp(meant) ?? colourOf(meant)?.basic
-  return (
-    least +
-    (isCommon ? 0 : 0.2) +
-    (mark ? 0 : 0.25) +
-    (mark === MARK.text ? 0.3 : 0) +
-    (fold(typed)[0] === meant[0] ? 0 : 0.2)
-  )
+function doubt(typed: string, { spelling, mark }: Candidate) {
+  const meant = asOneWord(spelling)
+  let sum = slipsBetween(typed, meant)
+  if (sum === Infinity) return sum
+  if (!lookUp(meant) && !actsAsFilter(meant)) sum += DOUBT.uncommon
+  if (!mark) sum += DOUBT.notInCatalogue
+  if (mark === MARK.text) sum += DOUBT.described
+  if (fold(typed)[0] !== meant[0]) sum += DOUBT.otherInitial
+  return sum
 }
 
 const builtInByKey = new Map<string, Candidate[]>()
 for (const spelling of builtInWords) {
-  for (const key of typoKeys(stemOf(spelling.replaceAll("-", "")))) {
+  for (const key of typoKeys(spelling)) {
     builtInByKey.set(key, [...(builtInByKey.get(key) ?? []), { spelling }])
   }
 }

@@ -47,6 +47,7 @@ describe("ranks", () => {
     ["lederjacke", ["Lederjacke", "Jacke Ida"]],
     ["leder jacke", ["Lederjacke", "Jacke Ida"]],
     ["gürtel", ["Ledergürtel", "Hose mit Gürtel"]],
+    ["vehling", ["Wollmantel", "Strohhut"]],
   ])("%s", async (text, names) => {
     expect(namesIn(await search(text))).toEqual(names)
     expect((await shop.call(listingRoutes.facets, { q: text })).total).toBe(names.length)
@@ -84,6 +85,8 @@ describe("corrects", () => {
     ["skrit", "skirt"],
     ["hemd herern", "hemd Herren"],
     ["chel", "Chelsea"],
+    ["lederklied", "Lederkleid"],
+    ["kleid für hochzeit", "kleid"],
   ])("%s to %s", async (typed, meant) => {
     const [found, expected] = [await search(typed), await search(meant)]
     expect(found).toEqual({ ...expected, correctedQuery: meant })
