@@ -12,15 +12,23 @@ const unprintable = saying({
   en: "The text contains characters that are not allowed.",
 })
 
-/** One line of text, which may be empty. PostgreSQL stores neither NUL nor half a surrogate pair. */
-export const lineOrEmpty = (maxLength: number) =>
-  z
-    .string()
-    .trim()
-    .max(maxLength)
-    .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), unprintable)
+// PostgreSQL stores neither NUL nor half a surrogate pair.
+const isPrintable = (text: string) => !/[\p{Cc}\p{Cs}]/u.test(text)
+
+/** One line of text, which may be empty. */
+export const lineOrEmpty = (maxLength: number) => z.string().trim().max(maxLength).refine(isPrintable, unprintable)
 
 export const line = (maxLength: number) => lineOrEmpty(maxLength).min(1)
+
+/** Text of one or more lines. Every kind of line end becomes "\n". */
+export const lines = (maxLength: number) =>
+  z
+    .string()
+    .overwrite((text) => text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n"))
+    .trim()
+    .min(1)
+    .max(maxLength)
+    .refine((text) => isPrintable(text.replace(/[\n\t]/g, "")), unprintable)
 
 /** The random name under which an installation of the app keeps a guest's cart and favourites. */
 export const deviceId = line(100)

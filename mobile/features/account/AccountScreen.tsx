@@ -4,35 +4,24 @@ import { View } from "react-native"
 import { signOut } from "@/features/auth/api"
 import { SignInButtons } from "@/features/auth/SignedInOnly"
 import { useAuthTexts } from "@/features/auth/texts"
-import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
 import { showToast, useFailureToast } from "@/ui/feedback/Toast"
 import { Card } from "@/ui/layout/Card"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
-import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Text } from "@/ui/primitives/Text"
 import { LanguagePicker } from "./LanguagePicker"
+import { ShoppingLinks } from "./ShoppingLinks"
 import { useAccountTexts } from "./texts"
 
 export function AccountScreen() {
   const t = useAccountTexts()
-  const go = useGo()
   const user = useUser()
 
   return (
     <Page title={t("title")}>
       {user ? <Identity user={user} /> : <Welcome />}
-      {user && (
-        <Card padding="rows">
-          <LinkRow
-            icon="map-pin"
-            label={t("addresses")}
-            detail={t("addressesHint")}
-            onPress={() => go.navigate("Addresses")}
-          />
-        </Card>
-      )}
+      {user && <ShoppingLinks />}
       <Card title={t("language")} className="gap-3">
         <LanguagePicker />
       </Card>

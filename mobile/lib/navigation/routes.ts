@@ -38,6 +38,14 @@ export type Routes = BrowseRoutes & {
   Register: AfterSignIn
   ResetPassword: AfterSignIn
   Account: undefined
+  Profile: undefined
+  ChangeEmail: undefined
+  ChangePassword: undefined
+  DeleteAccount: undefined
+  Contact: undefined
+  NewTicket: { orderId?: string } | undefined
+  Ticket: { ticketId: string }
+  Legal: { page: string }
   Addresses: undefined
   EditAddress: { addressId?: string } | undefined
 }
