@@ -9,14 +9,13 @@ interface PlacedOrder {
 }
 
 const RECORD = prepared(`
-  INSERT INTO card_savings (card_id, order_id, cause, variant_id, pieces, saved_each, at)
-  SELECT c.id, $2, 'order', saved.*, $5
-  FROM loyalty_cards c,
-       (SELECT v.id, line.quantity, v.guest_pays - line.price AS amount
-        FROM json_to_recordset($3) AS line ("variantId" uuid, quantity integer, price integer)
-        JOIN variants v ON v.id = line."variantId"
+  INSERT INTO card_savings (user_id, order_id, cause, variant_id, pieces, saved_each, at)
+  SELECT $1, $2, 'order', saved.*, $5
+  FROM (SELECT v.id, line.quantity, v.guest_pays - line.price AS amount
+        FROM json_to_recordset($3) AS line ("variantId" uuid, quantity integer, price integer),
+             LATERAL (SELECT id, guest_pays FROM variants WHERE id = line."variantId" LIMIT 1) v
         UNION ALL SELECT NULL, 1, $4::integer) saved
-  WHERE c.user_id = $1 AND saved.amount > 0
+  WHERE saved.amount > 0
   ON CONFLICT DO NOTHING`)
 
 /** Books what the card saved on an order, against what a guest pays now. It belongs in the order's transaction. */
@@ -27,7 +26,7 @@ export async function recordSavings(tx: Transaction, { orderId, customerId, cart
 }
 
 const NOT_YET_REVERSED = `
-  SELECT card_id, variant_id, saved_each, sum(pieces) AS pieces
+  SELECT user_id, variant_id, saved_each, sum(pieces) AS pieces
   FROM card_savings WHERE order_id = $1 GROUP BY 1, 2, 3 HAVING sum(pieces) > 0`
 
 const lockEntries = (tx: Transaction, orderId: string) =>
@@ -44,8 +43,8 @@ interface ReceivedReturn {
 export async function reverseSavings(tx: Transaction, { orderId, returnId, items, at }: ReceivedReturn) {
   if ((await lockEntries(tx, orderId)) === 0) return
   await tx.run(
-    `INSERT INTO card_savings (card_id, order_id, cause, variant_id, pieces, saved_each, at)
-     SELECT rest.card_id, $1, $2, rest.variant_id, -least(rest.pieces, back.pieces), rest.saved_each, $4
+    `INSERT INTO card_savings (user_id, order_id, cause, variant_id, pieces, saved_each, at)
+     SELECT rest.user_id, $1, $2, rest.variant_id, -least(rest.pieces, back.pieces), rest.saved_each, $4
      FROM (${NOT_YET_REVERSED}) rest
      JOIN (SELECT "variantId", sum(quantity) AS pieces
            FROM json_to_recordset($3) AS item ("variantId" uuid, quantity integer)
@@ -59,8 +58,8 @@ export async function reverseSavings(tx: Transaction, { orderId, returnId, items
 export async function reverseAllSavings(tx: Transaction, orderId: string, at: Date) {
   if ((await lockEntries(tx, orderId)) === 0) return
   await tx.run(
-    `INSERT INTO card_savings (card_id, order_id, cause, variant_id, pieces, saved_each, at)
-     SELECT card_id, $1, 'all_back', variant_id, -pieces, saved_each, $2 FROM (${NOT_YET_REVERSED}) rest`,
+    `INSERT INTO card_savings (user_id, order_id, cause, variant_id, pieces, saved_each, at)
+     SELECT user_id, $1, 'all_back', variant_id, -pieces, saved_each, $2 FROM (${NOT_YET_REVERSED}) rest`,
     [orderId, at],
   )
 }
