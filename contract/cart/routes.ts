@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { typedCode } from "../discounts/discount"
 import { deviceId, id } from "../fields"
 import { defineRoute } from "../route"
 import { cart } from "./cart"
@@ -22,6 +23,14 @@ export const cartRoutes = {
     path: "/cart/sync",
     access: "guest",
     input: z.object({ deviceId, changes: z.array(cartChange).max(MAX_CHANGES) }),
+    output: cart,
+  }),
+  // A code that would take nothing off is refused, with the reason in `fields.code`. Null removes the cart's code.
+  setCode: defineRoute({
+    method: "PUT",
+    path: "/cart/discount-code",
+    access: "guest",
+    input: z.object({ deviceId, code: typedCode.nullable() }),
     output: cart,
   }),
 }

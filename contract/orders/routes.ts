@@ -3,8 +3,10 @@ import { postalAddress } from "../addresses/routes"
 import { cart } from "../cart/cart"
 import { saying } from "../fieldMessages"
 import { cents, id, line } from "../fields"
-import { defineRoute, nothing } from "../route"
-import { deliveryDays, order, paymentOption } from "./order"
+import { pageOf, serialCursor } from "../paging"
+import { paymentChoice, paymentOption } from "../payments/payment"
+import { defineRoute, file, nothing } from "../route"
+import { deliveryDays, order, orderSummary } from "./order"
 
 /** The 409 for an order whose cart is no longer what the customer saw. Nothing was charged. */
 export const cartChangedRefusal = z.object({ code: z.literal("cart_changed"), cart })
@@ -17,6 +19,8 @@ export const orderRoutes = {
     input: nothing,
     output: z.object({ paymentOptions: z.array(paymentOption), deliveryDays }),
   }),
+  // A failed payment is a 422 `payment_declined` with the reason. One that takes its time gives an order that is
+  // `pending_payment`; if that fails later, its items are put back into the cart.
   place: defineRoute({
     method: "POST",
     path: "/orders",
@@ -27,7 +31,7 @@ export const orderRoutes = {
         idempotencyKey: line(200),
         addressId: id.optional(),
         address: postalAddress.optional(),
-        payment: z.object({ method: line(40) }),
+        payment: paymentChoice,
         /** The total that the customer saw. */
         expectedTotal: cents,
       })
@@ -38,12 +42,35 @@ export const orderRoutes = {
     output: order,
     status: 201,
   }),
+  // Newest first.
+  list: defineRoute({
+    method: "GET",
+    path: "/orders",
+    access: "customer",
+    input: z.object({ cursor: serialCursor }),
+    output: pageOf(orderSummary),
+  }),
   order: defineRoute({
     method: "GET",
     path: "/orders/:orderId",
     access: "customer",
     input: z.object({ orderId: id }),
     output: order,
+  }),
+  cancel: defineRoute({
+    method: "POST",
+    path: "/orders/:orderId/cancellation",
+    access: "customer",
+    input: z.object({ orderId: id }),
+    output: order,
+  }),
+  // An invoice or a credit note, as a PDF.
+  document: defineRoute({
+    method: "GET",
+    path: "/orders/:orderId/documents/:number",
+    access: "customer",
+    input: z.object({ orderId: id, number: line(40) }),
+    output: file,
   }),
   // After a lost answer, the app asks whether its attempt became an order.
   orderOfAttempt: defineRoute({
