@@ -15,6 +15,8 @@ export interface Route {
   /** `:name` takes the input field of that name. */
   path: string
   access: Access
+  /** While an account waits to be erased, its sessions may call only the routes that say so. */
+  openDuringDeletion?: true
   /** All that the caller sends, as one object. What is in neither path nor headers travels as query or JSON body. */
   input: z.ZodType<object, object>
   /** Input fields that travel as headers: field name to header name. */

@@ -9,8 +9,11 @@ import { inspirationRoutes } from "./inspiration/routes"
 import { listingRoutes } from "./listing/routes"
 import { mediaRoutes } from "./media/routes"
 import { orderRoutes } from "./orders/routes"
+import { privacyRoutes } from "./privacy/routes"
 import type { Route } from "./route"
 import { storeRoutes } from "./stores/routes"
+import { supportRoutes } from "./support/routes"
+import { staffSupportRoutes } from "./support/staffRoutes"
 
 const groups: Record<string, Route>[] = [
   { healthRoute },
@@ -24,7 +27,10 @@ const groups: Record<string, Route>[] = [
   listingRoutes,
   mediaRoutes,
   orderRoutes,
+  privacyRoutes,
   storeRoutes,
+  supportRoutes,
+  staffSupportRoutes,
 ]
 
 export const allRoutes = groups.flatMap((group) => Object.values(group))

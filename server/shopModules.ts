@@ -9,8 +9,10 @@ import { listingModule } from "#modules/listing/module"
 import { mediaModule } from "#modules/media/module"
 import { ordersModule } from "#modules/orders/module"
 import type { PaymentMethod } from "#modules/payments/paymentMethod"
+import { privacyModule } from "#modules/privacy/module"
 import { selectionsModule } from "#modules/selections/module"
 import { storesModule } from "#modules/stores/module"
+import { supportModule } from "#modules/support/module"
 import type { ServerModule } from "#platform/module"
 
 export interface ModuleParts {
@@ -30,4 +32,6 @@ export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => 
   favouritesModule,
   cartModule,
   ordersModule(paymentMethods),
+  supportModule,
+  privacyModule,
 ]

@@ -54,7 +54,32 @@ export const accountRoutes = {
     method: "PATCH",
     path: "/me",
     access: "customer",
-    input: z.object({ firstName: personName, lastName: personName, language }).partial(),
+    input: z
+      .object({ firstName: personName, lastName: personName, birthDate: z.iso.date().nullable(), language })
+      .partial(),
+    output: user,
+  }),
+  // Every earlier token ends, so the answer has a new one.
+  changePassword: defineRoute({
+    method: "POST",
+    path: "/me/password",
+    access: "customer",
+    input: z.object({ currentPassword: password, newPassword }),
+    output: session,
+  }),
+  changeEmail: defineRoute({
+    method: "POST",
+    path: "/me/email",
+    access: "customer",
+    input: z.object({ email, currentPassword: password }),
+    output: nothing,
+    status: 202,
+  }),
+  confirmEmail: defineRoute({
+    method: "POST",
+    path: "/me/email/confirm",
+    access: "customer",
+    input: z.object({ email, code: mailedCode }),
     output: user,
   }),
 }

@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { saying } from "../fieldMessages"
-import { id, line } from "../fields"
+import { id, instant, line } from "../fields"
 import { language } from "../language"
 
 export const roles = ["customer", "agent", "merchandiser"] as const
@@ -33,8 +33,11 @@ export const user = z.object({
   email: z.string(),
   firstName: z.string(),
   lastName: z.string(),
+  birthDate: z.iso.date().nullable(),
   language,
   role: z.enum(roles),
+  /** While it is set, the person can do nothing but withdraw the request. */
+  deletionRequestedAt: instant.nullable(),
 })
 export type User = z.infer<typeof user>
 

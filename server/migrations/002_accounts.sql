@@ -4,6 +4,7 @@ CREATE TABLE users (
   password_hash text NOT NULL,
   first_name text NOT NULL,
   last_name text NOT NULL,
+  birth_date date,
   language shop_language NOT NULL,
   role text NOT NULL DEFAULT 'customer' CHECK (role IN ('customer', 'agent', 'merchandiser')),
   created_at timestamptz NOT NULL
@@ -29,3 +30,4 @@ CREATE TABLE mailed_codes (
   UNIQUE (email, purpose, code_hash)
 );
 CREATE INDEX ON mailed_codes (expires_at);
+CREATE INDEX ON mailed_codes ((request ->> 'userId'));

@@ -7,3 +7,6 @@ export const passwordsPerAddress: AttemptLimit = { name: "passwords", attempts: 
 
 /** Keeps a mailbox from being flooded, and holds guesses at its codes to 25 an hour. */
 export const codesPerAddress: AttemptLimit = { name: "codes", attempts: 5, seconds: 60 * 60 }
+
+/** Keeps one account from having codes sent to any number of mailboxes. */
+export const emailChangesPerAccount: AttemptLimit = { name: "email-changes", attempts: 10, seconds: 60 * 60 }

@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto"
-import { CODE_MINUTES } from "@zwirn/contract/accounts/user"
+import { CODE_MINUTES, type User } from "@zwirn/contract/accounts/user"
 import type { z } from "zod"
 import { later } from "#platform/berlinTime"
 import type { Context } from "#platform/context"
@@ -62,6 +62,15 @@ export async function redeemCode<Request, Result>(
   if (!result) throw wrongCode()
   return result
 }
+
+/** The codes that were sent to a person's address, and those that their account asked for. */
+export const deleteCodesOf = (tx: Transaction, { id, email }: Pick<User, "id" | "email">) =>
+  // A code that is being tried is locked, and its try may be waiting for the caller's lock on the account.
+  tx.run(
+    `DELETE FROM mailed_codes WHERE id IN (
+       SELECT id FROM mailed_codes WHERE email = $1 OR request ->> 'userId' = $2 FOR UPDATE SKIP LOCKED)`,
+    [email, id],
+  )
 
 export const deleteExpiredCodes = (db: Queryable, now: Date) =>
   db.run("DELETE FROM mailed_codes WHERE expires_at <= $1", [now])

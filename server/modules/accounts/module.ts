@@ -4,8 +4,10 @@ import { handle, type Endpoint } from "#platform/http/endpoint"
 import { countAttempt } from "#platform/http/rateLimits"
 import { workOnSchedule } from "#platform/jobs/worker"
 import type { ServerModule } from "#platform/module"
+import { confirmEmailChange, requestEmailChange } from "./emailChange"
 import { callsPerNetwork } from "./limits"
 import { deleteExpiredCodes } from "./mailedCodes"
+import { changePassword } from "./passwordChange"
 import { requestPasswordReset, resetCodeSender, resetPassword } from "./passwordReset"
 import { confirmRegistration, register } from "./registration"
 import { deleteExpiredSessions, endSession } from "./sessions"
@@ -37,6 +39,16 @@ export const accountsModule: ServerModule = {
     }),
     handle(accountRoutes.me, ({ db }, { viewer }) => getUser(db, viewer.id)),
     handle(accountRoutes.updateMe, ({ db }, { viewer, input }) => updateProfile(db, viewer.id, input)),
+    handleLimited(accountRoutes.changePassword, (context, { viewer, input }) =>
+      changePassword(context, viewer.id, input),
+    ),
+    handleLimited(accountRoutes.changeEmail, async (context, { viewer, input }) => {
+      await requestEmailChange(context, viewer.id, input)
+      return {}
+    }),
+    handleLimited(accountRoutes.confirmEmail, (context, { viewer, input }) =>
+      confirmEmailChange(context, viewer.id, input),
+    ),
   ],
   workers: [
     resetCodeSender,

@@ -2,6 +2,7 @@ import type { accountRoutes } from "@zwirn/contract/accounts/routes"
 import type { CheckedInput } from "@zwirn/contract/route"
 import { z } from "zod"
 import type { Context } from "#platform/context"
+import type { Transaction } from "#platform/database/database"
 import { countAttempt, forgetAttempts } from "#platform/http/rateLimits"
 import { defineJob } from "#platform/jobs/queue"
 import { work } from "#platform/jobs/worker"
@@ -15,14 +16,17 @@ import { findUserByEmail, setPasswordHash } from "./users"
 
 const passwordReset = { name: "password-reset", request: z.object({ userId: z.string() }) }
 
-const sendResetCode = defineJob("send-reset-code", z.object({ sealedEmail: z.string() }))
+const sendResetCode = defineJob("send-reset-code", z.object({ recipient: z.string(), sealedEmail: z.string() }))
 
 /** A job looks the address up, so that the answer takes the same time with and without an account. */
 export async function requestPasswordReset(context: Context, email: string) {
   await countAttempt(context, codesPerAddress, `${passwordReset.name} ${email}`)
-  const sealedEmail = context.secrets.seal(email)
-  await context.db.transaction((tx) => context.jobs.enqueue(tx, sendResetCode, { sealedEmail }))
+  const request = { recipient: context.secrets.fingerprint(email), sealedEmail: context.secrets.seal(email) }
+  await context.db.transaction((tx) => context.jobs.enqueue(tx, sendResetCode, request))
 }
+
+export const discardResetRequests = ({ jobs, secrets }: Context, tx: Transaction, email: string) =>
+  jobs.discard(tx, sendResetCode, { recipient: secrets.fingerprint(email) })
 
 export const resetCodeSender = work(sendResetCode, (context, { sealedEmail }) =>
   context.db.transaction(async (tx) => {

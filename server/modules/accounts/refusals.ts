@@ -16,3 +16,20 @@ export const wrongCode = () =>
     },
     { field: "code" },
   )
+
+/** For someone who is signed in. A 401 would end their session. */
+export const wrongPassword = () =>
+  new Refusal(
+    422,
+    "wrong_password",
+    { de: "Das Passwort stimmt nicht.", en: "The password is wrong." },
+    { field: "currentPassword" },
+  )
+
+export const sameEmail = () =>
+  new Refusal(
+    422,
+    "same_email",
+    { de: "Das ist bereits Ihre E-Mail-Adresse.", en: "This is already your e-mail address." },
+    { field: "email" },
+  )

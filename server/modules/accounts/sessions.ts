@@ -19,7 +19,8 @@ export async function startSession(db: Queryable, user: User, now: Date): Promis
 }
 
 const VIEWER = prepared(`
-  SELECT u.id, u.role, EXISTS (SELECT FROM members m WHERE m.user_id = u.id) AS "isMember"
+  SELECT u.id, u.role, EXISTS (SELECT FROM members m WHERE m.user_id = u.id) AS "isMember",
+         u.deletion_requested_at IS NOT NULL AS "awaitsDeletion"
   FROM sessions s JOIN users u ON u.id = s.user_id
   WHERE s.token_hash = $1 AND s.expires_at > $2`)
 

@@ -1,9 +1,11 @@
 import type { Role, User } from "@zwirn/contract/accounts/user"
 import { prepared, type Queryable, type Transaction } from "#platform/database/database"
 
-const USER = `id, email, first_name AS "firstName", last_name AS "lastName", language, role`
+const USER = `
+  id, email, first_name AS "firstName", last_name AS "lastName", birth_date AS "birthDate", language, role,
+  to_json(deletion_requested_at) AS "deletionRequestedAt"`
 
-export interface NewUser extends Omit<User, "id" | "role"> {
+export interface NewUser extends Pick<User, "email" | "firstName" | "lastName" | "language"> {
   passwordHash: string
   role?: Role
 }
@@ -22,7 +24,7 @@ const USER_BY_ID = prepared(`SELECT ${USER} FROM users WHERE id = $1`)
 export const getUser = (db: Queryable, userId: string) => db.one<User>(USER_BY_ID, [userId])
 
 export const findUserByEmail = (db: Queryable, email: string) =>
-  db.first<User>(`SELECT ${USER} FROM users WHERE email = $1`, [email])
+  db.first<User>(`SELECT ${USER} FROM users WHERE email = $1 AND erased_at IS NULL`, [email])
 
 export async function findPasswordHash(db: Queryable, email: string) {
   const row = await db.first<{ hash: string }>("SELECT password_hash AS hash FROM users WHERE email = $1", [email])
@@ -44,15 +46,31 @@ export const setPasswordHash = (tx: Transaction, user: Pick<User, "id" | "email"
     passwordHash,
   ])
 
+/** Gives nothing if the password is no longer the one that was checked. */
+export const replacePasswordHash = (tx: Transaction, userId: string, hashes: { oldHash: string; newHash: string }) =>
+  tx.first<User>(`UPDATE users SET password_hash = $3 WHERE id = $1 AND password_hash = $2 RETURNING ${USER}`, [
+    userId,
+    hashes.oldHash,
+    hashes.newHash,
+  ])
+
+/** Gives nothing if the address already has an account. */
+export const setEmail = (tx: Transaction, userId: string, email: string) =>
+  tx.first<User>(
+    `UPDATE users SET email = $2 WHERE id = $1 AND NOT EXISTS (SELECT FROM users WHERE email = $2) RETURNING ${USER}`,
+    [userId, email],
+  )
+
 export const updateProfile = (
   db: Queryable,
   userId: string,
-  changes: Partial<Pick<User, "firstName" | "lastName" | "language">>,
+  changes: Partial<Pick<User, "firstName" | "lastName" | "birthDate" | "language">>,
 ) =>
   db.one<User>(
     `UPDATE users
-     SET first_name = coalesce($2, first_name), last_name = coalesce($3, last_name), language = coalesce($4, language)
+     SET first_name = coalesce($2, first_name), last_name = coalesce($3, last_name), language = coalesce($4, language),
+         birth_date = CASE WHEN $5 THEN $6 ELSE birth_date END
      WHERE id = $1
      RETURNING ${USER}`,
-    [userId, changes.firstName, changes.lastName, changes.language],
+    [userId, changes.firstName, changes.lastName, changes.language, changes.birthDate !== undefined, changes.birthDate],
   )

@@ -4,7 +4,7 @@ import type { Access, Route } from "@zwirn/contract/route"
 import { json, type Request, type Response } from "express"
 import type { Context } from "../context"
 import { checkPartnerToken, checkSignature } from "./partners"
-import { forbidden, sessionEnded, signInRequired } from "./refusal"
+import { deletionPending, forbidden, sessionEnded, signInRequired } from "./refusal"
 import type { FindViewer } from "./viewer"
 
 const USUAL_BODY_BYTES = 64 * 1024
@@ -34,6 +34,7 @@ export function admissionTo(route: Route, context: Context, findViewer: FindView
 
   return async (request: Request, response: Response) => {
     const viewer = await identify(context, route.access, request.get("Authorization"), findViewer)
+    if (viewer?.awaitsDeletion && !route.openDuringDeletion) throw deletionPending()
     await readBody(request, response)
     if (route.access === "signed") checkSignature(context, request, signedBodies.get(request))
     return viewer

@@ -38,6 +38,12 @@ export const sessionEnded = () =>
 export const forbidden = () =>
   new Refusal(403, "forbidden", { de: "Dafür fehlt Ihnen die Berechtigung.", en: "You are not allowed to do this." })
 
+export const deletionPending = () =>
+  new Refusal(403, "deletion_pending", {
+    de: "Ihr Konto ist zur Löschung vorgemerkt. Nehmen Sie den Löschauftrag zurück, um es weiter zu nutzen.",
+    en: "The deletion of your account is pending. Withdraw the request to go on using it.",
+  })
+
 export const notFound = () =>
   new Refusal(404, "not_found", { de: "Das haben wir nicht gefunden.", en: "We couldn't find that." })
 

@@ -9,6 +9,7 @@ export interface Viewer {
   role: Role
   /** Holds an active customer card. */
   isMember: boolean
+  awaitsDeletion: boolean
   tokenHash: Buffer
 }
 

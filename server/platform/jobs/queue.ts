@@ -1,4 +1,4 @@
-import type { PgBoss } from "pg-boss"
+import type { ConnectionOptions, PgBoss } from "pg-boss"
 import type { z } from "zod"
 import type { Transaction } from "../database/database"
 
@@ -14,10 +14,26 @@ export const defineJob = <Data extends object>(name: string, data: z.ZodType<Dat
 export interface JobQueue {
   /** The job exists only if the transaction commits. It may run more than once, so its work must bear repeating. */
   enqueue<Data extends object>(tx: Transaction, job: Job<Data>, data: Data): Promise<void>
+  /** Removes the jobs whose data has these members, whether they are waiting or done. */
+  discard<Data extends object>(tx: Transaction, job: Job<Data>, having: Partial<Data>): Promise<void>
 }
+
+const within = (tx: Transaction): ConnectionOptions => ({
+  db: { executeSql: (text, values) => tx.client.query(text, values) },
+})
 
 export const createJobQueue = (boss: PgBoss): JobQueue => ({
   async enqueue(tx, job, data) {
-    await boss.send(job.name, data, { db: { executeSql: (text, values) => tx.client.query(text, values) } })
+    await boss.send(job.name, data, within(tx))
+  },
+
+  async discard(tx, job, having) {
+    // The queue finds a page of jobs at a time.
+    for (;;) {
+      const found = await boss.findJobs(job.name, { where: { data: having }, ...within(tx) })
+      const ids = found.map(({ id }) => id)
+      if (ids.length === 0) return
+      await boss.deleteJob(job.name, ids, within(tx))
+    }
   },
 })

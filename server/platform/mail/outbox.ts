@@ -8,20 +8,36 @@ import { renderLetter, type Letter } from "./letter"
 import { mail, type Mailer } from "./mailer"
 
 export interface Recipient {
+  /** Their account, by which mail to an earlier address of theirs is found again. */
+  id?: string
   email: string
   language: Language
 }
 
+/** How the address of an erased account ends. RFC 2606 reserves this domain, and no mail is sent there. */
+export const NOBODY = "@erased.invalid"
+
 // A waiting mail may hold a sign-in code, so it is sealed. The recipient's fingerprint lets it be found again.
-const sendMail = defineJob("send-mail", z.object({ recipient: z.string(), sealed: z.string() }))
+const sendMail = defineJob(
+  "send-mail",
+  z.object({ recipient: z.string(), userId: z.string().optional(), sealed: z.string() }),
+)
 
 /** The mail goes out once the transaction has committed, and is tried again while the mail server is away. */
 export async function queueMail(context: Context, tx: Transaction, recipient: Recipient, letter: Letter) {
+  if (recipient.email.endsWith(NOBODY)) return
   const content = { to: recipient.email, ...renderLetter(letter, recipient.language, context.settings) }
   await context.jobs.enqueue(tx, sendMail, {
     recipient: context.secrets.fingerprint(recipient.email),
+    userId: recipient.id,
     sealed: context.secrets.seal(JSON.stringify(content)),
   })
+}
+
+/** Takes a person's mail out of the queue, whether it is waiting or has been sent. */
+export async function discardMail({ jobs, secrets }: Context, tx: Transaction, { id, email }: Required<Recipient>) {
+  await jobs.discard(tx, sendMail, { userId: id })
+  await jobs.discard(tx, sendMail, { recipient: secrets.fingerprint(email) })
 }
 
 // RFC 5321: these replies to RCPT mean that there is no such mailbox, so another try is pointless.

@@ -1,0 +1,26 @@
+import { locales, type Language } from "@zwirn/contract/language"
+import { DateTime } from "luxon"
+import { noticeLetter } from "#modules/accounts/letters"
+import { inBerlin } from "#platform/berlinTime"
+
+export function deletionRequestedLetter(erasureAt: Date, language: Language) {
+  const day = inBerlin(erasureAt).setLocale(locales[language]).toLocaleString(DateTime.DATE_FULL)
+  const write = noticeLetter({ de: "Wir löschen Ihr Konto", en: "We are deleting your account" }, [
+    {
+      de: `Ihr Löschauftrag ist bei uns eingegangen. Am ${day} löschen wir Ihr Konto mit Ihren persönlichen Daten. Rechnungen und Zahlungsbelege bewahren wir so lange auf, wie das Gesetz es verlangt.`,
+      en: `We have received your request. On ${day} we will erase your account and your personal data. We keep invoices and payment records for as long as the law requires.`,
+    },
+    {
+      de: "Sie möchten doch bleiben? Melden Sie sich vorher in der App an und wählen Sie „Konto behalten“.",
+      en: "Would you rather stay? Sign in to the app before then and choose “Keep my account”.",
+    },
+  ])
+  return write(language)
+}
+
+export const deletionWithdrawnLetter = noticeLetter({ de: "Ihr Konto bleibt bestehen", en: "Your account stays" }, [
+  {
+    de: "Sie haben Ihren Löschauftrag zurückgenommen. Ihr Konto ist wieder wie gewohnt für Sie da.",
+    en: "You have withdrawn your request for deletion. Your account is there for you as before.",
+  },
+])
