@@ -1,3 +1,5 @@
+const { ios: purposes } = require("./locales/en.json")
+
 const apiUrl = process.env.ZWIRN_API_URL ?? "https://api.zwirn.example"
 if (!apiUrl.startsWith("https://")) throw new Error("ZWIRN_API_URL is wrong: set it to the server's https address.")
 
@@ -10,13 +12,33 @@ module.exports = {
   platforms: ["ios", "android"],
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: "de.zwirn.app", supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  locales: { de: "./locales/de.json", en: "./locales/en.json" },
+  ios: {
+    infoPlist: purposes,
+    bundleIdentifier: "de.zwirn.app",
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: "de.zwirn.app",
     allowBackup: false,
+    // The libraries declare these, but a coarse position and the system's photo picker need neither.
+    blockedPermissions: ["android.permission.ACCESS_FINE_LOCATION", "android.permission.READ_EXTERNAL_STORAGE"],
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#0B0B0B" },
   },
   plugins: [
+    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ["expo-image-picker", { microphonePermission: false }],
+    [
+      "expo-location",
+      {
+        isIosReducedAccuracyByDefault: true,
+        locationFullAccuracyPermission: false,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ["expo-localization", { supportedLocales: ["de", "en"] }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 200, backgroundColor: "#FFFFFF" }],
