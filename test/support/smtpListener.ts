@@ -1,0 +1,32 @@
+import { simpleParser } from "mailparser"
+import { once } from "node:events"
+import { SMTPServer } from "smtp-server"
+
+/** A real mail server on loopback. While `isAway`, it turns connections down. */
+export async function startSmtpListener() {
+  const listener = { mails: [], isAway: false, turnedDown: 0 }
+  const smtp = new SMTPServer({
+    disabledCommands: ["STARTTLS", "AUTH"],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onMailFrom(_address, _session, done) {
+      if (!listener.isAway) return done()
+      listener.turnedDown++
+      done(Object.assign(new Error("Try again later"), { responseCode: 451 }))
+    },
+    async onData(stream, { envelope }, done) {
+      const recipients = envelope.rcptTo.map(({ address }) => address)
+      listener.mails.push({ ...(await simpleParser(stream)), recipients })
+      done()
+    },
+  })
+  // A sender that is killed leaves a broken connection behind.
+  smtp.on("error", () => undefined)
+  await once(smtp.listen(0, "127.0.0.1"), "listening")
+
+  return Object.assign(listener, {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    mailsTo: (address) => listener.mails.filter(({ recipients }) => recipients.includes(address)),
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+  })
+}
