@@ -1,6 +1,6 @@
 import type { Transaction } from "#platform/database/database"
 import { colourTerms, productTerms, type ProductTexts } from "./documents"
-import { lexeme, type Term } from "./terms"
+import { lexeme, TERMS_VERSION, type Term } from "./terms"
 import { typoKeys } from "./typos"
 
 export interface SearchableProduct extends ProductTexts {
@@ -8,9 +8,10 @@ export interface SearchableProduct extends ProductTexts {
 }
 
 const SAVE_DOCUMENTS = `
-  INSERT INTO search_documents (colourway_id, fingerprint, terms)
-  SELECT * FROM json_to_recordset($1) AS given (id integer, fingerprint uuid, terms tsvector)
-  ON CONFLICT (colourway_id) DO UPDATE SET fingerprint = excluded.fingerprint, terms = excluded.terms`
+  INSERT INTO search_documents (version, colourway_id, fingerprint, terms)
+  SELECT ${TERMS_VERSION}, * FROM json_to_recordset($1) AS given (id integer, fingerprint uuid, terms tsvector)
+  ON CONFLICT (colourway_id) DO UPDATE
+  SET version = excluded.version, fingerprint = excluded.fingerprint, terms = excluded.terms`
 
 const ADD_WORDS = `
   INSERT INTO search_words (stem, mark, spelling, typo_keys)
@@ -56,3 +57,14 @@ export async function saveIndexEntries(
   await tx.run(ADD_WORDS, [JSON.stringify(vocabulary)])
   await tx.run(SORT_IN)
 }
+
+export async function outdatedColourways(tx: Transaction, limit: number) {
+  const rows = await tx.all<{ id: number }>(
+    "SELECT colourway_id AS id FROM search_documents WHERE version < $1 ORDER BY version LIMIT $2",
+    [TERMS_VERSION, limit],
+  )
+  return rows.map(({ id }) => id)
+}
+
+export const forgetColourways = (tx: Transaction, ids: number[]) =>
+  tx.run("DELETE FROM search_documents WHERE colourway_id = ANY ($1)", [ids])

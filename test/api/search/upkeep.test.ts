@@ -1,5 +1,6 @@
 import { listingRoutes } from "@zwirn/contract/listing/routes"
 import { refreshListings } from "@zwirn/server/modules/catalogue/listings"
+import { renewSearchTerms } from "@zwirn/server/modules/catalogue/renewSearch"
 import { expect, it } from "vitest"
 import { addProduct, addVariant, changeProduct, changeVariant } from "../../support/goods"
 import { shopPerFile } from "../../support/shopPerFile"
@@ -18,6 +19,19 @@ it("finds a product by its present name, and only while it can be bought", async
   expect([await search("almut"), await search("berenike")]).toMatchObject([[], [{ productId: id }]])
   await changeProduct(shop, id, { withdrawn: true })
   expect(await search("berenike")).toEqual([])
+})
+
+it("renews the terms that an earlier release made, also for a product that comes back later", async () => {
+  const [onSale, withdrawn] = [
+    await addProduct(shop, { name: "Rock Cosima" }),
+    await addProduct(shop, { name: "Hut Cosima" }),
+  ]
+  await changeProduct(shop, withdrawn.id, { withdrawn: true })
+  await shop.db.run("UPDATE search_documents SET version = 0, terms = 'outdated'")
+  await renewSearchTerms(shop.db)
+  expect(await search("cosima")).toMatchObject([{ productId: onSale.id }])
+  await changeProduct(shop, withdrawn.id, { withdrawn: false })
+  expect(await search("cosima")).toHaveLength(2)
 })
 
 it("finds the variant of 13 digits at its own price, or its colour if the size is sold out", async () => {
