@@ -2,6 +2,8 @@ import { use, useEffect } from "react"
 import { useProfileSync } from "@/features/account/api"
 import { useCartSync } from "@/features/cart/api"
 import { useLostOrderRecovery } from "@/features/checkout/api"
+import { useWaitingScansLookup } from "@/features/scanner/api"
+import { useMyStoreUpkeep } from "@/features/stores/myStore"
 import { watchConnectivity } from "@/lib/api/connectivity"
 import { CacheOwner } from "@/lib/api/queries"
 import { queryClient } from "@/lib/api/queryClient"
@@ -32,5 +34,7 @@ export function Housekeeping() {
   useCartSync()
   useProfileSync()
   useLostOrderRecovery()
+  useWaitingScansLookup()
+  useMyStoreUpkeep()
   return null
 }

@@ -1,12 +1,19 @@
+import { manipulatorPhotoReader } from "@/adapters/manipulatorPhotoReader"
 import type { AppParts } from "@/lib/device/device"
 import { i18n } from "@/lib/i18n/language"
 import { showToast } from "@/ui/feedback/Toast"
 import { downloadingFileSharer } from "./fileSharer"
+import { browserPhotoStorage } from "./photoStorage"
 import { browserTokenStore } from "./tokenStore"
 
 async function copyText(text: string) {
   await navigator.clipboard.writeText(text)
   showToast(i18n.language === "de" ? "Link kopiert" : "Link copied")
+}
+
+function pointToSettings() {
+  showToast(i18n.language === "de" ? "Siehe das Symbol in der Adressleiste" : "See the icon in the address bar", "info")
+  return Promise.resolve()
 }
 
 /** What a browser has in place of a phone's parts. */
@@ -20,6 +27,8 @@ export function browser(apiUrl: string): AppParts {
     apiUrl: localStorage.getItem("dev.apiUrl") ?? apiUrl,
     tokenStore: browserTokenStore,
     fileSharer: downloadingFileSharer,
+    photoReader: manipulatorPhotoReader(browserPhotoStorage),
+    openSettings: pointToSettings,
     shareText: copyText,
   }
 }

@@ -10,6 +10,10 @@ import { CheckoutScreen } from "@/features/checkout/CheckoutScreen"
 import { OrderConfirmationScreen } from "@/features/checkout/OrderConfirmationScreen"
 import { MenuScreen } from "@/features/navigation/MenuScreen"
 import { ProductScreen } from "@/features/product/ProductScreen"
+import { RecentScansScreen } from "@/features/scanner/RecentScansScreen"
+import { ScannerScreen } from "@/features/scanner/ScannerScreen"
+import { StoresScreen } from "@/features/stores/StoresScreen"
+import { StoreStockScreen } from "@/features/stores/StoreStockScreen"
 import { DeadEnd } from "@/ui/feedback/DeadEnd"
 import { browseScreens, Stack, withBackHeader, withoutHeader } from "./browseScreens"
 import { TabNavigator } from "./TabNavigator"
@@ -20,6 +24,10 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} options={withoutHeader} />
       <Stack.Screen name="Menu" component={MenuScreen} options={{ ...withoutHeader, animation: "slide_from_left" }} />
       <Stack.Screen name="Product" component={ProductScreen} options={withoutHeader} />
+      <Stack.Screen name="StoreStock" component={StoreStockScreen} />
+      <Stack.Screen name="Stores" component={StoresScreen} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} options={{ ...withoutHeader, animation: "fade" }} />
+      <Stack.Screen name="RecentScans" component={RecentScansScreen} />
       {browseScreens}
       <Stack.Screen name="Cart" component={CartScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -3,7 +3,7 @@ import { FavouritesScreen } from "@/features/favourites/FavouritesScreen"
 import { useNavigationTexts } from "@/features/navigation/texts"
 import { CategoriesScreen } from "@/features/shop/CategoriesScreen"
 import type { TabRoutes } from "@/lib/navigation/routes"
-import { TabBar } from "@/ui/nav/TabBar"
+import { TabBar, type Tab } from "@/ui/nav/TabBar"
 import { browseScreens, Stack, withBackHeader, withMenuHeader, withoutHeader } from "./browseScreens"
 import { DepartmentNavigator } from "./DepartmentNavigator"
 
@@ -43,7 +43,14 @@ function ShopTabBar({ state, navigation }: BottomTabBarProps) {
       if (index !== state.index) navigation.navigate(name)
     },
   }))
-  return <TabBar tabs={tabs} />
+  // The scanner takes the whole screen, so it opens above the tabs.
+  const scanner: Tab = {
+    label: t("scan"),
+    icon: "maximize",
+    selected: false,
+    onPress: () => navigation.navigate("Scanner"),
+  }
+  return <TabBar tabs={[...tabs.slice(0, 2), scanner, ...tabs.slice(2)]} />
 }
 
 const Tabs = createBottomTabNavigator<TabRoutes>()

@@ -10,7 +10,10 @@ export const openFromMenu = (destination: Destination) => leaveSteps(["Menu"], d
 /** The small links at the foot of the menu and of Home. */
 export function ServiceLinks({ tone }: { tone?: Tone }) {
   const t = useNavigationTexts()
-  const links: [label: string, Destination][] = [[t("account"), { name: "Account" }]]
+  const links: [label: string, Destination][] = [
+    [t("account"), { name: "Account" }],
+    [t("stores"), { name: "Stores" }],
+  ]
 
   return (
     <View className="flex-row flex-wrap gap-x-5">

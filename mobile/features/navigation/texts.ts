@@ -6,6 +6,8 @@ export const useNavigationTexts = defineTexts("navigation", {
   account: { de: "Mein Konto", en: "My account" },
   sale: { de: "Sale", en: "Sale" },
   brands: { de: "Marken", en: "Brands" },
+  stores: { de: "Filialen", en: "Stores" },
+  scan: { de: "Scannen", en: "Scan" },
   HomeTab: { de: "Start", en: "Home" },
   ShopTab: { de: "Shop", en: "Shop" },
   Favourites: { de: "Favoriten", en: "Favourites" },

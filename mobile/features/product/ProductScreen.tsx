@@ -5,6 +5,7 @@ import { homeRoutes } from "@zwirn/contract/home/routes"
 import { useEffect } from "react"
 import { ScrollView, View } from "react-native"
 import { FavouriteHeart } from "@/features/favourites/FavouriteHeart"
+import { CheckInStore } from "@/features/stores/CheckInStore"
 import { isFinalRefusal } from "@/lib/api/errors"
 import { outdate, useRouteQuery } from "@/lib/api/queries"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
@@ -83,6 +84,12 @@ function ProductPage({ product, start }: { product: Product; start: Routes["Prod
             )}
             <SizePicker variants={colourway.variants} chosen={variant} onChoose={({ id }) => chooseVariant(id)} />
             {variant && <Availability variant={variant} />}
+            <CheckInStore
+              productId={product.id}
+              variants={colourway.variants}
+              chosen={variant}
+              onChoose={chooseVariant}
+            />
             <IconNote icon="rotate-ccw" text={common("freeReturns")} />
             {pricing.referencePrice !== null && (
               <IconNote icon="percent" text={common("referencePrice", { price: money(pricing.referencePrice) })} />

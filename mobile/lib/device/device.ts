@@ -1,10 +1,14 @@
 import type { FileSharer } from "./fileSharer"
+import type { PhotoReader } from "./photoReader"
 import type { TokenStore } from "./tokenStore"
 
 /** The parts of a phone that the app knows only by their interface. */
 export interface Device {
   tokenStore: TokenStore
   fileSharer: FileSharer
+  photoReader: PhotoReader
+  /** Opens the phone's settings for this app, where a refused permission can be given. */
+  openSettings(): Promise<void>
   shareText(message: string): Promise<void>
 }
 

@@ -7,6 +7,7 @@ export const useCommonTexts = defineTexts("common", {
   cancel: { de: "Abbrechen", en: "Cancel" },
   save: { de: "Speichern", en: "Save" },
   retry: { de: "Erneut versuchen", en: "Try again" },
+  openSettings: { de: "Einstellungen öffnen", en: "Open settings" },
   loading: { de: "Wird geladen", en: "Loading" },
   all: { de: "Alle", en: "All" },
   allOf: { de: "Alle: {{title}}", en: "All: {{title}}" },

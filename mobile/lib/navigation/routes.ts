@@ -31,6 +31,10 @@ export type Routes = BrowseRoutes & {
   NotFound: undefined
   /** The colour or the variant is only where the choice starts. */
   Product: { productId: string; colour?: string; variantId?: string }
+  StoreStock: { productId: string; variantId: string }
+  Stores: undefined
+  Scanner: undefined
+  RecentScans: undefined
   Cart: undefined
   Checkout: undefined
   OrderConfirmation: { orderId: string }

@@ -1,0 +1,98 @@
+import { formatEan } from "@zwirn/contract/ean"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { useArticle } from "@/features/product/useArticle"
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { useFormats } from "@/lib/i18n/formats"
+import { useGo } from "@/lib/navigation/useGo"
+import { forgetScan, type Scan } from "@/store/scans"
+import { Card } from "@/ui/layout/Card"
+import { Icon, type IconName } from "@/ui/primitives/Icon"
+import { IconButton } from "@/ui/primitives/IconButton"
+import { Tappable } from "@/ui/primitives/Tappable"
+import { Text } from "@/ui/primitives/Text"
+import { ArticleRow } from "@/ui/product/ArticleRow"
+import { useScannerTexts } from "./texts"
+
+export function ScanCard({ scan }: { scan: Scan }) {
+  const t = useScannerTexts()
+  const { finding } = scan
+  if (finding.status === "found")
+    return <FoundCard scan={scan} productId={finding.productId} variantId={finding.variantId} />
+
+  return (
+    <Removable ean={scan.ean} name={formatEan(scan.ean)}>
+      <NumberRow scan={scan} icon={finding.status === "waiting" ? "wifi-off" : "search"} note={t(finding.status)} />
+    </Removable>
+  )
+}
+
+function FoundCard({ scan, ...ids }: { scan: Scan; productId: string; variantId: string }) {
+  const t = useScannerTexts()
+  const common = useCommonTexts()
+  const formats = useFormats()
+  const go = useGo()
+  const article = useArticle(ids)?.article
+  const name = article ? `${article.name}, ${formats.variant(article)}` : formatEan(scan.ean)
+  const note = article?.onlineStock === 0 ? common("notOnline") : undefined
+
+  return (
+    <Removable ean={scan.ean} name={name}>
+      <Tappable role="link" label={note ? `${name}, ${note}` : name} onPress={() => go.navigate("Product", ids)}>
+        {article ? (
+          <ArticleRow article={article}>
+            <ScanTime scan={scan} note={note} />
+          </ArticleRow>
+        ) : (
+          <NumberRow scan={scan} icon="tag" note={t("view")} />
+        )}
+      </Tappable>
+    </Removable>
+  )
+}
+
+function Removable({ ean, name, children }: { ean: string; name: string; children: ReactNode }) {
+  const common = useCommonTexts()
+  return (
+    <Card padding="tight" className="flex-row">
+      <View className="flex-1">{children}</View>
+      <IconButton
+        icon="trash-2"
+        iconSize={18}
+        colour="secondary"
+        label={common("removeNamed", { name })}
+        onPress={() => forgetScan(ean)}
+        className="-mr-2 -mt-2"
+      />
+    </Card>
+  )
+}
+
+/** Stands for a label of which only the number is known. */
+function NumberRow({ scan, icon, note }: { scan: Scan; icon: IconName; note: string }) {
+  return (
+    <View className="flex-row items-start gap-3">
+      <View className="aspect-[3/4] w-14 items-center justify-center rounded-tile bg-ground">
+        <Icon name={icon} colour="secondary" />
+      </View>
+      <View className="flex-1 self-stretch">
+        <Text size="small" weight="semibold">
+          {formatEan(scan.ean)}
+        </Text>
+        <Text size="small" tone="secondary" className="mb-1.5 grow">
+          {note}
+        </Text>
+        <ScanTime scan={scan} />
+      </View>
+    </View>
+  )
+}
+
+function ScanTime({ scan, note }: { scan: Scan; note?: string }) {
+  const time = useFormats().dayAndTime(scan.scannedAt)
+  return (
+    <Text size="caption" tone="muted">
+      {note ? `${time} · ${note}` : time}
+    </Text>
+  )
+}

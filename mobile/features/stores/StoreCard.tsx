@@ -1,0 +1,68 @@
+import type { StockInStore } from "@zwirn/contract/stores/routes"
+import type { Store } from "@zwirn/contract/stores/store"
+import { View } from "react-native"
+import { Card } from "@/ui/layout/Card"
+import { Badge } from "@/ui/primitives/Badge"
+import { Icon } from "@/ui/primitives/Icon"
+import { Tappable } from "@/ui/primitives/Tappable"
+import { Text } from "@/ui/primitives/Text"
+import { useStoreTexts } from "./texts"
+import { addressOf, inOneLine, useStoreWords } from "./useStoreWords"
+
+const BADGES = { in_stock: "success", few: "warning", none: "neutral" } as const
+
+export interface StoreEntry {
+  store: Store
+  stock?: StockInStore
+}
+
+interface Props extends StoreEntry {
+  isMine: boolean
+  kilometres?: number
+  now: Date
+  onPress: () => void
+}
+
+export function StoreCard({ store, stock, isMine, kilometres, now, onPress }: Props) {
+  const t = useStoreTexts()
+  const words = useStoreWords()
+  const visit = inOneLine(kilometres !== undefined && words.distance(kilometres), words.today(store, now))
+  const counted = stock && inOneLine(words.updated(stock, now), words.sizesThere(stock.otherSizes))
+  const warning = stock?.outdated && stock.updatedAt !== null && t("outdated")
+  const spoken = [store.name, isMine && t("mine"), stock ? t(stock.status) : addressOf(store), visit, counted, warning]
+
+  return (
+    <Tappable label={spoken.filter(Boolean).join(", ")} onPress={onPress}>
+      <Card className="gap-1">
+        {isMine && (
+          <Text size="caption" weight="semibold" tone="accent">
+            {t("mine")}
+          </Text>
+        )}
+        <View className="mb-0.5 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text weight="semibold" className="shrink">
+            {store.name}
+          </Text>
+          {stock ? (
+            <Badge look={BADGES[stock.status]} label={t(stock.status)} />
+          ) : (
+            <Icon name="chevron-right" size={18} colour="secondary" />
+          )}
+        </View>
+        <Text size="small" tone="secondary">
+          {stock ? visit : `${addressOf(store)}\n${visit}`}
+        </Text>
+        {stock && (
+          <Text size="caption" tone="secondary">
+            {counted}
+            {warning ? (
+              <Text size="caption" weight="semibold" tone="warning-ink">
+                {` · ${warning}`}
+              </Text>
+            ) : null}
+          </Text>
+        )}
+      </Card>
+    </Tappable>
+  )
+}

@@ -1,0 +1,72 @@
+import { defineTexts } from "@/lib/i18n/defineTexts"
+
+export const useStoreTexts = defineTexts("stores", {
+  title: { de: "Filialen", en: "Stores" },
+  intro: {
+    de: "Wählen Sie Ihre Filiale, und Sie sehen bei jedem Artikel, was dort vorrätig ist.",
+    en: "Choose your store, and every item shows what is in stock there.",
+  },
+  ownStoresOnly: {
+    de: "Diese Liste zeigt nur unsere eigenen Filialen. Geschäfte unabhängiger Unternehmen mit ähnlichem Namen gehören nicht dazu.",
+    en: "This list covers our own stores only, not those of independent companies with a similar name.",
+  },
+  noStores: { de: "Noch keine Filialen", en: "No stores yet" },
+  noStoresHint: { de: "Online sind wir schon für Sie da.", en: "You can already shop with us online." },
+
+  check: { de: "In der Filiale prüfen", en: "Check in store" },
+  checkHint: { de: "Wo ist Ihre Größe vorrätig?", en: "Where is your size in stock?" },
+  statusAt: { de: "in {{store}}", en: "at {{store}}" },
+  whichSize: { de: "Welche Größe suchen Sie?", en: "Which size are you after?" },
+  otherSize: { de: "Andere Größe", en: "Other size" },
+  stockTitle: { de: "In der Filiale", en: "In store" },
+  in_stock: { de: "Auf Lager", en: "In stock" },
+  few: { de: "Nur noch wenige", en: "Few left" },
+  none: { de: "Nicht vorrätig", en: "None in stock" },
+  nowhere: { de: "Diese Größe ist gerade in keiner Filiale vorrätig.", en: "No store has this size right now." },
+  onlyOnline: { de: "Diese Größe gibt es gerade nur online.", en: "This size is only available online right now." },
+  sizesThere_one: { de: "Größe {{last}} ist da", en: "Size {{last}} is in" },
+  sizesThere_other: { de: "{{others}} und {{last}} sind da", en: "{{others}} and {{last}} are in" },
+
+  now: { de: "Stand: gerade eben", en: "Updated just now" },
+  minutes_one: { de: "Stand: vor 1 Minute", en: "Updated 1 minute ago" },
+  minutes_other: { de: "Stand: vor {{count}} Minuten", en: "Updated {{count}} minutes ago" },
+  hours_one: { de: "Stand: vor 1 Stunde", en: "Updated 1 hour ago" },
+  hours_other: { de: "Stand: vor {{count}} Stunden", en: "Updated {{count}} hours ago" },
+  days_one: { de: "Stand: gestern", en: "Updated yesterday" },
+  days_other: { de: "Stand: vor {{count}} Tagen", en: "Updated {{count}} days ago" },
+  neverCounted: { de: "Noch kein Bestand gemeldet", en: "No stock reported yet" },
+  outdated: { de: "möglicherweise veraltet", en: "may be outdated" },
+
+  order: { de: "Reihenfolge", en: "Order" },
+  nearest: { de: "Nächste zuerst", en: "Nearest first" },
+  locating: { de: "Standort wird gesucht …", en: "Finding you …" },
+  alphabet: { de: "A–Z", en: "A–Z" },
+  distance: { de: "ca. {{kilometres}} km", en: "about {{kilometres}} km" },
+  locationDenied: {
+    de: "Ohne Zugriff auf Ihren Standort sehen Sie die Filialen von A bis Z.",
+    en: "Without access to your location, the stores are listed from A to Z.",
+  },
+  locationUnknown: {
+    de: "Ihr Standort lässt sich gerade nicht bestimmen. Sind die Ortungsdienste eingeschaltet?",
+    en: "Your location can't be found right now. Are location services switched on?",
+  },
+
+  today: { de: "Heute {{hours}}", en: "Today {{hours}}" },
+  closedToday: { de: "Heute geschlossen", en: "Closed today" },
+  closedNow: { de: "jetzt geschlossen", en: "closed now" },
+  closed: { de: "Geschlossen", en: "Closed" },
+  openingHours: { de: "Öffnungszeiten", en: "Opening hours" },
+  hoursUnknown: { de: "Öffnungszeiten nicht bekannt", en: "Opening hours not known" },
+  monday: { de: "Montag", en: "Monday" },
+  tuesday: { de: "Dienstag", en: "Tuesday" },
+  wednesday: { de: "Mittwoch", en: "Wednesday" },
+  thursday: { de: "Donnerstag", en: "Thursday" },
+  friday: { de: "Freitag", en: "Friday" },
+  saturday: { de: "Samstag", en: "Saturday" },
+  daysOfRest: { de: "Sonn- und Feiertage", en: "Sundays and holidays" },
+
+  mine: { de: "Meine Filiale", en: "My store" },
+  makeMine: { de: "Als meine Filiale wählen", en: "Make this my store" },
+  dropMine: { de: "Nicht mehr meine Filiale", en: "No longer my store" },
+  madeMine: { de: "{{store}} ist jetzt Ihre Filiale", en: "{{store}} is now your store" },
+})
