@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accounts/routes"
 import { addressRoutes } from "./addresses/routes"
+import { cardRoutes } from "./cards/routes"
 import { cartRoutes } from "./cart/routes"
 import { catalogueRoutes } from "./catalogue/routes"
 import { favouriteRoutes } from "./favourites/routes"
@@ -10,6 +11,7 @@ import { listingRoutes } from "./listing/routes"
 import { mediaRoutes } from "./media/routes"
 import { orderRoutes } from "./orders/routes"
 import { privacyRoutes } from "./privacy/routes"
+import { receiptRoutes } from "./receipts/routes"
 import type { Route } from "./route"
 import { storeRoutes } from "./stores/routes"
 import { supportRoutes } from "./support/routes"
@@ -19,6 +21,7 @@ const groups: Record<string, Route>[] = [
   { healthRoute },
   accountRoutes,
   addressRoutes,
+  cardRoutes,
   cartRoutes,
   catalogueRoutes,
   favouriteRoutes,
@@ -28,6 +31,7 @@ const groups: Record<string, Route>[] = [
   mediaRoutes,
   orderRoutes,
   privacyRoutes,
+  receiptRoutes,
   storeRoutes,
   supportRoutes,
   staffSupportRoutes,

@@ -1,5 +1,6 @@
 import { accountsModule } from "#modules/accounts/module"
 import { addressesModule } from "#modules/addresses/module"
+import { cardsModule } from "#modules/cards/module"
 import { cartModule } from "#modules/cart/module"
 import { catalogueModule } from "#modules/catalogue/module"
 import { favouritesModule } from "#modules/favourites/module"
@@ -10,6 +11,7 @@ import { mediaModule } from "#modules/media/module"
 import { ordersModule } from "#modules/orders/module"
 import type { PaymentMethod } from "#modules/payments/paymentMethod"
 import { privacyModule } from "#modules/privacy/module"
+import { receiptsModule } from "#modules/receipts/module"
 import { selectionsModule } from "#modules/selections/module"
 import { storesModule } from "#modules/stores/module"
 import { supportModule } from "#modules/support/module"
@@ -22,6 +24,7 @@ export interface ModuleParts {
 export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => [
   mediaModule(),
   accountsModule,
+  cardsModule,
   addressesModule,
   catalogueModule,
   storesModule,
@@ -32,6 +35,7 @@ export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => 
   favouritesModule,
   cartModule,
   ordersModule(paymentMethods),
+  receiptsModule,
   supportModule,
   privacyModule,
 ]

@@ -1,6 +1,7 @@
 import { resolve } from "node:path"
 import { departments, type Department } from "@zwirn/contract/catalogue/department"
 import { Argument, Command, InvalidArgumentError } from "commander"
+import { importCards } from "#modules/cards/import/importCards"
 import { departmentsIn } from "#modules/catalogue/departmentWords"
 import { importCatalogue } from "#modules/catalogue/import/importCatalogue"
 import type { ColumnMap } from "#modules/feeds/columns"
@@ -14,7 +15,7 @@ import { readDatabaseUrl } from "#platform/settings"
 import { SetupError } from "#platform/setupError"
 import { describeReport, progressPrinter } from "./importReport"
 
-export const importers = { catalogue: importCatalogue, stores: importStores, stock: importStock }
+export const importers = { catalogue: importCatalogue, stores: importStores, stock: importStock, cards: importCards }
 
 interface Flags {
   dryRun?: boolean

@@ -60,6 +60,10 @@ const serverSettings = databaseSettings.extend({
     .optional()
     .describe("whsec_ followed by the output of `openssl rand -base64 32`"),
   TILL_TOKEN: partnerToken,
+  CARD_PREFIX: text
+    .regex(/^\d{1,5}$/)
+    .prefault("299")
+    .describe("one to five digits that no printed card starts with"),
   SHIPPING_FEE: euros.prefault("4.95").describe("an amount in euros, such as 4.95"),
   INVOICE_LIMIT: euros.prefault("2000").describe("an amount in euros, such as 2000"),
   DELIVERY_DAYS: dayRange.prefault("2-4").describe("a range of working days, such as 2-4"),

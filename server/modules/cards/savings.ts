@@ -1,5 +1,6 @@
+import type { Savings } from "@zwirn/contract/cards/card"
 import type { Cart } from "@zwirn/contract/cart/cart"
-import { prepared, type Transaction } from "#platform/database/database"
+import { prepared, type Queryable, type Transaction } from "#platform/database/database"
 
 interface PlacedOrder {
   orderId: string
@@ -63,3 +64,10 @@ export async function reverseAllSavings(tx: Transaction, orderId: string, at: Da
     [orderId, at],
   )
 }
+
+const SUM = prepared(`
+  SELECT coalesce(sum(pieces * saved_each) FILTER (WHERE variant_id IS NOT NULL), 0) AS prices,
+         coalesce(sum(pieces * saved_each) FILTER (WHERE variant_id IS NULL), 0) AS shipping
+  FROM card_savings WHERE user_id = $1`)
+
+export const sumSavings = (db: Queryable, userId: string) => db.one<Savings>(SUM, [userId])

@@ -1,0 +1,52 @@
+import { MIN_AGE } from "@zwirn/contract/cards/card"
+import type { cardRoutes } from "@zwirn/contract/cards/routes"
+import type { CheckedInput } from "@zwirn/contract/route"
+import { lockUser } from "#modules/accounts/users"
+import { berlinDay, later } from "#platform/berlinTime"
+import type { Context } from "#platform/context"
+import { findCardOf, issueCard, retireCard } from "./cards"
+import { admitGuess } from "./linkLock"
+import { alreadyHasCard, cardBlocked, cardMismatch, cardTaken, tooYoung } from "./refusals"
+
+/** Links a card of the registry. A blocked card that the account holds gives way to it. Safe to repeat. */
+export async function linkCard(context: Context, userId: string, guess: CheckedInput<typeof cardRoutes.link>) {
+  const isRight = await context.db.transaction(async (tx) => {
+    await lockUser(tx, userId)
+    const held = await findCardOf(tx, userId)
+    if (held?.status === "active") {
+      if (held.cardNumber === guess.cardNumber) return true
+      throw alreadyHasCard()
+    }
+
+    const countAsWrong = await admitGuess(context, tx, userId, guess.cardNumber)
+    const card = await tx.first<{ id: string; isBlocked: boolean; isTaken: boolean }>(
+      `SELECT id, status <> 'active' AS "isBlocked", user_id IS NOT NULL AS "isTaken"
+       FROM loyalty_cards WHERE card_number = $1 AND birth_date = $2 FOR NO KEY UPDATE`,
+      [guess.cardNumber, guess.birthDate],
+    )
+    if (!card) return countAsWrong().then(() => false)
+    if (card.isBlocked) throw cardBlocked()
+    if (card.isTaken) throw cardTaken()
+
+    if (held) await retireCard(tx, held.id)
+    await tx.run(
+      `WITH taken_up AS (DELETE FROM former_cards WHERE card_id = $1)
+       UPDATE loyalty_cards SET user_id = $2, linked_at = $3, version = version + 1 WHERE id = $1`,
+      [card.id, userId, context.clock.now()],
+    )
+    return true
+  })
+  // Thrown after the commit, so that the failure stays counted.
+  if (!isRight) throw cardMismatch()
+}
+
+/** Issues a new card, unless the account has one: a second tap makes no second card, and a block can't be dodged. */
+export async function applyForCard(context: Context, userId: string, birthDate: string) {
+  if (birthDate > berlinDay(later(context.clock.now(), { years: -MIN_AGE }))) throw tooYoung()
+  await context.db.transaction(async (tx) => {
+    await lockUser(tx, userId)
+    const held = await findCardOf(tx, userId)
+    if (held?.status === "blocked") throw cardBlocked()
+    if (!held) await issueCard(context, tx, { holderId: userId, birthDate, tier: "standard" })
+  })
+}
