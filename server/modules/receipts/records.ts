@@ -20,7 +20,7 @@ export async function getClaimRecord(db: Queryable, claimId: string) {
 }
 
 const FOUND = `
-  SELECT serial FROM receipt_claims WHERE starts_with(receipt_key, $3)
+  SELECT serial FROM receipt_claims WHERE starts_with(receipt_key, nullif($3, ''))
   UNION SELECT serial FROM receipt_claims JOIN loyalty_cards c ON c.id = card_id WHERE starts_with(c.card_number, $4)
   UNION SELECT serial FROM receipt_claims JOIN users u ON u.id = user_id WHERE starts_with(u.email, $5)`
 
