@@ -19,6 +19,7 @@ const serverModules = [
   "favourites",
   "discounts",
   "cart",
+  "legal",
   "finance",
   "payments",
   "orders",
@@ -27,7 +28,6 @@ const serverModules = [
   "banking",
   "receipts",
   "support",
-  "legal",
   "alerts",
   "privacy",
 ]

@@ -7,6 +7,7 @@ import { favouriteRoutes } from "./favourites/routes"
 import { healthRoute } from "./health"
 import { homeRoutes } from "./home/routes"
 import { inspirationRoutes } from "./inspiration/routes"
+import { legalRoutes } from "./legal/routes"
 import { listingRoutes } from "./listing/routes"
 import { mediaRoutes } from "./media/routes"
 import { orderRoutes } from "./orders/routes"
@@ -27,6 +28,7 @@ const groups: Record<string, Route>[] = [
   favouriteRoutes,
   homeRoutes,
   inspirationRoutes,
+  legalRoutes,
   listingRoutes,
   mediaRoutes,
   orderRoutes,

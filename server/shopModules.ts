@@ -6,6 +6,7 @@ import { catalogueModule } from "#modules/catalogue/module"
 import { favouritesModule } from "#modules/favourites/module"
 import { homeModule } from "#modules/home/module"
 import { inspirationModule } from "#modules/inspiration/module"
+import { legalModule } from "#modules/legal/module"
 import { listingModule } from "#modules/listing/module"
 import { mediaModule } from "#modules/media/module"
 import { ordersModule } from "#modules/orders/module"
@@ -37,5 +38,6 @@ export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => 
   ordersModule(paymentMethods),
   receiptsModule,
   supportModule,
+  legalModule,
   privacyModule,
 ]

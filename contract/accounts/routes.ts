@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { language } from "../language"
 import { defineRoute, nothing } from "../route"
-import { email, mailedCode, newPassword, password, personName, session, user } from "./user"
+import { birthDate, email, mailedCode, newPassword, password, personName, session, user } from "./user"
 
 export const accountRoutes = {
   register: defineRoute({
@@ -33,7 +33,14 @@ export const accountRoutes = {
     input: z.object({ email, password }),
     output: session,
   }),
-  logout: defineRoute({ method: "POST", path: "/auth/logout", access: "customer", input: nothing, output: nothing }),
+  logout: defineRoute({
+    method: "POST",
+    path: "/auth/logout",
+    access: "customer",
+    openDuringDeletion: true,
+    input: nothing,
+    output: nothing,
+  }),
   forgotPassword: defineRoute({
     method: "POST",
     path: "/auth/password/forgot",
@@ -49,13 +56,20 @@ export const accountRoutes = {
     input: z.object({ email, code: mailedCode, password: newPassword }),
     output: session,
   }),
-  me: defineRoute({ method: "GET", path: "/me", access: "customer", input: nothing, output: user }),
+  me: defineRoute({
+    method: "GET",
+    path: "/me",
+    access: "customer",
+    openDuringDeletion: true,
+    input: nothing,
+    output: user,
+  }),
   updateMe: defineRoute({
     method: "PATCH",
     path: "/me",
     access: "customer",
     input: z
-      .object({ firstName: personName, lastName: personName, birthDate: z.iso.date().nullable(), language })
+      .object({ firstName: personName, lastName: personName, birthDate: birthDate.nullable(), language })
       .partial(),
     output: user,
   }),

@@ -2,6 +2,7 @@ import { z } from "zod"
 import { saying } from "../fieldMessages"
 import { id, instant, line } from "../fields"
 import { language } from "../language"
+import { berlinToday, calendarDay } from "../typedDate"
 
 export const roles = ["customer", "agent", "merchandiser"] as const
 export type Role = (typeof roles)[number]
@@ -23,6 +24,11 @@ export const password = z.string().min(1).max(200)
 export const newPassword = z.string().min(MIN_PASSWORD_LENGTH).max(200)
 export const personName = line(60)
 
+export const birthDate = calendarDay.refine(
+  (day) => day <= berlinToday(),
+  saying({ de: "Dieses Datum liegt in der Zukunft.", en: "This date is in the future." }),
+)
+
 export const mailedCode = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ""))
@@ -33,7 +39,7 @@ export const user = z.object({
   email: z.string(),
   firstName: z.string(),
   lastName: z.string(),
-  birthDate: z.iso.date().nullable(),
+  birthDate: calendarDay.nullable(),
   language,
   role: z.enum(roles),
   /** While it is set, the person can do nothing but withdraw the request. */

@@ -9,6 +9,7 @@ import type { ShopSize } from "./catalogue/products"
 import { writeDemoFiles } from "./demoFiles"
 import { fillInspiration } from "./fillInspiration"
 import { fillPeople } from "./fillPeople"
+import { fillTickets } from "./fillTickets"
 
 /** Fills an empty database. Goods, stores and stock go in as files, through the product's own importers. */
 export async function fillDemoShop(context: Context, size: ShopSize, report: (step: string) => void = () => undefined) {
@@ -31,6 +32,7 @@ export async function fillDemoShop(context: Context, size: ShopSize, report: (st
     report("Adding campaigns, outfits and customers")
     await fillInspiration(context, files)
     await fillPeople(context)
+    await fillTickets(context)
   } finally {
     await rm(directory, { recursive: true })
   }

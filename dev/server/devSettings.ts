@@ -19,6 +19,9 @@ export const devEnvironment = {
   RETAILER_CITY: "Hamburg",
   RETAILER_EMAIL: "service@zwirn.example",
   RETAILER_PHONE: "0800 000 00 00",
+  RETAILER_MANAGERS: "Henrike Sander, Tobias Wendt",
+  RETAILER_REGISTER: "Amtsgericht Hamburg, HRB 000000",
+  RETAILER_PRIVACY_OFFICER: "datenschutz@zwirn.example",
 }
 
 export const devSettings = (overrides: Record<string, string | undefined> = {}) =>

@@ -4,9 +4,10 @@ import { runCommand } from "#platform/setupError"
 import { exportCommand } from "./export"
 import { importCommand } from "./import"
 import { migrateCommand } from "./migrate"
+import { staffCommand } from "./staff"
 
 const ops = new Command("npm run ops --").description("Runs Zwirn's operator commands on DATABASE_URL.")
-for (const command of [migrateCommand, importCommand, exportCommand]) ops.addCommand(command)
+for (const command of [migrateCommand, importCommand, exportCommand, staffCommand]) ops.addCommand(command)
 
 loadEnvFile()
 await runCommand(async () => void (await ops.parseAsync()))

@@ -73,6 +73,9 @@ const serverSettings = databaseSettings.extend({
   RETAILER_CITY: text.describe("the retailer's city"),
   RETAILER_EMAIL: email.describe("the address that mail is sent from"),
   RETAILER_PHONE: text.regex(/^\+?[\d\s()/-]{5,}$/).describe("the customer service's phone number"),
+  RETAILER_MANAGERS: text.describe("the names of those who represent the retailer, such as its managing directors"),
+  RETAILER_REGISTER: text.describe("the retailer's register court and number, such as Amtsgericht Hamburg, HRB 000000"),
+  RETAILER_PRIVACY_OFFICER: text.optional().describe("how to reach the data protection officer"),
 })
 
 export type Settings = z.output<typeof serverSettings>

@@ -1,0 +1,60 @@
+import { RETURN_DAYS } from "@zwirn/contract/orders/order"
+import type { Settings } from "#platform/settings"
+import { contactLines, postalLines, section, type Draft } from "./draft"
+
+/** BGB §§355 to 357a, and EGBGB article 246a. */
+export const withdrawal = (settings: Settings): Draft => ({
+  title: { de: "Widerrufsbelehrung", en: "Right of withdrawal" },
+  sections: [
+    section(
+      { de: "Ihr Widerrufsrecht", en: "Your right" },
+      {
+        de: "Sie können Ihren Kauf binnen 14 Tagen widerrufen, ohne Gründe zu nennen. Die Frist beginnt an dem Tag, an dem Sie die letzte Ware Ihrer Bestellung erhalten haben. Das gilt auch, wenn eine von Ihnen benannte Person, die nicht der Zusteller ist, sie angenommen hat.",
+        en: "You can withdraw from your purchase within 14 days without giving a reason. The period starts on the day on which you received the last item of your order. The same holds if a person named by you, other than the carrier, took delivery.",
+      },
+    ),
+    section(
+      { de: "So widerrufen Sie", en: "How to withdraw" },
+      {
+        de: "Öffnen Sie in der App unter „Mein Konto“ Ihre Bestellung, wählen Sie „Vertrag widerrufen“ und dann „Widerruf bestätigen“. Wir bestätigen Ihnen den Eingang unverzüglich per E-Mail, mit Datum und Uhrzeit.",
+        en: "Open your order in the app under “My account”, choose to withdraw from the contract, and confirm. We confirm receipt by e-mail without delay, with date and time.",
+      },
+      {
+        de: "Ebenso genügt jede andere eindeutige Erklärung, etwa per Brief oder E-Mail. Das Formular unten dürfen Sie verwenden, müssen es aber nicht. Die Frist ist gewahrt, wenn Sie die Erklärung vor ihrem Ablauf absenden an:",
+        en: "Any other clear statement will do as well, such as a letter or an e-mail. You may use the form below, but don't have to. You are in time if you send your statement before the period ends, to:",
+      },
+      postalLines(settings),
+      contactLines(settings),
+    ),
+    section(
+      { de: "Folgen des Widerrufs", en: "What happens then" },
+      {
+        de: "Wir zahlen Ihnen alles zurück, was Sie für die Bestellung gezahlt haben, auch die Lieferkosten: unverzüglich, spätestens 14 Tage nach Eingang Ihres Widerrufs. Dafür nutzen wir dasselbe Zahlungsmittel wie Sie, sofern wir nicht ausdrücklich etwas anderes vereinbaren, und berechnen nichts. Wir dürfen mit der Rückzahlung warten, bis die Ware wieder bei uns ist oder Sie die Rücksendung nachgewiesen haben, je nachdem, was früher geschieht.",
+        en: "We refund all that you paid for the order, delivery included: without delay, and at the latest 14 days after your withdrawal reached us. We use the means of payment that you used, unless we expressly agree on another, and charge nothing for it. We may hold the refund until the goods are back with us or you have shown that you sent them, whichever comes first.",
+      },
+      {
+        de: "Bitte senden oder übergeben Sie uns die Ware unverzüglich, spätestens 14 Tage nach Ihrem Widerruf. Es genügt, sie vor Ablauf dieser Frist abzusenden. Die Kosten der Rücksendung tragen wir.",
+        en: "Please send or hand the goods back to us without delay, and at the latest 14 days after your withdrawal. It is enough to send them before that period ends. We bear the cost of returning them.",
+      },
+      {
+        de: "Für einen Wertverlust kommen Sie nur auf, wenn Sie mit der Ware anders umgegangen sind, als es zur Prüfung ihrer Beschaffenheit, Eigenschaften und Funktionsweise nötig war. Anprobieren dürfen Sie selbstverständlich.",
+        en: "You pay for a loss in value only if you handled the goods beyond what was needed to check their nature, characteristics and functioning. You may of course try them on.",
+      },
+    ),
+    section(
+      { de: "Muster-Widerrufsformular", en: "Model withdrawal form" },
+      `${postalLines(settings)}\n${settings.RETAILER_EMAIL}`,
+      {
+        de: "Hiermit widerrufe ich den von mir abgeschlossenen Vertrag über den Kauf der folgenden Waren:\nBestellt am / erhalten am:\nName:\nAnschrift:\nUnterschrift (nur auf Papier):\nDatum:",
+        en: "I hereby withdraw from my contract for the purchase of the following goods:\nOrdered on / received on:\nName:\nAddress:\nSignature (on paper only):\nDate:",
+      },
+    ),
+    section(
+      { de: `Außerdem: ${RETURN_DAYS} Tage Rückgabe`, en: `In addition: ${RETURN_DAYS} days to return` },
+      {
+        de: `Unabhängig vom Widerrufsrecht nehmen wir Artikel bis ${RETURN_DAYS} Tage nach der Zustellung kostenlos zurück. Ihre gesetzlichen Rechte bleiben davon unberührt.`,
+        en: `Apart from the right of withdrawal, we take items back free of charge for ${RETURN_DAYS} days after delivery. Your statutory rights are not affected.`,
+      },
+    ),
+  ],
+})
