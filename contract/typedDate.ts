@@ -84,6 +84,9 @@ export function parseRecentDate(text: string, today = berlinToday()) {
   return day && day <= today ? day : (yearBefore ?? day)
 }
 
+/** A day for a form's field. With dots, it can be read in one way only. */
+export const writeDate = (day: string) => day.split("-").reverse().join(".")
+
 const notADate = saying({
   de: "Bitte geben Sie ein gültiges Datum ein: Tag, Monat und Jahr.",
   en: "Please enter a valid date: day, month and year.",

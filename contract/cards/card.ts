@@ -54,7 +54,7 @@ export const cardRecord = registryEntry.extend({
 export type CardRecord = z.infer<typeof cardRecord>
 
 /** What a card would take off a cart that is priced without one. */
-export const savedWithCard = (lines: Cart["lines"], shippingFee: number): Savings => ({
+export const savedWithCard = (lines: Cart["lines"], shipping: number): Savings => ({
   prices: lines.reduce((sum, { price, memberPrice, quantity }) => sum + (price - (memberPrice ?? price)) * quantity, 0),
-  shipping: lines.length > 0 ? shippingFee : 0,
+  shipping,
 })

@@ -7,6 +7,7 @@ import { importStores } from "@zwirn/server/modules/stores/import/importStores"
 import type { Context } from "@zwirn/server/platform/context"
 import type { ShopSize } from "./catalogue/products"
 import { writeDemoFiles } from "./demoFiles"
+import { fillCards } from "./fillCards"
 import { fillInspiration } from "./fillInspiration"
 import { fillPeople } from "./fillPeople"
 import { fillTickets } from "./fillTickets"
@@ -32,6 +33,7 @@ export async function fillDemoShop(context: Context, size: ShopSize, report: (st
     report("Adding campaigns, outfits and customers")
     await fillInspiration(context, files)
     await fillPeople(context)
+    await fillCards(context)
     await fillTickets(context)
   } finally {
     await rm(directory, { recursive: true })

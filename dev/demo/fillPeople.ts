@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto"
-import { withCheckDigit } from "@zwirn/contract/ean"
 import { hashPassword } from "@zwirn/server/modules/accounts/passwords"
 import { insertUser } from "@zwirn/server/modules/accounts/users"
 import { saveAddress } from "@zwirn/server/modules/addresses/addressBook"
@@ -19,10 +18,4 @@ export async function fillPeople({ db, clock }: Context) {
     }
     await saveAddress(db, user.id, { addressId: randomUUID(), ...address })
   }
-
-  await db.run(
-    `INSERT INTO loyalty_cards (card_number, birth_date, tier, user_id, linked_at)
-     SELECT $1, '1988-04-12', 'premium', id, $3 FROM users WHERE email = $2`,
-    [withCheckDigit("290000123456"), demoLogins.cardHolder.email, clock.now()],
-  )
 }

@@ -7,3 +7,6 @@ export const demoLogins = {
   agent: { email: "agentin@zwirn.example", firstName: "Lena", lastName: "Brandt", role: "agent" },
   merchandiser: { email: "sortiment@zwirn.example", firstName: "Emre", lastName: "Kaya", role: "merchandiser" },
 } as const
+
+/** A card of the demo's registry that any account can link. */
+export const unlinkedDemoCard = { cardNumber: "2900000000018", birthDate: "1990-05-17" }

@@ -3,6 +3,8 @@ import { Share } from "react-native"
 import type { Device } from "@/lib/device/device"
 import { cachePhotoStorage } from "./cachePhotoStorage"
 import { manipulatorPhotoReader } from "./manipulatorPhotoReader"
+import { manipulatorPhotoShrinker } from "./manipulatorPhotoShrinker"
+import { screenBrightness } from "./screenBrightness"
 import { secureTokenStore } from "./secureTokenStore"
 import { systemFileSharer } from "./systemFileSharer"
 
@@ -10,6 +12,8 @@ export const phone: Device = {
   tokenStore: secureTokenStore,
   fileSharer: systemFileSharer,
   photoReader: manipulatorPhotoReader(cachePhotoStorage),
+  shrinkPhoto: manipulatorPhotoShrinker(cachePhotoStorage),
+  brightness: screenBrightness,
   openSettings,
   shareText: async (message) => void (await Share.share({ message })),
 }

@@ -1,5 +1,6 @@
 import { use, useEffect } from "react"
 import { useProfileSync } from "@/features/account/api"
+import { useCardUpkeep } from "@/features/card/api"
 import { useCartSync } from "@/features/cart/api"
 import { useLostOrderRecovery } from "@/features/checkout/api"
 import { useWaitingScansLookup } from "@/features/scanner/api"
@@ -32,6 +33,7 @@ export function Housekeeping() {
   }, [rejection])
 
   useCartSync()
+  useCardUpkeep()
   useProfileSync()
   useLostOrderRecovery()
   useWaitingScansLookup()

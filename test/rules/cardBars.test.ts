@@ -1,6 +1,6 @@
 import { barsOf } from "@zwirn/contract/cards/bars"
 import { withCheckDigit } from "@zwirn/contract/ean"
-import { raw } from "bwip-js"
+import bwip from "bwip-js"
 import * as fc from "fast-check"
 import { expect, test } from "vitest"
 
@@ -10,7 +10,7 @@ test("a card's bars are those that another encoder draws", async () => {
       const stripes = barsOf(ean).flatMap(({ start, width }, index, bars) =>
         bars[index + 1] ? [width, bars[index + 1].start - start - width] : [width],
       )
-      expect(stripes).toEqual(raw({ bcid: "ean13", text: ean })[0].sbs)
+      expect(stripes).toEqual(bwip.raw({ bcid: "ean13", text: ean })[0].sbs)
     }),
   )
 })

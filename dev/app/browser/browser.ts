@@ -1,7 +1,10 @@
 import { manipulatorPhotoReader } from "@/adapters/manipulatorPhotoReader"
+import "./browser.css"
+import { manipulatorPhotoShrinker } from "@/adapters/manipulatorPhotoShrinker"
 import type { AppParts } from "@/lib/device/device"
 import { i18n } from "@/lib/i18n/language"
 import { showToast } from "@/ui/feedback/Toast"
+import { markedBrightness } from "./brightness"
 import { downloadingFileSharer } from "./fileSharer"
 import { browserPhotoStorage } from "./photoStorage"
 import { browserTokenStore } from "./tokenStore"
@@ -28,6 +31,8 @@ export function browser(apiUrl: string): AppParts {
     tokenStore: browserTokenStore,
     fileSharer: downloadingFileSharer,
     photoReader: manipulatorPhotoReader(browserPhotoStorage),
+    shrinkPhoto: manipulatorPhotoShrinker(browserPhotoStorage),
+    brightness: markedBrightness,
     openSettings: pointToSettings,
     shareText: copyText,
   }

@@ -5,11 +5,17 @@ import { RegisterScreen } from "@/features/auth/RegisterScreen"
 import { ResetPasswordScreen } from "@/features/auth/ResetPasswordScreen"
 import { SignedInOnly } from "@/features/auth/SignedInOnly"
 import { SignInScreen } from "@/features/auth/SignInScreen"
+import { ApplyForCardScreen } from "@/features/card/ApplyForCardScreen"
+import { CardScreen } from "@/features/card/CardScreen"
+import { LinkCardScreen } from "@/features/card/LinkCardScreen"
 import { CartScreen } from "@/features/cart/CartScreen"
 import { CheckoutScreen } from "@/features/checkout/CheckoutScreen"
 import { OrderConfirmationScreen } from "@/features/checkout/OrderConfirmationScreen"
 import { MenuScreen } from "@/features/navigation/MenuScreen"
 import { ProductScreen } from "@/features/product/ProductScreen"
+import { NewReceiptScreen } from "@/features/receipts/NewReceiptScreen"
+import { PurchasesScreen } from "@/features/receipts/PurchasesScreen"
+import { ReceiptsScreen } from "@/features/receipts/ReceiptsScreen"
 import { RecentScansScreen } from "@/features/scanner/RecentScansScreen"
 import { ScannerScreen } from "@/features/scanner/ScannerScreen"
 import { StoresScreen } from "@/features/stores/StoresScreen"
@@ -34,10 +40,16 @@ export function RootNavigator() {
       <Stack.Screen name="Register" component={RegisterScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="CustomerCard" component={CardScreen} />
       <Stack.Screen name="NotFound" component={DeadEnd} />
       <Stack.Group screenLayout={({ children }) => <SignedInOnly>{children}</SignedInOnly>}>
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="OrderConfirmation" component={OrderConfirmationScreen} />
+        <Stack.Screen name="LinkCard" component={LinkCardScreen} />
+        <Stack.Screen name="ApplyForCard" component={ApplyForCardScreen} />
+        <Stack.Screen name="CardPurchases" component={PurchasesScreen} />
+        <Stack.Screen name="Receipts" component={ReceiptsScreen} />
+        <Stack.Screen name="NewReceipt" component={NewReceiptScreen} />
         <Stack.Screen name="Addresses" component={AddressesScreen} />
         <Stack.Screen name="EditAddress" component={EditAddressScreen} />
       </Stack.Group>

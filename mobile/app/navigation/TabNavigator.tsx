@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs"
+import { CardScreen } from "@/features/card/CardScreen"
 import { FavouritesScreen } from "@/features/favourites/FavouritesScreen"
 import { useNavigationTexts } from "@/features/navigation/texts"
 import { CategoriesScreen } from "@/features/shop/CategoriesScreen"
@@ -29,6 +30,7 @@ const TABS = [
   { name: "HomeTab", icon: "home", component: HomeTab, options: withoutHeader },
   { name: "ShopTab", icon: "grid", component: ShopTab, options: withoutHeader },
   { name: "Favourites", icon: "heart", component: FavouritesScreen, options: withMenuHeader },
+  { name: "Card", icon: "credit-card", component: CardScreen, options: withMenuHeader },
 ] as const
 
 function ShopTabBar({ state, navigation }: BottomTabBarProps) {

@@ -3,6 +3,8 @@ import { defineTexts } from "@/lib/i18n/defineTexts"
 export const useAccountTexts = defineTexts("account", {
   title: { de: "Mein Konto", en: "My account" },
   welcome: { de: "Willkommen bei Zwirn", en: "Welcome to Zwirn" },
+  card: { de: "Kundenkarte", en: "Customer card" },
+  cardHint: { de: "Vorteile und Kassenbons", en: "Benefits and receipts" },
   addresses: { de: "Adressen", en: "Addresses" },
   addressesHint: { de: "Wohin wir liefern", en: "Where we deliver" },
   language: { de: "Sprache", en: "Language" },

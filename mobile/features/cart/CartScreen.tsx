@@ -1,5 +1,6 @@
 import { cartRoutes } from "@zwirn/contract/cart/routes"
 import { useState } from "react"
+import { CardWouldSave } from "@/features/card/CardWouldSave"
 import { probeServer, useOnline } from "@/lib/api/connectivity"
 import { Unreachable } from "@/lib/api/errors"
 import { useRefreshOnReturn } from "@/lib/api/queries"
@@ -37,6 +38,7 @@ export function CartScreen() {
       {cart.lines.map((line) => (
         <CartLineCard key={line.variantId} line={line} />
       ))}
+      <CardWouldSave />
       <IconNote icon="rotate-ccw" text={common("freeReturns")} />
     </Page>
   )

@@ -11,6 +11,7 @@ export const useNavigationTexts = defineTexts("navigation", {
   HomeTab: { de: "Start", en: "Home" },
   ShopTab: { de: "Shop", en: "Shop" },
   Favourites: { de: "Favoriten", en: "Favourites" },
+  Card: { de: "Karte", en: "Card" },
   crashed: { de: "Da ist uns der Faden gerissen", en: "We lost the thread there" },
   crashedHint: {
     de: "Diese Seite ließ sich nicht anzeigen. Ihr Warenkorb ist gespeichert.",

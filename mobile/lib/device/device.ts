@@ -1,5 +1,7 @@
+import type { Brightness } from "./brightness"
 import type { FileSharer } from "./fileSharer"
 import type { PhotoReader } from "./photoReader"
+import type { PhotoShrinker } from "./photoShrinker"
 import type { TokenStore } from "./tokenStore"
 
 /** The parts of a phone that the app knows only by their interface. */
@@ -7,6 +9,8 @@ export interface Device {
   tokenStore: TokenStore
   fileSharer: FileSharer
   photoReader: PhotoReader
+  shrinkPhoto: PhotoShrinker
+  brightness: Brightness
   /** Opens the phone's settings for this app, where a refused permission can be given. */
   openSettings(): Promise<void>
   shareText(message: string): Promise<void>

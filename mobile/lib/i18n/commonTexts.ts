@@ -36,6 +36,7 @@ export const useCommonTexts = defineTexts("common", {
 
   showPassword: { de: "Passwort anzeigen", en: "Show password" },
   hidePassword: { de: "Passwort verbergen", en: "Hide password" },
+  datePattern: { de: "TT.MM.JJJJ", en: "DD.MM.YYYY" },
   clearField: { de: "Eingabe löschen", en: "Clear the field" },
   discardTitle: { de: "Eingaben verwerfen?", en: "Discard your entries?" },
   discardHint: {

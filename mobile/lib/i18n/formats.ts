@@ -14,6 +14,8 @@ function formatsIn(language: Language) {
     variant: (variant: { colour: string; size: string }) => describeVariant(variant, language),
     /** 31. Januar */
     day: inBerlin({ day: "numeric", month: "long" }),
+    /** 31. Januar 2027 */
+    date: inBerlin({ day: "numeric", month: "long", year: "numeric" }),
     /** 4. Jan., 18:02 */
     dayAndTime: inBerlin({ day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" }),
   }

@@ -20,6 +20,7 @@ export type TabRoutes = {
   HomeTab: NavigatorScreenParams<HomeTabRoutes> | undefined
   ShopTab: NavigatorScreenParams<ShopTabRoutes> | undefined
   Favourites: undefined
+  Card: undefined
 }
 
 /** Where signing in leads. Without it, it leads back. */
@@ -42,6 +43,13 @@ export type Routes = BrowseRoutes & {
   Register: AfterSignIn
   ResetPassword: AfterSignIn
   Account: undefined
+  /** The Card tab's screen, opened above the tabs so that "back" leads to the cart. */
+  CustomerCard: undefined
+  LinkCard: undefined
+  ApplyForCard: undefined
+  CardPurchases: undefined
+  Receipts: undefined
+  NewReceipt: undefined
   Profile: undefined
   ChangeEmail: undefined
   ChangePassword: undefined

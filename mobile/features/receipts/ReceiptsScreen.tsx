@@ -1,0 +1,82 @@
+import type { Claim } from "@zwirn/contract/receipts/claim"
+import { receiptRoutes } from "@zwirn/contract/receipts/routes"
+import { useState } from "react"
+import { View } from "react-native"
+import { usePages } from "@/lib/api/pages"
+import { useFormats } from "@/lib/i18n/formats"
+import { useGo } from "@/lib/navigation/useGo"
+import { EmptyState } from "@/ui/feedback/EmptyState"
+import { Card } from "@/ui/layout/Card"
+import { PagedCards } from "@/ui/layout/PagedCards"
+import { Badge } from "@/ui/primitives/Badge"
+import { Button } from "@/ui/primitives/Button"
+import { Heading, Text } from "@/ui/primitives/Text"
+import { TextLink } from "@/ui/primitives/TextLink"
+import { PhotoSheet } from "./ReceiptPhoto"
+import { useReceiptTexts } from "./texts"
+
+export function ReceiptsScreen() {
+  const t = useReceiptTexts()
+  const go = useGo()
+  const [pictured, setPictured] = useState<Claim>()
+  const enter = { label: t("enter"), icon: "plus", onPress: () => go.navigate("NewReceipt") } as const
+
+  return (
+    <>
+      <PagedCards
+        query={usePages(receiptRoutes.mine)}
+        title={t("claims")}
+        action={<Button variant="outline" {...enter} />}
+        empty={
+          <EmptyState icon="file-text" title={t("noClaims")} hint={t("intro")}>
+            <Button {...enter} />
+          </EmptyState>
+        }
+      >
+        {(claim) => <ClaimCard claim={claim} onShowPhoto={() => setPictured(claim)} />}
+      </PagedCards>
+      {pictured && <PhotoSheet claimId={pictured.id} onClose={() => setPictured(undefined)} />}
+    </>
+  )
+}
+
+const LOOKS = { submitted: "warning", approved: "success", rejected: "danger" } as const
+
+function ClaimCard({ claim, onShowPhoto }: { claim: Claim; onShowPhoto: () => void }) {
+  const t = useReceiptTexts()
+  const { money, date } = useFormats()
+  const number = t("numbered", { number: claim.receiptNumber })
+
+  return (
+    <Card className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Heading level={2} size="body" className="shrink">
+          {claim.storeName}
+        </Heading>
+        <Badge look={LOOKS[claim.status]} label={t(claim.status)} />
+      </View>
+      <View accessible className="flex-row items-end gap-3">
+        <Text size="small" tone="secondary" className="flex-1">
+          {`${date(claim.purchaseDate)}\n${number}`}
+        </Text>
+        <Text weight="bold">{money(claim.amount)}</Text>
+      </View>
+      {claim.agentNote ? (
+        <View accessible className="mt-1 gap-0.5 rounded-tile bg-base p-3">
+          <Text size="caption" weight="semibold" tone="secondary">
+            {t("agentNote")}
+          </Text>
+          <Text size="small">{claim.agentNote}</Text>
+        </View>
+      ) : null}
+      {claim.hasPhoto && (
+        <TextLink
+          label={t("showPhoto")}
+          spokenLabel={`${t("showPhoto")}, ${number}`}
+          onPress={onShowPhoto}
+          className="-mb-3 -mt-2 self-start"
+        />
+      )}
+    </Card>
+  )
+}

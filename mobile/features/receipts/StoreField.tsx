@@ -1,0 +1,94 @@
+import { includesLoosely } from "@zwirn/contract/fold"
+import type { Store } from "@zwirn/contract/stores/store"
+import { cx } from "class-variance-authority"
+import { useState } from "react"
+import { View } from "react-native"
+import { useStores } from "@/features/stores/api"
+import { Loaded } from "@/ui/feedback/Loaded"
+import { Spinner } from "@/ui/feedback/Skeleton"
+import { useAnnouncement } from "@/ui/feedback/useAnnouncement"
+import { SearchField } from "@/ui/forms/SearchField"
+import { Sheet } from "@/ui/layout/Sheet"
+import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
+import { Icon } from "@/ui/primitives/Icon"
+import { Tappable } from "@/ui/primitives/Tappable"
+import { Text } from "@/ui/primitives/Text"
+import { useReceiptTexts } from "./texts"
+
+interface Choice {
+  storeId: string
+  onChoose: (storeId: string) => void
+}
+
+export function StoreField({ storeId, onChoose, error }: Choice & { error?: string }) {
+  const t = useReceiptTexts()
+  const stores = useStores()
+  const [isOpen, setOpen] = useState(false)
+  const name = stores.data?.find(({ id }) => id === storeId)?.name
+  useAnnouncement(error)
+
+  function choose(chosenId: string) {
+    setOpen(false)
+    onChoose(chosenId)
+  }
+
+  return (
+    <View className="gap-1.5">
+      <Text size="small" weight="semibold">
+        {t("store")}
+      </Text>
+      <Tappable
+        label={name ? `${t("store")}: ${name}` : t("chooseStore")}
+        onPress={() => setOpen(true)}
+        className={cx(
+          "min-h-12 flex-row items-center gap-2 rounded-pill border px-4",
+          error ? "border-danger" : "border-outline",
+        )}
+      >
+        <Text tone={name ? "ink" : "muted"} className="flex-1">
+          {name ?? t("chooseStore")}
+        </Text>
+        <Icon name="chevron-down" size={18} />
+      </Tappable>
+      {error ? (
+        <Text role="alert" size="small" tone="danger-ink">
+          {error}
+        </Text>
+      ) : null}
+      {isOpen && (
+        <Sheet title={t("chooseStore")} onClose={() => setOpen(false)}>
+          <Loaded query={stores} skeleton={<Spinner />}>
+            {(all) => <StoreChoices stores={all} storeId={storeId} onChoose={choose} />}
+          </Loaded>
+        </Sheet>
+      )}
+    </View>
+  )
+}
+
+const addressOf = ({ street, city }: Store) => (street ? `${street}, ${city}` : city)
+
+function StoreChoices({ stores, storeId, onChoose }: Choice & { stores: Store[] }) {
+  const t = useReceiptTexts()
+  const [typed, setTyped] = useState("")
+  const found = stores.filter((store) => includesLoosely(`${store.name} ${addressOf(store)}`, typed))
+
+  return (
+    <>
+      <SearchField label={t("searchStores")} value={typed} onChangeText={setTyped} />
+      {found.length === 0 && <Text tone="secondary">{t("noStore")}</Text>}
+      <View role="radiogroup" aria-label={t("store")}>
+        {found.map((store) => (
+          <ChoiceRow
+            key={store.id}
+            role="radio"
+            label={store.name}
+            detail={addressOf(store)}
+            checked={store.id === storeId}
+            onPress={() => onChoose(store.id)}
+          />
+        ))}
+      </View>
+    </>
+  )
+}

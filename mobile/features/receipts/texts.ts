@@ -1,0 +1,66 @@
+import { CLAIM_DAYS } from "@zwirn/contract/receipts/claim"
+import { defineTexts } from "@/lib/i18n/defineTexts"
+
+export const useReceiptTexts = defineTexts("receipts", {
+  enter: { de: "Kassenbon nachtragen", en: "Enter a receipt" },
+  enterHint: { de: "Karte an der Kasse vergessen?", en: "Forgot your card at the till?" },
+  intro: {
+    de: `Einkäufe der letzten ${CLAIM_DAYS} Tage buchen wir nachträglich auf Ihre Karte.`,
+    en: `We add purchases of the last ${CLAIM_DAYS} days to your card afterwards.`,
+  },
+  cardRequired: { de: "Nur mit gültiger Kundenkarte", en: "You need a valid customer card" },
+  toCard: { de: "Zur Kundenkarte", en: "Go to the customer card" },
+
+  store: { de: "Filiale", en: "Store" },
+  chooseStore: { de: "Filiale wählen", en: "Choose a store" },
+  searchStores: { de: "Stadt oder Filiale", en: "City or store" },
+  noStore: { de: "Dazu finden wir keine unserer Filialen.", en: "None of our stores matches that." },
+  date: { de: "Kaufdatum", en: "Purchase date" },
+  today: { de: "Heute", en: "Today" },
+  yesterday: { de: "Gestern", en: "Yesterday" },
+  number: { de: "Bonnummer", en: "Receipt number" },
+  amount: { de: "Gesamtbetrag in €", en: "Total amount in €" },
+  amountPattern: { de: "0,00", en: "0.00" },
+  submit: { de: "Bon einreichen", en: "Submit receipt" },
+  sent: { de: "Danke! Wir prüfen Ihren Kassenbon.", en: "Thank you! We'll check your receipt." },
+
+  photo: { de: "Foto des Bons", en: "Photo of the receipt" },
+  optionalPhoto: { de: "Foto des Bons (optional)", en: "Photo of the receipt (optional)" },
+  photoPrivacy: { de: "Nur Sie und unser Kundenservice sehen es.", en: "Only you and our customer service see it." },
+  camera: { de: "Kamera", en: "Camera" },
+  gallery: { de: "Galerie", en: "Gallery" },
+  removePhoto: { de: "Foto entfernen", en: "Remove photo" },
+  showPhoto: { de: "Foto ansehen", en: "View photo" },
+  notAPhoto: {
+    de: "Diese Datei lässt sich nicht als Foto öffnen. Bitte wählen Sie eine andere.",
+    en: "This file can't be opened as a photo. Please choose another.",
+  },
+  cameraDenied: {
+    de: "Zwirn darf die Kamera nicht verwenden. Erlauben Sie es in den Einstellungen, oder wählen Sie ein Foto aus der Galerie.",
+    en: "Zwirn isn't allowed to use the camera. Allow it in the settings, or choose a photo from the gallery.",
+  },
+  cameraFailed: {
+    de: "Die Kamera hat kein Foto geliefert. Bitte wählen Sie eines aus der Galerie.",
+    en: "The camera didn't deliver a photo. Please choose one from the gallery.",
+  },
+
+  claims: { de: "Meine Kassenbons", en: "My receipts" },
+  waiting_one: { de: "1 Bon wird geprüft", en: "1 receipt is being checked" },
+  waiting_other: { de: "{{count}} Bons werden geprüft", en: "{{count}} receipts are being checked" },
+  noneWaiting: { de: "Alle sind bearbeitet", en: "All have been dealt with" },
+  noClaims: { de: "Noch kein Kassenbon", en: "No receipts yet" },
+  numbered: { de: "Bon {{number}}", en: "Receipt {{number}}" },
+  submitted: { de: "Eingereicht", en: "Submitted" },
+  approved: { de: "Genehmigt", en: "Approved" },
+  rejected: { de: "Abgelehnt", en: "Rejected" },
+  agentNote: { de: "Hinweis vom Kundenservice", en: "Note from customer service" },
+
+  purchases: { de: "Einkäufe mit Karte", en: "Card purchases" },
+  purchasesHint: { de: "Bestellungen und genehmigte Bons", en: "Orders and approved receipts" },
+  noPurchases: { de: "Noch keine Einkäufe", en: "No purchases yet" },
+  noPurchasesHint: {
+    de: "Hier sehen Sie Ihre Bestellungen mit Karte und die Kassenbons, die wir genehmigt haben.",
+    en: "Your orders with the card show here, and so do the receipts that we have approved.",
+  },
+  order: { de: "Bestellung {{number}}", en: "Order {{number}}" },
+})

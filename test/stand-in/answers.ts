@@ -1,0 +1,43 @@
+// The stand-in's fixed JSON. test/rules/standIn.test.ts holds each answer to the contract.
+import { accountRoutes } from "@zwirn/contract/accounts/routes"
+import { addressRoutes } from "@zwirn/contract/addresses/routes"
+import { cardRoutes } from "@zwirn/contract/cards/routes"
+import { cartRoutes } from "@zwirn/contract/cart/routes"
+import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
+import { favouriteRoutes } from "@zwirn/contract/favourites/routes"
+import { healthRoute } from "@zwirn/contract/health"
+import { homeRoutes } from "@zwirn/contract/home/routes"
+import { inspirationRoutes } from "@zwirn/contract/inspiration/routes"
+import { listingRoutes } from "@zwirn/contract/listing/routes"
+import { orderRoutes } from "@zwirn/contract/orders/routes"
+import { receiptRoutes } from "@zwirn/contract/receipts/routes"
+import { claim, membership, noMembership } from "./cardSamples"
+import { address, cart, product, session, tile, variant } from "./samples"
+import { checkoutTerms, order } from "./orderSamples"
+
+const facets = { total: 1, category: null, brands: [], sizes: [], colours: [], fits: [], sale: 0, price: null }
+const { id, ean, size, price, onlineStock } = variant
+
+export const answers = new Map([
+  [healthRoute, { status: "ready" }],
+  [accountRoutes.login, session],
+  [accountRoutes.logout, {}],
+  [accountRoutes.me, session.user],
+  [homeRoutes.home, { sections: [{ kind: "newIn", items: [tile] }] }],
+  [listingRoutes.products, { items: [tile], nextCursor: null, correctedQuery: null }],
+  [listingRoutes.facets, facets],
+  [catalogueRoutes.product, product],
+  [catalogueRoutes.variantByEan, { id, productId: product.id, ean, size, colour: tile.colour, price, onlineStock }],
+  [inspirationRoutes.related, { similar: [], outfits: [] }],
+  [favouriteRoutes.list, { favourites: [] }],
+  [cardRoutes.mine, noMembership],
+  [cardRoutes.link, membership],
+  [receiptRoutes.submit, claim],
+  [receiptRoutes.mine, { items: [claim], nextCursor: null, waiting: 1 }],
+  [cartRoutes.sync, cart],
+  [addressRoutes.list, { addresses: [address] }],
+  [orderRoutes.checkoutTerms, checkoutTerms],
+  [orderRoutes.place, order],
+  [orderRoutes.order, order],
+  [orderRoutes.orderOfAttempt, { order: null }],
+])
