@@ -28,10 +28,10 @@ const CLAIMS = [
   { daysAgo: 2, receiptNumber: "0318-52964", amount: 12_985, decision: undefined },
 ] as const
 
-async function idOf({ db }: Context, { email }: { email: string }) {
+async function accountOf({ db }: Context, { email }: { email: string }) {
   const user = await findUserByEmail(db, email)
   if (!user) throw new Error(`The demo has no account for ${email}`)
-  return user.id
+  return user
 }
 
 export async function fillCards(context: Context) {
@@ -41,9 +41,9 @@ export async function fillCards(context: Context) {
      SELECT * FROM json_to_recordset($1) AS card ("cardNumber" text, "birthDate" date, tier text, status text)`,
     [JSON.stringify(REGISTRY)],
   )
-  const holderId = await idOf(context, demoLogins.cardHolder)
-  const agentId = await idOf(context, demoLogins.agent)
-  await linkCard(context, holderId, heldCard)
+  const holder = await accountOf(context, demoLogins.cardHolder)
+  const agent = await accountOf(context, demoLogins.agent)
+  await linkCard(context, holder.id, heldCard)
 
   const stores = await listStores(db)
   for (const [index, { daysAgo, decision, ...printed }] of CLAIMS.entries()) {
@@ -51,9 +51,9 @@ export async function fillCards(context: Context) {
     if (!store) break
     const receipt = { ...printed, storeId: store.id, purchaseDate: addDays(berlinDay(clock.now()), -daysAgo) }
     const photo = decision ? undefined : (await drawReceipt(store.name, receipt)).toString("base64")
-    const { id } = await submitClaim(context, holderId, { ...receipt, photo })
-    if (decision) await decideClaim(context, agentId, { claimId: id, ...decision })
+    const { id } = await submitClaim(context, holder.id, { ...receipt, photo })
+    if (decision) await decideClaim(context, agent.id, { claimId: id, ...decision })
   }
   // The demo's mailbox starts empty.
-  await db.transaction((tx) => discardMail(context, tx, demoLogins.cardHolder))
+  await db.transaction((tx) => discardMail(context, tx, holder))
 }
