@@ -7,10 +7,12 @@ import { manipulatorPhotoShrinker } from "./manipulatorPhotoShrinker"
 import { screenBrightness } from "./screenBrightness"
 import { secureTokenStore } from "./secureTokenStore"
 import { systemFileSharer } from "./systemFileSharer"
+import { systemPrinter } from "./systemPrinter"
 
 export const phone: Device = {
   tokenStore: secureTokenStore,
   fileSharer: systemFileSharer,
+  printer: systemPrinter,
   photoReader: manipulatorPhotoReader(cachePhotoStorage),
   shrinkPhoto: manipulatorPhotoShrinker(cachePhotoStorage),
   brightness: screenBrightness,

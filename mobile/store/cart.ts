@@ -44,9 +44,11 @@ export function useCart() {
     const lines = linesOf({ confirmed, pending })
     const isConfirmed = confirmed !== null && pending.length === 0
     // Until the server has been reached once, the shipping fee is unknown.
-    const shippingTerms = confirmed?.shippingTerms
-    const totals = isConfirmed ? confirmed : totalsOf(lines, shippingTerms ?? { standardFee: 0, waivedByCard: false })
-    return { lines, totals, shippingTerms, notices, isConfirmed }
+    const { shippingTerms, discountCode } = confirmed ?? {}
+    const totals = isConfirmed
+      ? confirmed
+      : totalsOf(lines, shippingTerms ?? { standardFee: 0, waivedByCard: false }, discountCode)
+    return { lines, totals, shippingTerms, discountCode, notices, isConfirmed }
   }, [confirmed, pending, notices])
 }
 export type ShownCart = ReturnType<typeof useCart>

@@ -16,6 +16,8 @@ const useProfile = defineStoredState({
 const useToken = create<{ token: string | null; rejection: string | null }>(() => ({ token: null, rejection: null }))
 
 export const useUser = () => useProfile((state) => state.user)
+export const useFullName = () =>
+  useProfile((state) => (state.user ? `${state.user.firstName} ${state.user.lastName}` : ""))
 export const currentUser = () => useProfile.getState().user
 export const useSessionRejection = () => useToken((state) => state.rejection)
 

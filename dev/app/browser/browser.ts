@@ -7,6 +7,7 @@ import { showToast } from "@/ui/feedback/Toast"
 import { markedBrightness } from "./brightness"
 import { downloadingFileSharer } from "./fileSharer"
 import { browserPhotoStorage } from "./photoStorage"
+import { browserPrinter } from "./printer"
 import { browserTokenStore } from "./tokenStore"
 
 async function copyText(text: string) {
@@ -34,6 +35,7 @@ export function browser(apiUrl: string): AppParts {
     shrinkPhoto: manipulatorPhotoShrinker(browserPhotoStorage),
     brightness: markedBrightness,
     openSettings: pointToSettings,
+    printer: browserPrinter,
     shareText: copyText,
   }
 }

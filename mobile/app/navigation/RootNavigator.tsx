@@ -12,7 +12,12 @@ import { CartScreen } from "@/features/cart/CartScreen"
 import { CheckoutScreen } from "@/features/checkout/CheckoutScreen"
 import { OrderConfirmationScreen } from "@/features/checkout/OrderConfirmationScreen"
 import { MenuScreen } from "@/features/navigation/MenuScreen"
+import { OrderScreen } from "@/features/orders/OrderScreen"
+import { OrdersScreen } from "@/features/orders/OrdersScreen"
+import { WithdrawalScreen } from "@/features/orders/WithdrawalScreen"
 import { ProductScreen } from "@/features/product/ProductScreen"
+import { NewReturnScreen } from "@/features/returns/NewReturnScreen"
+import { ReturnScreen } from "@/features/returns/ReturnScreen"
 import { NewReceiptScreen } from "@/features/receipts/NewReceiptScreen"
 import { PurchasesScreen } from "@/features/receipts/PurchasesScreen"
 import { ReceiptsScreen } from "@/features/receipts/ReceiptsScreen"
@@ -50,6 +55,11 @@ export function RootNavigator() {
         <Stack.Screen name="CardPurchases" component={PurchasesScreen} />
         <Stack.Screen name="Receipts" component={ReceiptsScreen} />
         <Stack.Screen name="NewReceipt" component={NewReceiptScreen} />
+        <Stack.Screen name="Orders" component={OrdersScreen} />
+        <Stack.Screen name="Order" component={OrderScreen} />
+        <Stack.Screen name="Withdrawal" component={WithdrawalScreen} />
+        <Stack.Screen name="NewReturn" component={NewReturnScreen} />
+        <Stack.Screen name="Return" component={ReturnScreen} />
         <Stack.Screen name="Addresses" component={AddressesScreen} />
         <Stack.Screen name="EditAddress" component={EditAddressScreen} />
       </Stack.Group>

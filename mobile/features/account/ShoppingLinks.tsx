@@ -8,7 +8,7 @@ import { useAccountTexts } from "./texts"
 
 // A row's words are the texts `<text>` and `<text>Hint`.
 const LINKS = [
-  //
+  { text: "orders", icon: "package", to: { name: "Orders" } },
   { text: "card", icon: "credit-card", to: { name: "CustomerCard" } },
   { text: "addresses", icon: "map-pin", to: { name: "Addresses" } },
 ] as const satisfies { text: string; icon: IconName; to: Destination }[]

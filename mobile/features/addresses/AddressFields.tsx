@@ -1,15 +1,14 @@
 import { postalAddress, type PostalAddress } from "@zwirn/contract/addresses/routes"
 import { View } from "react-native"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
-import { useUser } from "@/store/session"
+import { useFullName } from "@/store/session"
 import { Field } from "@/ui/forms/Field"
 import { Text } from "@/ui/primitives/Text"
 import { useAddressTexts } from "./texts"
 
 /** A new address starts with the customer's own name. */
 export function useAddressForm(existing?: PostalAddress) {
-  const user = useUser()
-  const blank = { name: user ? `${user.firstName} ${user.lastName}` : "", street: "", postcode: "", city: "" }
+  const blank = { name: useFullName(), street: "", postcode: "", city: "" }
   return useCheckedForm(postalAddress, existing ?? blank)
 }
 

@@ -3,7 +3,6 @@ import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { Card } from "@/ui/layout/Card"
 import { Page } from "@/ui/layout/Page"
-import { Badge } from "@/ui/primitives/Badge"
 import { Button } from "@/ui/primitives/Button"
 import { LinkRow } from "@/ui/primitives/LinkRow"
 import { placeOf, useAddresses } from "./api"
@@ -28,7 +27,7 @@ export function AddressesScreen() {
                 <LinkRow
                   label={address.name}
                   detail={placeOf(address)}
-                  aside={address.isDefault && <Badge look="neutral" label={t("default")} />}
+                  badge={address.isDefault && { look: "neutral", label: t("default") }}
                   onPress={() => go.navigate("EditAddress", { addressId: address.id })}
                 />
               </Card>

@@ -18,6 +18,7 @@ import { IconNote } from "@/ui/primitives/IconNote"
 import { useCartSync } from "./api"
 import { CartLineCard } from "./CartLineCard"
 import { CartNotices } from "./CartNotices"
+import { DiscountCode } from "./DiscountCode"
 import { useCartTexts } from "./texts"
 import { TotalsTable } from "./TotalsTable"
 
@@ -38,6 +39,7 @@ export function CartScreen() {
       {cart.lines.map((line) => (
         <CartLineCard key={line.variantId} line={line} />
       ))}
+      <DiscountCode code={cart.discountCode} />
       <CardWouldSave />
       <IconNote icon="rotate-ccw" text={common("freeReturns")} />
     </Page>

@@ -18,6 +18,7 @@ export function TotalsTable({ totals, waivedByCard, shippingUnknown }: Props) {
   return (
     <View className="gap-1">
       <FactRow label={t("subtotal")} value={money(totals.subtotal)} />
+      {totals.discount > 0 && <FactRow label={t("discount")} value={`−${money(totals.discount)}`} />}
       <FactRow label={t("shipping")} value={shippingUnknown ? t("shippingUnknown") : money(totals.shipping)}>
         {waivedByCard && <Badge look="success" label={t("customerCard")} />}
       </FactRow>

@@ -27,10 +27,21 @@ async function sendChanges(): Promise<void> {
   if (pending.length > MAX_CHANGES) return sendChanges()
 }
 
-let lastSync = Promise.resolve()
+let lastCall = Promise.resolve()
 
-/** Syncs take turns, so that an older answer never overwrites a newer one. */
-export const syncCart = () => (lastSync = lastSync.then(sendChanges, sendChanges))
+/** The cart's calls take turns, so that an older answer never overwrites a newer one. */
+const inTurn = (call: () => Promise<void>) => (lastCall = lastCall.then(call, call))
+
+export const syncCart = () => inTurn(sendChanges)
+
+/** Null removes the code. */
+export const setDiscountCode = (code: string | null) =>
+  inTurn(async () => {
+    // The server judges the code by the cart that it has.
+    await sendChanges()
+    const cart = await api(cartRoutes.setCode, { deviceId: usePreferences.getState().deviceId, code })
+    if (useCartState.getState().ownerId === (currentUser()?.id ?? null)) acceptServerCart(cart)
+  })
 
 /** As a query, the sync runs again by itself when the connection, the app or another person comes back. */
 export function useCartSync() {

@@ -1,13 +1,14 @@
 import type { SavedAddress } from "@zwirn/contract/addresses/routes"
 import type { orderRoutes } from "@zwirn/contract/orders/routes"
 import type { RouteOutput } from "@zwirn/contract/route"
-import { useState } from "react"
-import { View } from "react-native"
 import { useAddresses } from "@/features/addresses/api"
 import { useCartSync } from "@/features/cart/api"
 import { CartNotices } from "@/features/cart/CartNotices"
 import { EmptyCart } from "@/features/cart/CartScreen"
+import { DiscountCode } from "@/features/cart/DiscountCode"
 import { TotalsTable } from "@/features/cart/TotalsTable"
+import { CheckoutLegalLinks } from "@/features/legal/LegalLinks"
+import { DeliveryTime, OrderedItems } from "@/features/orders/OrderedItems"
 import { useAction } from "@/lib/forms/useAction"
 import { useCart } from "@/store/cart"
 import { useOrderAttempt } from "@/store/orderAttempt"
@@ -15,14 +16,13 @@ import { Loaded } from "@/ui/feedback/Loaded"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
 import { CardsSkeleton } from "@/ui/feedback/Skeleton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
-import { Card } from "@/ui/layout/Card"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
-import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
 import { useCheckoutTerms, usePlaceOrder } from "./api"
 import { DeliveryAddress, useDeliveryAddress } from "./DeliveryAddress"
-import { OrderedItems } from "./OrderedItems"
+import { PaymentMethods } from "./PaymentMethods"
 import { useCheckoutTexts } from "./texts"
+import { NEW_MANDATE, usePayment } from "./usePayment"
 
 export function CheckoutScreen() {
   const terms = useCheckoutTerms()
@@ -43,16 +43,22 @@ function Checkout({ paymentOptions, deliveryDays, saved }: Props) {
   const cart = useCart()
   const sync = useCartSync()
   const address = useDeliveryAddress(saved)
-  const [method, setMethod] = useState(paymentOptions[0]?.method ?? "")
+  const payment = usePayment(paymentOptions)
   const placing = usePlaceOrder()
   const { run, failure, isRunning } = useAction()
   const isOutcomeUnknown = useOrderAttempt().idempotencyKey !== null && !isRunning
-  useLeaveGuard({ isDirty: address.isNew && address.form.isDirty, isSubmitting: isRunning })
+
+  const openForms = [address.isNew && address.form, payment.answer === NEW_MANDATE && payment.mandateForm]
+  useLeaveGuard({
+    isDirty: openForms.some((form) => form && form.isDirty),
+    isSubmitting: isRunning || isOutcomeUnknown,
+  })
 
   const placeOrder = () =>
     run(async () => {
       const addressId = await address.settle()
-      if (addressId) await placing.mutateAsync({ addressId, payment: { method }, expectedTotal: cart.totals.total })
+      const choice = addressId && (await payment.settle())
+      if (choice) await placing.mutateAsync({ addressId, payment: choice, expectedTotal: cart.totals.total })
     })
 
   if (cart.lines.length === 0) return sync.isFetching || placing.isSuccess ? <CardsSkeleton /> : <EmptyCart />
@@ -60,6 +66,8 @@ function Checkout({ paymentOptions, deliveryDays, saved }: Props) {
   const footer = (
     <>
       <TotalsTable totals={cart.totals} waivedByCard={cart.shippingTerms?.waivedByCard} />
+      {/* The marked field may be scrolled out of sight. */}
+      {openForms.some((form) => form && form.hasErrors) && <Notice kind="danger" message={t("checkEntries")} />}
       {cart.isConfirmed ? (
         <FailureNotice error={failure} onRetry={placeOrder} />
       ) : (
@@ -75,24 +83,12 @@ function Checkout({ paymentOptions, deliveryDays, saved }: Props) {
       <CartNotices />
       {isOutcomeUnknown && <Notice kind="info" message={t("outcomeUnknown")} />}
       <DeliveryAddress {...address} />
-      <Card title={t("payment")}>
-        <View role="radiogroup" aria-label={t("payment")}>
-          {paymentOptions.map((option) => (
-            <ChoiceRow
-              key={option.method}
-              role="radio"
-              label={option.name}
-              detail={option.description}
-              checked={option.method === method}
-              onPress={() => setMethod(option.method)}
-            />
-          ))}
-        </View>
-      </Card>
-      <OrderedItems
-        items={cart.lines.map((line) => ({ ...line, unitPrice: line.price }))}
-        deliveryDays={deliveryDays}
-      />
+      <PaymentMethods payment={payment} />
+      <DiscountCode code={cart.discountCode} />
+      <OrderedItems items={cart.lines.map((line) => ({ ...line, unitPrice: line.price }))}>
+        <DeliveryTime days={deliveryDays} />
+      </OrderedItems>
+      <CheckoutLegalLinks />
     </Page>
   )
 }

@@ -1,26 +1,49 @@
 import type { Order } from "@zwirn/contract/orders/order"
 import { View } from "react-native"
-import { placeOf } from "@/features/addresses/api"
-import { TotalsTable } from "@/features/cart/TotalsTable"
+import { useOrder } from "@/features/orders/api"
+import { OrderContents } from "@/features/orders/OrderContents"
+import { PaymentCard } from "@/features/orders/PaymentCard"
+import { leaveSteps } from "@/lib/navigation/root"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useUser } from "@/store/session"
+import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Loaded } from "@/ui/feedback/Loaded"
-import { Card } from "@/ui/layout/Card"
+import { Spinner } from "@/ui/feedback/Skeleton"
 import { Page } from "@/ui/layout/Page"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
+import { Button } from "@/ui/primitives/Button"
 import { Icon } from "@/ui/primitives/Icon"
 import { Heading, Text } from "@/ui/primitives/Text"
-import { useOrder } from "./api"
-import { OrderedItems } from "./OrderedItems"
 import { useCheckoutTexts } from "./texts"
 
 export function OrderConfirmationScreen({ route: { params } }: ScreenProps<"OrderConfirmation">) {
-  return <Loaded query={useOrder(params.orderId)}>{(order) => <Confirmation order={order} />}</Loaded>
+  return <Loaded query={useOrder(params.orderId)}>{(order) => <Outcome order={order} />}</Loaded>
+}
+
+function Outcome({ order }: { order: Order }) {
+  const t = useCheckoutTexts()
+  if (order.status === "pending_payment") {
+    return (
+      <EmptyState icon="clock" title={t("awaitingPayment")} hint={t("awaitingPaymentHint")}>
+        <Spinner />
+        <KeepShoppingButton variant="outline" />
+      </EmptyState>
+    )
+  }
+  if (order.status === "cancelled") {
+    return (
+      <EmptyState icon="x-circle" title={t("notPlaced")} hint={order.payment.failure ?? undefined}>
+        <Button label={t("toCart")} onPress={() => leaveSteps(["OrderConfirmation"], { name: "Cart" })} />
+      </EmptyState>
+    )
+  }
+  return <Confirmation order={order} />
 }
 
 function Confirmation({ order }: { order: Order }) {
   const t = useCheckoutTexts()
   const email = useUser()?.email ?? ""
+  const openOrder = () => leaveSteps(["OrderConfirmation"], { name: "Order", params: { orderId: order.id } })
 
   return (
     <Page footer={<KeepShoppingButton />}>
@@ -35,19 +58,10 @@ function Confirmation({ order }: { order: Order }) {
         <Text size="small" tone="secondary" className="max-w-full text-center">
           {t("mailed", { email })}
         </Text>
+        <Button variant="outline" size="medium" label={t("followOrder")} onPress={openOrder} className="mt-2" />
       </View>
-      <OrderedItems items={order.items} deliveryDays={order.deliveryDays} />
-      <Card>
-        <TotalsTable totals={order} />
-      </Card>
-      <Card title={t("address")} className="gap-1">
-        <Text size="small" tone="secondary">{`${order.address.name}\n${placeOf(order.address)}`}</Text>
-      </Card>
-      <Card title={order.payment.name} className="gap-1">
-        <Text size="small" tone="secondary">
-          {order.payment.description}
-        </Text>
-      </Card>
+      <OrderContents order={order} />
+      <PaymentCard order={order} />
     </Page>
   )
 }

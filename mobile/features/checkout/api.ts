@@ -15,10 +15,9 @@ import { useUser } from "@/store/session"
 import { feelSuccess } from "@/ui/feedback/haptics"
 
 const SENDING = [orderRoutes.place.path]
+const CHANGED_BY_AN_ORDER = [cartRoutes.sync, catalogueRoutes.product, orderRoutes.list, orderRoutes.checkoutTerms]
 
 export const useCheckoutTerms = () => useRouteQuery(orderRoutes.checkoutTerms, {})
-
-export const useOrder = (orderId: string) => useRouteQuery(orderRoutes.order, { orderId })
 
 function useShowPlacedOrder() {
   const writeOrder = useAnswerWriter(orderRoutes.order)
@@ -28,8 +27,7 @@ function useShowPlacedOrder() {
     closeOrderAttempt()
     emptyOrderedCart()
     feelSuccess()
-    void outdate(cartRoutes.sync)
-    void outdate(catalogueRoutes.product)
+    for (const route of CHANGED_BY_AN_ORDER) void outdate(route)
   }
 }
 

@@ -1,10 +1,11 @@
 import { FlashList } from "@shopify/flash-list"
 import type { Tile } from "@zwirn/contract/listing/tile"
 import { useWindowDimensions, View } from "react-native"
+import { loadMore } from "@/lib/api/pages"
 import { usePreferences } from "@/store/preferences"
 import { space } from "@/theme/tokens"
-import { FailureNotice } from "@/ui/feedback/Notice"
-import { Skeleton, Spinner } from "@/ui/feedback/Skeleton"
+import { NextPage } from "@/ui/feedback/NextPage"
+import { Skeleton } from "@/ui/feedback/Skeleton"
 import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
 import { useColumn } from "@/ui/layout/useColumn"
 import { PricesNote } from "@/ui/product/PricesNote"
@@ -27,7 +28,6 @@ function useGrid() {
 export function TileGrid({ tiles, query }: { tiles: Tile[]; query: ReturnType<typeof useTiles> }) {
   const { columns, tileWidth, margin } = useGrid()
   const pull = usePullToRefresh(query.refetch)
-  const loadMore = () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage())
 
   return (
     <FlashList
@@ -40,17 +40,13 @@ export function TileGrid({ tiles, query }: { tiles: Tile[]; query: ReturnType<ty
           <ShopTile tile={item} width={tileWidth} />
         </View>
       )}
-      onEndReached={loadMore}
+      onEndReached={() => loadMore(query)}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: margin + space.page - space.grid / 2 }}
       ListFooterComponent={
         <View className="gap-3 px-1 pb-10">
-          {query.isFetchingNextPage ? (
-            <Spinner />
-          ) : (
-            query.isFetchNextPageError && <FailureNotice error={query.error} onRetry={loadMore} />
-          )}
+          <NextPage pages={query} />
           <PricesNote />
         </View>
       }

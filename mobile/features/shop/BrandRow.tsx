@@ -1,7 +1,6 @@
 import type { Brand } from "@zwirn/contract/listing/routes"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useGo } from "@/lib/navigation/useGo"
-import { Badge } from "@/ui/primitives/Badge"
 import { LinkRow } from "@/ui/primitives/LinkRow"
 
 export function BrandRow({ brand: { name, exclusive } }: { brand: Brand }) {
@@ -10,7 +9,7 @@ export function BrandRow({ brand: { name, exclusive } }: { brand: Brand }) {
   return (
     <LinkRow
       label={name}
-      aside={exclusive && <Badge look="neutral" label={t("exclusive")} />}
+      badge={exclusive && { look: "neutral", label: t("exclusive") }}
       onPress={() => go.navigate("Listing", { brand: name })}
     />
   )

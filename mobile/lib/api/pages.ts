@@ -1,22 +1,29 @@
 import { useInfiniteQuery } from "@tanstack/react-query"
-import type { Route } from "@zwirn/contract/route"
+import type { Route, RouteInput, RouteOutput } from "@zwirn/contract/route"
 import type { z } from "zod"
 import { api } from "./client"
-import { useQueryKey, useRefreshOnReturn } from "./queries"
+import { useQueryKey } from "./queries"
 
-interface PagedRoute<Page> extends Route {
-  input: z.ZodType<object, { cursor?: unknown }>
-  output: z.ZodType<Page>
-}
+type PagedRoute = Route & { output: z.ZodType<{ nextCursor: string | null }> }
 
-/** A person's own list, page by page. Others change it too, so it is read again whenever its screen opens. */
-export function usePages<Page extends { nextCursor: string | null }>(route: PagedRoute<Page>) {
-  useRefreshOnReturn(route)
+/** A list that the server hands out page by page, each with the `cursor` of the next. */
+export function useRoutePages<R extends PagedRoute>(route: R, input: RouteInput<R>) {
   return useInfiniteQuery({
-    queryKey: useQueryKey(route),
-    queryFn: ({ pageParam }) => api(route, { cursor: pageParam || undefined }),
+    queryKey: useQueryKey(route, { ...input, paged: true }),
+    queryFn: ({ pageParam }): Promise<RouteOutput<R>> => api(route, { ...input, cursor: pageParam || undefined }),
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
-    staleTime: 0,
   })
+}
+
+export interface Pages {
+  hasNextPage: boolean
+  isFetchingNextPage: boolean
+  isFetchNextPageError: boolean
+  error: unknown
+  fetchNextPage: () => Promise<unknown>
+}
+
+export function loadMore(pages: Pages) {
+  if (pages.hasNextPage && !pages.isFetchingNextPage) void pages.fetchNextPage()
 }

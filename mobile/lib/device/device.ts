@@ -2,12 +2,14 @@ import type { Brightness } from "./brightness"
 import type { FileSharer } from "./fileSharer"
 import type { PhotoReader } from "./photoReader"
 import type { PhotoShrinker } from "./photoShrinker"
+import type { Printer } from "./printer"
 import type { TokenStore } from "./tokenStore"
 
 /** The parts of a phone that the app knows only by their interface. */
 export interface Device {
   tokenStore: TokenStore
   fileSharer: FileSharer
+  printer: Printer
   photoReader: PhotoReader
   shrinkPhoto: PhotoShrinker
   brightness: Brightness

@@ -34,5 +34,14 @@ export function useCheckedForm<Typed extends FieldValues, Checked>(
         .catch(showBesideFields),
     )
 
-  return { fields, check, submitTo, failure, isSubmitting: isRunning, isDirty: fields.formState.isDirty }
+  const { isDirty, errors } = fields.formState
+  return {
+    fields,
+    check,
+    submitTo,
+    failure,
+    isSubmitting: isRunning,
+    isDirty,
+    hasErrors: Object.keys(errors).length > 0,
+  }
 }

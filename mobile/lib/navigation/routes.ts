@@ -39,6 +39,11 @@ export type Routes = BrowseRoutes & {
   Cart: undefined
   Checkout: undefined
   OrderConfirmation: { orderId: string }
+  Orders: undefined
+  Order: { orderId: string }
+  Withdrawal: { orderId: string }
+  NewReturn: { orderId: string }
+  Return: { orderId: string; returnId: string }
   SignIn: AfterSignIn
   Register: AfterSignIn
   ResetPassword: AfterSignIn

@@ -15,7 +15,13 @@ interface Props {
 /** A picture with a caption that leads somewhere: a category, a trend, an outfit. */
 export function Poster({ title, detail, image, width, height, onPress }: Props) {
   return (
-    <Tappable role="link" label={title} onPress={onPress} className="gap-2" style={{ width }}>
+    <Tappable
+      role="link"
+      label={detail ? `${title}, ${detail}` : title}
+      onPress={onPress}
+      className="gap-2"
+      style={{ width }}
+    >
       <Picture source={image} width={width} height={height} className="rounded-tile" />
       <View>
         <Text size="small" weight="semibold" numberOfLines={detail ? 1 : 2}>

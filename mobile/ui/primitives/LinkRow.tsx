@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { Badge, type BadgeLook } from "./Badge"
 import { Icon, type IconName } from "./Icon"
 import { Tappable } from "./Tappable"
 import { Text, type Tone } from "./Text"
@@ -9,16 +10,17 @@ interface Props {
   detail?: string
   detailTone?: Tone
   icon?: IconName
-  /** Shown before the arrow, such as a badge. */
+  badge?: { label: string; look: BadgeLook } | false
+  /** Shown before the arrow. */
   aside?: ReactNode
   onPress: () => void
 }
 
 /** A row that leads to another screen. */
-export function LinkRow({ label, detail, detailTone = "secondary", icon, aside, onPress }: Props) {
+export function LinkRow({ label, detail, detailTone = "secondary", icon, badge, aside, onPress }: Props) {
   return (
     <Tappable
-      label={detail ? `${label}, ${detail}` : label}
+      label={[label, detail, badge && badge.label].filter(Boolean).join(", ")}
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 py-2"
     >
@@ -31,6 +33,7 @@ export function LinkRow({ label, detail, detailTone = "secondary", icon, aside, 
           </Text>
         ) : null}
       </View>
+      {badge && <Badge {...badge} />}
       {aside}
       <Icon name="chevron-right" size={18} colour="secondary" />
     </Tappable>

@@ -39,19 +39,19 @@ export function FilterBar({ scope, choice, onChoose, sortChip }: Props) {
   const change = (changes: Choice) => apply({ ...choice, ...changes })
 
   return (
-    <View>
+    <View className="flex-row items-center gap-2 py-1 pl-4">
+      <Chip
+        look="solid"
+        icon="sliders"
+        label={active.length > 0 ? t("filterWithCount", { active: active.length }) : t("filter")}
+        onPress={() => setSheet({})}
+      />
       <ScrollView
         ref={chips}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4 pb-3 pt-2"
+        contentContainerClassName="gap-2 py-1.5 pr-4"
       >
-        <Chip
-          look="solid"
-          icon="sliders"
-          label={active.length > 0 ? t("filterWithCount", { active: active.length }) : t("filter")}
-          onPress={() => setSheet({})}
-        />
         {active.map(({ label, removal }) => (
           <Chip
             key={label}

@@ -1,0 +1,5 @@
+/* On a phone a covered screen keeps its layout. Here the navigators would collapse it, and a list would lose its place. */
+#root div[style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,0 +1,55 @@
+import { defineTexts } from "@/lib/i18n/defineTexts"
+
+export const useReturnTexts = defineTexts("returns", {
+  title: { de: "Artikel zurückgeben", en: "Return items" },
+  intro: {
+    de: "Wählen Sie, was zurückgeht. Die Rücksendung ist kostenlos.",
+    en: "Choose what is going back. The return is free.",
+  },
+  nothingLeft: { de: "Eine Rückgabe ist nicht möglich", en: "A return is not possible" },
+  nothingLeftHint: {
+    de: "Die Bestellung ist noch nicht zugestellt, die Frist ist abgelaufen oder alles ist schon angemeldet.",
+    en: "The order has not been delivered yet, the return period is over, or everything is already being returned.",
+  },
+  toOrder: { de: "Zur Bestellung", en: "Go to the order" },
+  returnThis: { de: "Zurückgeben", en: "Return this" },
+  reason: { de: "Grund", en: "Reason" },
+  size: { de: "Passt nicht", en: "Doesn't fit" },
+  style: { de: "Gefällt nicht", en: "Not my style" },
+  quality: { de: "Qualität", en: "Quality" },
+  other: { de: "Anderer Grund", en: "Another reason" },
+  chooseItems: { de: "Bitte wählen Sie mindestens einen Artikel.", en: "Please choose at least one item." },
+  chooseReasons: { de: "Bitte nennen Sie zu jedem Artikel einen Grund.", en: "Please give a reason for each item." },
+  refund: { de: "Erstattung", en: "Refund" },
+  withShipping: { de: "Darin sind {{amount}} Versand enthalten.", en: "This includes {{amount}} for shipping." },
+  refundLater: {
+    de: "Wir erstatten auf dem Weg, auf dem Sie bezahlt haben, sobald das Paket bei uns ist.",
+    en: "We refund by the way you paid, once the parcel has reached us.",
+  },
+  lowersOpenAmount: {
+    de: "Sobald das Paket bei uns ist, ziehen wir den Betrag zuerst von dem ab, was noch offen ist.",
+    en: "Once the parcel has reached us, the amount first comes off what is still to pay.",
+  },
+  confirm: { de: "Rückgabe anmelden", en: "Request the return" },
+
+  dropOff: { de: "Ohne Drucker abgeben", en: "Drop off without a printer" },
+  dropOffHint: {
+    de: "Zeigen Sie diesen Code im Paketshop von {{carrier}}. Er öffnet sich auch ohne Netz.",
+    en: "Show this code at a {{carrier}} parcel shop. It opens without a connection too.",
+  },
+  dropOffCode: { de: "QR-Code für die Abgabe", en: "Drop-off QR code" },
+  shareLabel: { de: "Retourenetikett (PDF)", en: "Return label (PDF)" },
+  contents: { de: "In dieser Retoure", en: "In this return" },
+  pieces: { de: "{{qty}} Stück", en: "Quantity {{qty}}" },
+  accepted: { de: "{{accepted}} von {{qty}} angenommen", en: "{{accepted}} of {{qty}} accepted" },
+
+  labelTitle: { de: "Retourenetikett", en: "Return label" },
+  labelSteps: {
+    de: "Schneiden Sie das Etikett aus und kleben Sie es über das alte. Legen Sie den Rest dieser Seite ins Paket und geben Sie es bei {{carrier}} ab. Bitte heben Sie den Beleg auf.",
+    en: "Cut out the label and stick it over the old one. Put the rest of this page into the parcel and hand it in at {{carrier}}. Please keep the receipt.",
+  },
+  labelReference: {
+    de: "Retoure {{code}} zur Bestellung {{orderNumber}}",
+    en: "Return {{code}} for order {{orderNumber}}",
+  },
+})
