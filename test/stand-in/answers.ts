@@ -10,10 +10,11 @@ import { homeRoutes } from "@zwirn/contract/home/routes"
 import { inspirationRoutes } from "@zwirn/contract/inspiration/routes"
 import { listingRoutes } from "@zwirn/contract/listing/routes"
 import { orderRoutes } from "@zwirn/contract/orders/routes"
+import { returnRoutes } from "@zwirn/contract/returns/routes"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
 import { claim, membership, noMembership } from "./cardSamples"
 import { address, cart, product, session, tile, variant } from "./samples"
-import { checkoutTerms, order } from "./orderSamples"
+import { checkoutTerms, order, orderReturn } from "./orderSamples"
 
 const facets = { total: 1, category: null, brands: [], sizes: [], colours: [], fits: [], sale: 0, price: null }
 const { id, ean, size, price, onlineStock } = variant
@@ -40,4 +41,5 @@ export const answers = new Map([
   [orderRoutes.place, order],
   [orderRoutes.order, order],
   [orderRoutes.orderOfAttempt, { order: null }],
+  [returnRoutes.request, orderReturn],
 ])

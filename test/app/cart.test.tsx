@@ -1,0 +1,56 @@
+import { expect, it } from "@jest/globals"
+import { screen, waitFor } from "@testing-library/react-native"
+import { cartRoutes } from "@zwirn/contract/cart/routes"
+import { orderRoutes } from "@zwirn/contract/orders/routes"
+import { cart, largerVariant, product, variant } from "../stand-in/samples"
+import { openApp, passTime, press, standInPerTest, storedOnPhone, takeOverTimers } from "./support/app"
+
+const standIn = standInPerTest()
+
+const PLACE_ORDER = "Place order and pay"
+
+it("the cart takes no more than is in stock, and sends each change under one id until it is confirmed", async () => {
+  standIn.fail(cartRoutes.sync)
+  await openApp(standIn, `products/${product.id}?variantId=${variant.id}`)
+  await press("Size L", "radio")
+  for (let taps = 0; taps < 4; taps++) await press("Add to cart")
+  expect(await screen.findByText("All that we have is already in your cart.")).toBeOnTheScreen()
+
+  const sent = () => standIn.callsTo(cartRoutes.sync).map(({ body }) => body.changes)
+  await waitFor(() =>
+    expect(sent().at(-1)).toMatchObject([1, 2, 3].map((quantity) => ({ variantId: largerVariant.id, quantity }))),
+  )
+  expect(
+    new Set(
+      sent()
+        .flat()
+        .map(({ id }) => id),
+    ).size,
+  ).toBe(3)
+})
+
+it("an order is sent again after a time-out under the key that was stored before", async () => {
+  takeOverTimers()
+  standIn.slow(orderRoutes.place)
+  await openApp(standIn, "checkout", { signedIn: true })
+  await press(PLACE_ORDER)
+  await press(PLACE_ORDER)
+  const keys = () => standIn.callsTo(orderRoutes.place).map(({ headers }) => headers["idempotency-key"])
+  await waitFor(() => expect(keys()).toHaveLength(1))
+  expect(await storedOnPhone()).toContain(keys()[0])
+
+  await passTime(15_000)
+  standIn.recover(orderRoutes.place)
+  await press("Try again")
+  expect(await screen.findByText("Thank you for your order")).toBeOnTheScreen()
+  expect(keys()).toEqual([keys()[0], keys()[0]])
+  expect(standIn.callsTo(orderRoutes.place)[1].body.expectedTotal).toBe(cart.total)
+})
+
+it("a declined payment shows its reason and keeps the cart", async () => {
+  standIn.refuse(orderRoutes.place, 422, { code: "payment_declined", message: "The limit is reached." })
+  await openApp(standIn, "checkout", { signedIn: true })
+  await press(PLACE_ORDER)
+  expect(await screen.findByText("The limit is reached.")).toBeOnTheScreen()
+  expect(screen.getByRole("button", { name: "Cart, 1 item" })).toBeOnTheScreen()
+})

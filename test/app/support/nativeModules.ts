@@ -1,0 +1,37 @@
+// Stands in for the native half of the libraries. The app's own code and adapters run as they are.
+import { beforeEach, jest } from "@jest/globals"
+import { configure } from "@testing-library/react-native"
+import "react-native-gesture-handler/jestSetup"
+
+configure({ asyncUtilTimeout: 20_000 })
+// Answers come over a real socket whenever they like, and not inside act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false))
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+)
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"))
+jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"))
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+)
+
+jest.mock("@shopify/flash-list", () => ({ FlashList: jest.requireActual("react-native").FlatList }))
+jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }))
+jest.mock("expo-linking", () => ({
+  createURL: (path) => `zwirn://${path}`,
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => undefined),
+}))
+jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }))
+
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map()
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "this device only",
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  }
+})
