@@ -7,6 +7,7 @@ import { DEMO_PASSWORD, demoLogins } from "./demo/logins"
 import { spawnExpo } from "./expo"
 import { startMailbox } from "./server/mailbox"
 import { startDevServer } from "./server/startDevServer"
+import { serveTags } from "./tags/serveTags"
 
 const options = new Command("npm run dev --")
   .description("Starts the demo shop: server, worker, mailbox and app.")
@@ -28,17 +29,26 @@ async function startBackend(host: string) {
     SMTP_URL: mailbox.smtpUrl,
     ALLOWED_ORIGINS: ["localhost", "127.0.0.1", host].map((name) => `http://${name}:${appPort}`).join(),
   })
+  const tags = await serveTags(server.context.db, port(1090))
 
   const apiUrl = `http://${host}:${apiPort}`
   const logins = Object.values(demoLogins).map(({ email }) => email)
   console.log(`
   Shop      http://localhost:${appPort}  (the first load takes about a minute)
   Mailbox   ${mailbox.url}
+  Tags      ${tags.url}  (swing tags to print or scan)
   API       ${apiUrl}
   Logins    ${logins.join(", ")}
   Password  ${DEMO_PASSWORD}
 `)
-  return { apiUrl, stop: () => server.stop().then(mailbox.stop) }
+  return {
+    apiUrl,
+    stop: () =>
+      server
+        .stop()
+        .then(mailbox.stop)
+        .then(() => tags.close()),
+  }
 }
 
 await runCommand(async () => {

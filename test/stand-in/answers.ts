@@ -12,9 +12,13 @@ import { listingRoutes } from "@zwirn/contract/listing/routes"
 import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { returnRoutes } from "@zwirn/contract/returns/routes"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
+import { supportRoutes } from "@zwirn/contract/support/routes"
 import { claim, membership, noMembership } from "./cardSamples"
+import { storeRoutes } from "@zwirn/contract/stores/routes"
 import { address, cart, product, session, tile, variant } from "./samples"
 import { checkoutTerms, order, orderReturn } from "./orderSamples"
+import { ticket } from "./ticketSamples"
+import { bremen, kiel, stockInKiel, stockOfVariant } from "./storeSamples"
 
 const facets = { total: 1, category: null, brands: [], sizes: [], colours: [], fits: [], sale: 0, price: null }
 const { id, ean, size, price, onlineStock } = variant
@@ -35,6 +39,9 @@ export const answers = new Map([
   [cardRoutes.link, membership],
   [receiptRoutes.submit, claim],
   [receiptRoutes.mine, { items: [claim], nextCursor: null, waiting: 1 }],
+  [storeRoutes.list, { stores: [bremen, kiel] }],
+  [storeRoutes.ofVariant, { stores: stockOfVariant }],
+  [storeRoutes.stock, { variants: stockInKiel }],
   [cartRoutes.sync, cart],
   [addressRoutes.list, { addresses: [address] }],
   [orderRoutes.checkoutTerms, checkoutTerms],
@@ -42,4 +49,7 @@ export const answers = new Map([
   [orderRoutes.order, order],
   [orderRoutes.orderOfAttempt, { order: null }],
   [returnRoutes.request, orderReturn],
+  [supportRoutes.tickets, { items: [], nextCursor: null, unreadCount: 0 }],
+  [supportRoutes.openTicket, ticket],
+  [supportRoutes.ticket, ticket],
 ])

@@ -25,6 +25,8 @@ export function browser(apiUrl: string): AppParts {
   const markLanguage = () => (document.documentElement.lang = i18n.language)
   markLanguage()
   i18n.on("languageChanged", markLanguage)
+  // expo-camera mirrors a webcam's preview, but here it stands for a phone's back camera.
+  document.head.insertAdjacentHTML("beforeend", "<style>video { transform: none !important }</style>")
 
   return {
     // The journeys share one build among several servers.
