@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { count, id } from "../fields"
+import { pageOf } from "../paging"
 import { defineRoute, nothing } from "../route"
 import { newMessage, newTicket, ticket, ticketCursor, ticketSummary } from "./ticket"
 
@@ -17,7 +18,7 @@ export const supportRoutes = {
     path: "/tickets",
     access: "customer",
     input: z.object({ cursor: ticketCursor.optional() }),
-    output: z.object({ items: z.array(ticketSummary), nextCursor: z.string().nullable(), unreadCount: count }),
+    output: pageOf(ticketSummary).extend({ unreadCount: count }),
   }),
   openTicket: defineRoute({
     method: "POST",

@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { user } from "../accounts/user"
 import { count, id, instant, lineOrEmpty } from "../fields"
+import { pageOf } from "../paging"
 import { defineRoute } from "../route"
 import { newMessage, ticket, ticketCursor, ticketStatus, ticketSummary } from "./ticket"
 
@@ -30,7 +31,7 @@ export const staffSupportRoutes = {
       q: lineOrEmpty(254).optional(),
       cursor: ticketCursor.optional(),
     }),
-    output: z.object({ items: z.array(queuedTicket), nextCursor: z.string().nullable(), openCount: count }),
+    output: pageOf(queuedTicket).extend({ openCount: count }),
   }),
   ticket: defineRoute({
     method: "GET",

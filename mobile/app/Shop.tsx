@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { QueryClientProvider } from "@tanstack/react-query"
 import { useState } from "react"
 import { ErrorBoundary } from "react-error-boundary"
+import { DeletionPendingScreen } from "@/features/account/DeletionPendingScreen"
 import { CacheOwner, GUEST } from "@/lib/api/queries"
 import { queryClient } from "@/lib/api/queryClient"
 import { rootNavigation } from "@/lib/navigation/root"
@@ -17,20 +18,25 @@ import { RootNavigator } from "./navigation/RootNavigator"
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.surface } }
 
 export function Shop() {
-  const owner = useUser()?.id ?? GUEST
-  const [hasCrashed, setCrashed] = useState(false)
+  const { id: owner = GUEST, deletionRequestedAt } = useUser() ?? {}
+  const [startsAtHome, setStartsAtHome] = useState(false)
+  if (deletionRequestedAt && !startsAtHome) setStartsAtHome(true)
 
   // What crashed may be a stored answer or the link that opened the app, so the next try goes without both.
   function startAfresh() {
     queryClient.clear()
-    setCrashed(true)
+    setStartsAtHome(true)
   }
 
   return (
     <ErrorBoundary FallbackComponent={CrashScreen} onReset={startAfresh}>
       <QueryClientProvider client={queryClient}>
         <CacheOwner value={owner}>
-          <Screens startsAtHome={hasCrashed} />
+          {deletionRequestedAt ? (
+            <DeletionPendingScreen requestedAt={deletionRequestedAt} />
+          ) : (
+            <Screens startsAtHome={startsAtHome} />
+          )}
         </CacheOwner>
       </QueryClientProvider>
       <ConfirmationOutlet />

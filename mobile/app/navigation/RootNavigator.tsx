@@ -1,4 +1,9 @@
 import { AccountScreen } from "@/features/account/AccountScreen"
+import { ChangeEmailScreen } from "@/features/account/ChangeEmailScreen"
+import { ChangePasswordScreen } from "@/features/account/ChangePasswordScreen"
+import { DataExportScreen } from "@/features/account/DataExportScreen"
+import { DeleteAccountScreen } from "@/features/account/DeleteAccountScreen"
+import { ProfileScreen } from "@/features/account/ProfileScreen"
 import { AddressesScreen } from "@/features/addresses/AddressesScreen"
 import { EditAddressScreen } from "@/features/addresses/EditAddressScreen"
 import { RegisterScreen } from "@/features/auth/RegisterScreen"
@@ -11,6 +16,10 @@ import { LinkCardScreen } from "@/features/card/LinkCardScreen"
 import { CartScreen } from "@/features/cart/CartScreen"
 import { CheckoutScreen } from "@/features/checkout/CheckoutScreen"
 import { OrderConfirmationScreen } from "@/features/checkout/OrderConfirmationScreen"
+import { ContactScreen } from "@/features/contact/ContactScreen"
+import { NewTicketScreen } from "@/features/contact/NewTicketScreen"
+import { TicketScreen } from "@/features/contact/TicketScreen"
+import { LegalScreen } from "@/features/legal/LegalScreen"
 import { MenuScreen } from "@/features/navigation/MenuScreen"
 import { OrderScreen } from "@/features/orders/OrderScreen"
 import { OrdersScreen } from "@/features/orders/OrdersScreen"
@@ -46,6 +55,8 @@ export function RootNavigator() {
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="CustomerCard" component={CardScreen} />
+      <Stack.Screen name="Contact" component={ContactScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="NotFound" component={DeadEnd} />
       <Stack.Group screenLayout={({ children }) => <SignedInOnly>{children}</SignedInOnly>}>
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
@@ -62,6 +73,13 @@ export function RootNavigator() {
         <Stack.Screen name="Return" component={ReturnScreen} />
         <Stack.Screen name="Addresses" component={AddressesScreen} />
         <Stack.Screen name="EditAddress" component={EditAddressScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="DataExport" component={DataExportScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+        <Stack.Screen name="Ticket" component={TicketScreen} />
       </Stack.Group>
     </Stack.Navigator>
   )

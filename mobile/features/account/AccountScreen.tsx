@@ -1,17 +1,17 @@
-import { useMutation } from "@tanstack/react-query"
-import type { User } from "@zwirn/contract/accounts/user"
-import { View } from "react-native"
-import { signOut } from "@/features/auth/api"
 import { SignInButtons } from "@/features/auth/SignedInOnly"
 import { useAuthTexts } from "@/features/auth/texts"
+import { ContactLink } from "@/features/contact/ContactLink"
+import { LegalLinks } from "@/features/legal/LegalLinks"
+import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
-import { showToast, useFailureToast } from "@/ui/feedback/Toast"
 import { Card } from "@/ui/layout/Card"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
+import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Text } from "@/ui/primitives/Text"
+import { Identity } from "./Identity"
 import { LanguagePicker } from "./LanguagePicker"
 import { ShoppingLinks } from "./ShoppingLinks"
+import { SignOutButton } from "./SignOutButton"
 import { useAccountTexts } from "./texts"
 
 export function AccountScreen() {
@@ -22,32 +22,16 @@ export function AccountScreen() {
     <Page title={t("title")}>
       {user ? <Identity user={user} /> : <Welcome />}
       {user && <ShoppingLinks />}
+      <Card padding="rows">
+        <ContactLink />
+      </Card>
+      {user && <SettingLinks />}
       <Card title={t("language")} className="gap-3">
         <LanguagePicker />
       </Card>
       {user && <SignOutButton />}
+      <LegalLinks />
     </Page>
-  )
-}
-
-function Identity({ user: { firstName, lastName, email } }: { user: User }) {
-  const initials = [firstName, lastName].map(([initial]) => initial).join("")
-  return (
-    <Card className="flex-row items-center gap-4">
-      <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-ink">
-        <Text size="heading" weight="bold" tone="surface" allowFontScaling={false} className="uppercase">
-          {initials}
-        </Text>
-      </View>
-      <View className="flex-1">
-        <Text weight="bold">
-          {firstName} {lastName}
-        </Text>
-        <Text size="small" tone="secondary">
-          {email}
-        </Text>
-      </View>
-    </Card>
   )
 }
 
@@ -62,20 +46,16 @@ function Welcome() {
   )
 }
 
-function SignOutButton() {
+function SettingLinks() {
   const t = useAccountTexts()
-  const leaving = useMutation({
-    mutationFn: signOut,
-    onSuccess: () => showToast(t("signedOut")),
-    onError: useFailureToast(),
-  })
+  const go = useGo()
   return (
-    <Button
-      variant="outline"
-      icon="log-out"
-      label={t("signOut")}
-      busy={leaving.isPending}
-      onPress={() => leaving.mutate()}
-    />
+    <Card padding="rows">
+      <LinkRow icon="user" label={t("profile")} onPress={() => go.navigate("Profile")} />
+      <LinkRow icon="mail" label={t("changeEmail")} onPress={() => go.navigate("ChangeEmail")} />
+      <LinkRow icon="lock" label={t("changePassword")} onPress={() => go.navigate("ChangePassword")} />
+      <LinkRow icon="download" label={t("export")} onPress={() => go.navigate("DataExport")} />
+      <LinkRow icon="trash-2" label={t("delete")} onPress={() => go.navigate("DeleteAccount")} />
+    </Card>
   )
 }

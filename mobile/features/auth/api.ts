@@ -14,6 +14,8 @@ export function useFinishSignIn(after: AfterSignIn) {
   const t = useAuthTexts()
   return async (session: Session) => {
     await beginSession(session)
+    // The shop's screens have given way to the one about the deletion.
+    if (session.user.deletionRequestedAt) return
     const next = after?.next === "Checkout" ? { name: after.next } : undefined
     leaveSteps(["SignIn", "Register", "ResetPassword"], next)
     showToast(t("signedIn"))

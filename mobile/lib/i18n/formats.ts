@@ -16,6 +16,8 @@ function formatsIn(language: Language) {
     day: inBerlin({ day: "numeric", month: "long" }),
     /** 31. Januar 2027 */
     date: inBerlin({ day: "numeric", month: "long", year: "numeric" }),
+    /** Montag */
+    weekday: inBerlin({ weekday: "long" }),
     /** 4. Jan., 18:02 */
     dayAndTime: inBerlin({ day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" }),
   }

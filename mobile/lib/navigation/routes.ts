@@ -58,6 +58,7 @@ export type Routes = BrowseRoutes & {
   Profile: undefined
   ChangeEmail: undefined
   ChangePassword: undefined
+  DataExport: undefined
   DeleteAccount: undefined
   Contact: undefined
   NewTicket: { orderId?: string } | undefined

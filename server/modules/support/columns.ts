@@ -1,12 +1,11 @@
 // Parts of statements that read `tickets t`.
 
-export const NUMBER_PREFIX = "S-"
 const PREVIEW_LENGTH = 160
 
 export const IS_UNREAD = "t.answer_position > t.read_position"
 
 export const SUMMARY = `
-  t.id, '${NUMBER_PREFIX}' || t.serial AS number, t.subject, t.status, ${IS_UNREAD} AS unread,
+  t.id, 'S-' || t.serial AS number, t.subject, t.status, ${IS_UNREAD} AS unread,
   to_json(t.last_message_at) AS "lastMessageAt",
   (SELECT json_build_object('id', o.id, 'number', o.number) FROM orders o WHERE o.id = t.order_id) AS "order",
   (SELECT left(m.text, ${PREVIEW_LENGTH}) FROM ticket_messages m

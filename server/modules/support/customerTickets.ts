@@ -3,11 +3,12 @@ import type { NewMessage, NewTicket, Ticket, TicketSummary } from "@zwirn/contra
 import { getUser } from "#modules/accounts/users"
 import type { Context } from "#platform/context"
 import type { Queryable } from "#platform/database/database"
+import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { countAttempt, type AttemptLimit } from "#platform/http/rateLimits"
 import { notFound } from "#platform/http/refusal"
 import { IS_UNREAD, MESSAGES, SUMMARY } from "./columns"
 import { addMessage, hasMessage, lockTicket } from "./conversation"
-import { pageOf, readCursor, ROWS_TO_READ } from "./paging"
+import { cursorAlong, readCursor } from "./cursor"
 import { conversationFull, unknownOrder } from "./refusals"
 import { wordsOf } from "./words"
 
@@ -16,17 +17,17 @@ const MAX_MESSAGES = 200
 const messagesPerAccount: AttemptLimit = { name: "ticket-messages", attempts: 30, seconds: 60 * 60 }
 
 export async function listTickets(db: Queryable, userId: string, cursor: string | undefined) {
-  const rows = await db.all<TicketSummary>(
-    `SELECT ${SUMMARY} FROM tickets t
+  const rows = await db.all<TicketSummary & { cursor: string }>(
+    `SELECT ${SUMMARY}, ${cursorAlong("last_message_at")} FROM tickets t
      WHERE t.user_id = $1 AND ($2::timestamptz IS NULL OR (t.last_message_at, t.serial) < ($2, $3))
-     ORDER BY t.last_message_at DESC, t.serial DESC LIMIT ${ROWS_TO_READ}`,
+     ORDER BY t.last_message_at DESC, t.serial DESC LIMIT ${PAGE_ROWS}`,
     [userId, ...readCursor(cursor)],
   )
   const { unreadCount } = await db.one<{ unreadCount: number }>(
     `SELECT count(*) AS "unreadCount" FROM tickets t WHERE t.user_id = $1 AND ${IS_UNREAD}`,
     [userId],
   )
-  return { ...pageOf(rows, (row) => row.lastMessageAt), unreadCount }
+  return { ...toPage(rows), unreadCount }
 }
 
 export async function getOwnTicket(db: Queryable, userId: string, ticketId: string) {

@@ -1,8 +1,9 @@
 import type { CheckedInput } from "@zwirn/contract/route"
 import type { QueuedTicket, staffSupportRoutes } from "@zwirn/contract/support/staffRoutes"
 import type { Queryable } from "#platform/database/database"
+import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { FOR_STAFF, SUMMARY } from "./columns"
-import { pageOf, readCursor, ROWS_TO_READ } from "./paging"
+import { cursorAlong, readCursor } from "./cursor"
 import { startingWith, wordsOf } from "./words"
 
 /** What was typed, read as an e-mail address, a ticket's serial number and words. Any of them may be null. */
@@ -15,21 +16,21 @@ function readSearch(typed: string) {
 
 // Planned for its values each time, so the conditions on what is null fall away before an index is chosen.
 const QUEUE = `
-  SELECT ${SUMMARY}, ${FOR_STAFF} FROM tickets t
+  SELECT ${SUMMARY}, ${FOR_STAFF}, ${cursorAlong("status_since")} FROM tickets t
   WHERE ($1::text IS NULL OR t.status = $1)
     AND ($2::timestamptz IS NULL OR (t.status_since, t.serial) > ($2, $3))
     AND (NOT $4
          OR ($5::text IS NOT NULL AND t.user_id = (SELECT id FROM users WHERE email = $5))
          OR t.serial = $6
          OR t.words @@ $7::tsquery)
-  ORDER BY t.status_since, t.serial LIMIT ${ROWS_TO_READ}`
+  ORDER BY t.status_since, t.serial LIMIT ${PAGE_ROWS}`
 
 export async function readQueue(
   db: Queryable,
   { q = "", status, cursor }: CheckedInput<typeof staffSupportRoutes.queue>,
 ) {
   const isSearch = q !== ""
-  const rows = await db.all<QueuedTicket>(QUEUE, [
+  const rows = await db.all<QueuedTicket & { cursor: string }>(QUEUE, [
     status ?? (isSearch ? null : "open"),
     ...readCursor(cursor),
     isSearch,
@@ -38,5 +39,5 @@ export async function readQueue(
   const { openCount } = await db.one<{ openCount: number }>(
     `SELECT count(*) AS "openCount" FROM tickets WHERE status = 'open'`,
   )
-  return { ...pageOf(rows, (row) => row.statusSince), openCount }
+  return { ...toPage(rows), openCount }
 }

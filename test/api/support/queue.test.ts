@@ -16,25 +16,25 @@ beforeAll(async () => {
   juergen = await addCustomer(shop, { email: "j.mueller@kunden.example", firstName: "Jürgen", lastName: "Müller" })
   tickets.push(await shop.call(supportRoutes.openTicket, { subject: "Reißverschluss", text: "Er klemmt." }, juergen))
   const other = await addCustomer(shop)
-  while (tickets.length < 29)
+  while (tickets.length < 31)
     tickets.push(await shop.call(supportRoutes.openTicket, { subject: "Frage", text: "?" }, other))
 })
 
 it("has the oldest first, and a customer who writes again keeps their place", async () => {
   await shop.call(supportRoutes.reply, { ticketId: tickets[0].id, text: "Hallo?" }, juergen)
   const { items, openCount } = await queue()
-  expect(idsOf(items)).toEqual(idsOf(tickets.slice(0, 25)))
-  expect(openCount).toBe(29)
+  expect(idsOf(items)).toEqual(idsOf(tickets.slice(0, 30)))
+  expect(openCount).toBe(31)
 })
 
 it("neither repeats nor skips a ticket when all share a time and one is answered between pages", async () => {
   await shop.db.run("UPDATE tickets SET status_since = $1", [shop.clock.now()])
   const first = await queue()
-  await shop.call(staffSupportRoutes.answer, { ticketId: tickets[24].id, version: 1, text: "Ja." }, agent)
+  await shop.call(staffSupportRoutes.answer, { ticketId: tickets[29].id, version: 1, text: "Ja." }, agent)
   const second = await queue({ cursor: first.nextCursor })
   expect(idsOf([...first.items, ...second.items])).toEqual(idsOf(tickets))
-  expect(idsOf((await queue({ status: "answered" })).items)).toEqual([tickets[24].id])
-  expect(idsOf((await queue({ q: tickets[24].number })).items)).toEqual([tickets[24].id])
+  expect(idsOf((await queue({ status: "answered" })).items)).toEqual([tickets[29].id])
+  expect(idsOf((await queue({ q: tickets[29].number })).items)).toEqual([tickets[29].id])
 })
 
 it.each([

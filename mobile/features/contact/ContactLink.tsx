@@ -1,0 +1,30 @@
+import { supportRoutes } from "@zwirn/contract/support/routes"
+import { usePages } from "@/lib/api/pages"
+import { useGo } from "@/lib/navigation/useGo"
+import { useUser } from "@/store/session"
+import { Badge } from "@/ui/primitives/Badge"
+import { LinkRow } from "@/ui/primitives/LinkRow"
+import { useContactTexts } from "./texts"
+
+/** Leads to customer service, and says if answers are waiting there. */
+export function ContactLink() {
+  return useUser() ? <CustomerRow /> : <Row count={0} />
+}
+
+function CustomerRow() {
+  return <Row count={usePages(supportRoutes.tickets).data?.pages[0]?.unreadCount ?? 0} />
+}
+
+function Row({ count }: { count: number }) {
+  const t = useContactTexts()
+  const go = useGo()
+  return (
+    <LinkRow
+      icon="message-circle"
+      label={t("title")}
+      detail={count > 0 ? t("newAnswers", { count }) : t("linkHint")}
+      aside={count > 0 && <Badge look="accent" label={String(count)} className="min-w-6 items-center" />}
+      onPress={() => go.navigate("Contact")}
+    />
+  )
+}
