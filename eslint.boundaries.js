@@ -24,6 +24,7 @@ const serverModules = [
   "payments",
   "orders",
   "returns",
+  "orderMail",
   "warehouse",
   "banking",
   "receipts",

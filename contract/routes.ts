@@ -1,8 +1,10 @@
 import { accountRoutes } from "./accounts/routes"
 import { addressRoutes } from "./addresses/routes"
+import { bankingRoutes } from "./banking/routes"
 import { cardRoutes } from "./cards/routes"
 import { cartRoutes } from "./cart/routes"
 import { catalogueRoutes } from "./catalogue/routes"
+import { staffDiscountRoutes } from "./discounts/routes"
 import { favouriteRoutes } from "./favourites/routes"
 import { healthRoute } from "./health"
 import { homeRoutes } from "./home/routes"
@@ -11,20 +13,26 @@ import { legalRoutes } from "./legal/routes"
 import { listingRoutes } from "./listing/routes"
 import { mediaRoutes } from "./media/routes"
 import { orderRoutes } from "./orders/routes"
+import { staffOrderRoutes } from "./orders/staffRoutes"
+import { paymentRoutes } from "./payments/routes"
 import { privacyRoutes } from "./privacy/routes"
 import { receiptRoutes } from "./receipts/routes"
+import { returnRoutes } from "./returns/routes"
 import type { Route } from "./route"
 import { storeRoutes } from "./stores/routes"
 import { supportRoutes } from "./support/routes"
 import { staffSupportRoutes } from "./support/staffRoutes"
+import { warehouseRoutes } from "./warehouse/routes"
 
 const groups: Record<string, Route>[] = [
   { healthRoute },
   accountRoutes,
   addressRoutes,
+  bankingRoutes,
   cardRoutes,
   cartRoutes,
   catalogueRoutes,
+  staffDiscountRoutes,
   favouriteRoutes,
   homeRoutes,
   inspirationRoutes,
@@ -32,11 +40,15 @@ const groups: Record<string, Route>[] = [
   listingRoutes,
   mediaRoutes,
   orderRoutes,
+  staffOrderRoutes,
+  paymentRoutes,
   privacyRoutes,
   receiptRoutes,
+  returnRoutes,
   storeRoutes,
   supportRoutes,
   staffSupportRoutes,
+  warehouseRoutes,
 ]
 
 export const allRoutes = groups.flatMap((group) => Object.values(group))

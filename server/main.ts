@@ -1,4 +1,4 @@
-import { invoice } from "#modules/payments/invoice"
+import { bankMethods } from "#modules/payments/bankMethods"
 import { systemClock } from "#platform/clock"
 import { withDatabase } from "#platform/database/database"
 import { migrate, readDemoMark } from "#platform/database/setup"
@@ -20,7 +20,7 @@ await runCommand(async () => {
   const server = await createServer({
     settings,
     mailer: createSmtpMailer(settings),
-    paymentMethods: [invoice],
+    paymentMethods: bankMethods,
     clock: systemClock,
   })
   stopOnSignal(() => server.stop())

@@ -1,21 +1,27 @@
 import { accountsModule } from "#modules/accounts/module"
 import { addressesModule } from "#modules/addresses/module"
+import { bankingModule } from "#modules/banking/module"
 import { cardsModule } from "#modules/cards/module"
 import { cartModule } from "#modules/cart/module"
 import { catalogueModule } from "#modules/catalogue/module"
+import { discountsModule } from "#modules/discounts/module"
 import { favouritesModule } from "#modules/favourites/module"
 import { homeModule } from "#modules/home/module"
 import { inspirationModule } from "#modules/inspiration/module"
 import { legalModule } from "#modules/legal/module"
 import { listingModule } from "#modules/listing/module"
 import { mediaModule } from "#modules/media/module"
+import { orderMailModule } from "#modules/orderMail/module"
 import { ordersModule } from "#modules/orders/module"
+import { paymentsModule } from "#modules/payments/module"
 import type { PaymentMethod } from "#modules/payments/paymentMethod"
 import { privacyModule } from "#modules/privacy/module"
 import { receiptsModule } from "#modules/receipts/module"
+import { returnsModule } from "#modules/returns/module"
 import { selectionsModule } from "#modules/selections/module"
 import { storesModule } from "#modules/stores/module"
 import { supportModule } from "#modules/support/module"
+import { warehouseModule } from "#modules/warehouse/module"
 import type { ServerModule } from "#platform/module"
 
 export interface ModuleParts {
@@ -34,8 +40,14 @@ export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => 
   inspirationModule,
   homeModule,
   favouritesModule,
+  discountsModule,
   cartModule,
+  paymentsModule,
   ordersModule(paymentMethods),
+  returnsModule(paymentMethods),
+  orderMailModule(paymentMethods),
+  warehouseModule,
+  bankingModule,
   receiptsModule,
   supportModule,
   legalModule,

@@ -22,6 +22,16 @@ export const devEnvironment = {
   RETAILER_MANAGERS: "Henrike Sander, Tobias Wendt",
   RETAILER_REGISTER: "Amtsgericht Hamburg, HRB 000000",
   RETAILER_PRIVACY_OFFICER: "datenschutz@zwirn.example",
+  RETAILER_VAT_ID: "DE123456789",
+  RETAILER_IBAN: "DE36000000000000000000",
+  RETAILER_BIC: "BANKDEFFXXX",
+  SEPA_CREDITOR_ID: "DE98ZZZ09999999999",
+  RETURN_NAME: "Zwirn Retouren",
+  RETURN_STREET: "Am Speicher 3",
+  RETURN_POSTCODE: "21079",
+  RETURN_CITY: "Hamburg",
+  RETURN_CARRIER: "DHL",
+  RETURN_PARCEL_NUMBERS: "531000000000-531009999999",
 }
 
 export const devSettings = (overrides: Record<string, string | undefined> = {}) =>

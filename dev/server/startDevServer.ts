@@ -1,10 +1,12 @@
 import { createServer } from "@zwirn/server/createServer"
-import { invoice } from "@zwirn/server/modules/payments/invoice"
+import { bankMethods } from "@zwirn/server/modules/payments/bankMethods"
 import { systemClock } from "@zwirn/server/platform/clock"
 import { createSmtpMailer } from "@zwirn/server/platform/mail/mailer"
 import { fillDemoShop } from "../demo/fillDemoShop"
 import { claimDemoDatabase, markDemoFilled } from "./demoDatabase"
 import { devSettings } from "./devSettings"
+import { startPretendWarehouse } from "./pretendWarehouse"
+import { createTestCard } from "./testCard"
 
 function printSteps() {
   let last = ""
@@ -20,7 +22,7 @@ export async function startDevServer(environment: Record<string, string>) {
   const server = await createServer({
     settings,
     mailer: createSmtpMailer(settings),
-    paymentMethods: [invoice],
+    paymentMethods: [...bankMethods, createTestCard({ lateSeconds: 20 })],
     clock: systemClock,
   })
 
@@ -30,6 +32,7 @@ export async function startDevServer(environment: Record<string, string>) {
     await markDemoFilled(server.context.db)
   }
   await server.work()
+  startPretendWarehouse(server.context)
   await server.serve()
   return server
 }

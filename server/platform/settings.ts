@@ -1,5 +1,7 @@
 import { email } from "@zwirn/contract/accounts/user"
 import { parseMoney } from "@zwirn/contract/money"
+import { iban } from "@zwirn/contract/payments/iban"
+import { validateCreditorID } from "sepa"
 import { z } from "zod"
 import { SetupError } from "./setupError"
 
@@ -25,6 +27,14 @@ const dayRange = z
   .pipe(z.tuple([z.int().min(1), z.int().max(60)]))
   .refine(([min, max]) => min < max)
   .transform(([min, max]) => ({ min, max }))
+
+const parcelRange = z
+  .string()
+  .transform((range) => range.replace(/\s/g, "").split("-"))
+  .pipe(z.tuple([z.string().regex(/^\d{10,29}$/), z.string().regex(/^\d+$/)]))
+  .refine(([first, last]) => first.length === last.length && first <= last)
+  .transform(([first, last]) => ({ first, last }))
+const compact = z.string().overwrite((code) => code.replace(/\s/g, "").toUpperCase())
 
 // Each description completes the sentence "Set it to …".
 const partnerToken = z
@@ -76,6 +86,20 @@ const serverSettings = databaseSettings.extend({
   RETAILER_MANAGERS: text.describe("the names of those who represent the retailer, such as its managing directors"),
   RETAILER_REGISTER: text.describe("the retailer's register court and number, such as Amtsgericht Hamburg, HRB 000000"),
   RETAILER_PRIVACY_OFFICER: text.optional().describe("how to reach the data protection officer"),
+  RETAILER_VAT_ID: compact.regex(/^DE\d{9}$/).describe("the retailer's VAT identification number, such as DE123456789"),
+  RETAILER_IBAN: iban.startsWith("DE").describe("the IBAN of the German account that customers pay into"),
+  RETAILER_BIC: compact.regex(/^[A-Z\d]{4}DE[A-Z\d]{2}([A-Z\d]{3})?$/).describe("the BIC of that account's bank"),
+  SEPA_CREDITOR_ID: compact
+    .regex(/^[A-Z]{2}\d{2}[A-Z\d]{4,31}$/)
+    .refine(validateCreditorID)
+    .describe("the retailer's creditor identifier, such as DE98ZZZ09999999999"),
+  RETURN_NAME: text.max(120).describe("the name that returns are addressed to"),
+  RETURN_STREET: text.max(120).describe("the street and number that returns go to"),
+  RETURN_POSTCODE: text.regex(/^\d{5}$/).describe("the five-digit postcode that returns go to"),
+  RETURN_CITY: text.max(80).describe("the city that returns go to"),
+  RETURN_CARRIER: text.describe("the name of the carrier that brings returns"),
+  RETURN_PARCEL_NUMBERS: parcelRange.describe("the carrier's range, such as 53100000000-53100999999"),
+  RETURN_CHECK_DIGIT: z.enum(["none", "identcode", "gs1"]).prefault("none").describe("none, identcode or gs1"),
 })
 
 export type Settings = z.output<typeof serverSettings>

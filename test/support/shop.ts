@@ -1,9 +1,10 @@
 import { createServer } from "@zwirn/server/createServer"
-import { invoice } from "@zwirn/server/modules/payments/invoice"
+import { bankMethods } from "@zwirn/server/modules/payments/bankMethods"
 import { later } from "@zwirn/server/platform/berlinTime"
 import { setTimeout as pause } from "node:timers/promises"
 import { devSettings } from "../../dev/server/devSettings"
 import { createScratchDatabase } from "../../dev/server/scratchDatabase"
+import { createTestCard } from "../../dev/server/testCard"
 import { clientFor } from "./client"
 
 /** Runs with the real time until a test moves it. */
@@ -40,8 +41,10 @@ export async function startShop({ environment = {}, copyOf = undefined, ...parts
   const database = await createScratchDatabase(copyOf)
   const clock = movableClock()
   const mailbox = memoryMailbox()
+  const card = createTestCard()
+  const paymentMethods = [...bankMethods, card]
   const settings = devSettings({ DATABASE_URL: database.url, ...environment })
-  const server = await createServer({ settings, clock, mailer: mailbox, paymentMethods: [invoice], ...parts })
+  const server = await createServer({ settings, clock, mailer: mailbox, paymentMethods, ...parts })
   const url = await server.serve()
   await server.work()
 
@@ -54,6 +57,7 @@ export async function startShop({ environment = {}, copyOf = undefined, ...parts
     db: server.context.db,
     clock,
     mailbox,
+    card,
     async stop() {
       await server.stop()
       await database.drop()

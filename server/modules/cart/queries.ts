@@ -9,8 +9,14 @@ export interface StoredItem {
   toldPrice: number
 }
 
-export interface StoredCart {
+interface CartRow {
   id: number
+  userId: string | null
+  discountCode: string | null
+}
+const CART = `id, user_id AS "userId", discount_code AS "discountCode"`
+
+export interface StoredCart extends CartRow {
   items: StoredItem[]
 }
 
@@ -18,7 +24,7 @@ const lockBy = (column: string) =>
   prepared(`
     INSERT INTO carts (${column}, used_on) VALUES ($1, $2)
     ON CONFLICT (${column}) DO UPDATE SET used_on = $2
-    RETURNING id`)
+    RETURNING ${CART}`)
 const LOCK_USER_CART = lockBy("user_id")
 const LOCK_DEVICE_CART = lockBy("device_id")
 
@@ -26,28 +32,28 @@ const ITEMS = prepared(`
   SELECT variant_id AS "variantId", quantity, told_price AS "toldPrice"
   FROM cart_items WHERE cart_id = $1 ORDER BY position`)
 
-const withItems = async (tx: Transaction, id: number): Promise<StoredCart> => ({
-  id,
-  items: await tx.all<StoredItem>(ITEMS, [id]),
+const withItems = async (tx: Transaction, cart: CartRow): Promise<StoredCart> => ({
+  ...cart,
+  items: await tx.all<StoredItem>(ITEMS, [cart.id]),
 })
 
 /** Opens the owner's cart, making it if need be. Everything that happens to one cart takes turns at this lock. */
 export async function lockCart(tx: Transaction, owner: CartOwner, today: string) {
-  const { id } = await ("userId" in owner
-    ? tx.one<{ id: number }>(LOCK_USER_CART, [owner.userId, today])
-    : tx.one<{ id: number }>(LOCK_DEVICE_CART, [owner.deviceId, today]))
-  return withItems(tx, id)
+  const cart = await ("userId" in owner
+    ? tx.one<CartRow>(LOCK_USER_CART, [owner.userId, today])
+    : tx.one<CartRow>(LOCK_DEVICE_CART, [owner.deviceId, today]))
+  return withItems(tx, cart)
 }
 
-const LOCK_GUEST_CART = prepared("SELECT id FROM carts WHERE device_id = $1 FOR UPDATE")
+const LOCK_GUEST_CART = prepared(`SELECT ${CART} FROM carts WHERE device_id = $1 FOR UPDATE`)
 
 /** Removes a device's guest cart, and gives what it held. */
-export async function takeGuestItems(tx: Transaction, deviceId: string) {
-  const cart = await tx.first<{ id: number }>(LOCK_GUEST_CART, [deviceId])
-  if (!cart) return []
-  const { items } = await withItems(tx, cart.id)
+export async function takeGuestCart(tx: Transaction, deviceId: string) {
+  const row = await tx.first<CartRow>(LOCK_GUEST_CART, [deviceId])
+  if (!row) return undefined
+  const cart = await withItems(tx, row)
   await tx.run("DELETE FROM carts WHERE id = $1", [cart.id])
-  return items
+  return cart
 }
 
 const CLAIM_CHANGES = prepared(`
@@ -74,6 +80,25 @@ export const replaceItems = (tx: Transaction, cartId: number, lines: CartLine[])
     lines.map(({ quantity }) => quantity),
     lines.map(({ price }) => price),
   ])
+
+export const storeCode = (tx: Transaction, cartId: number, code: string | null) =>
+  tx.run("UPDATE carts SET discount_code = $2 WHERE id = $1", [cartId, code])
+
+export async function emptyCart(tx: Transaction, cart: StoredCart) {
+  await replaceItems(tx, cart.id, [])
+  if (cart.discountCode) await storeCode(tx, cart.id, null)
+}
+
+/** Puts back what an order took. It joins what the cart holds now by the larger quantity. */
+export async function refillCart(tx: Transaction, cart: StoredCart, items: StoredItem[], code: string | null) {
+  await tx.run(
+    `INSERT INTO cart_items AS held (cart_id, variant_id, quantity, told_price)
+     SELECT $1, * FROM json_to_recordset($2) AS item ("variantId" uuid, quantity integer, "toldPrice" integer)
+     ON CONFLICT (cart_id, variant_id) DO UPDATE SET quantity = greatest(held.quantity, excluded.quantity)`,
+    [cart.id, JSON.stringify(items)],
+  )
+  await storeCode(tx, cart.id, cart.discountCode ?? code)
+}
 
 export async function deleteUnusedSince(db: Queryable, day: string) {
   await db.run("DELETE FROM carts WHERE device_id IS NOT NULL AND used_on < $1", [day])

@@ -9,6 +9,7 @@ import {
 import type { Article } from "@zwirn/contract/catalogue/product"
 import type { Language, Text } from "@zwirn/contract/language"
 import { findArticles } from "#modules/catalogue/articles"
+import { judgeCode } from "#modules/discounts/redeeming"
 import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
 import type { Audience } from "#platform/http/viewer"
@@ -48,7 +49,7 @@ function grant(wishes: Wish[], articles: Map<string, Article>, language: Languag
 
 /** Holds the wishes against today's stock and prices, stores what remains, and prices it. */
 export async function settleCart(
-  { settings }: Context,
+  { settings, clock }: Context,
   tx: Transaction,
   stored: StoredCart,
   audience: Audience,
@@ -59,5 +60,8 @@ export async function settleCart(
   if (wishes !== stored.items || notices.length > 0) await replaceItems(tx, stored.id, lines)
 
   const shippingTerms = { standardFee: settings.SHIPPING_FEE, waivedByCard: audience.isMember }
-  return { lines, notices, shippingTerms, ...totalsOf(lines, shippingTerms) }
+  const { subtotal } = totalsOf(lines, shippingTerms)
+  const purchase = { customerId: stored.userId, audience, subtotal, at: clock.now() }
+  const discountCode = stored.discountCode ? await judgeCode(tx, stored.discountCode, purchase) : null
+  return { lines, notices, shippingTerms, discountCode, ...totalsOf(lines, shippingTerms, discountCode) }
 }

@@ -1,8 +1,9 @@
 import type { CartChange, cartRoutes } from "@zwirn/contract/cart/routes"
+import type { CheckedInput } from "@zwirn/contract/route"
 import { berlinDay } from "#platform/berlinTime"
 import type { Context } from "#platform/context"
-import type { Call } from "#platform/http/endpoint"
-import { claimChanges, lockCart, takeGuestItems } from "./queries"
+import type { Audience } from "#platform/http/viewer"
+import { claimChanges, lockCart, storeCode, takeGuestCart } from "./queries"
 import { settleCart, type Wish } from "./settle"
 
 type Combine = (held: number, named: number) => number
@@ -20,21 +21,30 @@ function apply(wishes: Wish[], changes: Pick<CartChange, "variantId" | "quantity
 }
 
 /** Applies the changes that are new. With a session, the device's guest cart joins the account's on the way. */
-export function syncCart(context: Context, { input, viewer, audience }: Call<typeof cartRoutes.sync>) {
+export function syncCart(
+  context: Context,
+  userId: string | undefined,
+  audience: Audience,
+  input: CheckedInput<typeof cartRoutes.sync>,
+) {
   const { deviceId } = input
   const today = berlinDay(context.clock.now())
 
   return context.db.transaction(async (tx) => {
-    const cart = await lockCart(tx, viewer ? { userId: viewer.id } : { deviceId }, today)
+    const cart = await lockCart(tx, userId ? { userId } : { deviceId }, today)
     const changeIds = input.changes.map(({ id }) => id)
     const unapplied = await claimChanges(tx, changeIds, today)
     const changes = input.changes.filter(({ id }) => unapplied.delete(id))
-    if (!viewer) return settleCart(context, tx, cart, audience, apply(cart.items, changes, replace))
+    if (!userId) return settleCart(context, tx, cart, audience, apply(cart.items, changes, replace))
+
+    const guestCart = await takeGuestCart(tx, deviceId)
+    const discountCode = guestCart?.discountCode ?? cart.discountCode
+    if (discountCode !== cart.discountCode) await storeCode(tx, cart.id, discountCode)
 
     const madeAsGuest = changes.filter(({ asGuest }) => asGuest)
     const madeSignedIn = changes.filter(({ asGuest }) => !asGuest)
-    const onDevice = apply(await takeGuestItems(tx, deviceId), madeAsGuest, replace)
+    const onDevice = apply(guestCart?.items ?? [], madeAsGuest, replace)
     const merged = apply(cart.items, onDevice, Math.max)
-    return settleCart(context, tx, cart, audience, apply(merged, madeSignedIn, replace))
+    return settleCart(context, tx, { ...cart, discountCode }, audience, apply(merged, madeSignedIn, replace))
   })
 }

@@ -10,23 +10,40 @@ const LOCK = prepared(`
   SELECT FROM colourways WHERE id IN (SELECT colourway_id FROM variants WHERE id = ANY ($1))
   ORDER BY id FOR NO KEY UPDATE`)
 
+const idsOf = (pieces: Pieces[]) => pieces.map(({ variantId }) => variantId)
+
 /** Holds the prices and the stock of these variants still. Everyone locks in one order, so nobody deadlocks. */
 export const lockVariants = (tx: Transaction, variantIds: string[]) => tx.run(LOCK, [variantIds])
 
-const RESERVE = prepared(`
-  UPDATE variants v SET reserved = v.reserved + taken.quantity
-  FROM unnest($1::uuid[], $2::integer[]) AS taken (variant_id, quantity)
-  WHERE v.id = taken.variant_id AND v.online_stock >= taken.quantity
-  RETURNING v.colourway_id AS "colourwayId", v.online_stock AS left`)
+// A feed may have counted the shelf after the pieces were picked, so they can be gone from it already.
+const MOVE = prepared(`
+  UPDATE variants v
+  SET reserved = v.reserved + $3 * moved.quantity, shelf_stock = greatest(v.shelf_stock + $4 * moved.quantity, 0)
+  FROM unnest($1::uuid[], $2::integer[]) AS moved (variant_id, quantity)
+  JOIN variants earlier ON earlier.id = moved.variant_id
+  WHERE v.id = moved.variant_id
+  RETURNING v.colourway_id AS "colourwayId", (v.online_stock = 0) <> (earlier.online_stock = 0) AS "changesLists"`)
+
+async function move(tx: Transaction, pieces: Pieces[], { reserved = 0, shelf = 0 }) {
+  const quantities = pieces.map(({ quantity }) => quantity)
+  const moved = await tx.all<{ colourwayId: number; changesLists: boolean }>(MOVE, [
+    idsOf(pieces),
+    quantities,
+    reserved,
+    shelf,
+  ])
+  const colourwayIds = moved.filter(({ changesLists }) => changesLists).map(({ colourwayId }) => colourwayId)
+  await refreshListings(tx, colourwayIds)
+}
 
 /** Sets pieces aside for an order. The caller has locked the variants and seen that there are enough. */
-export async function reserveStock(tx: Transaction, pieces: Pieces[]) {
-  const reserved = await tx.all<{ colourwayId: number; left: number }>(RESERVE, [
-    pieces.map(({ variantId }) => variantId),
-    pieces.map(({ quantity }) => quantity),
-  ])
-  if (reserved.length < pieces.length) throw new Error("The stock changed although it was locked")
+export const reserveStock = (tx: Transaction, pieces: Pieces[]) => move(tx, pieces, { reserved: 1 })
 
-  const soldOut = reserved.filter(({ left }) => left === 0).map(({ colourwayId }) => colourwayId)
-  await refreshListings(tx, soldOut)
+const lockAndMove = (direction: Parameters<typeof move>[2]) => async (tx: Transaction, pieces: Pieces[]) => {
+  await lockVariants(tx, idsOf(pieces))
+  await move(tx, pieces, direction)
 }
+
+export const releaseStock = lockAndMove({ reserved: -1 })
+export const shipStock = lockAndMove({ reserved: -1, shelf: -1 })
+export const restock = lockAndMove({ shelf: 1 })

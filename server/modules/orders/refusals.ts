@@ -30,3 +30,15 @@ export const unknownPaymentMethod = () =>
     { de: "Diese Zahlungsart bieten wir nicht an.", en: "We don't offer this payment method." },
     { field: "payment.method" },
   )
+
+export const alreadyShipped = () =>
+  new Refusal(409, "already_shipped", {
+    de: "Die Bestellung ist schon versandt und lässt sich nicht mehr stornieren. Die Rücksendung ist kostenlos.",
+    en: "The order has already shipped and can't be cancelled any more. Sending it back is free.",
+  })
+
+export const notToBeShipped = (number: string) =>
+  new Refusal(409, "not_to_be_shipped", {
+    de: `Die Bestellung ${number} ist storniert oder nicht bezahlt und darf nicht versandt werden.`,
+    en: `Order ${number} is cancelled or not paid, and must not be shipped.`,
+  })

@@ -1,30 +1,27 @@
 import { formatMoney } from "@zwirn/contract/money"
-import { prepared } from "#platform/database/database"
-import { Refusal } from "#platform/http/refusal"
-import type { PaymentMethod } from "./paymentMethod"
+import { debtsOf } from "#modules/finance/accounts"
+import { INVOICE_DAYS } from "#modules/finance/howToPay"
+import { paymentDeclined, type BankMethod } from "./paymentMethod"
 
 const overLimit = (limit: number) =>
-  new Refusal(422, "payment_declined", {
+  paymentDeclined({
     de: `Auf Rechnung können insgesamt höchstens ${formatMoney(limit, "de")} offen sein. Mit dieser Bestellung wäre es mehr.`,
     en: `At most ${formatMoney(limit, "en")} can be open on invoice in all. This order would take you over that.`,
   })
 
-const OPEN_AMOUNT = prepared(`
-  SELECT coalesce(sum(total), 0) AS open FROM orders
-  WHERE user_id = $1 AND payment_method = 'invoice' AND status <> 'cancelled'`)
-
-export const invoice: PaymentMethod = {
+export const invoice: BankMethod = {
+  kind: "bank",
   id: "invoice",
   name: { de: "Rechnung", en: "Invoice" },
   description: {
-    de: "Erst anprobieren, dann zahlen: per Überweisung innerhalb von 14 Tagen nach dem Versand.",
-    en: "Try on first, pay later: by bank transfer within 14 days of shipping.",
+    de: `Erst anprobieren, dann zahlen: per Überweisung innerhalb von ${INVOICE_DAYS} Tagen nach dem Versand.`,
+    en: `Try on first, pay later: by bank transfer within ${INVOICE_DAYS} days of shipping.`,
   },
 
   // One customer's orders take turns at the lock on their cart, so two can't both slip under the limit.
-  async charge({ settings }, tx, { orderId, customerId, amount }) {
-    const { open } = await tx.one<{ open: number }>(OPEN_AMOUNT, [customerId])
-    if (open + amount > settings.INVOICE_LIMIT) throw overLimit(settings.INVOICE_LIMIT)
-    return { reference: orderId }
+  async accept({ settings }, tx, { customerId, amount }) {
+    const { withMethod, fromReturnedDebits } = await debtsOf(tx, customerId, invoice.id)
+    if (withMethod + fromReturnedDebits + amount > settings.INVOICE_LIMIT) throw overLimit(settings.INVOICE_LIMIT)
+    return {}
   },
 }

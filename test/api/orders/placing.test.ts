@@ -10,11 +10,11 @@ import { addProduct, addVariant, changeProduct, changeVariant } from "../../supp
 import { addCustomer, ADDRESS } from "../../support/people"
 import { shopPerFile } from "../../support/shopPerFile"
 
-const charge = vi.fn(invoice.charge)
-const shop = shopPerFile({ paymentMethods: [{ ...invoice, charge }] })
+const accept = vi.fn(invoice.accept)
+const shop = shopPerFile({ paymentMethods: [{ ...invoice, accept }] })
 
 const stockOf = async ({ ean }) => (await shop.call(catalogueRoutes.variantByEan, { ean })).onlineStock
-const chargesOf = (customer) => charge.mock.calls.filter((call) => call.at(-1).customerId === customer.id).length
+const chargesOf = (customer) => accept.mock.calls.filter((call) => call.at(-1).customerId === customer.id).length
 const place = (customer, input) => shop.send(orderRoutes.place, input, customer)
 
 async function shopper(variant, quantity = 1, person = {}) {

@@ -3,6 +3,7 @@ CREATE TABLE carts (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   user_id uuid UNIQUE REFERENCES users ON DELETE CASCADE,
   device_id text COLLATE "C" UNIQUE,
+  discount_code text COLLATE "C" REFERENCES discount_codes (code),
   used_on date NOT NULL,
   CHECK ((user_id IS NULL) <> (device_id IS NULL))
 );

@@ -1,0 +1,72 @@
+import { z } from "zod"
+import { id, queryInteger } from "../fields"
+import { pageOf, serialCursor } from "../paging"
+import { defineRoute, file, nothing } from "../route"
+import {
+  bankFile,
+  bankFileKinds,
+  MAX_STATEMENT_BYTES,
+  statementReport,
+  unmatchedEntry,
+  waitingBankWork,
+} from "./banking"
+
+const serial = queryInteger(Number.MAX_SAFE_INTEGER)
+
+export const bankingRoutes = {
+  waiting: defineRoute({
+    method: "GET",
+    path: "/staff/bank",
+    access: "agent",
+    input: nothing,
+    output: waitingBankWork,
+  }),
+  // Newest first.
+  files: defineRoute({
+    method: "GET",
+    path: "/staff/bank/files",
+    access: "agent",
+    input: z.object({ cursor: serialCursor }),
+    output: pageOf(bankFile),
+  }),
+  // Puts what is waiting into a new file. Null if nothing is.
+  createFile: defineRoute({
+    method: "POST",
+    path: "/staff/bank/files",
+    access: "agent",
+    input: z.object({ kind: z.enum(bankFileKinds) }),
+    output: z.object({ file: bankFile.nullable() }),
+  }),
+  // The same XML, however often it is fetched.
+  file: defineRoute({
+    method: "GET",
+    path: "/staff/bank/files/:fileId",
+    access: "agent",
+    input: z.object({ fileId: serial }),
+    output: file,
+  }),
+  importStatement: defineRoute({
+    method: "POST",
+    path: "/staff/bank/statements",
+    access: "agent",
+    maxBodyBytes: Math.ceil(MAX_STATEMENT_BYTES * 1.34),
+    input: z.object({ content: z.base64(), dryRun: z.boolean().optional() }),
+    output: statementReport,
+  }),
+  // Oldest first.
+  unmatched: defineRoute({
+    method: "GET",
+    path: "/staff/bank/unmatched",
+    access: "agent",
+    input: z.object({ cursor: serialCursor }),
+    output: pageOf(unmatchedEntry),
+  }),
+  // Money that came in becomes the order's payment, and money that left its returned debit. Null sets the entry aside.
+  assign: defineRoute({
+    method: "POST",
+    path: "/staff/bank/unmatched/:entryId",
+    access: "agent",
+    input: z.object({ entryId: serial, orderId: id.nullable() }),
+    output: nothing,
+  }),
+}

@@ -1,0 +1,39 @@
+import { z } from "zod"
+import { MAX_LINES, MAX_PER_LINE } from "../cart/cart"
+import { count, instant, line, lineOrEmpty } from "../fields"
+
+const event = <Type extends string, Data extends z.ZodRawShape>(type: Type, data: Data) =>
+  z.object({ type: z.literal(type), timestamp: instant, data: z.object(data) })
+
+/** An order's number or a return's code. */
+export const reference = line(40).toUpperCase()
+
+/** In the shape that Standard Webhooks recommends. `timestamp` is when it happened, not when it was sent. */
+export const warehouseEvent = z.discriminatedUnion("type", [
+  event("order.shipped", {
+    orderNumber: reference,
+    carrier: lineOrEmpty(40).nullish(),
+    trackingNumber: lineOrEmpty(60).nullish(),
+    trackingUrl: line(500)
+      .pipe(z.url({ protocol: /^https$/ }))
+      .nullish(),
+  }),
+  event("order.delivered", { orderNumber: reference }),
+  event("return.received", {
+    returnCode: reference,
+    /** The pieces that were taken back, if not all were. */
+    items: z
+      .array(z.object({ ean: line(13), quantity: count.max(MAX_PER_LINE) }))
+      .max(MAX_LINES * MAX_PER_LINE)
+      .nullish(),
+    /** False for pieces that are refunded but can't be sold again. */
+    restock: z.boolean().nullish(),
+    note: lineOrEmpty(300).nullish(),
+  }),
+  event("return.rejected", { returnCode: reference, note: lineOrEmpty(300).nullish() }),
+])
+export type WarehouseEvent = z.infer<typeof warehouseEvent>
+
+/** `repeated` means that the shop knew already. */
+export const eventOutcome = z.object({ outcome: z.enum(["applied", "repeated"]) })
+export type EventOutcome = z.infer<typeof eventOutcome>["outcome"]

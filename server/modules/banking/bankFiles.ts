@@ -1,0 +1,87 @@
+import type { BankFile, BankFileKind } from "@zwirn/contract/banking/banking"
+import { recordAudit } from "#modules/audit/auditTrail"
+import { lockCollectable, markExported } from "#modules/finance/debits"
+import { ordersWithBankRefund, planPayouts, type Payout } from "#modules/finance/refunds"
+import { isoTime } from "#modules/orders/reading"
+import { bookPayout } from "#modules/returns/refunding"
+import { inBerlin } from "#platform/berlinTime"
+import type { Context } from "#platform/context"
+import type { Queryable, Transaction } from "#platform/database/database"
+import { PAGE_ROWS, toPage } from "#platform/database/paging"
+import { notFound } from "#platform/http/refusal"
+import { inBankTransaction } from "./bankWork"
+import { debitsXml, refundsXml } from "./pain"
+
+// Orders to a file, so that one is made within seconds. The others go into the next.
+const MAX_DEBITS = 5000
+const MAX_REFUNDS = 2000
+
+const FILE = `id, kind, message_id AS "messageId", count, total, ${isoTime("created_at")} AS "createdAt"`
+
+async function storeFile<Item extends { amount: number }>(
+  context: Context,
+  tx: Transaction,
+  kind: BankFileKind,
+  items: Item[],
+  toXml: (context: Context, messageId: string, items: Item[]) => string,
+) {
+  const now = context.clock.now()
+  const { id } = await tx.one<{ id: number }>("SELECT coalesce(max(id), 0) + 1 AS id FROM finance_bank_files")
+  const messageId = `ZWIRN-${kind === "debits" ? "DD" : "RF"}-${inBerlin(now).toFormat("yyyyMMdd")}-${id}`
+  const total = items.reduce((sum, { amount }) => sum + amount, 0)
+  return tx.one<BankFile>(
+    `INSERT INTO finance_bank_files (id, kind, message_id, count, total, sealed_xml, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING ${FILE}`,
+    [id, kind, messageId, items.length, total, context.secrets.seal(toXml(context, messageId, items)), now],
+  )
+}
+
+async function exportDebits(context: Context, tx: Transaction) {
+  const debits = await lockCollectable(tx, MAX_DEBITS)
+  if (debits.length === 0) return null
+  const file = await storeFile(context, tx, "debits", debits, debitsXml)
+  await markExported(tx, debits, file.id)
+  return file
+}
+
+async function exportRefunds(context: Context, tx: Transaction) {
+  const payouts: Payout<"bank">[] = []
+  for (const { orderId } of await ordersWithBankRefund(tx, MAX_REFUNDS)) {
+    payouts.push(...(await planPayouts(tx, orderId, "bank")))
+  }
+  if (payouts.length === 0) return null
+  const file = await storeFile(context, tx, "refunds", payouts, refundsXml)
+  for (const payout of payouts) await bookPayout(context, tx, payout, file.id)
+  return file
+}
+
+/** Puts what is waiting into a new file, so that each item is in exactly one. Gives null if nothing is waiting. */
+export const createBankFile = (context: Context, actorId: string | null, kind: BankFileKind) =>
+  inBankTransaction(context.db, async (tx) => {
+    const file = await (kind === "debits" ? exportDebits : exportRefunds)(context, tx)
+    if (!file) return null
+    const subject = { kind: "bank_file", id: String(file.id) }
+    await recordAudit(tx, { actorId, subject, action: "created", details: file, at: context.clock.now() })
+    return file
+  })
+
+export async function listBankFiles(db: Queryable, cursor = Number.MAX_SAFE_INTEGER) {
+  const rows = await db.all<BankFile & { cursor: number }>(
+    `SELECT id AS cursor, ${FILE} FROM finance_bank_files WHERE id < $1 ORDER BY id DESC LIMIT $2`,
+    [cursor, PAGE_ROWS],
+  )
+  return toPage(rows)
+}
+
+export async function readBankFile({ db, secrets }: Context, fileId: number) {
+  const file = await db.first<{ messageId: string; sealed: string }>(
+    `SELECT message_id AS "messageId", sealed_xml AS sealed FROM finance_bank_files WHERE id = $1`,
+    [fileId],
+  )
+  if (!file) throw notFound()
+  return {
+    name: `${file.messageId}.xml`,
+    mediaType: "application/xml",
+    bytes: Buffer.from(secrets.unseal(file.sealed)),
+  }
+}

@@ -1,0 +1,17 @@
+import pMap from "p-map"
+import type { PersonalData } from "#modules/accounts/personalData"
+import { getOrder } from "./reading"
+
+export const orderData: PersonalData = {
+  async export({ db }, userId) {
+    const rows = await db.all<{ id: string }>("SELECT id FROM orders WHERE user_id = $1 ORDER BY serial", [userId])
+    const orders = await pMap(rows, ({ id }) => getOrder(db, id), { concurrency: 2 })
+    return { orders: orders.map(({ customerId, isListed, ...order }) => order) }
+  },
+  erase: (_context, tx, userId) =>
+    tx.run(
+      `UPDATE orders SET user_id = NULL, idempotency_key = NULL, address = NULL, name_words = NULL, tracking = NULL
+       WHERE user_id = $1`,
+      [userId],
+    ),
+}

@@ -1,0 +1,49 @@
+import { RETURN_DAYS } from "@zwirn/contract/orders/order"
+import { Refusal } from "#platform/http/refusal"
+
+export const notDelivered = () =>
+  new Refusal(409, "not_delivered", {
+    de: "Sie können Artikel zurücksenden, sobald die Bestellung zugestellt ist.",
+    en: "You can return items once the order has been delivered.",
+  })
+
+export const windowClosed = () =>
+  new Refusal(409, "return_window_closed", {
+    de: `Die Rückgabefrist von ${RETURN_DAYS} Tagen ist abgelaufen.`,
+    en: `The ${RETURN_DAYS} days for returns are over.`,
+  })
+
+export const notReturnable = () =>
+  new Refusal(409, "not_returnable", {
+    de: "Mindestens ein Artikel ist schon zur Rücksendung angemeldet oder gehört nicht zu dieser Bestellung.",
+    en: "At least one item is already in a return, or is not part of this order.",
+  })
+
+export const nothingToWithdraw = () =>
+  new Refusal(409, "nothing_to_withdraw", {
+    de: "Diese Bestellung ist bereits storniert oder vollständig zurückgegeben.",
+    en: "This order has already been cancelled or returned in full.",
+  })
+
+export const noParcelNumber = () =>
+  new Refusal(503, "no_parcel_number", {
+    de: "Wir können gerade kein Rücksendeetikett erstellen. Bitte wenden Sie sich an den Kundenservice.",
+    en: "We can't issue a return label right now. Please contact customer service.",
+  })
+
+export const decidedOtherwise = (code: string) =>
+  new Refusal(409, "return_decided", {
+    de: `Über die Rücksendung ${code} wurde bereits anders entschieden.`,
+    en: `Return ${code} has already been decided the other way.`,
+  })
+
+export const notAsAnnounced = (code: string) =>
+  new Refusal(
+    422,
+    "not_as_announced",
+    {
+      de: `Bitte nennen Sie mindestens ein Teil, und nur solche, die mit ${code} angemeldet sind.`,
+      en: `Please name at least one piece, and only those that were announced with ${code}.`,
+    },
+    { field: "data.items" },
+  )
