@@ -1,6 +1,5 @@
 import { orderRoutes } from "@zwirn/contract/orders/routes"
-import { loadMore, useRoutePages } from "@/lib/api/pages"
-import { useRefreshOnReturn } from "@/lib/api/queries"
+import { loadMore, usePages } from "@/lib/api/pages"
 import { useOpenReturns } from "@/store/openReturns"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Loaded } from "@/ui/feedback/Loaded"
@@ -11,16 +10,16 @@ import { CardList } from "@/ui/layout/CardList"
 import { Page } from "@/ui/layout/Page"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
 import { Heading } from "@/ui/primitives/Text"
+import { useOrder } from "./api"
 import { OrderCard } from "./OrderCard"
 import { ReturnLinks } from "./ReturnLinks"
 import { useOrderTexts } from "./texts"
 
 export function OrdersScreen() {
   const t = useOrderTexts()
-  const query = useRoutePages(orderRoutes.list, {})
+  const query = usePages(orderRoutes.list)
   const pull = usePullToRefresh(query.refetch)
   const { returns } = useOpenReturns()
-  useRefreshOnReturn(orderRoutes.list)
 
   // At the parcel shop the drop-off code has to be within reach, whatever became of the list.
   if (!query.data && query.error && returns.length > 0) {
