@@ -47,6 +47,18 @@ export default defineConfig(
     ignores: ["mobile/**", "dev/app/**"],
     rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
   },
+  {
+    files: ["test/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: "Await it, or a property that fails leaves its test green.",
+        },
+      ],
+    },
+  },
   banImports(["{contract,scanner}/**"], ["node:*", "react*", "expo*"], "This runs on the phone and on the server."),
   {
     files: ["mobile/**/*.{ts,tsx}"],

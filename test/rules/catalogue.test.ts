@@ -13,9 +13,9 @@ describe("sizes", () => {
     "38 38.5 39",
     "56 62 92 98/104 110/116",
     "W30/L32 W30/L34 W31/L30",
-  ])("sort as %s", (run) => {
+  ])("sort as %s", async (run) => {
     const sizes = run.split(" ")
-    fc.assert(
+    await fc.assert(
       fc.property(fc.shuffledSubarray(sizes, { minLength: sizes.length }), (shuffled) => {
         expect(shuffled.toSorted(compareSizes)).toEqual(sizes)
       }),
@@ -62,8 +62,8 @@ it("a fit has one key in all its spellings", () => {
 describe("prices", () => {
   it("70 after 80 is 12 % off", () => expect(percentOff(7000, 8000)).toBe(12))
 
-  it("a percentage never promises more than the reduction, and misses it by less than one", () => {
-    fc.assert(
+  it("a percentage never promises more than the reduction, and misses it by less than one", async () => {
+    await fc.assert(
       fc.property(fc.nat(1e6), fc.integer({ min: 1, max: 1e6 }), (price, reduction) => {
         const reference = price + reduction
         const percent = percentOff(price, reference)

@@ -14,12 +14,12 @@ it.each(["10036000291459", "96385074", "4,00638E+12", ""])("finds no EAN-13 in %
   expect(readEan(text)).toEqual({ fault: "shape" })
 })
 
-it("reads a code as the label prints it", () => {
-  fc.assert(fc.property(anyEan, (ean) => readEan(formatEan(ean)).ean === ean))
+it("reads a code as the label prints it", async () => {
+  await fc.assert(fc.property(anyEan, (ean) => readEan(formatEan(ean)).ean === ean))
 })
 
-it("catches any one wrong digit", () => {
-  fc.assert(
+it("catches any one wrong digit", async () => {
+  await fc.assert(
     fc.property(anyEan, fc.nat(12), fc.integer({ min: 1, max: 9 }), (ean, place, error) => {
       const mistyped = [...ean].with(place, String((Number(ean[place]) + error) % 10)).join("")
       expect(readEan(mistyped)).toEqual({ fault: "check_digit" })

@@ -33,8 +33,8 @@ it.each([
   ["99999999999", "too_large"],
 ])("refuses %j as %s", (text, fault) => expect(parseMoney(text)).toEqual({ fault }))
 
-it("reads back every amount that it shows, on a screen or in a form", () => {
-  fc.assert(
+it("reads back every amount that it shows, on a screen or in a form", async () => {
+  await fc.assert(
     fc.property(fc.nat(MAX_CENTS), fc.constantFrom(...languages), (cents, language) => {
       expect(parseMoney(formatMoney(cents, language))).toEqual({ cents })
       expect(parseMoney(formatAmount(cents, language))).toEqual({ cents })
@@ -43,8 +43,8 @@ it("reads back every amount that it shows, on a screen or in a form", () => {
   )
 })
 
-it("gives whole cents or a fault for any text", () => {
-  fc.assert(
+it("gives whole cents or a fault for any text", async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(..."0123456789.,'- €E") }), (text) => {
       const { cents, fault } = parseMoney(text)
       expect(Number.isSafeInteger(cents) && cents >= 0).toBe(fault === undefined)
