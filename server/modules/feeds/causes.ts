@@ -29,6 +29,12 @@ export const cutOff: Cause = {
   en: "The file ends in the middle of this row. It was probably cut off.",
 }
 
+export const sumOfRows: Cause = {
+  code: "sum_of_rows",
+  de: "Die Zeile ist eine Summenzeile.",
+  en: "The row is a total of other rows.",
+}
+
 export const swallowedRows: Cause = {
   code: "swallowed_rows",
   de: 'Die Zelle reicht bis in die nächste Zeile, weil ein Anführungszeichen (") nicht geschlossen wird.',

@@ -74,10 +74,11 @@ export const money = remembering((cell) => {
 
 const PIECES =
   /^([+\-−–])?\s*(?:([1-9]\d{0,2}(?:([.,'’\s])\d{3})(?:\3\d{3})*)|(\d+))(?:[.,]0+)?(?:\s*(?:st(?:ü?c?k)?|pcs?)\.?)?$/i
+const TRAILING_MINUS = /^(.*\d)-$/
 
 /** A number of pieces. They are whole, so `1.200` is 1200. A negative number counts as none. */
 export const quantity = remembering((cell) => {
-  const [isNumber, sign = "+", grouped, , plain] = PIECES.exec(unguarded(cell)) ?? []
+  const [isNumber, sign = "+", grouped, , plain] = PIECES.exec(unguarded(cell).replace(TRAILING_MINUS, "-$1")) ?? []
   if (!isNumber) throw new RowFault(causes.notAQuantity(cell))
   const pieces = sign === "+" ? Number(plain ?? grouped?.replace(/\D/g, "")) : 0
   if (pieces > MAX_QUANTITY) throw new RowFault(causes.quantityTooLarge(cell))

@@ -75,3 +75,13 @@ export async function* inBatches<Result extends object>(tx: Transaction, query: 
   for (let batch = await next(); batch.length > 0; batch = await next()) yield batch
   await tx.run("CLOSE batches")
 }
+
+/**
+ * Temporary tables have no indexes, so where the planner wrongly expects one row, a nested loop over a large one takes
+ * minutes. Tells whether such loops were allowed before.
+ */
+export async function allowNestedLoops(tx: Queryable, allowed: boolean) {
+  const { before } = await tx.one<{ before: boolean }>("SELECT current_setting('enable_nestloop')::boolean AS before")
+  await tx.run(`SET LOCAL enable_nestloop = ${allowed}`)
+  return before
+}

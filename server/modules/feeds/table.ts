@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs"
 import { stat } from "node:fs/promises"
 import { text } from "node:stream/consumers"
-import { cutOff, tooManyCells, type Cause } from "./causes"
+import { cutOff, sumOfRows, tooManyCells, type Cause } from "./causes"
 import { headerReader, placeColumns, type ColumnMap, type Layout, type Placement } from "./columns"
 import { emptyFile, fileTooLarge, missingColumns, unreadableFile } from "./fileFaults"
 import { MAX_FILE_BYTES, MAX_ROWS } from "./limits"
@@ -16,7 +16,7 @@ export interface Table<Field extends string> {
   placement: Placement<Field>
   /** The lines below the header that hold something, in batches. */
   lines(): AsyncIterable<Line[]>
-  /** Why a line's cells can't be trusted to stand below their headers. */
+  /** Why a line's cells can't be taken for what their headers say. */
   misfit(line: Line): Cause | undefined
 }
 
@@ -47,6 +47,14 @@ function findHeader(sheets: Sheet[], meaningOf: (header: string) => { field: str
   return best
 }
 
+function isSum(cells: string[]) {
+  const label = cells.find(Boolean) ?? ""
+  return (
+    /^(?:(?:gesamt|zwischen)?summe|gesamt(?:ergebnis)?|(?:sub|grand )?total):?$/i.test(label) &&
+    cells.every((cell) => cell === label || !/\p{L}/u.test(cell.replace("EUR", "")))
+  )
+}
+
 function misfitsIn(sheet: Sheet, header: Line) {
   const widths = sheet.head.filter(({ row, cells }) => row > header.row && !isBlank(cells)).map((l) => l.cells.length)
   // Some programs end each row, but not the header, with a separator. Others leave out empty cells at the end.
@@ -54,6 +62,7 @@ function misfitsIn(sheet: Sheet, header: Line) {
   const width = header.cells.length
 
   return ({ cells, unfinished }: Line) => {
+    if (isSum(cells)) return sumOfRows
     if (unfinished && cells.length < Math.min(width, narrowest)) return cutOff
     const canSlip = sheet.name === null && cells.length > width
     return canSlip && (cells.length > narrowest || !isBlank(cells.slice(width))) ? tooManyCells : undefined

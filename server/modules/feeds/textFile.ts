@@ -40,7 +40,6 @@ async function survey(path: string) {
   let text = ""
   for await (const bytes of createReadStream(path) as AsyncIterable<Buffer>) {
     text = decode(bytes)
-    if (text.includes("\0")) throw notUtf8()
     const parts = text.split('"')
     rows += occurrences(parts.filter((_, index) => (quotes + index) % 2 === 0).join(""), "\n")
     quotes += parts.length - 1
@@ -103,6 +102,8 @@ export async function textSheets(path: string): Promise<Sheet[]> {
   const { hasQuotes, endsInLineBreak } = await survey(path)
   const readRecords = hasQuotes ? quotedRecords : plainRecords
   const headBytes = await buffer(createReadStream(path, { end: HEAD_BYTES }))
+  // Plain letters in UTF-16 are valid UTF-8, with a zero beside each.
+  if (headBytes.subarray(0, 2).includes(0)) throw notUtf8()
 
   return SEPARATORS.map((separator) => {
     const starts = [0]

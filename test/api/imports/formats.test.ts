@@ -104,6 +104,15 @@ describe("Shopify columns", () => {
     ])
   })
 
+  test("give all sizes the colour of the product's metafield, unless it lists several", async () => {
+    await shop.catalogue(`
+      Handle,Title,Option1 Name,Option1 Value,Variant Price,Price / EURO,Color (product.metafields.shopify.color-pattern)
+      a,Hemd,Size,L,30,,black
+      a,,,M,30,,
+      b,Shirt,Size,S,20,,black; white`)
+    expect(await shop.variants("c.colour")).toEqual(["black", "black", ""])
+  })
+
   test("keep variants apart that differ in a further option, or share a SKU", async () => {
     const report = await shop.catalogue(`
       ${HEADER}

@@ -44,6 +44,7 @@ test.each([
   ["0.000", 0],
   ["4 Stk.", 4],
   ["-2", 0],
+  ["2-", 0],
   ["2,5", "not_a_quantity"],
   ["viele", "not_a_quantity"],
   ["4006381333931", "quantity_too_large"],

@@ -71,9 +71,9 @@ describe("a text file", () => {
     ])
   })
 
-  test("marks a row whose cells have slipped, and one in which the file ends", async () => {
-    const { rows } = await read("title,price,size\nKleid,39,90,\nRock,20,M\nHose,12")
-    expect(rows.map(([, title]) => title)).toEqual(["too_many_cells", "Rock", "cut_off"])
+  test("marks a row whose cells have slipped, a total, and one in which the file ends", async () => {
+    const { rows } = await read("title,price,size\nKleid,39,90,\nRock,20,M\nSumme,59.90,\nHose,12")
+    expect(rows.map(([, title]) => title)).toEqual(["too_many_cells", "Rock", "sum_of_rows", "cut_off"])
   })
 
   test("takes rows that all end in a separator, or all leave out their last cell", async () => {

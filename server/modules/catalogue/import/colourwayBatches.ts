@@ -1,4 +1,4 @@
-import { inBatches } from "#modules/feeds/staging"
+import { allowNestedLoops, inBatches } from "#modules/feeds/staging"
 import type { Transaction } from "#platform/database/database"
 import { refreshListings } from "../listings"
 
@@ -11,10 +11,12 @@ export const lockColourways = (tx: Transaction, ids: string) =>
 /** Refreshes the listings of the colourways whose ids a query gives, however many they are. */
 export async function refreshInSlices(tx: Transaction, ids: string) {
   const inOrder = `SELECT DISTINCT id FROM (${ids}) AS given (id) ORDER BY id`
+  const allowed = await allowNestedLoops(tx, true)
   for await (const slice of inBatches<{ id: number }>(tx, inOrder, SLICE)) {
     await refreshListings(
       tx,
       slice.map(({ id }) => id),
     )
   }
+  await allowNestedLoops(tx, allowed)
 }

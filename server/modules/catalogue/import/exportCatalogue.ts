@@ -29,6 +29,9 @@ const ROWS = `
   JOIN brands b ON b.id = p.brand_id
   ORDER BY c.newest DESC, c.id, v.number`
 
+const TEXTS = ["title", "title_en", "description", "description_en", "brand"] as const
+type Texts = Record<(typeof TEXTS)[number], string | null>
+
 /** A text that an import would take for HTML is written as HTML. */
 const unmistakable = (text: string | null) =>
   text === null || plainText(text) === text ? text : `<p>${escapeText(text).replaceAll("\n", "<br>")}</p>`
@@ -37,10 +40,11 @@ const unmistakable = (text: string | null) =>
 export async function exportCatalogue(db: Database, output: Writable) {
   let count = 0
   async function* rows(tx: Transaction) {
-    for await (const batch of inBatches<Record<"description" | "description_en", string | null>>(tx, ROWS, BATCH)) {
+    for await (const batch of inBatches<Texts>(tx, ROWS, BATCH)) {
       count += batch.length
       for (const row of batch) {
-        yield { ...row, description: unmistakable(row.description), description_en: unmistakable(row.description_en) }
+        for (const text of TEXTS) row[text] = unmistakable(row[text])
+        yield row
       }
     }
   }

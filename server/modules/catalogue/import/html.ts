@@ -7,13 +7,11 @@ const TABLE_CELL = /^t[dh]$/
 const UNSEEN = /^(?:script|style|title|iframe|noscript)$/
 
 /** Some shops encode a text again with each export: `&amp;amp;`. */
-export const withoutEntities = (text: string) => decodeHTMLStrict(text.replace(/&(?:amp;)+/g, "&"))
-
-export const hasTags = (text: string) => TAG.test(text)
+const withoutEntities = (text: string) => decodeHTMLStrict(text.replace(/&(?:amp;)+/g, "&"))
 
 /** What a browser would show, with a line for each block. Text without tags keeps its own lines. */
 export function plainText(source: string) {
-  if (!hasTags(source)) return withoutEntities(source)
+  if (!TAG.test(source)) return withoutEntities(source)
 
   let text = ""
   let unseen = 0

@@ -1,6 +1,7 @@
 import type { Department } from "@zwirn/contract/catalogue/department"
 import { runImport, type ImportOptions, type Plan } from "#modules/feeds/runImport"
-import { keep } from "#modules/feeds/staging"
+import { allowNestedLoops, countRows, keep } from "#modules/feeds/staging"
+import { requireColumns } from "#modules/feeds/table"
 import type { Database } from "#platform/database/database"
 import { saveCategories } from "../categories"
 import { lockColourways, refreshInSlices } from "./colourwayBatches"
@@ -18,6 +19,8 @@ export interface CatalogueImportOptions extends ImportOptions {
   department?: Department
 }
 
+const LARGE_FILE = 3000
+
 // The colourways that shoppers can see already, and that the import changes in any way.
 const TOUCHED = `
   SELECT id FROM changed_colourways
@@ -29,9 +32,16 @@ const TOUCHED = `
           SELECT product_id, colour_key FROM changed_variants
           UNION ALL SELECT product_id, colour_key FROM planned_variants WHERE variant_id IS NULL)`
 
+const NEW = "SELECT id FROM planned_colourways WHERE is_new"
+const WHOLLY_NEW = `${NEW} AND origin IS NULL AND product_id IN (SELECT id FROM planned_products WHERE is_new)`
+
 async function planCatalogue(feed: CatalogueFeed, department: Department | undefined): Promise<Plan> {
-  const { tx } = feed
+  const { tx, table, full } = feed
+  // A price list of which only the EAN was understood would be accepted whole and change nothing.
+  if (Object.keys(table.placement).length === 1 && !full) requireColumns(table, [["price"]])
+
   const categories = await stageCatalogue(feed)
+  if (full || (await countRows(tx, "staged")) >= LARGE_FILE) await allowNestedLoops(tx, false)
   await sift(feed)
   await match(feed)
 
@@ -61,17 +71,14 @@ async function planCatalogue(feed: CatalogueFeed, department: Department | undef
       await products.addNew()
       await colourways.addNew()
       await variants.fillNewColourways()
-      await products.changeKnown()
-      await refreshInSlices(tx, "SELECT id FROM planned_colourways WHERE is_new AND origin IS NULL")
+      await refreshInSlices(tx, WHOLLY_NEW)
 
       await lockColourways(tx, "TABLE touched_colourways")
+      await products.changeKnown()
       await colourways.changeKnown()
       await variants.changeLockedColourways()
       await removals.apply()
-      await refreshInSlices(
-        tx,
-        "TABLE touched_colourways UNION SELECT id FROM planned_colourways WHERE is_new AND origin IS NOT NULL",
-      )
+      await refreshInSlices(tx, `TABLE touched_colourways UNION (${NEW} EXCEPT ${WHOLLY_NEW})`)
     },
   }
 }

@@ -22,7 +22,8 @@ const DESERTED = `
         GROUP BY product_id) AS gone
   JOIN products p ON p.id = gone.product_id
   WHERE NOT p.withdrawn AND NOT EXISTS (SELECT FROM planned_products r WHERE r.id = p.id)
-    AND gone.count = (SELECT count(*) FROM colourways c JOIN variants v ON v.colourway_id = c.id WHERE c.product_id = p.id)`
+    AND gone.count = (SELECT sum((SELECT count(*) FROM variants WHERE colourway_id = c.id))
+                      FROM colourways c WHERE c.product_id = p.id)`
 
 /** What a full feed leaves out goes off sale. Nothing is deleted, since orders refer to it. */
 export async function planRemovals({ tx, full }: CatalogueFeed) {

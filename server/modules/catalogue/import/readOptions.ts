@@ -63,43 +63,53 @@ const unnamedOptions = remembering((cell): Option[] =>
     .map(({ name, value }) => ({ kind: kindOfName(name) ?? (looksLikeSize(value) ? "size" : "other"), value })),
 )
 
-const joined = (options: Option[], kinds: Option["kind"][], separator: string) =>
-  kinds.flatMap((wanted) => options.filter(({ kind }) => kind === wanted).map(({ value }) => value)).join(separator) ||
-  undefined
+const numberedOptions = (row: CatalogueRow, names: string[]) =>
+  PLACES.flatMap((place): Option[] => {
+    const field = `option${place}_value` as const
+    const kind = kindOfName(names[place - 1] ?? "")
+    if (!kind) return row.cell(field) === row.cell("title") ? [] : (row.read(field, unnamedOptions) ?? [])
+    const value = row.read(field, optionValue)
+    return value ? [{ kind, value }] : []
+  })
+
+function combine(options: Option[]): Options {
+  const valuesOf = (wanted: Option["kind"]) => options.filter(({ kind }) => kind === wanted).map(({ value }) => value)
+  return {
+    colour: [...valuesOf("colour"), ...valuesOf("other")].join(" / ") || undefined,
+    size: valuesOf("size").join("/") || undefined,
+  }
+}
 
 /**
  * Reads colour and size from their own columns, from Shopify's options or from a `Variant` cell. A further option, such
  * as the material, becomes part of the colour's name.
  */
 export function optionsReader() {
-  // Shopify names a product's options in its first row only.
-  const namesByGroup = new LRUCache<string, string[]>({ max: 50_000 })
+  // Only a product's first row has the names of Shopify's options, and the colour of a product without such an option.
+  const heads = new LRUCache<string, { names: string[]; own: Options }>({ max: 50_000 })
 
-  function numberedOptions(row: CatalogueRow) {
-    const group = row.cell("item_group_id")
-    const given = PLACES.map((place) => row.cell(`option${place}_name`))
-    if (given.some(Boolean)) namesByGroup.set(group, given)
-    const names = namesByGroup.get(group) ?? []
-
-    return PLACES.flatMap((place): Option[] => {
-      const field = `option${place}_value` as const
-      const kind = kindOfName(names[place - 1] ?? "")
-      if (!kind) return row.cell(field) === row.cell("title") ? [] : (row.read(field, unnamedOptions) ?? [])
-      const value = row.read(field, optionValue)
-      return value ? [{ kind, value }] : []
-    })
+  function headOf(row: CatalogueRow, own: Options) {
+    const names = PLACES.map((place) => row.cell(`option${place}_name`))
+    if (names.some(Boolean)) heads.set(row.cell("item_group_id"), { names, own })
+    return heads.get(row.cell("item_group_id"))
   }
 
   return (row: CatalogueRow): Options => {
-    const numbered = row.hasColumn("option1_value") ? numberedOptions(row) : []
-    const unnamed = row.read("variant", unnamedOptions) ?? []
-    const [colour, size] = [row.read("colour", optionValue), row.read("size", optionValue)]
-    if (numbered.length + unnamed.length === 0) return { colour, size }
-
-    if (colour && !numbered.some(({ kind }) => kind === "colour")) numbered.push({ kind: "colour", value: colour })
-    return {
-      colour: joined(numbered, ["colour", "other"], " / ") ?? joined(unnamed, ["colour", "other"], " / "),
-      size: joined(numbered, ["size"], "/") ?? size ?? joined(unnamed, ["size"], "/"),
+    const own = { colour: row.read("colour", optionValue), size: row.read("size", optionValue) }
+    if (!row.hasColumn("option1_value")) {
+      const options = row.read("variant", unnamedOptions)
+      if (!options) return own
+      const { colour, size } = combine(options)
+      return { colour: own.colour ?? colour, size: own.size ?? size }
     }
+
+    const head = headOf(row, own)
+    const options = numberedOptions(row, head?.names ?? [])
+    for (const kind of ["colour", "size"] as const) {
+      // Beside options, such a column may list all that the product comes in: `black; white`.
+      const value = own[kind] ?? head?.own[kind]
+      if (value && !value.includes(";") && !options.some((one) => one.kind === kind)) options.push({ kind, value })
+    }
+    return combine(options)
   }
 }

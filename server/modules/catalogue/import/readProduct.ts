@@ -6,7 +6,7 @@ import { brandKey } from "../brandKey"
 import { categoriesOfName, resolveCategoryPath } from "../categories"
 import { knownCategories } from "../categoryTree"
 import { departmentsIn, isDepartmentWord } from "../departmentWords"
-import { plainText, withoutEntities } from "./html"
+import { plainText } from "./html"
 import type { CatalogueField, CatalogueRow } from "./layout"
 import type { Options } from "./readOptions"
 
@@ -16,7 +16,7 @@ export const PRODUCT_FIELDS: CatalogueField[] = [
   ...(["material", "fit", "size_type", "active"] as const),
 ]
 
-const label = (maxLength: number) => (cell: string) => line(maxLength)(withoutEntities(cell))
+const label = (maxLength: number) => (cell: string) => line(maxLength)(plainText(cell))
 export const title = label(300)
 export const brand = label(100)
 const description = (cell: string) => paragraphs(50_000)(plainText(cell))

@@ -87,12 +87,15 @@ const TOTALS = `
                count(*) FILTER (WHERE quantity <> before) AS changed
         FROM counts WHERE quantity IS NOT NULL GROUP BY store_number) AS by_store`
 
+const UNCOUNTED =
+  "SELECT * FROM staged s WHERE quantity IS NOT NULL AND NOT EXISTS (SELECT FROM counts WHERE row = s.row)"
+
 const LEFT_OVER = `
   SELECT found.*, counts.row AS first
-  FROM ${withVariants("(SELECT * FROM staged s WHERE quantity IS NOT NULL AND NOT EXISTS (SELECT FROM counts WHERE row = s.row))")}
-  LEFT JOIN counts USING (variant_number, store_number)`
+  FROM ${withVariants("uncounted")} LEFT JOIN counts USING (variant_number, store_number)`
 
 async function refuseLeftOver({ tx, table, remarks }: Feed<StockField>) {
+  await keep(tx, "uncounted", UNCOUNTED)
   await keep(tx, "left_over", LEFT_OVER)
   const field = table.placement.gtin ? "CASE WHEN ean IS NULL THEN 'sku' ELSE 'gtin' END" : "'sku'"
   await remarks.refuseAll(`SELECT row, ${field}, first FROM left_over WHERE first IS NOT NULL`, repeatsRow)
