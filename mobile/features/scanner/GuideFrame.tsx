@@ -1,17 +1,10 @@
 import { View } from "react-native"
 import Svg, { Path } from "react-native-svg"
-import type { Aim, Size } from "@/lib/photoCuts"
+import type { Aim } from "@/lib/photoCuts"
 import { colours, radii } from "@/theme/tokens"
 
 // Dark enough for white text to keep its contrast over a white wall.
 const SHADE_OPACITY = 0.62
-const MAX_FRAME_WIDTH = 420
-const FRAME_SHARE = 0.77
-
-export function aimIn(preview: Size): Aim {
-  const width = Math.min(FRAME_SHARE * Math.min(preview.width, preview.height), MAX_FRAME_WIDTH)
-  return { preview, frame: { width, height: width / 2 } }
-}
 
 function outlineOf({ preview, frame }: Aim, radius: number) {
   const corner = (x: number, y: number) => `a${radius} ${radius} 0 0 1 ${x * radius} ${y * radius}`

@@ -14,37 +14,47 @@ import { Text } from "@/ui/primitives/Text"
 import { ArticleRow } from "@/ui/product/ArticleRow"
 import { useScannerTexts } from "./texts"
 
-export function ScanCard({ scan }: { scan: Scan }) {
+interface Label {
+  ean: string
+  time: string
+}
+
+export function ScanCard({ scan: { ean, scannedAt, finding } }: { scan: Scan }) {
   const t = useScannerTexts()
-  const { finding } = scan
-  if (finding.status === "found")
-    return <FoundCard scan={scan} productId={finding.productId} variantId={finding.variantId} />
+  const time = useFormats().dayAndTime(scannedAt)
+  if (finding.status === "found") {
+    return <FoundCard ean={ean} time={time} productId={finding.productId} variantId={finding.variantId} />
+  }
 
   return (
-    <Removable ean={scan.ean} name={formatEan(scan.ean)}>
-      <NumberRow scan={scan} icon={finding.status === "waiting" ? "wifi-off" : "search"} note={t(finding.status)} />
+    <Removable ean={ean} name={formatEan(ean)}>
+      <NumberRow
+        ean={ean}
+        time={time}
+        icon={finding.status === "waiting" ? "wifi-off" : "search"}
+        note={t(finding.status)}
+      />
     </Removable>
   )
 }
 
-function FoundCard({ scan, ...ids }: { scan: Scan; productId: string; variantId: string }) {
-  const t = useScannerTexts()
+function FoundCard({ ean, time, ...ids }: Label & { productId: string; variantId: string }) {
   const common = useCommonTexts()
   const formats = useFormats()
   const go = useGo()
   const article = useArticle(ids)?.article
-  const name = article ? `${article.name}, ${formats.variant(article)}` : formatEan(scan.ean)
-  const note = article?.onlineStock === 0 ? common("notOnline") : undefined
+  const name = article ? `${article.brand}, ${article.name}, ${formats.variant(article)}` : formatEan(ean)
+  const footnote = article?.onlineStock === 0 ? `${time} · ${common("notOnline")}` : time
 
   return (
-    <Removable ean={scan.ean} name={name}>
-      <Tappable role="link" label={note ? `${name}, ${note}` : name} onPress={() => go.navigate("Product", ids)}>
+    <Removable ean={ean} name={name}>
+      <Tappable role="link" label={`${name}, ${footnote}`} onPress={() => go.navigate("Product", ids)}>
         {article ? (
           <ArticleRow article={article}>
-            <ScanTime scan={scan} note={note} />
+            <Footnote text={footnote} />
           </ArticleRow>
         ) : (
-          <NumberRow scan={scan} icon="tag" note={t("view")} />
+          <NumberRow ean={ean} time={time} icon="tag" />
         )}
       </Tappable>
     </Removable>
@@ -69,7 +79,7 @@ function Removable({ ean, name, children }: { ean: string; name: string; childre
 }
 
 /** Stands for a label of which only the number is known. */
-function NumberRow({ scan, icon, note }: { scan: Scan; icon: IconName; note: string }) {
+function NumberRow({ ean, time, icon, note }: Label & { icon: IconName; note?: string }) {
   return (
     <View className="flex-row items-start gap-3">
       <View className="aspect-[3/4] w-14 items-center justify-center rounded-tile bg-ground">
@@ -77,22 +87,21 @@ function NumberRow({ scan, icon, note }: { scan: Scan; icon: IconName; note: str
       </View>
       <View className="flex-1 self-stretch">
         <Text size="small" weight="semibold">
-          {formatEan(scan.ean)}
+          {formatEan(ean)}
         </Text>
         <Text size="small" tone="secondary" className="mb-1.5 grow">
           {note}
         </Text>
-        <ScanTime scan={scan} />
+        <Footnote text={time} />
       </View>
     </View>
   )
 }
 
-function ScanTime({ scan, note }: { scan: Scan; note?: string }) {
-  const time = useFormats().dayAndTime(scan.scannedAt)
+function Footnote({ text }: { text: string }) {
   return (
     <Text size="caption" tone="muted">
-      {note ? `${time} · ${note}` : time}
+      {text}
     </Text>
   )
 }

@@ -5,11 +5,11 @@ import { useEffect, useRef, useState } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useAction } from "@/lib/forms/useAction"
-import type { Size } from "@/lib/photoCuts"
+import { aimIn, type Size } from "@/lib/photoCuts"
 import { space } from "@/theme/tokens"
 import { ShutterControls, TopControls } from "./Controls"
 import { Guidance } from "./Guidance"
-import { aimIn, GuideFrame } from "./GuideFrame"
+import { GuideFrame } from "./GuideFrame"
 import type { Scanner } from "./useScanner"
 
 interface Props {

@@ -29,7 +29,7 @@ export function StoreCard({ store, stock, isMine, kilometres, now, onPress }: Pr
   const visit = inOneLine(kilometres !== undefined && words.distance(kilometres), words.today(store, now))
   const counted = stock && inOneLine(words.updated(stock, now), words.sizesThere(stock.otherSizes))
   const warning = stock?.outdated && stock.updatedAt !== null && t("outdated")
-  const spoken = [store.name, isMine && t("mine"), stock ? t(stock.status) : addressOf(store), visit, counted, warning]
+  const spoken = [isMine && t("mine"), store.name, stock ? t(stock.status) : addressOf(store), visit, counted, warning]
 
   return (
     <Tappable label={spoken.filter(Boolean).join(", ")} onPress={onPress}>
