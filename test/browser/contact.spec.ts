@@ -32,8 +32,8 @@ test("a customer asks about an order, is told of the answer, and replies", async
   await shop.call(staffSupportRoutes.answer, { ticketId: ticket.id, version: 1, text: answer }, agent)
 
   await button(page, "Mein Konto").click()
-  await button(page, "Hilfe & Kontakt, 1 neue Antwort").click()
-  await link(page, /^Abgabe beim Nachbarn, Neue Antwort/).click()
+  await button(page, /^Hilfe & Kontakt, 1 neue Antwort/).click()
+  await link(page, /^Neue Antwort.*Abgabe beim Nachbarn/).click()
   await field(page, "Ihre Nachricht").fill("Vielen Dank!")
   await expect(text(page, answer)).toBeVisible()
   await button(page, "Nachricht senden").click()

@@ -2,7 +2,6 @@ import { supportRoutes } from "@zwirn/contract/support/routes"
 import { usePages } from "@/lib/api/pages"
 import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
-import { Badge } from "@/ui/primitives/Badge"
 import { LinkRow } from "@/ui/primitives/LinkRow"
 import { useContactTexts } from "./texts"
 
@@ -23,7 +22,7 @@ function Row({ count }: { count: number }) {
       icon="message-circle"
       label={t("title")}
       detail={count > 0 ? t("newAnswers", { count }) : t("linkHint")}
-      aside={count > 0 && <Badge look="accent" label={String(count)} className="min-w-6 items-center" />}
+      badge={count > 0 && { look: "accent", label: t("new") }}
       onPress={() => go.navigate("Contact")}
     />
   )

@@ -1,9 +1,10 @@
 import { supportRoutes } from "@zwirn/contract/support/routes"
 import { useAuthTexts } from "@/features/auth/texts"
-import { usePages } from "@/lib/api/pages"
+import { loadMore, usePages } from "@/lib/api/pages"
 import { useRouteQuery } from "@/lib/api/queries"
 import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
+import { NextPage } from "@/ui/feedback/NextPage"
 import { FailureNotice } from "@/ui/feedback/Notice"
 import { Spinner } from "@/ui/feedback/Skeleton"
 import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
@@ -41,12 +42,13 @@ function CustomerContact() {
       )}
     </>
   )
-  const footer =
-    query.isLoading || query.isFetchingNextPage ? (
-      <Spinner />
-    ) : (
-      !query.data && <FailureNotice error={query.error} onRetry={() => void query.refetch()} />
-    )
+  const footer = (
+    <>
+      {query.isLoading && <Spinner />}
+      {query.isLoadingError && <FailureNotice error={query.error} onRetry={() => void query.refetch()} />}
+      <NextPage pages={query} />
+    </>
+  )
 
   return (
     <CardList
@@ -55,7 +57,7 @@ function CustomerContact() {
       keyOf={(ticket) => ticket.id}
       header={header}
       footer={footer}
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => loadMore(query)}
     >
       {(ticket) => <TicketCard ticket={ticket} />}
     </CardList>

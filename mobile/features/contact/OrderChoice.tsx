@@ -1,10 +1,11 @@
 import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { useState } from "react"
 import { View } from "react-native"
-import { usePages } from "@/lib/api/pages"
+import { loadMore, usePages } from "@/lib/api/pages"
 import { useRouteQuery } from "@/lib/api/queries"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useFormats } from "@/lib/i18n/formats"
+import { NextPage } from "@/ui/feedback/NextPage"
 import { FailureNotice } from "@/ui/feedback/Notice"
 import { Spinner } from "@/ui/feedback/Skeleton"
 import { PickerField } from "@/ui/forms/PickerField"
@@ -70,17 +71,9 @@ function Orders({ orderId, onChoose }: Props) {
         ))}
       </View>
       {query.isLoading && <Spinner />}
-      {(!orders || query.isFetchNextPageError) && (
-        <FailureNotice error={query.error} onRetry={() => void query.refetch()} />
-      )}
-      {query.hasNextPage && (
-        <Button
-          variant="outline"
-          label={t("olderOrders")}
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      {query.isLoadingError && <FailureNotice error={query.error} onRetry={() => void query.refetch()} />}
+      <NextPage pages={query} />
+      {query.hasNextPage && <Button variant="outline" label={t("olderOrders")} onPress={() => loadMore(query)} />}
     </>
   )
 }

@@ -24,7 +24,7 @@ export function TicketCard({ ticket }: { ticket: TicketSummary }) {
   return (
     <Tappable
       role="link"
-      label={`${ticket.subject}, ${t(state)}, ${time}`}
+      label={[t(state), time, ticket.subject, ticket.preview].join(", ")}
       onPress={() => go.navigate("Ticket", { ticketId: ticket.id })}
     >
       <Card className="gap-1">

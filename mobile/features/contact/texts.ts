@@ -3,6 +3,7 @@ import { defineTexts } from "@/lib/i18n/defineTexts"
 export const useContactTexts = defineTexts("contact", {
   title: { de: "Hilfe & Kontakt", en: "Help & contact" },
   linkHint: { de: "Anrufen oder schreiben", en: "Call or write to us" },
+  new: { de: "Neu", en: "New" },
   newAnswers_one: { de: "1 neue Antwort", en: "1 new answer" },
   newAnswers_other: { de: "{{count}} neue Antworten", en: "{{count}} new answers" },
 
