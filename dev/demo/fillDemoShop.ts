@@ -9,6 +9,7 @@ import type { ShopSize } from "./catalogue/products"
 import { writeDemoFiles } from "./demoFiles"
 import { fillCards } from "./fillCards"
 import { fillInspiration } from "./fillInspiration"
+import { fillOrders } from "./fillOrders"
 import { fillPeople } from "./fillPeople"
 import { fillTickets } from "./fillTickets"
 
@@ -34,6 +35,7 @@ export async function fillDemoShop(context: Context, size: ShopSize, report: (st
     await fillInspiration(context, files)
     await fillPeople(context)
     await fillCards(context)
+    await fillOrders(context)
     await fillTickets(context)
   } finally {
     await rm(directory, { recursive: true })

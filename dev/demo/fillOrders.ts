@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
+import { findUserByEmail } from "@zwirn/server/modules/accounts/users"
 import { createBankFile } from "@zwirn/server/modules/banking/bankFiles"
 import { bookCollectedDebit, bookReturnedDebit } from "@zwirn/server/modules/banking/statements/booking"
-import { findUserByEmail } from "@zwirn/server/modules/accounts/users"
 import { saveCode } from "@zwirn/server/modules/discounts/editing"
 import { later } from "@zwirn/server/platform/berlinTime"
 import type { Context } from "@zwirn/server/platform/context"

@@ -4,6 +4,7 @@ export const DEMO_PASSWORD = "zwirn-demo"
 export const demoLogins = {
   customer: { email: "kundin@zwirn.example", firstName: "Mara", lastName: "Vogel", role: "customer" },
   cardHolder: { email: "karte@zwirn.example", firstName: "Jonas", lastName: "Albrecht", role: "customer" },
+  regular: { email: "stammkundin@zwirn.example", firstName: "Şebnem", lastName: "Groß", role: "customer" },
   agent: { email: "agentin@zwirn.example", firstName: "Lena", lastName: "Brandt", role: "agent" },
   merchandiser: { email: "sortiment@zwirn.example", firstName: "Emre", lastName: "Kaya", role: "merchandiser" },
 } as const
