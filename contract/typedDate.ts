@@ -42,9 +42,10 @@ const EITHER_WAY = /^(\d\d?)[-/](\d\d?)(?:[-/](\d\d|\d{4}))?$/
 function dayOf({ day = "", month = "", year = "" }: Partial<Record<string, string>>, latest: string) {
   const latestYear = Number(latest.slice(0, 4))
   const fullYear = year.length === 2 ? latestYear - ((latestYear - Number(year)) % 100) : Number(year)
-  const date = new Date(Date.UTC(fullYear, monthNumber(month) - 1, Number(day)))
-  const exists = fullYear >= EARLIEST_YEAR && date.getUTCMonth() === monthNumber(month) - 1
-  return exists ? date.toISOString().slice(0, 10) : undefined
+  const monthIndex = monthNumber(month) - 1
+  const exists = new Date(Date.UTC(fullYear, monthIndex, Number(day))).getUTCMonth() === monthIndex
+  if (!exists || fullYear < EARLIEST_YEAR) return undefined
+  return `${fullYear}-${String(monthIndex + 1).padStart(2, "0")}-${day.padStart(2, "0")}`
 }
 
 /** The day that a text means if it has the day first, and if it has the month first. They differ for `3/1/2027`. */

@@ -4,7 +4,7 @@ import { currentUser } from "@/store/session"
 
 export const birthDateEntry = z.object({ birthDate: typedDate(parseDate) })
 
-export const birthDateField = { name: "birthDate", parse: parseDate, autoComplete: "birthdate-full" } as const
+export const birthDateField = { name: "birthDate", parse: parseDate } as const
 
 export function birthDateOfProfile() {
   const day = currentUser()?.birthDate

@@ -23,8 +23,8 @@ export const useCardTexts = defineTexts("card", {
   wouldSave: { de: "Mit Kundenkarte {{amount}} sparen", en: "Save {{amount}} with a customer card" },
   wouldSaveUpTo: { de: "Mit Kundenkarte bis zu {{amount}} sparen", en: "Save up to {{amount}} with a customer card" },
   onBoth: {
-    de: "{{prices}} bei den Artikeln, {{shipping}} beim Versand",
-    en: "{{prices}} on items, {{shipping}} on shipping",
+    de: "Artikel {{prices}} · Versand {{shipping}}",
+    en: "Items {{prices}} · shipping {{shipping}}",
   },
   joinNow: { de: "Kostenlos und sofort gültig", en: "Free, and valid at once" },
 
@@ -32,7 +32,7 @@ export const useCardTexts = defineTexts("card", {
   freeShipping: { de: "Immer kostenloser Versand", en: "Always free shipping" },
   freeShippingHint: { de: "Ohne Mindestbestellwert", en: "No minimum order" },
   offers: { de: "Kartenpreise und Aktionen", en: "Card prices and offers" },
-  offersHint: { de: "Nur mit Kundenkarte", en: "For card holders only" },
+  offersHint: { de: "Regelmäßig neu, nur für Sie", en: "Regularly new, and just for you" },
   receipts: { de: "Karte vergessen? Kein Problem", en: "Forgot your card? No problem" },
   receiptsHint: {
     de: `Kassenbons ${CLAIM_DAYS} Tage lang nachtragen`,

@@ -19,18 +19,22 @@ export async function getClaimRecord(db: Queryable, claimId: string) {
   return record
 }
 
-const FOUND = `
-  SELECT serial FROM receipt_claims WHERE starts_with(receipt_key, nullif($3, ''))
-  UNION SELECT serial FROM receipt_claims JOIN loyalty_cards c ON c.id = card_id WHERE starts_with(c.card_number, $4)
-  UNION SELECT serial FROM receipt_claims JOIN users u ON u.id = user_id WHERE starts_with(u.email, $5)`
+const WAYS_TO_FIND = [
+  "starts_with(r.receipt_key, nullif($3, ''))",
+  "r.card_id IN (SELECT id FROM loyalty_cards WHERE starts_with(card_number, $4))",
+  "r.user_id IN (SELECT id FROM users WHERE starts_with(email, $5))",
+]
 
 export async function searchClaims(db: Queryable, { q, status, cursor }: CheckedInput<typeof receiptRoutes.search>) {
   const [beyond, direction] = status === "submitted" ? [">", "ASC"] : ["<", "DESC"]
+  const nextPage = `
+    ($1::bigint IS NULL OR r.serial ${beyond} $1) AND ($2::text IS NULL OR r.status = $2)
+    ORDER BY r.serial ${direction} LIMIT ${PAGE_ROWS}`
+  // Each way stops after a page, since the first digits of a card match nearly every claim.
+  const found = WAYS_TO_FIND.map((way) => `(SELECT r.serial FROM receipt_claims r WHERE ${way} AND ${nextPage})`)
+
   const records = await db.all<ClaimRecord & { cursor: number }>(
-    `SELECT r.serial AS cursor, ${RECORD}
-     WHERE ($1::bigint IS NULL OR r.serial ${beyond} $1) AND ($2::text IS NULL OR r.status = $2)
-           ${q ? `AND r.serial IN (${FOUND})` : ""}
-     ORDER BY r.serial ${direction} LIMIT ${PAGE_ROWS}`,
+    `SELECT r.serial AS cursor, ${RECORD} WHERE ${q ? `r.serial IN (${found.join(" UNION ")}) AND` : ""} ${nextPage}`,
     [cursor, status, ...(q ? [receiptKey(q), ...searchPrefixes(q)] : [])],
   )
   return toPage(records)

@@ -8,8 +8,8 @@ export const notACardNumber = (cell: string): Cause => ({
 
 export const notABirthDate = (cell: string): Cause => ({
   code: "not_a_birth_date",
-  de: `${quoted(cell)} ist kein vergangenes Datum wie 12.04.1988 oder 1988-04-12.`,
-  en: `${quoted(cell)} is not a past date such as 12.04.1988 or 1988-04-12.`,
+  de: `${quoted(cell)} ist kein vergangenes Datum wie 12.04.1988 oder 1988-04-12. In einer Tabellenkalkulation braucht die Spalte ein Datumsformat.`,
+  en: `${quoted(cell)} is not a past date such as 12.04.1988 or 1988-04-12. In a spreadsheet, the column needs a date format.`,
 })
 
 export const ambiguousDate = (cell: string): Cause => ({
