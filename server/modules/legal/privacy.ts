@@ -56,8 +56,8 @@ const whatIsProcessed = [
   section(
     { de: "Wie lange wir speichern", en: "How long we keep data" },
     {
-      de: `Ihre Daten bleiben, solange Ihr Konto besteht. Wählen Sie „Mein Konto löschen“, löschen wir sie nach ${DAYS_UNTIL_ERASURE} Tagen; bis dahin können Sie den Auftrag zurücknehmen. Bestellungen bleiben ohne Namen und Anschrift erhalten. Rechnungen, Bankdateien und offene Beträge bewahren wir getrennt für die gesetzliche Frist von bis zu zehn Jahren auf (Art. 6 Abs. 1 lit. c DSGVO, § 147 AO, § 257 HGB).`,
-      en: `Your data stays for as long as your account does. If you choose “Delete my account”, we erase it after ${DAYS_UNTIL_ERASURE} days; until then you can withdraw the request. Orders remain without name and address. We keep invoices, bank files and open amounts apart for the legal term of up to ten years (GDPR article 6(1)(c), AO §147, HGB §257).`,
+      de: `Warenkorb und Favoriten ohne Konto löschen wir spätestens ein Jahr nach der letzten Nutzung. Alles andere bleibt, solange Ihr Konto besteht. Wählen Sie „Mein Konto löschen“, löschen wir Ihre Daten nach ${DAYS_UNTIL_ERASURE} Tagen; bis dahin können Sie den Auftrag zurücknehmen. Bestellungen bleiben ohne Namen und Anschrift erhalten. Rechnungen, Bankdateien und offene Beträge bewahren wir getrennt für die gesetzliche Frist von bis zu zehn Jahren auf (Art. 6 Abs. 1 lit. c DSGVO, § 147 AO, § 257 HGB).`,
+      en: `We erase a cart and favourites without an account at the latest a year after their last use. All else stays for as long as your account does. If you choose “Delete my account”, we erase your data after ${DAYS_UNTIL_ERASURE} days; until then you can withdraw the request. Orders remain without name and address. We keep invoices, bank files and open amounts apart for the legal term of up to ten years (GDPR article 6(1)(c), AO §147, HGB §257).`,
     },
   ),
   section(

@@ -17,7 +17,7 @@ export const withdrawal = (settings: Settings): Draft => ({
       { de: "So widerrufen Sie", en: "How to withdraw" },
       {
         de: "Öffnen Sie in der App unter „Mein Konto“ Ihre Bestellung, wählen Sie „Vertrag widerrufen“ und dann „Widerruf bestätigen“. Wir bestätigen Ihnen den Eingang unverzüglich per E-Mail, mit Datum und Uhrzeit.",
-        en: "Open your order in the app under “My account”, choose to withdraw from the contract, and confirm. We confirm receipt by e-mail without delay, with date and time.",
+        en: "Open your order in the app under “My account”, choose “Withdraw from contract here” and then “Confirm withdrawal”. We confirm receipt by e-mail without delay, with date and time.",
       },
       {
         de: "Ebenso genügt jede andere eindeutige Erklärung, etwa per Brief oder E-Mail. Das Formular unten dürfen Sie verwenden, müssen es aber nicht. Die Frist ist gewahrt, wenn Sie die Erklärung vor ihrem Ablauf absenden an:",

@@ -4,14 +4,14 @@ import type { Queryable } from "#platform/database/database"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { FOR_STAFF, SUMMARY } from "./columns"
 import { cursorAlong, readCursor } from "./cursor"
-import { startingWith, wordsOf } from "./words"
+import { havingAll, wordsOf } from "./words"
 
 /** What was typed, read as an e-mail address, a ticket's serial number and words. Any of them may be null. */
 function readSearch(typed: string) {
   if (typed.includes("@")) return [typed.toLowerCase(), null, null]
   const words = wordsOf(typed)
   const serial = /^s?(\d{1,15})$/.exec(words.join(""))?.[1]
-  return [null, serial ?? null, startingWith(words) || null]
+  return [null, serial ?? null, havingAll(words) || null]
 }
 
 // Planned for its values each time, so the conditions on what is null fall away before an index is chosen.

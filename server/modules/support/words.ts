@@ -7,5 +7,8 @@ export const wordsOf = (text: string) => [
   ...new Set(foldedWords(text).map((word) => [...word.replace(/([aou])e/g, "$1")].slice(0, MAX_WORD_LENGTH).join(""))),
 ]
 
-/** A tsquery for tickets that have, for each typed word, one that starts with it. Words hold no quote. */
-export const startingWith = (words: string[]) => words.map((word) => `'${word}':*`).join(" & ")
+// The start of a number, or a single letter, would stand for most of the index.
+const term = (word: string) => (/^\p{L}{3}/u.test(word) ? `'${word}':*` : `'${word}'`)
+
+/** A tsquery for tickets that have each word, or one that starts with it. Words hold no quote. */
+export const havingAll = (words: string[]) => words.map(term).join(" & ")
