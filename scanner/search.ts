@@ -1,43 +1,60 @@
-import { GREEN, type Pixels } from "./pixels"
-import { sampleProfile } from "./profile"
-import { findRegions } from "./regions"
-import { findSpans, type Span } from "./spans"
-import { CODE_EDGES, DIGIT_MODULES, HALF_SLOTS, patternOf, SLOTS, spellEan, SYMBOLS } from "./symbology"
+import { planAttempt } from "./attempts"
+import { findWinner, type Vote } from "./ballot"
+import { findRegions } from "./locate/findRegions"
+import { contains, type Region } from "./locate/region"
+import { distanceFromCentre, type Pixels } from "./pixels"
+import { pointOnProfile, sampleProfile } from "./profile/band"
+import { readProfile } from "./read/readProfile"
+
+/** A region, and what its attempts have shown so far. */
+type Lead = { region: Region; attempts: number; hope: number; votes: Vote[] }
+
+/** Work is counted and not timed, so that a picture gives the same answer on every phone. */
+const BUDGET = 80
+const BUDGET_FOR_NEARER_CODE = 20
+const MIN_HOPE = 0.3
+const HOPE_AFTER_VOTE = 5
+/** Once a code is read, a region nearer the centre is tried only if it has this share of the winner's promise. */
+const MIN_PROMISE_SHARE = 0.1
 
 /** The work of `readBarcode`, which pauses every few milliseconds so that its caller can keep a screen responsive. */
 export function* readBarcodeInSteps(pixels: Pixels): Generator<void, string | null> {
-  const seen = new Set<string>()
-  for (const { centre, across, length, height } of (yield* findRegions(pixels)).slice(0, 6)) {
-    for (const share of [0, 0.1, -0.1, 0.2, -0.2, 0.3, -0.3]) {
-      const { greys } = sampleProfile(pixels, {
-        centre: { x: centre.x - share * height * across.y, y: centre.y + share * height * across.x },
-        across,
-        coreLength: length,
-        length: 2 * length,
-        thickness: height / 10,
-        step: length / 350,
-        colour: GREEN,
-      })
-      const span = findSpans(greys).find(({ edges }) => edges.length === CODE_EDGES)
-      const ean = span && readEdges(span)
-      if (ean && seen.has(ean)) return ean
-      if (ean) seen.add(ean)
-      yield
+  const regions = yield* findRegions(pixels)
+  let leads = regions.map((region): Lead => ({ region, attempts: 0, hope: MIN_HOPE, votes: [] }))
+  let nearest: { ean: string | null; distance: number } = { ean: null, distance: Infinity }
+  let budget = BUDGET
+
+  while (budget > 0) {
+    const lead = leads.sort((a, b) => urgency(b) - urgency(a)).shift()
+    if (!lead) break
+    const plan = planAttempt(lead.region, lead.attempts++)
+    if (!plan) continue
+
+    yield
+    const profile = sampleProfile(pixels, plan.band)
+    yield
+    const { evidence, hope, work } = yield* readProfile(profile.greys, plan.assumptions)
+    budget -= work
+    lead.hope = Math.max(lead.hope, evidence ? HOPE_AFTER_VOTE : hope)
+    if (evidence) lead.votes.push({ ...evidence, place: pointOnProfile(profile, evidence.position) })
+
+    const winner = findWinner(lead.votes)
+    if (!winner) {
+      leads.push(lead)
+      continue
     }
+    const distance = distanceFromCentre(pixels, winner.place)
+    if (distance < nearest.distance) nearest = { ean: winner.ean, distance }
+    budget = BUDGET_FOR_NEARER_CODE
+    leads = leads.filter(
+      ({ region }) =>
+        region.promise >= MIN_PROMISE_SHARE * lead.region.promise &&
+        distanceFromCentre(pixels, region.centre) < distance &&
+        !contains(region, winner.place),
+    )
   }
-  return null
+  return nearest.ean
 }
 
-function readEdges({ edges }: Span): string | null {
-  const positions = Float32Array.from(edges, (edge) => edge.position)
-  const symbols = Array.from({ length: SLOTS }, (_, slot) => {
-    const first = 4 * slot + (slot < HALF_SLOTS ? 3 : 8)
-    const module = (positions[first + 4]! - positions[first]!) / DIGIT_MODULES
-    let pattern = 0
-    for (let edge = slot < HALF_SLOTS ? 1 : 0; edge < 4; edge++) {
-      pattern ^= (1 << Math.round((positions[first + 4]! - positions[first + edge]!) / module)) - 1
-    }
-    return Array.from({ length: SYMBOLS }, (_, symbol) => patternOf(slot, symbol)).indexOf(pattern)
-  })
-  return symbols.includes(-1) ? null : spellEan(symbols)
-}
+const urgency = ({ region, attempts, hope }: Lead) =>
+  Math.sqrt(region.promise) * (attempts === 0 ? 1 : hope / (1 + attempts))

@@ -1,3 +1,5 @@
+import { eanCheckDigit } from "@zwirn/contract/ean"
+
 /** The layout of an EAN-13, in modules: the width of its narrowest bar. */
 export const CODE_MODULES = 95
 export const DIGIT_MODULES = 7
@@ -72,6 +74,7 @@ export const spellEan = (symbols: readonly number[]) =>
 
 function spellUpright(symbols: readonly number[]): string | null {
   const first = UPRIGHT_PARITIES.indexOf(paritiesOf(symbols))
-  const checksum = symbols.reduce((sum, symbol, slot) => sum + symbol * (slot % 2 === 0 ? 3 : 1), first)
-  return first >= 0 && checksum % 10 === 0 ? first + symbols.map((symbol) => symbol % 10).join("") : null
+  if (first < 0) return null
+  const ean = symbols.reduce((digits, symbol) => digits + String(symbol % 10), String(first))
+  return ean.endsWith(String(eanCheckDigit(ean))) ? ean : null
 }

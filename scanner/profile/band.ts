@@ -1,9 +1,11 @@
-import { channelOf, type Colour, type Pixels, type Point } from "./pixels"
+import { channelOf, type Colour, type Pixels, type Point } from "../pixels"
 
 /** A strip across the bars, to be averaged along them. */
 export type Band = {
   centre: Point
   across: Point
+  /** The tangent of the angle by which the bars are expected to lean. */
+  skew: number
   /** In pixels: the part that is known to hold bars, the whole strip, and its thickness. */
   coreLength: number
   length: number
@@ -19,7 +21,9 @@ export type Profile = { greys: Float32Array; origin: Point; stride: Point }
 /** How far the bars drift along the band, in samples per pixel of thickness: `lean + fan * sample`. */
 type Slant = { lean: number; fan: number }
 
-const LINES_PER_SIDE = 3
+const LINES_PER_SIDE = 5
+/** Samples of paper that are imagined beyond the picture, for a code that was cropped to its bars. */
+const MARGIN = 12
 const FRACTION_BITS = 14
 const ONE = 1 << FRACTION_BITS
 
@@ -30,27 +34,29 @@ const ONE = 1 << FRACTION_BITS
 export function sampleProfile(pixels: Pixels, band: Band): Profile {
   const { centre, across, step } = band
   const [from, to] = clipToPicture(pixels, band)
+  const start = from - MARGIN * step
+  const greys = new Float32Array(Math.max(0, Math.ceil((to - from) / step)) + 1 + 2 * MARGIN)
   const profile = {
-    greys: new Float32Array(Math.max(0, Math.floor((to - from) / step))),
-    origin: { x: centre.x + from * across.x, y: centre.y + from * across.y },
+    greys,
+    origin: { x: centre.x + start * across.x, y: centre.y + start * across.y },
     stride: { x: step * across.x, y: step * across.y },
   }
-  const { greys } = profile
-  const coreStart = Math.max(1, Math.round((-band.coreLength / 2 - from) / step))
-  const coreEnd = Math.min(greys.length - 1, Math.round((band.coreLength / 2 - from) / step))
-  const slant = { lean: 0, fan: 0 }
+  const coreStart = Math.max(MARGIN, Math.round((-band.coreLength / 2 - start) / step))
+  const coreEnd = Math.min(greys.length - MARGIN, Math.round((band.coreLength / 2 - start) / step))
+  const slant = { lean: band.skew / step, fan: 0 }
   const sums = sampleLine(pixels, band, profile, slant, 0)
   for (let line = 1; line <= LINES_PER_SIDE; line++) {
     const offset = (band.thickness * line) / (2 * LINES_PER_SIDE)
     const above = sampleLine(pixels, band, profile, slant, -offset)
     const below = sampleLine(pixels, band, profile, slant, offset)
-    for (let i = 0; i < sums.length; i++) sums[i] = sums[i]! + above[i]! + below[i]!
-    if (line === LINES_PER_SIDE) break
+    for (let i = sums.length - 1; i >= 0; i--) sums[i]! += above[i]! + below[i]!
     const drift = measureDrift(above, below, coreStart, coreEnd)
     slant.lean += drift.lean / (2 * offset)
     slant.fan += drift.fan / (2 * offset)
   }
-  for (let i = 0; i < sums.length; i++) greys[i] = sums[i]! / (2 * LINES_PER_SIDE + 1)
+  for (let i = sums.length - 1; i >= 0; i--) greys[i] = sums[i]! / (2 * LINES_PER_SIDE + 1)
+  if (from > -band.length / 2) greys.fill(Math.max(...greys.subarray(0, 3 * MARGIN)), 0, MARGIN)
+  if (to < band.length / 2) greys.fill(Math.max(...greys.subarray(-3 * MARGIN)), -MARGIN)
   return profile
 }
 

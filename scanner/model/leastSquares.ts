@@ -62,6 +62,10 @@ export function fitCurve(factors: Float32Array, targets: Float32Array, stiffness
   return curve
 }
 
+const ONES = new Float32Array(SAMPLES).fill(1)
+
+export const smooth = (values: Float32Array, stiffness: number) => fitCurve(ONES, values, stiffness)
+
 /** The normal equations of the knots' squared second differences. */
 function bendingPenalty(stiffness: number): Float64Array {
   const matrix = new Float64Array(KNOTS * KNOTS)

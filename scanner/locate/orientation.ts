@@ -1,13 +1,13 @@
-import { channelOf, GREEN, type Pixels } from "./pixels"
+import { channelOf, GREEN, type Pixels } from "../pixels"
 
 /** For each square cell of a picture, how strongly and in which direction it is striped. */
 export type OrientationGrid = {
-  cellSize: number
   columns: number
   rows: number
   /** The doubled gradient angle as a vector. Its length is the coherence: 1 for parallel stripes, 0 for none. */
   cosines: Float32Array
   sines: Float32Array
+  coherences: Float32Array
   /** The typical grey difference across the stripes. */
   strengths: Float32Array
 }
@@ -15,9 +15,9 @@ export type OrientationGrid = {
 const PROBES_PER_CELL = 21
 /** With 21 probes this makes a Fibonacci lattice, in which no two probes share a row or a column. */
 const LATTICE_STRIDE = 13
-const CELL_SIZE_PER_REACH = 14
+const CELL_SIZE_PER_REACH = 13
 const MIN_STRENGTH = 2
-const CELLS_PER_STEP = 500
+const CELLS_PER_STEP = 1000
 
 /** Sums the structure tensor over a few probes per cell, so the cost follows the cells and not the pixels. */
 export function* measureOrientation(pixels: Pixels, cellSize: number): Generator<void, OrientationGrid> {
@@ -27,6 +27,7 @@ export function* measureOrientation(pixels: Pixels, cellSize: number): Generator
   const rows = Math.max(0, Math.floor((height - reach) / cellSize))
   const cosines = new Float32Array(columns * rows)
   const sines = new Float32Array(columns * rows)
+  const coherences = new Float32Array(columns * rows)
   const strengths = new Float32Array(columns * rows)
   const probes = probeOffsets(pixels, cellSize)
   const right = reach * channels
@@ -43,18 +44,19 @@ export function* measureOrientation(pixels: Pixels, cellSize: number): Generator
       const rising = data[at + right]! - data[at + down]!
       fallingSquares += falling * falling
       risingSquares += rising * rising
-      products += (falling * rising) | 0
+      products += falling * rising
     }
     const energy = fallingSquares + risingSquares
     const strength = Math.sqrt(energy / (2 * PROBES_PER_CELL))
     if (strength >= MIN_STRENGTH) {
       cosines[cell] = (2 * products) / energy
       sines[cell] = (fallingSquares - risingSquares) / energy
+      coherences[cell] = Math.hypot(cosines[cell]!, sines[cell]!)
       strengths[cell] = strength
     }
     if (cell % CELLS_PER_STEP === CELLS_PER_STEP - 1) yield
   }
-  return { cellSize, columns, rows, cosines, sines, strengths }
+  return { columns, rows, cosines, sines, coherences, strengths }
 }
 
 function probeOffsets(pixels: Pixels, cellSize: number): Int32Array {

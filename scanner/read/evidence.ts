@@ -1,0 +1,63 @@
+import { SAMPLES } from "../model/samples"
+import { type Fit, refit } from "../model/view"
+import { variance } from "../numbers"
+import { DIGIT_MODULES, spellEan } from "../symbology"
+import { bestSymbols, bestValidCodes, buildTrellis } from "./trellis"
+
+/** A code, how strongly one profile speaks for it, and the position of its middle on that profile. */
+export type Evidence = { ean: string; weight: number; position: number }
+
+const MAX_MISFIT = 0.12
+const MAX_LOCAL_MISFIT = 0.45
+/** A fit that is worse than this counts for less, in proportion. */
+const TRUSTED_MISFIT = 0.05
+/** A camera's sharpening makes small negative taps. Large ones are a fit forcing itself onto regular stripes. */
+const MAX_NEGATIVE_TAPS = 0.3
+const RIVALS = 2
+/** The margin is the share by which the closest rival's misfit exceeds the code's own. */
+const MIN_MARGIN = 0.3
+const AMPLE_MARGIN = 1.5
+/** A code with more than this many times the error can't come close by a refit. */
+const RIVAL_REACH = 4
+
+/**
+ * Weighs a fit. Its symbols must be the best match of all, valid or not, so that parities and check digit test the
+ * reading and never repair it. They must match everywhere, and clearly better than any other valid code.
+ */
+export function* weighEvidence(settled: Fit): Generator<void, Evidence | null> {
+  const ean = spellEan(settled.symbols)
+  if (!ean) return null
+  const fit = polish(settled, settled.symbols)
+  if (!isPlausible(fit)) return null
+  yield
+  const trellis = buildTrellis(fit)
+  if (spellEan(bestSymbols(trellis)) !== ean) return null
+
+  const error = fit.misfit * variance(fit.observed) * SAMPLES
+  let margin = AMPLE_MARGIN
+  for (const rival of bestValidCodes(trellis, 1 + RIVALS, RIVAL_REACH * error)) {
+    yield
+    // The view was bent to suit the winner, so a rival gets to bend it too.
+    if (rival.ean !== ean) margin = Math.min(margin, polish(fit, rival.symbols).misfit / fit.misfit - 1)
+  }
+  const weight = (margin - MIN_MARGIN) * Math.min(1, TRUSTED_MISFIT / fit.misfit)
+  return weight > 0 ? { ean, weight, position: fit.positions[SAMPLES / 2]! } : null
+}
+
+const polish = (fit: Fit, symbols: readonly number[]) => refit(refit(fit, symbols), symbols)
+
+const isPlausible = ({ misfit, misfits, optics }: Fit) =>
+  misfit <= MAX_MISFIT &&
+  worstLocalMisfit(misfits) <= MAX_LOCAL_MISFIT &&
+  optics.taps.reduce((sum, tap) => sum + Math.max(0, -tap), 0) <= MAX_NEGATIVE_TAPS
+
+/** The highest mean over the width of a digit, which gives away a covered one. */
+function worstLocalMisfit(misfits: Float32Array): number {
+  const width = 2 * DIGIT_MODULES
+  let worst = 0
+  for (let i = 0, sum = 0; i < SAMPLES; i++) {
+    sum += misfits[i]! - (i < width ? 0 : misfits[i - width]!)
+    if (sum > worst) worst = sum
+  }
+  return worst / width
+}
