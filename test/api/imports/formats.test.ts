@@ -105,11 +105,13 @@ describe("Shopify columns", () => {
   })
 
   test("give all sizes the colour of the product's metafield, unless it lists several", async () => {
-    await shop.catalogue(`
-      Handle,Title,Option1 Name,Option1 Value,Variant Price,Price / EURO,Color (product.metafields.shopify.color-pattern)
+    const { refused } = await shop.catalogue(`
+      Handle,Title,Option1 Name,Option1 Value,Variant Price,Price / EURO,Color (product.metafields.shopify.color-pattern),Image Src
       a,Hemd,Size,L,30,,black
       a,,,M,30,,
+      a,,,,,,,https://b.example/a.jpg
       b,Shirt,Size,S,20,,black; white`)
+    expect(refused).toEqual([])
     expect(await shop.variants("c.colour")).toEqual(["black", "black", ""])
   })
 

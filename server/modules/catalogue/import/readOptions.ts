@@ -105,9 +105,10 @@ export function optionsReader() {
 
     const head = headOf(row, own)
     const options = numberedOptions(row, head?.names ?? [])
+    const inherited = options.length > 0 ? head?.own : undefined
     for (const kind of ["colour", "size"] as const) {
       // Beside options, such a column may list all that the product comes in: `black; white`.
-      const value = own[kind] ?? head?.own[kind]
+      const value = own[kind] ?? inherited?.[kind]
       if (value && !value.includes(";") && !options.some((one) => one.kind === kind)) options.push({ kind, value })
     }
     return combine(options)
