@@ -5,18 +5,39 @@ import { CartButton } from "@/features/cart/CartButton"
 import { OfflineBar } from "@/ui/feedback/OfflineBar"
 import { useColumn } from "@/ui/layout/useColumn"
 import { BackButton } from "@/ui/nav/BackButton"
+import { Text } from "@/ui/primitives/Text"
 
 const BUTTON_INSET = 12
 
+export const BAR_HEIGHT = 60
+
+interface Props {
+  heart?: ReactNode
+  /** Puts a bar with this title behind the buttons, once the picture has scrolled away from under them. */
+  title?: string
+  children: ReactNode
+}
+
 /** In place of the header, buttons float over the picture. */
-export function ProductFrame({ heart, children }: { heart?: ReactNode; children: ReactNode }) {
+export function ProductFrame({ heart, title, children }: Props) {
   const { top } = useSafeAreaInsets()
   const inset = useColumn().margin + BUTTON_INSET
   return (
     <>
-      <View className="bg-ground" style={{ height: top }} />
+      <View className={title ? "bg-surface" : "bg-ground"} style={{ height: top }} />
       <OfflineBar />
       <View className="flex-1">
+        {title ? (
+          <View
+            aria-hidden
+            className="absolute inset-x-0 z-10 justify-center border-b border-border bg-surface px-28"
+            style={{ height: BAR_HEIGHT }}
+          >
+            <Text size="small" weight="semibold" numberOfLines={1} className="text-center">
+              {title}
+            </Text>
+          </View>
+        ) : null}
         <View className="absolute top-2 z-10" style={{ left: inset }}>
           <BackButton onPicture />
         </View>

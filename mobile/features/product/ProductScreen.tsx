@@ -2,7 +2,7 @@ import { lowestPricing } from "@zwirn/contract/catalogue/prices"
 import type { Product } from "@zwirn/contract/catalogue/product"
 import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
 import { homeRoutes } from "@zwirn/contract/home/routes"
-import { useEffect } from "react"
+import { useEffect, useState } from "react"
 import { ScrollView, View } from "react-native"
 import { FavouriteHeart } from "@/features/favourites/FavouriteHeart"
 import { CheckInStore } from "@/features/stores/CheckInStore"
@@ -25,7 +25,7 @@ import { BuyBar } from "./BuyBar"
 import { ColourPicker } from "./ColourPicker"
 import { Gallery } from "./Gallery"
 import { ProductDetails } from "./ProductDetails"
-import { ProductFrame } from "./ProductFrame"
+import { BAR_HEIGHT, ProductFrame } from "./ProductFrame"
 import { ProductTitle } from "./ProductTitle"
 import { Related } from "./Related"
 import { useProductChoice } from "./useProductChoice"
@@ -61,15 +61,22 @@ function ProductPage({ product, start }: { product: Product; start: Routes["Prod
   const gallerySize = useGallerySize()
   const { colourway, variant, chooseColour, chooseVariant } = useProductChoice(product, start)
   useNoteViewed(colourway?.id)
+  const [hasBar, setHasBar] = useState(false)
+  const barFrom = isWide ? 0 : gallerySize.height - BAR_HEIGHT
 
   const pricing = variant ?? (colourway && lowestPricing(colourway.variants))
   if (!colourway || !pricing) return <DeadEnd />
 
   return (
     <ProductFrame
+      title={hasBar ? product.brand : undefined}
       heart={<FavouriteHeart large name={product.name} colourwayId={colourway.id} variantId={variant?.id} />}
     >
-      <ScrollView contentContainerClassName="w-full max-w-shop self-center pb-8">
+      <ScrollView
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setHasBar(nativeEvent.contentOffset.y > barFrom)}
+        contentContainerClassName="w-full max-w-shop self-center pb-8"
+      >
         <View className={isWide ? "flex-row items-start" : ""}>
           <View>
             <Gallery key={colourway.id} images={colourway.images} {...gallerySize} />

@@ -34,13 +34,14 @@ export function TileCard({ tile, width, onPress, corner }: Props) {
           {tile.name}
         </Text>
         <PriceTag pricing={tile} />
-        <View
-          className="absolute inset-x-0 flex-row flex-wrap content-end gap-1 p-2"
-          style={{ height: width / PRODUCT_RATIO }}
-        >
-          <ProductBadges {...badges} />
-        </View>
       </Tappable>
+      <View
+        aria-hidden
+        className="pointer-events-none absolute inset-x-0 flex-row flex-wrap content-end gap-1 p-2"
+        style={{ height: width / PRODUCT_RATIO }}
+      >
+        <ProductBadges {...badges} />
+      </View>
       <View className="absolute right-0.5 top-0.5">{corner}</View>
     </View>
   )
