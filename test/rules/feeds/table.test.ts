@@ -162,6 +162,10 @@ describe("a workbook", () => {
   })
 
   test("is refused if it is damaged", async () => {
-    expect(await refusalOf(workbookOf({ Blatt: [["title", "price"]] }).slice(0, 300))).toMatch(/not_a_workbook/)
+    const workbook = Buffer.from(workbookOf({ Blatt: [["title", "price"]] }))
+    expect(await refusalOf(workbook.subarray(0, 300))).toMatch(/not_a_workbook/)
+    const sheetChecksum = workbook.indexOf("PK\x01\x02") + 16
+    workbook[sheetChecksum] ^= 1
+    expect(await refusalOf(workbook)).toMatch(/not_a_workbook/)
   })
 })

@@ -1,3 +1,4 @@
+import { crc32 } from "node:zlib"
 import { Parser, type Handler } from "htmlparser2"
 import yauzl from "yauzl"
 import { Refusal } from "#platform/http/refusal"
@@ -10,16 +11,23 @@ const MAX_KEPT_BYTES = 512 * 1024 ** 2
 type Attributes = Record<string, string | undefined>
 
 /** Names come without their namespace's prefix. */
-export interface XmlReader {
+interface XmlReader<Found = never> {
   open?: (name: string, attributes: Attributes) => void
   text?: Handler["ontext"]
   close?: (name: string) => void
+  /** Where the reader puts what it has finished. */
+  found?: Found[]
 }
 
 const localName = (name: string) => name.slice(name.indexOf(":") + 1)
 
-/** Feeds one XML part of the archive, if it has it, to `reader`, and pauses after each piece. */
-export async function* walkPart(path: string, part: string, reader: XmlReader, maxBytes = MAX_FILE_BYTES) {
+/** Feeds one XML part of the archive, if it has it, to `reader`, and gives what that finds in each piece. */
+export async function* walkPart<Found>(
+  path: string,
+  part: string,
+  reader: XmlReader<Found>,
+  maxBytes = MAX_FILE_BYTES,
+) {
   const parser = new Parser(
     {
       onopentag: (name, attributes) => reader.open?.(localName(name), attributes),
@@ -34,7 +42,14 @@ export async function* walkPart(path: string, part: string, reader: XmlReader, m
       if (entry.fileName !== part) continue
       if (entry.uncompressedSize > maxBytes) throw fileTooLarge()
       const xml = await archive.openReadStreamPromise(entry)
-      for await (const piece of xml.setEncoding("utf8") as AsyncIterable<string>) yield parser.write(piece)
+      let checksum = 0
+      for await (const piece of xml.setEncoding("utf8") as AsyncIterable<string>) {
+        checksum = crc32(piece, checksum)
+        parser.write(piece)
+        yield reader.found?.splice(0) ?? []
+      }
+      // yauzl leaves this check to its caller.
+      if (checksum !== entry.crc32) throw notAWorkbook()
       return
     }
   } catch (error) {

@@ -35,8 +35,8 @@ async function readSharedStrings(path: string, part: string) {
 const columnOf = (reference: string) =>
   [...(/^[A-Z]{1,3}/.exec(reference)?.[0] ?? "")].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1
 
-async function* readLines({ path, strings, formats }: Workbook, part: string, firstRow: number) {
-  const batch: Line[] = []
+function readLines({ path, strings, formats }: Workbook, part: string, firstRow: number) {
+  const found: Line[] = []
   const content = cellText()
   let line: Line = { row: 0, cells: [] }
   let cell = { type: "n", style: 0 }
@@ -48,7 +48,8 @@ async function* readLines({ path, strings, formats }: Workbook, part: string, fi
     return cell.type === "n" ? numberText(Number(text), formats[cell.style] ?? "") : text
   }
 
-  const walk = walkPart(path, part, {
+  return walkPart(path, part, {
+    found,
     open(name, { r: reference, t: type = "n", s: style = "0" }) {
       content.open(name)
       if (name === "row") line = { row: Number(reference) || line.row + 1, cells: [] }
@@ -60,10 +61,9 @@ async function* readLines({ path, strings, formats }: Workbook, part: string, fi
     close(name) {
       content.close(name)
       if (name === "c") line.cells.push(valueOf(content.take()))
-      else if (name === "row" && line.row >= firstRow) batch.push(line)
+      else if (name === "row" && line.row >= firstRow) found.push(line)
     },
   })
-  for await (const _piece of walk) yield batch.splice(0)
 }
 
 async function readHead(workbook: Workbook, part: string) {
