@@ -10,7 +10,8 @@ CREATE TABLE listings (
   member_pays integer NOT NULL,
   product_id uuid NOT NULL,
   department text COLLATE "C" NOT NULL,
-  -- The lowest category of the path that all shops share, or else the top one.
+  -- Such as shoes and boots. Dresses are a kind with no wide category above them.
+  wide_category text COLLATE "C",
   kind text COLLATE "C",
   colour_family text COLLATE "C" NOT NULL,
   reference_price integer,
@@ -36,11 +37,14 @@ CREATE INDEX ON listings (member_pays, colourway_id, department);
 CREATE INDEX ON listings (kind, colourway_id, department);
 CREATE INDEX ON listings (kind, guest_pays, colourway_id, department);
 CREATE INDEX ON listings (kind, member_pays, colourway_id, department);
+CREATE INDEX ON listings (wide_category, colourway_id, department) WHERE wide_category IS NOT NULL;
+CREATE INDEX ON listings (wide_category, guest_pays, colourway_id, department) WHERE wide_category IS NOT NULL;
+CREATE INDEX ON listings (wide_category, member_pays, colourway_id, department) WHERE wide_category IS NOT NULL;
 
 -- For filters that few rows meet, and for the menus.
 CREATE INDEX ON listings (category, department, (image IS NOT NULL), colourway_id);
 CREATE INDEX ON listings (brand_key, department);
-CREATE INDEX ON listings (colour_family, kind, department);
+CREATE INDEX ON listings (colour_family, kind, department, wide_category);
 CREATE INDEX ON listings (fit, department) WHERE fit IS NOT NULL;
 CREATE INDEX ON listings (department, colourway_id) WHERE reference_price IS NOT NULL;
 CREATE INDEX ON listings USING gin (sizes, category_path) WITH (gin_pending_list_limit = 512);

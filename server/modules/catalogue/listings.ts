@@ -2,26 +2,34 @@ import { buildIndexEntries, saveIndexEntries, type SearchableProduct } from "#mo
 import type { Transaction } from "#platform/database/database"
 import { knownCategories } from "./categoryTree"
 
-const KINDS = knownCategories.map(({ slug }) => slug)
+/** Those of the categories that all shops share which have others below them. */
+export const WIDE_CATEGORIES = [...new Set(knownCategories.flatMap(({ parent }) => parent ?? []))]
+
+// Told of thousands of ids, the planner would scan whole tables for each slice of a first import.
+const GIVEN = "ANY ((SELECT $1::integer[])::integer[])"
+
+const ON_SALE = `
+  colourways c
+  JOIN products p ON p.id = c.product_id AND p.active AND c.id = ${GIVEN}
+  JOIN brands b ON b.id = p.brand_id`
 
 // Rows go in by category and department, so that a list finds its rows on few pages.
 const INSERT_LEVELS = `
   INSERT INTO listings (colourway_id, price_level, only_level, guest_pays, member_pays, reference_price, sizes,
-                        variant_numbers, department, first_department, kind, category_path, category,
+                        variant_numbers, department, first_department, wide_category, kind, category_path, category,
                         product_id, brand_key, brand, fit, name, name_en, colour_family, colour, image)
-  SELECT level.*, department, department = p.departments[1],
-         p.category_path[CASE WHEN p.category_path[2] = ANY ($2) THEN 2 ELSE 1 END],
+  SELECT c.id, level.*, department, department = p.departments[1],
+         CASE WHEN p.category_path[1] = ANY ($2) THEN p.category_path[1] END,
+         p.category_path[CASE WHEN p.category_path[1] = ANY ($2) THEN 2 ELSE 1 END],
          p.category_path, p.category_path[cardinality(p.category_path)] COLLATE "C" AS category,
          p.id, b.key, b.name, p.fit, p.name, p.name_en, c.colour_family, c.colour, c.images[1]
-  FROM (SELECT colourway_id, row_number() OVER by_price, count(*) OVER (PARTITION BY colourway_id) = 1,
-               guest_pays, member_pays, reference_price, array_agg(size_key), array_agg(number)
-        FROM variants
-        WHERE colourway_id = ANY ($1) AND online_stock > 0
-        GROUP BY colourway_id, guest_pays, member_pays, reference_price
-        WINDOW by_price AS (PARTITION BY colourway_id ORDER BY guest_pays, member_pays, reference_price)) level
-  JOIN colourways c ON c.id = level.colourway_id AND c.id = ANY ($1)
-  JOIN products p ON p.id = c.product_id AND p.active
-  JOIN brands b ON b.id = p.brand_id
+  FROM ${ON_SALE}
+  CROSS JOIN LATERAL (
+    SELECT row_number() OVER (ORDER BY guest_pays, member_pays, reference_price), count(*) OVER () = 1,
+           guest_pays, member_pays, reference_price, array_agg(size_key), array_agg(number)
+    FROM variants
+    WHERE colourway_id = c.id AND online_stock > 0
+    GROUP BY guest_pays, member_pays, reference_price) level
   CROSS JOIN unnest(p.departments) department
   ORDER BY category, department COLLATE "C", c.id`
 
@@ -33,14 +41,11 @@ const CHANGED_TEXTS = `
                        WHERE slug = ANY (p.category_path) ORDER BY array_position(p.category_path, slug))) AS categories,
          json_agg(json_build_object('id', c.id, 'colour', c.colour, 'family', c.colour_family,
                                     'fingerprint', texts.fingerprint)) AS colourways
-  FROM colourways c
-  JOIN products p ON p.id = c.product_id AND p.active
-  JOIN brands b ON b.id = p.brand_id
+  FROM ${ON_SALE}
   CROSS JOIN LATERAL (
     SELECT md5(concat_ws('|', p.name, p.name_en, b.name, p.description, p.description_en, p.departments, p.material,
                          p.fit, p.category_path, c.colour, c.colour_family))::uuid AS fingerprint) texts
-  WHERE c.id = ANY ($1)
-    AND texts.fingerprint IS DISTINCT FROM (SELECT fingerprint FROM search_documents WHERE colourway_id = c.id)
+  WHERE texts.fingerprint IS DISTINCT FROM (SELECT fingerprint FROM search_documents WHERE colourway_id = c.id)
   GROUP BY p.id, b.id
   ORDER BY p.category_path`
 
@@ -54,10 +59,10 @@ export async function refreshListings(tx: Transaction, colourwayIds: number[]) {
   for (let start = 0; start < colourwayIds.length; start += SLICE) {
     const slice = colourwayIds.slice(start, start + SLICE)
     const changed = await tx.all<SearchableProduct>(CHANGED_TEXTS, [slice])
-    await tx.run("DELETE FROM listings WHERE colourway_id = ANY ($1)", [slice])
+    await tx.run(`DELETE FROM listings WHERE colourway_id = ${GIVEN}`, [slice])
     // The words are worked out here while the database writes.
     const [, entries] = await Promise.all([
-      tx.run(INSERT_LEVELS, [slice, KINDS]),
+      tx.run(INSERT_LEVELS, [slice, WIDE_CATEGORIES]),
       Promise.resolve(changed).then(buildIndexEntries),
     ])
     await saveIndexEntries(tx, entries)

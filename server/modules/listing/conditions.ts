@@ -1,12 +1,14 @@
 import type { Filter } from "@zwirn/contract/listing/filter"
 import { brandKey } from "#modules/catalogue/brandKey"
-import { categorySlug } from "#modules/catalogue/categories"
 import { knownCategories } from "#modules/catalogue/categoryTree"
+import { WIDE_CATEGORIES } from "#modules/catalogue/listings"
 import type { PaysColumn } from "#modules/catalogue/pricing"
 
-/** A filter whose `q` has been read: as a tsquery for search documents, or as the EAN of one colourway's variant. */
+/** A filter whose category is a slug, and whose `q` has been read. */
 export interface Criteria extends Omit<Filter, "q"> {
+  /** A tsquery for the search documents. */
   terms?: string
+  /** That of a typed EAN. */
   colourwayId?: number
 }
 
@@ -29,17 +31,19 @@ function oneOf(column: string, values: string[] | undefined, bind: Bind) {
 }
 
 function inCategory(slug: string, bind: Bind) {
-  const kinds = knownCategories.filter((known) => known.slug === slug || known.parent === slug).map((kind) => kind.slug)
-  return oneOf("kind", kinds, bind) ?? `category_path @> ${bind([slug])}`
+  if (WIDE_CATEGORIES.includes(slug)) return `wide_category = ${bind(slug)}`
+  return knownCategories.some((known) => known.slug === slug)
+    ? `kind = ${bind(slug)}`
+    : `category_path @> ${bind([slug])}`
 }
 
-// As an array, the matches come from the text index in one go. In a join, the planner would try document after document.
+// As an array, the matches come from the text index in one go. A join would try document after document.
 const withTerms = (terms: string, bind: Bind) =>
   `colourway_id = ANY (ARRAY(SELECT colourway_id FROM search_documents WHERE terms @@ ${bind(terms)}::tsquery))`
 
 /** The conditions that all sizes of a colourway meet alike. */
 export const tileConditions = (filter: Criteria, bind: Bind) => ({
-  category: filter.category && inCategory(categorySlug(filter.category), bind),
+  category: filter.category === undefined ? undefined : inCategory(filter.category, bind),
   text: filter.terms && withTerms(filter.terms, bind),
   colourway: filter.colourwayId === undefined ? undefined : `colourway_id = ${bind(filter.colourwayId)}`,
   brand: oneOf("brand_key", filter.brand?.map(brandKey), bind),
@@ -73,21 +77,28 @@ export function acceptedSizes(filters: Criteria[]) {
   return first?.filter((size) => others.every((list) => list.includes(size)))
 }
 
+const storeNumbers = (filters: Criteria[], bind: Bind) =>
+  filters.flatMap(({ store }) => (store ? `(SELECT number FROM stores WHERE id = ${bind(store)} AND NOT closed)` : []))
+
+/** Is checked once, and so spares a look at every row for a store that is unknown or closed. */
+export const storesExist = (filters: Criteria[], bind: Bind) =>
+  allOf(storeNumbers(filters, bind).map((store) => `${store} IS NOT NULL`))
+
 /** A subquery for those sizes of a row that the filters' stores have, if any of them names a store. */
 export function sizesInStore(filters: Criteria[], bind: Bind) {
-  const stores = filters.flatMap(({ store }) => store ?? [])
-  if (stores.length === 0) return undefined
-  const onShelf = (store: string) => `
-    (SELECT quantity FROM store_stock
-     WHERE variant_number = offered.number
-       AND store_number = (SELECT number FROM stores WHERE id = ${bind(store)} AND NOT closed)) > 0`
-  return `SELECT size FROM unnest(sizes, variant_numbers) offered (size, number) WHERE ${allOf(stores.map(onShelf))}`
+  const onShelves = storeNumbers(filters, bind).map(
+    (store) => `(SELECT quantity > 0 FROM store_stock WHERE variant_number = sold.number AND store_number = ${store})`,
+  )
+  if (onShelves.length === 0) return undefined
+  return `SELECT size FROM unnest(sizes, variant_numbers) sold (size, number) WHERE ${allOf(onShelves)}`
 }
 
 export function sizeCondition(filters: Criteria[], bind: Bind): Condition {
   const accepted = acceptedSizes(filters)
-  // IS TRUE rules out the index of sizes, which for a common size costs more to read than a category or a brand.
-  const isNarrow = filters.some(({ category, brand, terms }) => category ?? terms ?? brand?.length)
+  // IS TRUE rules out the index of sizes, which for a common size costs more to read than these few rows do.
+  const isNarrow = filters.some(
+    (filter) => filter.terms || filter.brand?.length || (filter.category && filter.colour?.length),
+  )
   return accepted && `(sizes && ${bind(accepted)})${isNarrow ? " IS TRUE" : ""}`
 }
 

@@ -1,7 +1,6 @@
 import { colourFamilies } from "@zwirn/contract/catalogue/colourFamilies"
 import { compareSizes } from "@zwirn/contract/catalogue/sizes"
 import type { Facets, listingRoutes } from "@zwirn/contract/listing/routes"
-import { categorySlug } from "#modules/catalogue/categories"
 import { paysColumn, type PaysColumn } from "#modules/catalogue/pricing"
 import type { Context } from "#platform/context"
 import type { Call } from "#platform/http/endpoint"
@@ -16,6 +15,7 @@ import {
   REDUCED,
   sizeCondition,
   sizesInStore,
+  storesExist,
   tileConditions,
   type Bind,
   type Condition,
@@ -27,6 +27,7 @@ import { readScope } from "./scope"
 function countedRows(chosen: Criteria, given: Criteria[], pays: PaysColumn, bind: Bind) {
   const filters = [chosen, ...given]
   const where = allOf([
+    storesExist(filters, bind),
     departmentCondition(filters, bind),
     ...[{ category: chosen.category }, ...given].flatMap((filter) =>
       Object.values({ ...tileConditions(filter, bind), ...levelConditions(filter, pays, bind) }),
@@ -63,7 +64,7 @@ function countsStatement(chosen: Criteria, given: Criteria[], audience: Audience
            ${countBy("brand", "brand")} AS brands, ${countBy("array_to_string(sizes, '\t')", "size")} AS sizes,
            ${countBy("colour_family", "colour")} AS colours, ${countBy("fit", "fit")} AS fits,
            (SELECT json_build_object('slug', slug, 'name', in_language(${bind(audience.language)}, name, name_en))
-            FROM categories WHERE slug = ${bind(chosen.category && categorySlug(chosen.category))}) AS category
+            FROM categories WHERE slug = ${bind(chosen.category)}) AS category
     FROM (SELECT ${["*", ...verdicts].join(", ")} FROM ${countedRows(chosen, given, pays, bind)} OFFSET 0) judged`
 }
 

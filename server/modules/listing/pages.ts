@@ -13,6 +13,7 @@ import {
   placeholders,
   sizeCondition,
   storeCondition,
+  storesExist,
   tileConditions,
   type Criteria,
 } from "./conditions"
@@ -43,14 +44,15 @@ async function readTiles(db: Queryable, filters: Criteria[], { sort, after, leng
   ])
   const where = allOf([
     ...filters.flatMap((filter) => Object.values(tileConditions(filter, bind))),
+    storesExist(filters, bind),
     departmentCondition(filters, bind),
     matching,
     isCheapest(pays, matching),
     lastKeys && `(${keys.join(", ")}) ${beyond} (${lastKeys.join(", ")})`,
   ])
+  const columns = tileColumns(pays, bind(audience.language), matching)
   const rows = await db.all<TileRow>(
-    `SELECT ${tileColumns(pays, bind(audience.language), matching)}
-     FROM listings l WHERE ${where} ORDER BY ${order} LIMIT ${length}`,
+    `SELECT ${columns} FROM listings l WHERE ${where} ORDER BY ${order} LIMIT ${length}`,
     values,
   )
   return rows.map((row) => priceFor(audience, row))

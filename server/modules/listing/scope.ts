@@ -1,5 +1,7 @@
 import { readEan } from "@zwirn/contract/ean"
+import type { Filter } from "@zwirn/contract/listing/filter"
 import type { Selection } from "@zwirn/contract/listing/routes"
+import { categorySlug } from "#modules/catalogue/categories"
 import { interpret } from "#modules/search/interpret"
 import { readCampaignFilter } from "#modules/selections/campaigns"
 import { readTrend } from "#modules/selections/trends"
@@ -48,6 +50,11 @@ async function find(db: Queryable, text: string | undefined): Promise<Found> {
   }
 }
 
+const withSlug = (filter: Filter): Criteria => ({
+  ...filter,
+  category: filter.category && categorySlug(filter.category),
+})
+
 /** Everything that a list must meet. Refuses a campaign that is not open to this audience. */
 export async function readScope(context: Context, selection: Selection, audience: Audience): Promise<Scope> {
   const { campaign, trend, q, ...chosen } = selection
@@ -56,6 +63,6 @@ export async function readScope(context: Context, selection: Selection, audience
     ...(trend ? [(await readTrend(context, trend, audience)).filter] : []),
   ]
   const given: Criteria[] = []
-  for (const filter of filters) given.push(filter, (await find(context.db, filter.q)).all)
-  return { chosen, found: await find(context.db, q), given }
+  for (const filter of filters) given.push(withSlug(filter), (await find(context.db, filter.q)).all)
+  return { chosen: withSlug(chosen), found: await find(context.db, q), given }
 }

@@ -15,18 +15,16 @@ const SHORTEST_GUESS = 4
 const undivided = new Set(wordsOf(UNDIVIDED).map(stemOf))
 const neverEndings = plainSet(NEVER_ENDINGS)
 
+const LATIN_WORD = /^[\da-zß-ž]+$/i
 const ENGLISH_GERUND = /[aeiou]ring$/i
 const STARTS_LIKE_A_WORD =
   /^(sch[lmnrw]?|s[pt][lr]?|s[chklmnw]|[cptw]h|pf[lr]?|[bcfgkp][lr]|[dtw]r|kn|[tz]w|qu|.)?[aeiouy]/
 const ENDS_LIKE_A_WORD = /[aeiouy][hw]?[lmnr]{0,2}(t?s?ch|ck|pf|tz|[pst]h|([bdfgkpstvxz])\2?)?t?s?$/
 
 function cutsOf(word: string, shortest: number): Cut[] {
-  if (undivided.has(stemOf(word))) return []
-  const cuts = []
-  for (let at = shortest; at <= word.length - shortest; at++)
-    cuts.push({ front: word.slice(0, at), head: word.slice(at) })
-  // Other scripts have no such compounds, and some of their letters take two places in a string.
-  return /^[\p{Script=Latin}\d]+$/u.test(word) && !/[\ud800-\udfff]/.test(word) ? cuts : []
+  if (!LATIN_WORD.test(word) || undivided.has(stemOf(word))) return []
+  const places = Array.from({ length: word.length - 2 * shortest + 1 }, (_, index) => shortest + index)
+  return places.map((place) => ({ front: word.slice(0, place), head: word.slice(place) }))
 }
 
 const isKnownHead = (head: string) =>
@@ -34,9 +32,7 @@ const isKnownHead = (head: string) =>
 
 /** Cuts a word before the longest ending that the lexicon knows. */
 export const knownCut = (word: string) =>
-  ENGLISH_GERUND.test(word)
-    ? undefined
-    : cutsOf(word, SHORTEST_PART).find(({ front, head }) => isKnownHead(head) && /[aeiouy]/.test(plain(front)))
+  ENGLISH_GERUND.test(word) ? undefined : cutsOf(word, SHORTEST_PART).find(({ head }) => isKnownHead(head))
 
 export const namesGarment = remembering((word) => isGarment(word) || isGarment(knownCut(word)?.head ?? ""))
 

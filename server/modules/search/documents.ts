@@ -2,7 +2,7 @@ import { colourSwatch } from "@zwirn/contract/catalogue/colours"
 import { guessedCuts, knownCut, namesGarment } from "./compounds"
 import { actsAsFilter, isFiller, isGarment, lookUp, meaningOf, stemOf, widerKinds } from "./meanings"
 import { remembering } from "./remembering"
-import { plain, runsOf, wordsOf } from "./spelling"
+import { plain, properName, runsOf, wordsOf } from "./spelling"
 import { MARK, type Mark, type Term } from "./terms"
 
 export interface ProductTexts {
@@ -19,6 +19,7 @@ export interface ProductTexts {
 const DESCRIPTION_WORDS = 40
 
 const asWritten = (mark: Mark, word: string, spelling = word): Term => ({ mark, stem: stemOf(word), spelling })
+const asName = (mark: Mark, word: string): Term => ({ mark, stem: properName(word), spelling: word })
 const literally = (word: string): Term => ({ mark: MARK.literal, stem: plain(word) })
 
 function byMeaning(mark: Mark, word: string): Term {
@@ -92,8 +93,8 @@ const brandTerms = remembering((brand) => {
   const wholes = [words, ...["", " und ", " and "].map((and) => wordsOf(brand.replace(/[&+]/g, and)))]
   return [
     ...wholes.map((whole) => ({ mark: MARK.brand, stem: plain(whole.join("")), spelling: brand })),
-    ...runsOf(words).map(({ joined }) => ({ mark: MARK.brandWord, stem: stemOf(joined) })),
-    ...words.map((word) => (isGarment(word) || actsAsFilter(word) ? literally(word) : asWritten(MARK.brandWord, word))),
+    ...runsOf(words).map(({ joined }) => ({ mark: MARK.brandWord, stem: properName(joined) })),
+    ...words.map((word) => (isGarment(word) || actsAsFilter(word) ? literally(word) : asName(MARK.brandWord, word))),
   ]
 })
 
@@ -137,8 +138,8 @@ export const shadeTerms = (swatch: string | null): Term[] =>
 
 const colourNameTerms = remembering((colour) => [
   ...shadeTerms(colourSwatch(colour)),
-  ...wordsOf(colour).map((word) => asWritten(MARK.colourName, word)),
-  ...runsOf(wordsOf(colour)).map(({ joined }) => ({ mark: MARK.colourName, stem: stemOf(joined) })),
+  ...wordsOf(colour).map((word) => asName(MARK.colourName, word)),
+  ...runsOf(wordsOf(colour)).map(({ joined }) => ({ mark: MARK.colourName, stem: properName(joined) })),
 ])
 
 export const colourTerms = (colour: string, family: string): Term[] => [

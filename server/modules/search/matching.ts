@@ -3,7 +3,7 @@ import { guessedCuts, knownCut } from "./compounds"
 import { shadeTerms } from "./documents"
 import { WIDER_IN_ENGLISH } from "./lexicon"
 import { colourOf, departmentOf, lookUp, meaningOf, stemOf } from "./meanings"
-import { plain, runsOf, wordsOf } from "./spelling"
+import { plain, properName, runsOf, wordsOf } from "./spelling"
 import { lexeme, MARK, type Mark, type Term } from "./terms"
 
 /** The lexemes that the catalogue has, of those with the stems of `stemsToLookUp`. */
@@ -38,7 +38,7 @@ function cutsOf(word: string) {
 export function stemsToLookUp(words: string[]) {
   const parts = words.flatMap(cutsOf).flatMap(({ front, head }) => [front, head])
   const all = [...words, ...parts, ...runsOf(words).map(({ joined }) => joined)]
-  return [...new Set(all.flatMap((word) => [plain(word), stemOf(word), ...meaningsOf(word)]))]
+  return [...new Set(all.flatMap((word) => [plain(word), properName(word), stemOf(word), ...meaningsOf(word)]))]
 }
 
 const way = (tier: number, term: Term): Way => ({ tier, query: lexeme(term) })
@@ -48,8 +48,8 @@ function waysByText(word: string, vocabulary: Vocabulary) {
   return [
     way(TIER.exact, { mark: MARK.brand, stem: plain(word) }),
     way(TIER.exact, { mark: MARK.word, stem: stemOf(word) }),
-    way(TIER.exact, { mark: MARK.colourName, stem: stemOf(word) }),
-    way(TIER.part, { mark: MARK.brandWord, stem: stemOf(word) }),
+    way(TIER.exact, { mark: MARK.colourName, stem: properName(word) }),
+    way(TIER.part, { mark: MARK.brandWord, stem: properName(word) }),
     ...byMeaning(TIER.part, MARK.part),
     ...byMeaning(TIER.kind, MARK.kind),
     way(TIER.mention, { mark: MARK.mention, stem: stemOf(word) }),
@@ -59,19 +59,21 @@ function waysByText(word: string, vocabulary: Vocabulary) {
 
 function waysAsOneWord(word: string, vocabulary: Vocabulary): Way[] {
   const byText = waysByText(word, vocabulary)
-  const asBrand = byText.filter(({ query }) => query.startsWith(MARK.brand))
+  const marked = (...marks: Mark[]) => byText.filter(({ query }) => marks.some((mark) => query.startsWith(mark)))
   const department = departmentOf(word)
-  if (department) return [way(TIER.exact, { mark: MARK.department, stem: department }), ...asBrand]
+  if (department) return [way(TIER.exact, { mark: MARK.department, stem: department }), ...marked(MARK.brand)]
 
   const colour = colourOf(word)
   if (!colour) return byText
   const family = { mark: MARK.family, stem: colour.family }
-  if (colour.basic) return [way(TIER.exact, family), ...asBrand]
-  // Where Jade or Schnee is also in a name, it doesn't stand for all that is plain green or white.
-  const isInName = [MARK.word, MARK.part].some((mark) => vocabulary.has(lexeme({ mark, stem: stemOf(word) })))
-  if (isInName && colour.swatch === colourSwatch(colour.family)) return byText
-  const shade = shadeTerms(colour.swatch).map((term) => way(TIER.part, term))
-  return [...byText, ...shade, ...(isInName ? [] : [way(TIER.mention, family)])]
+  if (colour.basic) return [way(TIER.exact, family), ...marked(MARK.brand)]
+
+  const shade = (tier: number) => shadeTerms(colour.swatch).map((term) => way(tier, term))
+  const isInName = marked(MARK.brand, MARK.brandWord, MARK.word, MARK.part).length > 0
+  if (!isInName) return [...byText, ...shade(TIER.part), way(TIER.mention, family)]
+  // As a name too, Jade doesn't stand for all that is plain green, nor Oliver for all that is olive.
+  const isTelling = colour.swatch !== colourSwatch(colour.family) && colour.name === word
+  return isTelling ? [...byText, ...shade(TIER.kind)] : byText
 }
 
 function anyUpTo(tier: number, ways: Way[]) {

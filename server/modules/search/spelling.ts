@@ -19,6 +19,9 @@ export const plain = (word: string) =>
     .replace(/[øæœłđı]/g, (letter) => UNFOLDED[letter] ?? letter)
     .replace(/(a|o|(?<![aeq])u)e/g, "$1")
 
+/** A proper name loses no ending but a possessive s: Oliver is not oliv. */
+export const properName = (word: string) => plain(word).replace(/(?<=...)s$/, "")
+
 export const plainSet = (words: string) => new Set(wordsOf(words).map(plain))
 
 /** Every run of two to four neighbours, as one word, with the places that it covers. */

@@ -31,6 +31,8 @@ describe("finds exactly, and without a correction,", () => {
     ["mulligans, mulligan's, mulligan", ["Chelsea-Stiefelette"]],
     ["sonder hav, sonderhav, soender, gloves", ["Lederhandschuhe"]],
     ["blaues wunder, blaues wunder hemd", ["Flanellhemd"]],
+    ["k.oliver, koliver, oliver", ["Sweatshirt"]],
+    ["oliv, olive jacke, olivgrüner blouson", ["Blouson"]],
     ["little black dress", ["Little Black Dress"]],
     ["bluse, grünes kleid, waschmaschine, dose, 4006381333931", []],
   ])("%s", async (texts, names) => {

@@ -13,8 +13,8 @@ const inventedWord = fc
   .array(fc.constantFrom("lo", "mi", "dar", "vu", "ken", "ti", "er"), { minLength: 2, maxLength: 5 })
   .map((syllables) => `quo${syllables.join("")}`)
 
-it.each(Object.keys(SLIPS))("finds a word that it has never seen with one letter %s", (slip) => {
-  fc.assert(
+it.each(Object.keys(SLIPS))("finds a word that it has never seen with one letter %s", async (slip) => {
+  await fc.assert(
     fc.property(inventedWord, fc.nat(), (spelling, place) => {
       const typed = SLIPS[slip](spelling, 1 + (place % (spelling.length - 2)))
       expect(keysToTry(typed).some((key) => typoKeys(spelling).includes(key))).toBe(true)

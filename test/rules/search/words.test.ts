@@ -67,8 +67,8 @@ describe("a typed word", () => {
   })
 })
 
-it("any name gives terms that need no quotes", () => {
-  fc.assert(
+it("any name gives terms that need no quotes", async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: "binary", size: "+1" }), (name) => {
       for (const term of termsOf(name)) expect(lexeme(term)).toMatch(/^[a-z]_[\p{L}\p{N}\p{M}]*$/u)
     }),
