@@ -133,9 +133,9 @@ function drawFooter(sheet: Sheet, { seller, language, number }: DocumentContent,
   sheet.rule()
   sheet.skip(6)
   sheet.row(
-    small([seller.name, `${seller.street}, ${seller.postcode} ${seller.city}`, seller.phone, seller.email], LEFT, 215),
-    small([`${words.managers}: ${seller.managers}`, seller.register, `${words.vatId} ${seller.vatId}`], 225, 400),
-    small([`IBAN ${formatIban(seller.iban)}`, `BIC ${seller.bic}`], 410, RIGHT),
+    small([seller.name, `${seller.street}, ${seller.postcode} ${seller.city}`, seller.phone, seller.email], LEFT, 205),
+    small([`${words.managers}: ${seller.managers}`, seller.register, `${words.vatId} ${seller.vatId}`], 213, 388),
+    small([`IBAN ${formatIban(seller.iban)}`, `BIC ${seller.bic}`], 396, RIGHT),
   )
 }
 

@@ -1,0 +1,142 @@
+import { bankingRoutes } from "@zwirn/contract/banking/routes"
+import { beforeAll, describe, expect, it } from "vitest"
+import { deliveredOrder, IBAN, readOrder, sendBack } from "../../support/orders"
+import { addCustomer } from "../../support/people"
+import { shopPerFile } from "../../support/shopPerFile"
+import { bankClerk, statementOf } from "./bank"
+
+const OTHER_IBAN = "DE02120300000000202051"
+
+const shop = shopPerFile({ environment: { SHIPPING_FEE: "0", INVOICE_LIMIT: "100000" } })
+let bank, mara
+beforeAll(async () => void ([bank, mara] = [await bankClerk(shop), await addCustomer(shop)]))
+
+const hundredEuros = () => deliveredOrder(shop, mara, { items: [{ price: 6000 }, { price: 4000 }] })
+const paymentOf = async (order) => (await readOrder(shop, mara, order)).payment
+
+describe("a transfer", () => {
+  it("of 1.00 on 100.00 leaves 99.00 open", async () => {
+    const order = await hundredEuros()
+    await bank.book({ amount: 100, text: order.number })
+    const payment = await paymentOf(order)
+    expect(payment).toMatchObject({ state: "open", open: 9900, received: 100 })
+    expect(payment.howToPay.qrCode).toContain("\nEUR99.00\n")
+  })
+
+  it("of 110.00 leaves 10.00 to refund, which goes once to the account it came from", async () => {
+    const order = await hundredEuros()
+    await bank.book({ amount: 11_000, text: order.number, name: "Oma &amp; Opa M&#252;ller", iban: OTHER_IBAN })
+    expect(await paymentOf(order)).toMatchObject({ state: "settled", open: 0, refundDue: 1000, howToPay: null })
+
+    const exports = await Promise.all([bank.exportFor("refunds", order), bank.exportFor("refunds", order)])
+    expect(exports.flat()).toMatchObject([{ amount: 1000, name: "Oma & Opa Müller", iban: OTHER_IBAN }])
+    expect(await paymentOf(order)).toMatchObject({ state: "settled", refundDue: 0, refunded: 1000 })
+  })
+
+  it("finds its order however the reference was typed", async () => {
+    const order = await hundredEuros()
+    const digits = order.number.slice(2)
+    const texts = [
+      `z${digits}`,
+      `Bestellung Z ${digits} 1.3.2027 danke`,
+      `Z–${digits}`,
+      `Z-${digits.slice(0, 3)} ${digits.slice(3)}`,
+      `Rechnung ${order.documents[0].number.toLowerCase()}`,
+      `${order.number} ${order.documents[0].number}`,
+    ]
+    expect(await bank.book(...texts.map((text) => ({ amount: 100, text })))).toMatchObject({ booked: 6 })
+    expect((await paymentOf(order)).received).toBe(600)
+  })
+
+  it("for two orders is split only if it pays both exactly", async () => {
+    const orders = [await hundredEuros(), await hundredEuros()]
+    const text = orders.map(({ number }) => number).join(" und ")
+    expect((await bank.book({ amount: 15_000, text })).unmatched).toMatchObject([{ cause: "several_orders" }])
+    await bank.book({ amount: 20_000, text })
+    for (const order of orders) expect(await paymentOf(order)).toMatchObject({ state: "settled", received: 10_000 })
+  })
+})
+
+describe("a return", () => {
+  it("on an unpaid invoice lowers what is owed, and pays nothing out", async () => {
+    const order = await sendBack(shop, mara, await hundredEuros(), [0, 1])
+    expect(order).toMatchObject({ payment: { open: 6000, refundDue: 0 }, returns: [{ status: "refunded" }] })
+    expect(await bank.exportFor("refunds", order)).toEqual([])
+  })
+
+  it("gives each payer back no more than they sent", async () => {
+    const order = await hundredEuros()
+    await bank.book({ amount: 3000, text: order.number }, { amount: 5000, text: order.number, iban: OTHER_IBAN })
+    expect((await sendBack(shop, mara, order, [1, 1])).returns[0].status).toBe("received")
+
+    const refunds = (await bank.exportFor("refunds", order)).map(({ iban, amount }) => [iban, amount])
+    expect(Object.fromEntries(refunds)).toEqual({ [IBAN]: 3000, [OTHER_IBAN]: 5000 })
+    expect(await readOrder(shop, mara, order)).toMatchObject({
+      payment: { state: "refunded" },
+      returns: [{ status: "refunded" }],
+    })
+  })
+
+  it("of goods that were paid without an IBAN is listed, and holds up no other refund", async () => {
+    const [cash, other] = [await hundredEuros(), await hundredEuros()]
+    await bank.book({ amount: 10_000, text: cash.number, iban: null }, { amount: 10_000, text: other.number })
+    for (const order of [cash, other]) await sendBack(shop, mara, order)
+    expect((await bank.exportFile("refunds")).items).toMatchObject([{ number: other.number, amount: 6000 }])
+    expect((await shop.call(bankingRoutes.waiting, {}, bank.agent)).refundsWithoutAccount).toEqual([cash.number])
+  })
+})
+
+describe("a statement", () => {
+  it("changes nothing in a dry run or the second time, but two equal payments count twice", async () => {
+    const order = await hundredEuros()
+    const payment = { amount: 1000, text: order.number, reference: "NONREF" }
+    const file = statementOf([payment, payment])
+    expect((await bank.upload(file, { dryRun: true })).body.booked).toBe(2)
+    expect((await paymentOf(order)).received).toBe(0)
+
+    const reports = await Promise.all([bank.upload(file), bank.upload(file)])
+    expect(reports.map(({ body }) => body.repeated).sort()).toEqual([0, 2])
+    expect((await paymentOf(order)).received).toBe(2000)
+  })
+
+  it("that overlaps another books only what is new, and nothing that is still pending", async () => {
+    const order = await hundredEuros()
+    const first = { amount: 1000, text: order.number, reference: "2027030100001" }
+    await bank.book(first)
+    await bank.book(first, { amount: 500, text: order.number }, { amount: 70, text: order.number, status: "PDNG" })
+    expect((await paymentOf(order)).received).toBe(1500)
+  })
+
+  it("of another account is refused", async () => {
+    const { status, body } = await bank.upload(statementOf([], OTHER_IBAN))
+    expect([status, body.message]).toEqual([422, expect.stringContaining("2051")])
+  })
+
+  it("lists what doesn't match, and an agent assigns it once", async () => {
+    const order = await hundredEuros()
+    const { unmatched } = await bank.book(
+      { amount: 10_000, text: "Kleid" },
+      { amount: 10_000, text: order.number, currency: "CHF" },
+      { amount: -990, text: `Entgelt ${order.number}` },
+      { amount: 1000, text: order.number, endToEndId: `RF-${order.number}-1`, isReturn: true },
+    )
+    expect(unmatched.map(({ cause }) => cause)).toEqual(["no_order", "other_currency", "outgoing", "returned_refund"])
+    expect(unmatched[0]).toMatchObject({ name: "Mara Vogel", maskedIban: "DE•• •••• 3000", text: "Kleid" })
+
+    const assign = async (entry, orderId) =>
+      (await shop.send(bankingRoutes.assign, { entryId: entry.id, orderId }, bank.agent)).status
+    const [payment, francs, fee, bounced] = unmatched
+    expect((await Promise.all([assign(payment, order.id), assign(payment, order.id)])).sort()).toEqual([200, 409])
+    expect([await assign(francs, order.id), await assign(fee, order.id), await assign(fee, null)]).toEqual([
+      422, 422, 200,
+    ])
+
+    expect(await paymentOf(order)).toMatchObject({ state: "settled", received: 10_000 })
+    expect((await shop.call(bankingRoutes.unmatched, { cursor: payment.id - 1 }, bank.agent)).items).toEqual([
+      francs,
+      bounced,
+    ])
+    const audit = await shop.db.all("SELECT action, actor_id FROM audit_trail WHERE subject_id = $1", [order.id])
+    expect(audit).toEqual([{ action: "bank_entry_assigned", actor_id: bank.agent.id }])
+  })
+})

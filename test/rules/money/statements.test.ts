@@ -1,0 +1,37 @@
+import { MAX_STATEMENT_BYTES } from "@zwirn/contract/banking/banking"
+import { readStatements } from "@zwirn/server/modules/banking/statements/camt"
+import { expect, test } from "vitest"
+import { statementOf } from "../../api/banking/bank"
+
+const clean = statementOf([{ amount: 4990, name: "Jörg Müller", text: "Z-100001 für Kleid" }])
+const movementsIn = (file) => readStatements(Buffer.from(file))[0].movements
+
+test.each([
+  ["a byte order mark and CRLF", `\uFEFF${clean.replaceAll("\n", "\r\n")}`],
+  ["Latin-1, as declared", Buffer.from(clean.replace("UTF-8", "ISO-8859-1"), "latin1")],
+  ["namespace prefixes", clean.replace(/<(\/?)(?=[A-Z])/g, "<$1ns2:")],
+  ["character references", clean.replaceAll("ü", "&#xFC;")],
+  ["five decimals", clean.replaceAll("49.90", "49.90000")],
+  ["one decimal", clean.replaceAll("49.90", "49.9")],
+  ["a time of booking", clean.replace("<BookgDt><Dt>2027-03-01</Dt>", "<BookgDt><DtTm>2027-03-01T09:00:00</DtTm>")],
+  ["version 2's elements", clean.replace(/<\/?Pty>/g, "").replace("<Cd>BOOK</Cd>", "BOOK")],
+])("a statement reads the same with %s", (_quirk, file) => {
+  expect(movementsIn(file)).toMatchObject([{ amount: 4990, name: "Jörg Müller" }])
+  expect(movementsIn(file)).toEqual(movementsIn(clean))
+})
+
+test.each([
+  ["ZIP archive", "PK\u0003\u0004"],
+  ["not complete XML", clean.slice(0, -40)],
+  ["not complete XML", "Buchungstag;Betrag\n01.03.2027;49,90"],
+  ["not in the encoding", Buffer.from(clean, "latin1")],
+  ["not a camt.053", clean.replaceAll("BkToCstmrStmt", "BkToCstmrAcctRpt")],
+  ["Entry 1", clean.replaceAll("49.90", "49,90")],
+  ["Entry 1", clean.replaceAll("49.90", "49.905")],
+  ["larger than 20 MB", Buffer.alloc(MAX_STATEMENT_BYTES + 1)],
+])("a file is refused with the cause: %s", (cause, file) => expect(() => movementsIn(file)).toThrow(cause))
+
+test("a batch whose parts don't add up is not taken apart", () => {
+  const file = statementOf([{ amount: 500, parts: [{ amount: 200, text: "Z-100001" }, { amount: 200 }] }])
+  expect(movementsIn(file)).toMatchObject([{ amount: 500, text: "" }])
+})
