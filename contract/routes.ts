@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accounts/routes"
 import { addressRoutes } from "./addresses/routes"
+import { alertRoutes } from "./alerts/routes"
 import { bankingRoutes } from "./banking/routes"
 import { cardRoutes } from "./cards/routes"
 import { cartRoutes } from "./cart/routes"
@@ -28,6 +29,7 @@ const groups: Record<string, Route>[] = [
   { healthRoute },
   accountRoutes,
   addressRoutes,
+  alertRoutes,
   bankingRoutes,
   cardRoutes,
   cartRoutes,

@@ -1,5 +1,6 @@
 import { accountsModule } from "#modules/accounts/module"
 import { addressesModule } from "#modules/addresses/module"
+import { alertsModule } from "#modules/alerts/module"
 import { bankingModule } from "#modules/banking/module"
 import { cardsModule } from "#modules/cards/module"
 import { cartModule } from "#modules/cart/module"
@@ -51,5 +52,6 @@ export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => 
   receiptsModule,
   supportModule,
   legalModule,
+  alertsModule,
   privacyModule,
 ]

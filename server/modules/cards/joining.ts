@@ -1,12 +1,17 @@
 import { MIN_AGE } from "@zwirn/contract/cards/card"
 import type { cardRoutes } from "@zwirn/contract/cards/routes"
 import type { CheckedInput } from "@zwirn/contract/route"
+import { z } from "zod"
 import { lockUser } from "#modules/accounts/users"
 import { berlinDay, later } from "#platform/berlinTime"
 import type { Context } from "#platform/context"
+import { defineJob } from "#platform/jobs/queue"
 import { findCardOf, issueCard, retireCard } from "./cards"
 import { admitGuess } from "./linkLock"
 import { alreadyHasCard, cardBlocked, cardMismatch, cardTaken, tooYoung } from "./refusals"
+
+/** From now on this person pays member prices. */
+export const memberJoined = defineJob("member-joined", z.object({ userId: z.string() }))
 
 /** Links a card of the registry. A blocked card that the account holds gives way to it. Safe to repeat. */
 export async function linkCard(context: Context, userId: string, guess: CheckedInput<typeof cardRoutes.link>) {
@@ -34,6 +39,7 @@ export async function linkCard(context: Context, userId: string, guess: CheckedI
        UPDATE loyalty_cards SET user_id = $2, linked_at = $3, version = version + 1 WHERE id = $1`,
       [card.id, userId, context.clock.now()],
     )
+    await context.jobs.enqueue(tx, memberJoined, { userId })
     return true
   })
   // Thrown after the commit, so that the failure stays counted.
@@ -47,6 +53,8 @@ export async function applyForCard(context: Context, userId: string, birthDate: 
     await lockUser(tx, userId)
     const held = await findCardOf(tx, userId)
     if (held?.status === "blocked") throw cardBlocked()
-    if (!held) await issueCard(context, tx, { holderId: userId, birthDate, tier: "standard" })
+    if (held) return
+    await issueCard(context, tx, { holderId: userId, birthDate, tier: "standard" })
+    await context.jobs.enqueue(tx, memberJoined, { userId })
   })
 }

@@ -1,6 +1,7 @@
 import { buildIndexEntries, saveIndexEntries, type SearchableProduct } from "#modules/search/indexing"
 import type { Transaction } from "#platform/database/database"
 import { knownCategories } from "./categoryTree"
+import { noteChanges } from "./changes"
 
 /** Those of the categories that all shops share which have others below them. */
 export const WIDE_CATEGORIES = [...new Set(knownCategories.flatMap(({ parent }) => parent ?? []))]
@@ -66,5 +67,6 @@ export async function refreshListings(tx: Transaction, colourwayIds: number[]) {
       Promise.resolve(changed).then(buildIndexEntries),
     ])
     await saveIndexEntries(tx, entries)
+    await noteChanges(tx, slice)
   }
 }

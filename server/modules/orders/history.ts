@@ -3,6 +3,7 @@ import { z } from "zod"
 import type { Context } from "#platform/context"
 import { prepared, type Transaction } from "#platform/database/database"
 import { defineJob } from "#platform/jobs/queue"
+import { queueAlertIfNews } from "./news"
 
 /** The order's life: in each status, the events that move it on, and where to. Other events leave the status alone. */
 const TRANSITIONS: Record<OrderStatus, Partial<Record<OrderEventKind, OrderStatus>>> = {
@@ -20,6 +21,8 @@ export type OrderChange = z.infer<typeof orderChange>
 
 export const writeOrderMail = defineJob("write-order-mail", orderChange)
 
+const NOT_MAILED: OrderEventKind[] = ["delivered", "payment_received"]
+
 interface Happening {
   kind: OrderEventKind
   at?: Date
@@ -32,8 +35,10 @@ const RECORD = prepared("INSERT INTO order_events (order_id, kind, amount, retur
 /** Every change that a customer can see on a placed order or its returns passes here. */
 export async function recordEvent({ jobs, clock }: Context, tx: Transaction, orderId: string, event: Happening) {
   const change = { orderId, kind: event.kind, amount: event.amount ?? null, returnId: event.returnId ?? null }
-  await tx.run(RECORD, [orderId, change.kind, change.amount, change.returnId, event.at ?? clock.now()])
-  await jobs.enqueue(tx, writeOrderMail, change)
+  const at = event.at ?? clock.now()
+  await tx.run(RECORD, [orderId, change.kind, change.amount, change.returnId, at])
+  if (!NOT_MAILED.includes(change.kind)) await jobs.enqueue(tx, writeOrderMail, change)
+  await queueAlertIfNews(jobs, tx, change, at)
 }
 
 /** Moves a locked order on, and gives it with its new status. */

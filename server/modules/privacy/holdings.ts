@@ -1,5 +1,6 @@
 import { accountData, type PersonalData } from "#modules/accounts/personalData"
 import { addressData } from "#modules/addresses/personalData"
+import { alertData } from "#modules/alerts/personalData"
 import { cardData } from "#modules/cards/personalData"
 import { cartData } from "#modules/cart/personalData"
 import { discountData } from "#modules/discounts/personalData"
@@ -25,4 +26,5 @@ export const holdings: PersonalData[] = [
   returnData,
   receiptData,
   ticketData,
+  alertData,
 ]

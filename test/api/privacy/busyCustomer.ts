@@ -1,5 +1,6 @@
 import { accountRoutes } from "@zwirn/contract/accounts/routes"
 import { addressRoutes } from "@zwirn/contract/addresses/routes"
+import { alertRoutes } from "@zwirn/contract/alerts/routes"
 import { cardRoutes } from "@zwirn/contract/cards/routes"
 import { favouriteRoutes } from "@zwirn/contract/favourites/routes"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
@@ -8,7 +9,7 @@ import { staffSupportRoutes } from "@zwirn/contract/support/staffRoutes"
 import { randomUUID } from "node:crypto"
 import { vi } from "vitest"
 import { photoOfReceipt, receipt } from "../../support/cards"
-import { addVariant } from "../../support/goods"
+import { addVariant, changeVariant } from "../../support/goods"
 import {
   addCode,
   byCard,
@@ -66,12 +67,18 @@ async function holdCard(shop, customer, agent, { email, birthDate }, note) {
   await shop.call(receiptRoutes.decide, { claimId: claim.id, status: "approved", note }, agent)
 }
 
+async function followPieces(shop, customer) {
+  const favourite = await addVariant(shop)
+  await shop.call(favouriteRoutes.save, { deviceId: customer.deviceId, colourwayId: favourite.colourwayId }, customer)
+  await changeVariant(shop, favourite, { salePrice: 1000 })
+  await shop.call(alertRoutes.changePrefs, { priceDrops: true, pushToken: randomUUID() }, customer)
+  await shop.call(alertRoutes.watch, { variantId: (await addVariant(shop, { stock: 0 })).id }, customer)
+}
+
 /** Gives a return that is still on its way. */
 async function goShopping(shop, customer, { firstName, lastName, street, iban }, note) {
   const address = { name: `${firstName} ${lastName}`, street, postcode: "24103", city: "Kiel" }
   await shop.call(addressRoutes.save, { ...address, addressId: randomUUID() }, customer)
-  const { colourwayId } = await addVariant(shop)
-  await shop.call(favouriteRoutes.save, { deviceId: customer.deviceId, colourwayId }, customer)
 
   const code = await addCode(shop)
   await placeOrder(shop, customer, { address, code })
@@ -108,6 +115,7 @@ export async function addBusyCustomer(shop, details) {
 
   await keepProfile(shop, customer, details)
   await holdCard(shop, customer, agent, details, freeText)
+  await followPieces(shop, customer)
   const openReturn = await goShopping(shop, customer, details, freeText)
   await askForHelp(shop, customer, agent, openReturn.orderId, freeText)
   await leaveCodesOpen(shop, customer, details)

@@ -1,0 +1,20 @@
+import { randomUUID } from "node:crypto"
+import { orderEvent } from "@zwirn/contract/orders/order"
+import { z } from "zod"
+import type { Transaction } from "#platform/database/database"
+import { defineJob, type JobQueue } from "#platform/jobs/queue"
+
+/** The events that can happen while the customer isn't looking. */
+const orderNews = orderEvent.extend({
+  id: z.string(),
+  orderId: z.string(),
+  kind: orderEvent.shape.kind.exclude(["placed", "paid", "withdrawn", "return_requested"]),
+})
+export type OrderNews = z.infer<typeof orderNews>
+
+export const writeOrderAlert = defineJob("write-order-alert", orderNews)
+
+export async function queueAlertIfNews(jobs: JobQueue, tx: Transaction, change: { orderId: string }, at: Date) {
+  const news = orderNews.safeParse({ ...change, id: randomUUID(), at: at.toISOString() }).data
+  if (news) await jobs.enqueue(tx, writeOrderAlert, news)
+}
