@@ -10,11 +10,11 @@ export interface Owner {
 // Room for a full guest list beside a full account, so that signing in loses nothing.
 const MAX_AFTER_JOINING = 2 * MAX_FAVOURITES
 
-const CREATE = prepared(
-  "INSERT INTO favourite_lists (user_id, device_id, used_on) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING",
-)
-
-const LOCK = prepared("UPDATE favourite_lists SET used_on = $3 WHERE user_id = $1 OR device_id = $2 RETURNING id")
+const openBy = (owner: string) =>
+  prepared(`
+    INSERT INTO favourite_lists (${owner}, used_on) VALUES ($1, $2)
+    ON CONFLICT (${owner}) DO UPDATE SET used_on = $2 RETURNING id`)
+const OPEN = { ofUser: openBy("user_id"), ofDevice: openBy("device_id") }
 
 const LOCK_GUEST_LIST = prepared("SELECT id FROM favourite_lists WHERE device_id = $1 FOR UPDATE")
 
@@ -49,9 +49,10 @@ async function takeOverGuestList(tx: Transaction, listId: number, deviceId: stri
  * The device's guest list joins an account's on the way.
  */
 export async function lockList(tx: Transaction, { userId, deviceId }: Owner, now: Date) {
-  const values = [userId, userId ? null : deviceId, berlinDay(now)]
-  await tx.run(CREATE, values)
-  const { id } = await tx.one<{ id: number }>(LOCK, values)
+  const { id } = await tx.one<{ id: number }>(userId ? OPEN.ofUser : OPEN.ofDevice, [
+    userId ?? deviceId,
+    berlinDay(now),
+  ])
   if (userId) await takeOverGuestList(tx, id, deviceId)
   return id
 }

@@ -18,7 +18,6 @@ import {
   storesExist,
   tileConditions,
   type Bind,
-  type Condition,
   type Criteria,
 } from "./conditions"
 import { readScope } from "./scope"

@@ -11,6 +11,8 @@ export interface Cut {
 
 const SHORTEST_PART = 3
 const SHORTEST_GUESS = 4
+// Long enough to be believed after a front that ends oddly: Dirndl-schürze.
+const TELLING_HEAD = 6
 
 const undivided = new Set(wordsOf(UNDIVIDED).map(stemOf))
 const neverEndings = plainSet(NEVER_ENDINGS)
@@ -21,7 +23,7 @@ const STARTS_LIKE_A_WORD =
   /^(sch[lmnrw]?|s[pt][lr]?|s[chklmnw]|[cptw]h|pf[lr]?|[bcfgkp][lr]|[dtw]r|kn|[tz]w|qu|.)?[aeiouy]/
 const ENDS_LIKE_A_WORD = /[aeiouy][hw]?[lmnr]{0,2}(t?s?ch|ck|pf|tz|[pst]h|([bdfgkpstvxz])\2?)?t?s?$/
 
-function cutsOf(word: string, shortest: number): Cut[] {
+export function cutsOf(word: string, shortest: number): Cut[] {
   if (!LATIN_WORD.test(word) || undivided.has(stemOf(word))) return []
   const places = Array.from({ length: word.length - 2 * shortest + 1 }, (_, index) => shortest + index)
   return places.map((place) => ({ front: word.slice(0, place), head: word.slice(place) }))
@@ -46,5 +48,7 @@ export const guessedCuts = (word: string) =>
     ? []
     : cutsOf(word, SHORTEST_GUESS).filter(
         ({ front, head }) =>
-          !lookUp(head) && ENDS_LIKE_A_WORD.test(plain(front)) && STARTS_LIKE_A_WORD.test(plain(head)),
+          !lookUp(head) &&
+          (head.length >= TELLING_HEAD || ENDS_LIKE_A_WORD.test(plain(front))) &&
+          STARTS_LIKE_A_WORD.test(plain(head)),
       )

@@ -1,7 +1,9 @@
 import { prepared, type Queryable } from "#platform/database/database"
-import { cutAfterKnownFront, knownCut, namesGarment } from "./compounds"
+import { cutAfterKnownFront, cutsOf, knownCut, namesGarment } from "./compounds"
 import type { TypedWord } from "./matching"
-import { plain, wordsOf } from "./spelling"
+import { stemOf } from "./meanings"
+import { plain, properName, wordsOf } from "./spelling"
+import { MARK } from "./terms"
 import { keysToTry, likeliestWord, type Candidate } from "./typos"
 
 const MAX_CORRECTIONS = 4
@@ -19,6 +21,19 @@ async function correctWhole(db: Queryable, typed: string) {
     : undefined
 }
 
+const WHOLE_WORDS = prepared(
+  `SELECT stem FROM search_words WHERE stem = ANY ($1) AND mark IN ('${MARK.word}', '${MARK.brandWord}')`,
+)
+
+/** `highwaist`, where the catalogue writes High Waist. */
+async function addSpace(db: Queryable, typed: string) {
+  const pairs = cutsOf(typed, 2).map(({ front, head }) => [front, head])
+  const stemsOf = (part: string) => [stemOf(part), properName(part)]
+  const rows = await db.all<{ stem: string }>(WHOLE_WORDS, [pairs.flat().flatMap(stemsOf)])
+  const isWord = (part: string) => rows.some(({ stem }) => stemsOf(part).includes(stem))
+  return pairs.find((pair) => pair.every(isWord))?.join(" ")
+}
+
 /** `leinenklied`, where the catalogue has only a Kleid aus Leinen. */
 async function correctOnePart(db: Queryable, typed: string) {
   const cut = knownCut(typed) ?? cutAfterKnownFront(typed)
@@ -30,7 +45,7 @@ async function correctOnePart(db: Queryable, typed: string) {
 export async function correctTypos(db: Queryable, text: string, words: TypedWord[]) {
   const meant = new Map<string, string>()
   for (const { word } of words.filter(({ isUnknown }) => isUnknown).slice(0, MAX_CORRECTIONS)) {
-    const correction = (await correctWhole(db, word)) ?? (await correctOnePart(db, word))
+    const correction = (await correctWhole(db, word)) ?? (await addSpace(db, word)) ?? (await correctOnePart(db, word))
     if (correction) meant.set(word, correction)
   }
   const corrected = wordsOf(text).map((word) => meant.get(word) ?? word)

@@ -30,13 +30,13 @@ const widerMeanings = new Map(
 )
 const meaningsOf = (word: string) => widerMeanings.get(stemOf(word)) ?? [meaningOf(word)]
 
-function cutsOf(word: string) {
+function likelyCuts(word: string) {
   const cut = knownCut(word)
   return cut ? [cut] : guessedCuts(word)
 }
 
 export function stemsToLookUp(words: string[]) {
-  const parts = words.flatMap(cutsOf).flatMap(({ front, head }) => [front, head])
+  const parts = words.flatMap(likelyCuts).flatMap(({ front, head }) => [front, head])
   const all = [...words, ...parts, ...runsOf(words).map(({ joined }) => joined)]
   return [...new Set(all.flatMap((word) => [plain(word), properName(word), stemOf(word), ...meaningsOf(word)]))]
 }
@@ -83,7 +83,7 @@ function anyUpTo(tier: number, ways: Way[]) {
 
 /** Lederjacke finds a Jacke aus Leder, and Herrenhemd the men's Hemden. */
 const waysInParts = (word: string, vocabulary: Vocabulary): Way[] =>
-  cutsOf(word).flatMap((cut) => {
+  likelyCuts(word).flatMap((cut) => {
     const [fronts, head] = [waysAsOneWord(cut.front, vocabulary), anyUpTo(TIER.kind, waysByText(cut.head, vocabulary))]
     return [TIER.mention, TIER.description].flatMap((tier) => {
       const front = anyUpTo(tier, fronts)

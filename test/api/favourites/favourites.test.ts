@@ -102,7 +102,13 @@ describe("a guest's list", () => {
     const colours = Array.from({ length: MAX_FAVOURITES + 1 }, (_, index) => ({ colour: `Ton ${index}` }))
     const [extra, ...allowed] = (await addProduct(shop, { variants: colours })).variants
     const [customer, guest] = [await addCustomer(shop), newGuest()]
-    for (const variant of allowed) await heart(guest, variant)
+    await heart(guest, allowed[0])
+    await shop.db.run(
+      `INSERT INTO favourites SELECT list_id, unnest($2::uuid[]), size_chosen, price_at_save, created_at
+       FROM favourites WHERE variant_id = $1`,
+      [allowed[0].id, allowed.slice(2).map(({ id }) => id)],
+    )
+    expect((await heart(guest, allowed[1])).body.favourites).toHaveLength(MAX_FAVOURITES)
     expect(await heart(guest, extra)).toMatchObject({ status: 409, body: { code: "too_many_favourites" } })
     expect((await saveSize(guest, allowed[0])).status).toBe(200)
 

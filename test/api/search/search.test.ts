@@ -87,6 +87,7 @@ describe("corrects", () => {
     ["skrit", "skirt"],
     ["hemd herern", "hemd Herren"],
     ["chel", "Chelsea"],
+    ["jackeida", "jacke ida"],
     ["lederklied", "Lederkleid"],
     ["kleid für hochzeit", "kleid"],
   ])("%s to %s", async (typed, meant) => {

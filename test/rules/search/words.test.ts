@@ -40,6 +40,7 @@ describe("a typed word", () => {
     ["ski", "Skihose", "part"],
     ["ring", "Silberring", "part"],
     ["stulpen", "Armwärmerstulpe", "part"],
+    ["schürze", "Dirndlschürze", "part"],
     ["schuhe", "Pennyloafer", "kind"],
     ["hemd", "Hemdblusenkleid", "mention"],
     ["bluse", "Hemdblusenkleid", "mention"],
