@@ -1,13 +1,13 @@
 import { answerTicket, setTicketStatus } from "@zwirn/server/modules/support/agentTickets"
 import { markRead, openTicket } from "@zwirn/server/modules/support/customerTickets"
-import { later } from "@zwirn/server/platform/berlinTime"
+import { inBerlin } from "@zwirn/server/platform/berlinTime"
 import type { Context } from "@zwirn/server/platform/context"
 import { demoLogins } from "./logins"
 
 const conversations = [
   {
     from: demoLogins.cardHolder,
-    hoursAgo: 400,
+    daysAgo: 16,
     subject: "Kundenkarte in der Filiale",
     text: "Reicht an der Kasse die Karte in der App, oder brauche ich weiterhin die Plastikkarte?",
     answer: "Guten Tag Herr Albrecht,\n\ndie App genügt, auch ohne Empfang. Zeigen Sie einfach den Strichcode vor.",
@@ -15,7 +15,7 @@ const conversations = [
   },
   {
     from: demoLogins.cardHolder,
-    hoursAgo: 26,
+    daysAgo: 2,
     subject: "Welche Größe beim Wollmantel?",
     text: "Ich trage Sakkos in 50 und möchte den Mantel darüber anziehen. Soll ich ihn eine Nummer größer nehmen?",
     answer:
@@ -23,7 +23,7 @@ const conversations = [
   },
   {
     from: demoLogins.customer,
-    hoursAgo: 3,
+    daysAgo: 1,
     subject: "Plisseerock waschen",
     text: "Bleiben die Falten erhalten, wenn ich den Rock in der Maschine wasche?",
   },
@@ -33,18 +33,18 @@ export async function fillTickets(context: Context) {
   const idOf = async ({ email }: { email: string }) =>
     (await context.db.one<{ id: string }>("SELECT id FROM users WHERE email = $1", [email])).id
   // The past sends no mail.
-  const earlier = (hours: number): Context => ({
+  const earlier = (days: number, hour: number, minute: number): Context => ({
     ...context,
-    clock: { now: () => later(context.clock.now(), { hours: -hours }) },
+    clock: { now: () => inBerlin(context.clock.now()).minus({ days }).set({ hour, minute }).toJSDate() },
     jobs: { ...context.jobs, enqueue: () => Promise.resolve() },
   })
   const agentId = await idOf(demoLogins.agent)
 
-  for (const { from, hoursAgo, answer, isSettled, ...question } of conversations) {
+  for (const { from, daysAgo, answer, isSettled, ...question } of conversations) {
     const userId = await idOf(from)
-    const { id: ticketId } = await openTicket(earlier(hoursAgo), userId, question)
+    const { id: ticketId } = await openTicket(earlier(daysAgo, 9, 48), userId, question)
     if (!answer) continue
-    const soonAfter = earlier(hoursAgo - 1.4)
+    const soonAfter = earlier(daysAgo, 11, 5)
     const { version, messages } = await answerTicket(soonAfter, agentId, { ticketId, version: 1, text: answer })
     if (!isSettled) continue
     await markRead(context.db, userId, ticketId, messages.length)

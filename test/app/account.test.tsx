@@ -1,9 +1,11 @@
 import { describe, expect, it, jest } from "@jest/globals"
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { accountRoutes } from "@zwirn/contract/accounts/routes"
+import { cartRoutes } from "@zwirn/contract/cart/routes"
 import { privacyRoutes } from "@zwirn/contract/privacy/routes"
 import { phone } from "@/adapters/phone"
-import { session } from "../stand-in/samples"
+import { noteSearch } from "@/store/habits"
+import { sampleId, session, variant } from "../stand-in/samples"
 import { openApp, press, standInPerTest, storedOnPhone, type } from "./support/app"
 
 const standIn = standInPerTest()
@@ -27,6 +29,27 @@ it("the profile takes no date of birth, but not one that doesn't exist", async (
   await type("Date of birth (optional)", " ")
   await press("Save")
   await waitFor(() => expect(standIn.callsTo(accountRoutes.updateMe)).toMatchObject([{ body: { birthDate: null } }]))
+})
+
+it("whoever signs in after another's session was ended gets their cart, and nothing else of theirs", async () => {
+  standIn.refuse(privacyRoutes.exportData, 401, { message: "You have been signed out." })
+  await openApp(standIn, "account/export", { signedIn: true })
+  await act(async () => noteSearch("maternity jeans"))
+  await waitFor(async () => expect(await storedOnPhone()).toContain(variant.id))
+  await press("Create file")
+
+  const user = { ...session.user, id: sampleId(61), email: "jonas@kunden.example" }
+  standIn.answer(accountRoutes.login, { token: "his-token", user })
+  await type("E-mail address", user.email)
+  await type("Password", "nadel und faden")
+  expect(await storedOnPhone()).toContain("maternity jeans")
+  await press("Sign in")
+  await waitFor(() =>
+    expect(standIn.callsTo(cartRoutes.sync).flatMap(({ body }) => body.changes)).toMatchObject([
+      { variantId: variant.id },
+    ]),
+  )
+  expect(await storedOnPhone()).not.toContain("maternity jeans")
 })
 
 describe("deleting the account", () => {

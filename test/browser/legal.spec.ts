@@ -1,6 +1,6 @@
 import { legalPageLabels } from "@zwirn/contract/legal/routes"
 import { change, sync } from "../support/carts"
-import { addVariant } from "../support/goods"
+import { addProduct, addVariant } from "../support/goods"
 import { addCustomer } from "../support/people"
 import { expect, test } from "./support/journey"
 import { button, field, heading, inspect, openAs, radio, text } from "./support/steps"
@@ -44,4 +44,14 @@ test("registration and checkout link their pages, and keep what was typed", asyn
   await inspect(page, "legal-checkout")
   await button(page, "Widerrufsrecht").click()
   await expect(heading(page, "Widerrufsbelehrung")).toBeVisible()
+})
+
+test("a product names its material and how to reach its maker", async ({ page, shop }) => {
+  const maker = "Alma Roth GmbH, Webergasse 1, 01067 Dresden, hallo@almaroth.example"
+  const { id } = await addProduct(shop, { material: "100 % Leinen" })
+  await shop.db.run("UPDATE products SET maker_contact = $2 WHERE id = $1", [id, maker])
+  await page.goto(`/products/${id}`)
+  await expect(text(page, "100 % Leinen")).toBeVisible()
+  await button(page, "Hersteller").click()
+  await expect(text(page, maker)).toBeVisible()
 })

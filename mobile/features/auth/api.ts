@@ -1,10 +1,14 @@
 import { accountRoutes } from "@zwirn/contract/accounts/routes"
 import type { Session } from "@zwirn/contract/accounts/user"
+import { stopAlerts } from "@/features/alerts/collecting"
 import { syncCart } from "@/features/cart/api"
 import { api } from "@/lib/api/client"
+import { GUEST } from "@/lib/api/queries"
+import { keepOnlyAnswersFor } from "@/lib/api/storedCache"
 import { parts } from "@/lib/device/device"
 import type { AfterSignIn } from "@/lib/navigation/routes"
 import { leaveSteps } from "@/lib/navigation/root"
+import { useCartState } from "@/store/cart"
 import { beginSession, endSession } from "@/store/session"
 import { clearPersonalStates } from "@/store/storedState"
 import { showToast } from "@/ui/feedback/Toast"
@@ -13,6 +17,7 @@ import { useAuthTexts } from "./texts"
 export function useFinishSignIn(after: AfterSignIn) {
   const t = useAuthTexts()
   return async (session: Session) => {
+    await forgetAnyoneBut(session.user.id)
     await beginSession(session)
     // The shop's screens have given way to the one about the deletion.
     if (session.user.deletionRequestedAt) return
@@ -24,8 +29,16 @@ export function useFinishSignIn(after: AfterSignIn) {
 
 /** Takes the person's session and data off the phone. */
 export async function forgetPerson() {
-  await Promise.all([endSession(), clearPersonalStates()])
+  await Promise.all([endSession(), clearPersonalStates(), keepOnlyAnswersFor(GUEST), stopAlerts()])
   parts().fileSharer.forget()
+}
+
+/** A session that the server ended leaves its person's data behind. Whoever else signs in gets only the cart. */
+async function forgetAnyoneBut(userId: string) {
+  const cart = useCartState.getState()
+  if (cart.ownerId === null || cart.ownerId === userId) return
+  await forgetPerson()
+  await useCartState.setState(cart)
 }
 
 /** Works without a connection too: the token is then gone from the phone, and expires on the server by itself. */

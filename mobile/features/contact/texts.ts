@@ -21,7 +21,7 @@ export const useContactTexts = defineTexts("contact", {
     en: "Berlin time. Closed on Sundays and nationwide holidays.",
   },
   call: { de: "Anrufen", en: "Call us" },
-  callClosed: { de: "Anrufen · jetzt geschlossen", en: "Call us · closed now" },
+  callClosed: { de: "Anrufen (geschlossen)", en: "Call us (closed now)" },
   cannotCall: {
     de: "Dieses Gerät kann nicht telefonieren. Bitte wählen Sie {{phone}}.",
     en: "This device can't make calls. Please dial {{phone}}.",
@@ -31,7 +31,7 @@ export const useContactTexts = defineTexts("contact", {
   messages: { de: "Ihre Nachrichten", en: "Your messages" },
   write: { de: "Nachricht schreiben", en: "Write a message" },
   ratherWrite: { de: "Lieber schreiben?", en: "Rather write?" },
-  writeHint: { de: "Wir antworten hier und per E-Mail", en: "We answer here and by e-mail" },
+  writeHint: { de: "Rund um die Uhr möglich", en: "At any hour" },
   guestHint: {
     de: "Melden Sie sich an, um uns hier zu schreiben und unsere Antworten zu lesen.",
     en: "Sign in to write to us here and to read our answers.",

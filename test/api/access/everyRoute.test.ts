@@ -9,6 +9,7 @@ import { addCustomer, PASSWORD } from "../../support/people"
 import { shopPerFile } from "../../support/shopPerFile"
 import { addBusyCustomer, ottilie } from "../privacy/busyCustomer"
 import { rowsOf, tracesIn } from "../privacy/database"
+import { inputsAimedAt } from "./aimedInputs"
 import { sampleInput } from "./sampleInput"
 
 const shop = shopPerFile()
@@ -41,26 +42,7 @@ function admits(route, kind) {
   return (ADMITTED[route.access] ?? [route.access]).includes(kind)
 }
 
-/** An input for each of her rows, with that row's keys in the path and in every field that takes an id or a key. */
-function inputsAimedAtHer(route) {
-  const rows = Object.values(herRows).flat()
-  const herIds = new Set(rows.map(({ id }) => id).filter((id) => typeof id === "string"))
-
-  function keyOf(row, field) {
-    if (field === "deviceId") return owner.deviceId
-    const value = row[field.replace(/[A-Z]/g, "_$&").toLowerCase()]
-    if (/(^id|Id)s?$/.test(field)) return [value, row.id].find((id) => herIds.has(id))
-    return field.endsWith("Key") || route.path.includes(`:${field}`) ? value : undefined
-  }
-
-  const inputs = new Map()
-  for (const row of rows) {
-    const used = {}
-    const input = sampleInput(route.input, (field) => (used[field] = keyOf(row, field)))
-    inputs.set(JSON.stringify(used), input)
-  }
-  return [...inputs.values()]
-}
+const inputsAimedAtHer = (route) => inputsAimedAt(route, herRows, owner)
 
 function whatItTells({ body }) {
   const numbers = [

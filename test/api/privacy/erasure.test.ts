@@ -1,8 +1,11 @@
 import { privacyRoutes } from "@zwirn/contract/privacy/routes"
+import { allRoutes } from "@zwirn/contract/routes"
 import { eraseDueAccounts } from "@zwirn/server/modules/privacy/erasure"
 import { beforeAll, describe, expect, it, vi } from "vitest"
 import { tellWarehouse } from "../../support/orders"
+import { addCustomer } from "../../support/people"
 import { shopPerFile } from "../../support/shopPerFile"
+import { inputsAimedAt } from "../access/aimedInputs"
 import { addBusyCustomer, kasimir, ottilie } from "./busyCustomer"
 import { rowsOf, search, tracesIn } from "./database"
 
@@ -92,6 +95,17 @@ describe("30 days after she asked for deletion", () => {
     expect(finance_documents).toHaveLength(3)
     expect(finance_documents).toMatchObject(await now("content", "finance_documents", "number", finance_documents))
     expect(await now("status", "loyalty_cards", "id", cards)).toEqual([{ status: "closed" }, { status: "closed" }])
+  })
+
+  it("an agent who looks her records up gets neither a detail nor a document out of the archive", async () => {
+    const agent = await addCustomer(shop, { role: "agent" })
+    for (const route of allRoutes.filter(({ method, access }) => method === "GET" && access === "agent")) {
+      for (const input of inputsAimedAt(route, before.hers, customer)) {
+        const { status, body } = await shop.send(route, input, agent)
+        expect(status, route.path).toBeLessThan(500)
+        expect(Buffer.isBuffer(body) ? ["a file"] : tracesIn(JSON.stringify(body), traces), route.path).toEqual([])
+      }
+    }
   })
 
   it("another customer has lost nothing", async () => {

@@ -89,6 +89,8 @@ describe("a ticket", () => {
     for (let sent = 0; sent < 30; sent++)
       ids.unshift((await shop.call(supportRoutes.openTicket, QUESTION, customer)).id)
     expect((await shop.send(supportRoutes.openTicket, QUESTION, customer)).status).toBe(429)
+    await shop.db.run("DELETE FROM attempt_counters")
+    ids.unshift((await shop.call(supportRoutes.openTicket, QUESTION, customer)).id)
 
     const first = await shop.call(supportRoutes.tickets, {}, customer)
     const second = await shop.call(supportRoutes.tickets, { cursor: first.nextCursor }, customer)
