@@ -29,7 +29,7 @@ export const cardNumber = z
     }),
   )
 
-export const card = z.object({ cardNumber: z.string(), tier: cardTier, status: cardStatus })
+const card = z.object({ cardNumber: z.string(), tier: cardTier, status: cardStatus })
 export type CustomerCard = z.infer<typeof card>
 
 /** In cents. */

@@ -8,7 +8,7 @@ import { expect, test } from "./support/journey"
 import { button, field, fill, inspect, openAs, radio, text } from "./support/steps"
 
 async function fillReceipt(page, number, amount) {
-  await button(page, "Filiale wählen").click()
+  await button(page, "Filiale: Bitte wählen").click()
   await field(page, "Stadt oder Filiale").fill("hamburg")
   await radio(page, /^Hamburg/)
     .first()
@@ -53,7 +53,7 @@ test("the form keeps its content through every refusal, and sends a large photo 
   await button(page, "Bon einreichen").click()
   await expect(page.getByRole("alert")).toHaveText([/füllen Sie/, /gültiges Datum/, /füllen Sie/, /größer als 0/])
   await inspect(page, "receipt-errors-narrow")
-  await button(page, "Filiale wählen").click()
+  await button(page, "Filiale: Bitte wählen").click()
   await inspect(page, "receipt-stores-narrow")
   await button(page, "Schließen").click()
 

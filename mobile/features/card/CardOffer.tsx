@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Card } from "@/ui/layout/Card"
 import { Page } from "@/ui/layout/Page"
-import { Icon } from "@/ui/primitives/Icon"
+import { IconRow } from "@/ui/primitives/IconRow"
 import { Heading, Text } from "@/ui/primitives/Text"
 import { CardBody } from "./CardFace"
 import { useCardTexts } from "./texts"
@@ -28,20 +28,12 @@ export function CardOffer({ children }: { children: ReactNode }) {
           </Text>
         </View>
       </CardBody>
-      <Card className="gap-4">
+      {children}
+      <Card padding="rows">
         {BENEFITS.map(({ text, icon }) => (
-          <View key={text} accessible className="flex-row items-center gap-3">
-            <Icon name={icon} colour="accent" />
-            <View className="flex-1">
-              <Text weight="semibold">{t(text)}</Text>
-              <Text size="small" tone="secondary">
-                {t(`${text}Hint`)}
-              </Text>
-            </View>
-          </View>
+          <IconRow key={text} icon={icon} iconColour="accent" label={t(text)} detail={t(`${text}Hint`)} />
         ))}
       </Card>
-      {children}
     </Page>
   )
 }

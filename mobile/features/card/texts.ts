@@ -10,7 +10,7 @@ export const useCardTexts = defineTexts("card", {
   showAtTill: { de: "An der Kasse vorzeigen, auch ohne Netz", en: "Show it at the till, even without a connection" },
   blocked: { de: "Gesperrt", en: "Blocked" },
   blockedHint: {
-    de: "Diese Karte ist gesperrt. Kartenpreise und kostenloser Versand gelten deshalb zurzeit nicht.",
+    de: "Diese Karte ist gesperrt. Kartenpreise und kostenloser Versand gelten zurzeit nicht.",
     en: "This card is blocked, so card prices and free shipping don't apply for now.",
   },
   contactService: { de: "Kundenservice kontaktieren", en: "Contact customer service" },
@@ -28,12 +28,12 @@ export const useCardTexts = defineTexts("card", {
   },
   joinNow: { de: "Kostenlos und sofort gültig", en: "Free, and valid at once" },
 
-  promise: { de: "Eine Karte.\nBei jedem Einkauf sparen.", en: "One card.\nSave every time you shop." },
+  promise: { de: "Eine Karte.\nViele Vorteile.", en: "One card.\nSave on every order." },
   freeShipping: { de: "Immer kostenloser Versand", en: "Always free shipping" },
   freeShippingHint: { de: "Ohne Mindestbestellwert", en: "No minimum order" },
   offers: { de: "Kartenpreise und Aktionen", en: "Card prices and offers" },
-  offersHint: { de: "Regelmäßig neu, nur für Sie", en: "Regularly new, and just for you" },
-  receipts: { de: "Karte vergessen? Kein Problem", en: "Forgot your card? No problem" },
+  offersHint: { de: "Regelmäßig neu, nur für Sie", en: "New ones regularly, just for you" },
+  receipts: { de: "Karte vergessen?", en: "Forgot your card?" },
   receiptsHint: {
     de: `Kassenbons ${CLAIM_DAYS} Tage lang nachtragen`,
     en: `Enter a receipt up to ${CLAIM_DAYS} days later`,
@@ -62,5 +62,5 @@ export const useCardTexts = defineTexts("card", {
   minimumAge: { de: `Die Karte gibt es ab ${MIN_AGE} Jahren.`, en: `You must be ${MIN_AGE} or older.` },
   privacy: { de: "So gehen wir mit Ihren Daten um", en: "How we handle your data" },
   applyNow: { de: "Kostenlos beantragen", en: "Apply for free" },
-  issued: { de: "Willkommen! Ihre Karte gilt ab sofort.", en: "Welcome! Your card is valid from now on." },
+  issued: { de: "Ihre Karte gilt ab sofort.", en: "Your card is ready." },
 })

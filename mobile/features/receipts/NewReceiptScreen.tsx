@@ -63,7 +63,14 @@ function ReceiptForm() {
     <Page ground="white" title={t("enter")} intro={t("intro")}>
       <StoreField storeId={store.field.value} onChoose={store.field.onChange} error={store.fieldState.error?.message} />
       <View className="gap-2">
-        <DateField form={form} name="purchaseDate" parse={parseRecentDate} label={t("date")} next="receiptNumber" />
+        <DateField
+          form={form}
+          name="purchaseDate"
+          parse={parseRecentDate}
+          label={t("date")}
+          hint={t("dateHint")}
+          next="receiptNumber"
+        />
         <View className="flex-row flex-wrap gap-2">
           {RECENT_DAYS.map((day, daysAgo) => (
             <Chip key={day} label={t(day)} onPress={() => chooseDay(daysAgo)} />

@@ -1,14 +1,14 @@
 import type { Purchase } from "@zwirn/contract/receipts/claim"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
-import { View } from "react-native"
 import { usePages } from "@/lib/api/pages"
 import { useFormats } from "@/lib/i18n/formats"
+import { useGo } from "@/lib/navigation/useGo"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Card } from "@/ui/layout/Card"
 import { PagedCards } from "@/ui/layout/PagedCards"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
-import { Icon } from "@/ui/primitives/Icon"
-import { Text } from "@/ui/primitives/Text"
+import { IconRow } from "@/ui/primitives/IconRow"
+import { LinkRow } from "@/ui/primitives/LinkRow"
 import { useReceiptTexts } from "./texts"
 
 export function PurchasesScreen() {
@@ -28,20 +28,24 @@ export function PurchasesScreen() {
   )
 }
 
-function PurchaseCard({ channel, label, day, amount }: Purchase) {
+function PurchaseCard({ id, channel, label, day, amount }: Purchase) {
   const t = useReceiptTexts()
+  const go = useGo()
   const { money, date } = useFormats()
-  const isOnline = channel === "online"
+  const detail = `${money(amount)} · ${date(day)}`
+
+  if (channel === "online") {
+    const open = () => go.navigate("Order", { orderId: id })
+    return (
+      <Card padding="rows">
+        <LinkRow icon="package" label={t("order", { number: label })} detail={detail} onPress={open} />
+      </Card>
+    )
+  }
+
   return (
-    <Card accessible className="flex-row items-center gap-3">
-      <Icon name={isOnline ? "package" : "map-pin"} />
-      <View className="flex-1">
-        <Text weight="semibold">{isOnline ? t("order", { number: label }) : label}</Text>
-        <Text size="small" tone="secondary">
-          {date(day)}
-        </Text>
-      </View>
-      <Text weight="bold">{money(amount)}</Text>
+    <Card padding="rows">
+      <IconRow icon="map-pin" label={label} detail={detail} />
     </Card>
   )
 }

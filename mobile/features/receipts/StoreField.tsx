@@ -1,17 +1,14 @@
 import { includesLoosely } from "@zwirn/contract/fold"
 import type { Store } from "@zwirn/contract/stores/store"
-import { cx } from "class-variance-authority"
 import { useState } from "react"
 import { View } from "react-native"
 import { useStores } from "@/features/stores/api"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { Spinner } from "@/ui/feedback/Skeleton"
-import { useAnnouncement } from "@/ui/feedback/useAnnouncement"
+import { PickerField } from "@/ui/forms/PickerField"
 import { SearchField } from "@/ui/forms/SearchField"
 import { Sheet } from "@/ui/layout/Sheet"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
-import { Icon } from "@/ui/primitives/Icon"
-import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
 import { useReceiptTexts } from "./texts"
 
@@ -25,7 +22,6 @@ export function StoreField({ storeId, onChoose, error }: Choice & { error?: stri
   const stores = useStores()
   const [isOpen, setOpen] = useState(false)
   const name = stores.data?.find(({ id }) => id === storeId)?.name
-  useAnnouncement(error)
 
   function choose(chosenId: string) {
     setOpen(false)
@@ -33,28 +29,14 @@ export function StoreField({ storeId, onChoose, error }: Choice & { error?: stri
   }
 
   return (
-    <View className="gap-1.5">
-      <Text size="small" weight="semibold">
-        {t("store")}
-      </Text>
-      <Tappable
-        label={name ? `${t("store")}: ${name}` : t("chooseStore")}
+    <>
+      <PickerField
+        label={t("store")}
+        value={name}
+        placeholder={t("pleaseChoose")}
+        error={error}
         onPress={() => setOpen(true)}
-        className={cx(
-          "min-h-12 flex-row items-center gap-2 rounded-pill border px-4",
-          error ? "border-danger" : "border-outline",
-        )}
-      >
-        <Text tone={name ? "ink" : "muted"} className="flex-1">
-          {name ?? t("chooseStore")}
-        </Text>
-        <Icon name="chevron-down" size={18} />
-      </Tappable>
-      {error ? (
-        <Text role="alert" size="small" tone="danger-ink">
-          {error}
-        </Text>
-      ) : null}
+      />
       {isOpen && (
         <Sheet title={t("chooseStore")} onClose={() => setOpen(false)}>
           <Loaded query={stores} skeleton={<Spinner />}>
@@ -62,7 +44,7 @@ export function StoreField({ storeId, onChoose, error }: Choice & { error?: stri
           </Loaded>
         </Sheet>
       )}
-    </View>
+    </>
   )
 }
 

@@ -12,10 +12,12 @@ export const useReceiptTexts = defineTexts("receipts", {
   toCard: { de: "Zur Kundenkarte", en: "Go to the customer card" },
 
   store: { de: "Filiale", en: "Store" },
+  pleaseChoose: { de: "Bitte wählen", en: "Please choose" },
   chooseStore: { de: "Filiale wählen", en: "Choose a store" },
   searchStores: { de: "Stadt oder Filiale", en: "City or store" },
   noStore: { de: "Dazu finden wir keine unserer Filialen.", en: "None of our stores matches that." },
   date: { de: "Kaufdatum", en: "Purchase date" },
+  dateHint: { de: "Wie auf dem Bon", en: "As on the receipt" },
   today: { de: "Heute", en: "Today" },
   yesterday: { de: "Gestern", en: "Yesterday" },
   number: { de: "Bonnummer", en: "Receipt number" },
@@ -26,7 +28,7 @@ export const useReceiptTexts = defineTexts("receipts", {
 
   photo: { de: "Foto des Bons", en: "Photo of the receipt" },
   optionalPhoto: { de: "Foto des Bons (optional)", en: "Photo of the receipt (optional)" },
-  photoPrivacy: { de: "Nur Sie und unser Kundenservice sehen es.", en: "Only you and our customer service see it." },
+  photoPrivacy: { de: "Nur für Sie und den Kundenservice sichtbar", en: "Visible only to you and customer service" },
   camera: { de: "Kamera", en: "Camera" },
   gallery: { de: "Galerie", en: "Gallery" },
   removePhoto: { de: "Foto entfernen", en: "Remove photo" },

@@ -1,9 +1,10 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query"
 import type { ReactNode } from "react"
 import { Unreachable } from "@/lib/api/errors"
+import { loadMore } from "@/lib/api/pages"
 import { Loaded } from "../feedback/Loaded"
+import { NextPage } from "../feedback/NextPage"
 import { FailureNotice } from "../feedback/Notice"
-import { Spinner } from "../feedback/Skeleton"
 import { usePullToRefresh } from "../feedback/usePullToRefresh"
 import { Heading } from "../primitives/Text"
 import { CardList } from "./CardList"
@@ -19,9 +20,8 @@ interface Props<Item> {
 
 /** A screen of cards that come page by page, with its loading, empty and failed states. */
 export function PagedCards<Item extends { id: string }>({ query, title, action, empty, children }: Props<Item>) {
-  const { error, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError, isRefetchError } = query
+  const { error, isRefetchError } = query
   const refresh = usePullToRefresh(query.refetch)
-  const fetchMore = () => void (hasNextPage && !isFetching && query.fetchNextPage())
 
   const header = (
     <>
@@ -30,11 +30,6 @@ export function PagedCards<Item extends { id: string }>({ query, title, action, 
       {/* The offline bar already says it when there is no connection. */}
       {isRefetchError && !(error instanceof Unreachable) && <FailureNotice error={error} onRetry={refresh.onRefresh} />}
     </>
-  )
-  const footer = isFetchingNextPage ? (
-    <Spinner />
-  ) : (
-    isFetchNextPageError && <FailureNotice error={error} onRetry={fetchMore} />
   )
 
   return (
@@ -48,8 +43,8 @@ export function PagedCards<Item extends { id: string }>({ query, title, action, 
             items={items}
             keyOf={({ id }) => id}
             header={header}
-            footer={footer}
-            onEndReached={fetchMore}
+            footer={<NextPage pages={query} />}
+            onEndReached={() => loadMore(query)}
           >
             {children}
           </CardList>

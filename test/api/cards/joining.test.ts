@@ -76,7 +76,7 @@ describe("the lock", () => {
     expect((await link(card, mara)).status).toBe(200)
   })
 
-  test.each(["known", "unknown"])("holds a %s number that many accounts guess at once", async (kind) => {
+  test.each(["known", "unknown"])("holds a number, %s, that many accounts guess at once", async (kind) => {
     const card = kind === "known" ? await addRegistryCard(shop) : unknownCard()
     const guessers = await times(12, () => addCustomer(shop))
 

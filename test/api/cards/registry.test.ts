@@ -89,6 +89,7 @@ test("a list of blocks changes only the status, but new cards need a column of d
     { row: 2, item: A, field: "status", before: "active", after: "blocked" },
   ])
   expect(await registry()).toEqual([`${A},1988-04-12,premium,blocked`])
+  expect((await load(["Karte;Aktiv", `${A};ja`])).differences).toMatchObject([{ after: "active" }])
 })
 
 test("a full file blocks what it leaves out, except refused rows and cards from the app", async () => {

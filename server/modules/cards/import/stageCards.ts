@@ -15,6 +15,7 @@ const fields = {
   tier: "stufe, kartenstufe, kartentyp, kartenart, card type, level",
   status: "kartenstatus, card status",
   blocked: "gesperrt, sperre",
+  active: "aktiv, gültig, valid",
 }
 export type Field = keyof typeof fields
 
@@ -45,6 +46,7 @@ function statusOf(row: Row<Field>) {
   const verdicts = [
     ...row.readAll("status", (cell) => meansBlocked(cell) ?? refuseStatus(cell)),
     ...row.readAll("blocked", (cell) => meansBlocked(cell) ?? yesOrNo(cell) ?? refuseStatus(cell)),
+    ...row.readAll("active", (cell) => meansBlocked(cell) ?? !(yesOrNo(cell) ?? refuseStatus(cell))),
   ]
   if (verdicts.length === 0) return undefined
   return verdicts.includes(true) ? "blocked" : "active"
