@@ -104,7 +104,7 @@ it("changes give the same cart however they are batched and repeated", async () 
   const step = fc.record({ variant: fc.constantFrom(...variants), quantity: fc.nat(7), resent: fc.nat(5) })
 
   await fc.assert(
-    fc.property(fc.array(step, { maxLength: 8 }), async (steps) => {
+    fc.asyncProperty(fc.array(step, { maxLength: 8 }), async (steps) => {
       const guest = newGuest()
       const changes = steps.map(({ variant, quantity }) => change(variant, quantity))
       for (const [index, { resent }] of steps.entries()) {
