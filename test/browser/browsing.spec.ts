@@ -121,7 +121,8 @@ test("a linked size is only a start, and a sold-out one can be chosen but not bo
   await expect(radio(page, "Größe M")).toBeChecked()
 
   await radio(page, "Größe XL, online nicht verfügbar").click()
-  await expect(button(page, "In den Warenkorb")).toBeDisabled()
+  await expect(text(page, "Online nicht verfügbar")).toBeInViewport()
+  await expect(button(page, "In den Warenkorb")).toHaveCount(0)
 
   await radio(page, "Größe L").click()
   await button(page, "In den Warenkorb").click()

@@ -11,7 +11,8 @@ const TEST_LOGINS = [DEMO_PASSWORD, ...Object.values(demoLogins).map(({ email })
 async function faultsIn(folder) {
   const name = (await readdir(folder)).find((file) => file.endsWith(".js"))
   const code = await readFile(join(folder, name), "utf8")
-  const { sources } = JSON.parse(await readFile(join(folder, `${name}.map`), "utf8"))
+  const { sections } = JSON.parse(await readFile(join(folder, `${name}.map`), "utf8"))
+  const sources = sections.flatMap(({ map }) => map.sources)
   console.log(`  ${sources.length} modules, ${(code.length / 1e6).toFixed(1)} MB`)
 
   return [

@@ -7,6 +7,7 @@ import { useAddToCart } from "@/features/cart/useAddToCart"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { PinnedBar } from "@/ui/layout/PinnedBar"
 import { Button } from "@/ui/primitives/Button"
+import { IconNote } from "@/ui/primitives/IconNote"
 import { Text } from "@/ui/primitives/Text"
 import { PriceTag, type ShownPricing } from "@/ui/product/PriceTag"
 
@@ -23,6 +24,7 @@ export function BuyBar({ product, colourway, variant, pricing, onChoose }: Props
   const common = useCommonTexts()
   const addToCart = useAddToCart()
   const [isAskingSize, setAskingSize] = useState(false)
+  const isSoldOut = variant?.onlineStock === 0
 
   function closeSheet(variantId?: string) {
     setAskingSize(false)
@@ -38,12 +40,17 @@ export function BuyBar({ product, colourway, variant, pricing, onChoose }: Props
             {common("priceNote")}
           </Text>
         </View>
-        <Button
-          label={cart("add")}
-          disabled={variant?.onlineStock === 0}
-          onPress={() => (variant ? addToCart(toArticle(product, colourway, variant)) : setAskingSize(true))}
-          className="grow"
-        />
+        {isSoldOut ? (
+          <View className="min-h-12 justify-center">
+            <IconNote icon="x-circle" tone="danger-ink" text={common("notOnline")} />
+          </View>
+        ) : (
+          <Button
+            label={cart("add")}
+            onPress={() => (variant ? addToCart(toArticle(product, colourway, variant)) : setAskingSize(true))}
+            className="grow"
+          />
+        )}
       </View>
       {isAskingSize && <SizeSheet product={product} colourway={colourway} onClose={closeSheet} />}
     </PinnedBar>

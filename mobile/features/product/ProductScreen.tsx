@@ -4,6 +4,7 @@ import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
 import { homeRoutes } from "@zwirn/contract/home/routes"
 import { useEffect, useState } from "react"
 import { ScrollView, View } from "react-native"
+import { StockWatchButton } from "@/features/alerts/StockWatches"
 import { FavouriteHeart } from "@/features/favourites/FavouriteHeart"
 import { CheckInStore } from "@/features/stores/CheckInStore"
 import { isFinalRefusal } from "@/lib/api/errors"
@@ -16,7 +17,6 @@ import { DeadEnd } from "@/ui/feedback/DeadEnd"
 import { ErrorState } from "@/ui/feedback/Loaded"
 import { Bone, Skeleton } from "@/ui/feedback/Skeleton"
 import { useColumn } from "@/ui/layout/useColumn"
-import { PRODUCT_RATIO } from "@/ui/media/Picture"
 import { IconNote } from "@/ui/primitives/IconNote"
 import { ProductBadges } from "@/ui/product/ProductBadges"
 import { SizePicker } from "@/ui/product/SizePicker"
@@ -30,10 +30,13 @@ import { ProductTitle } from "./ProductTitle"
 import { Related } from "./Related"
 import { useProductChoice } from "./useProductChoice"
 
+// A little lower than a tile, so that the sizes show without scrolling.
+const GALLERY_RATIO = 4 / 5
+
 function useGallerySize() {
   const { width, isWide } = useColumn()
   const galleryWidth = Math.round(isWide ? width / 2 : width)
-  return { width: galleryWidth, height: Math.round(galleryWidth / PRODUCT_RATIO) }
+  return { width: galleryWidth, height: Math.round(galleryWidth / GALLERY_RATIO) }
 }
 
 export function ProductScreen({ route: { params } }: ScreenProps<"Product">) {
@@ -91,6 +94,7 @@ function ProductPage({ product, start }: { product: Product; start: Routes["Prod
             )}
             <SizePicker variants={colourway.variants} chosen={variant} onChoose={({ id }) => chooseVariant(id)} />
             {variant && <Availability variant={variant} />}
+            {variant?.onlineStock === 0 && <StockWatchButton variantId={variant.id} />}
             <CheckInStore
               productId={product.id}
               variants={colourway.variants}
