@@ -22,6 +22,8 @@ const ASSUMPTIONS: Assumptions[] = [
 
 /** In shares of the region. A band is much longer, because glare or blur often leaves a region only part of its code. */
 const BAND = { length: 2.2, coreLength: 0.85, thickness: 0.18 }
+/** For bars that creases have bent. */
+const THIN_BAND = 0.06
 const WIDE_ZOOM = 1.5
 
 /**
@@ -46,7 +48,7 @@ export function planAttempt(region: Region, attempt: number): { band: Band; assu
     skew,
     coreLength: BAND.coreLength * length,
     length: BAND.length * codeLength,
-    thickness: BAND.thickness * Math.min(height, length),
+    thickness: (attempt % 4 === 2 ? THIN_BAND : BAND.thickness) * Math.min(height, length),
     step: codeLength / (CODE_MODULES * USUAL_MODULE_WIDTH),
     // Green is the sharpest channel, but blue and green bars are darkest in red.
     colour: attempt % 3 === 1 ? RED : GREEN,

@@ -1,18 +1,19 @@
 import { planAttempt } from "./attempts"
 import { findWinner, type Vote } from "./ballot"
 import { findRegions } from "./locate/findRegions"
-import { contains, type Region } from "./locate/region"
+import { contains, fitToCode, type Region } from "./locate/region"
 import { distanceFromCentre, type Pixels } from "./pixels"
-import { pointOnProfile, sampleProfile } from "./profile/band"
+import { pointOnProfile, type Profile, sampleProfile } from "./profile/band"
+import type { Evidence } from "./read/evidence"
 import { readProfile } from "./read/readProfile"
 
 /** A region, and what its attempts have shown so far. */
 type Lead = { region: Region; attempts: number; hope: number; votes: Vote[] }
 
 /** Work is counted and not timed, so that a picture gives the same answer on every phone. */
-const BUDGET = 80
+const BUDGET = 75
 const BUDGET_FOR_NEARER_CODE = 20
-const MIN_HOPE = 0.3
+const MIN_HOPE = 0.4
 const HOPE_AFTER_VOTE = 5
 /** Once a code is read, a region nearer the centre is tried only if it has this share of the winner's promise. */
 const MIN_PROMISE_SHARE = 0.1
@@ -35,8 +36,8 @@ export function* readBarcodeInSteps(pixels: Pixels): Generator<void, string | nu
     yield
     const { evidence, hope, work } = yield* readProfile(profile.greys, plan.assumptions)
     budget -= work
-    lead.hope = Math.max(lead.hope, evidence ? HOPE_AFTER_VOTE : hope)
-    if (evidence) lead.votes.push({ ...evidence, place: pointOnProfile(profile, evidence.position) })
+    lead.hope = Math.max(lead.hope, hope)
+    if (evidence) castVote(lead, profile, evidence)
 
     const winner = findWinner(lead.votes)
     if (!winner) {
@@ -56,5 +57,12 @@ export function* readBarcodeInSteps(pixels: Pixels): Generator<void, string | nu
   return nearest.ean
 }
 
-const urgency = ({ region, attempts, hope }: Lead) =>
-  Math.sqrt(region.promise) * (attempts === 0 ? 1 : hope / (1 + attempts))
+function castVote(lead: Lead, profile: Profile, { ean, weight, ...ends }: Evidence) {
+  const start = pointOnProfile(profile, ends.start)
+  const end = pointOnProfile(profile, ends.end)
+  lead.votes.push({ ean, weight, place: { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 } })
+  lead.region = fitToCode(lead.region, start, end)
+  lead.hope = HOPE_AFTER_VOTE
+}
+
+const urgency = ({ region, attempts, hope }: Lead) => (region.promise * hope) / (1 + attempts)

@@ -2,7 +2,7 @@ import type { OrientationGrid } from "./orientation"
 
 const MIN_SEED_COHERENCE = 0.8
 const MIN_COHERENCE = 0.6
-const MAX_TURN = (17 * Math.PI) / 180
+const MAX_TURN = (13 * Math.PI) / 180
 const MIN_ALIGNMENT = Math.cos(2 * MAX_TURN)
 const MIN_STRENGTH_SHARE = 0.25
 const MIN_CELLS = 6

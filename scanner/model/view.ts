@@ -1,4 +1,4 @@
-import { mean, variance } from "../numbers"
+import { clamp, mean, variance } from "../numbers"
 import { fitCurve, smooth } from "./leastSquares"
 import { entriesOf, type Optics, predict, refitOptics } from "./optics"
 import { resample, SAMPLES } from "./samples"
@@ -48,6 +48,17 @@ export function refit(view: View, symbols: readonly number[]): Fit {
   const misfits = observed.map((darkness, i) => (darkness - predicted[i]!) ** 2 / scale)
   return { profile, positions, light, optics, observed, symbols, misfits, misfit: mean(misfits) }
 }
+
+/** The misfit that wrong digits or no code at all tend to reach. Under heavy blur, almost anything fits fairly well. */
+const CHANCE_MISFIT = { blurred: 0.04, sharp: 0.3, perPeak: 0.55, zeroAtPeak: 0.12 }
+
+/** The share of a narrow bar's darkness that is left in its middle: 1 if it is sharp, 0.2 at the heaviest blur. */
+export const sharpness = ({ optics }: View) => optics.taps[0]!
+
+/** A fit's misfit as a share of what chance would give at its blur. */
+export const doubt = (fit: Fit) =>
+  fit.misfit /
+  clamp(CHANCE_MISFIT.perPeak * (sharpness(fit) - CHANCE_MISFIT.zeroAtPeak), CHANCE_MISFIT.blurred, CHANCE_MISFIT.sharp)
 
 function refitPositions({ positions, observed }: View, predicted: Float32Array): Float32Array {
   const slopes = new Float32Array(SAMPLES)

@@ -81,7 +81,7 @@ function clipToPicture({ width, height }: Pixels, { centre, across, length }: Ba
   return [from, to]
 }
 
-/** Bilinear samples in fixed point, since an interpreter is much quicker with small integers than with fractions. */
+/** Bilinear samples in fixed point, which spares an interpreter the allocation of fractions. */
 function sampleLine(pixels: Pixels, band: Band, profile: Profile, slant: Slant, offset: number): Int32Array {
   const { width, height, data, channels } = pixels
   const { origin, stride } = profile

@@ -1,4 +1,4 @@
-import type { Template } from "./templates"
+import { FULL_DARKNESS, type Template } from "./templates"
 
 /** A Kalman filter for how far a code has strayed from a view by the time it reaches a module. */
 export type Drift = {
@@ -19,9 +19,9 @@ export type Drift = {
 /** A template's squared error after the best small change of shift and level, plus the price of that change. */
 export type Match = { error: number; shift: number; level: number; shiftVariance: number; levelVariance: number }
 
-export const MEAN_DARKNESS = 0.45
+export const MEAN_DARKNESS = Math.round(0.45 * FULL_DARKNESS)
 /** The variance that each guard or digit adds. */
-const WANDER = { shift: 0.01, stretch: 0.001, level: 0.0005 }
+const WANDER = { shift: 0.01, stretch: 0.001, level: 0.0005 * FULL_DARKNESS ** 2 }
 const GAIN_VARIANCE = 0.005
 
 export const startDrift = (shift: number, stretch: number): Drift => ({
@@ -33,7 +33,7 @@ export const startDrift = (shift: number, stretch: number): Drift => ({
   shiftVariance: 0.15,
   stretchVariance: 0.003,
   covariance: 0,
-  levelVariance: 0.003,
+  levelVariance: 0.003 * FULL_DARKNESS ** 2,
 })
 
 export function advanceDrift(drift: Drift, module: number): Drift {
@@ -56,7 +56,7 @@ export function advanceDrift(drift: Drift, module: number): Drift {
 /** Null if the error reaches the limit. `noise` is the variance of a sample. */
 export function matchTemplate(
   drift: Drift,
-  seen: Float32Array,
+  seen: Int16Array,
   template: Template,
   noise: number,
   limit: number,
@@ -91,25 +91,30 @@ export function matchTemplate(
 /** The drift as it must be if the matched template is the right one. */
 export function correctDrift(
   drift: Drift,
-  seen: Float32Array,
+  seen: Int16Array,
   { darkness, slopes }: Template,
   match: Match,
   noise: number,
 ): Drift {
   let alongSwings = 0
+  let slopesAlongSwings = 0
+  let swingSum = 0
   let swingSquares = 0
   for (let i = darkness.length - 1; i >= 0; i--) {
     const swing = darkness[i]! - MEAN_DARKNESS
-    alongSwings += (seen[i]! - darkness[i]! + match.shift * slopes[i]! - match.level) * swing
+    alongSwings += (seen[i]! - darkness[i]!) * swing
+    slopesAlongSwings += slopes[i]! * swing
+    swingSum += swing
     swingSquares += swing * swing
   }
+  const unexplained = alongSwings + match.shift * slopesAlongSwings - match.level * swingSum
   const stretchPerShift = drift.covariance / drift.shiftVariance
   return {
     module: drift.module,
     shift: drift.shift + match.shift,
     stretch: drift.stretch + match.shift * stretchPerShift,
     level: drift.level + match.level * drift.gain,
-    gain: drift.gain * (1 + alongSwings / (swingSquares + noise / GAIN_VARIANCE)),
+    gain: drift.gain * (1 + unexplained / (swingSquares + noise / GAIN_VARIANCE)),
     shiftVariance: match.shiftVariance,
     stretchVariance: drift.stretchVariance - stretchPerShift ** 2 * (drift.shiftVariance - match.shiftVariance),
     covariance: stretchPerShift * match.shiftVariance,

@@ -1,21 +1,23 @@
-import { SAMPLES } from "../model/samples"
-import { type Fit, refit } from "../model/view"
+import { positionOf, SAMPLES } from "../model/samples"
+import { doubt, type Fit, refit, sharpness } from "../model/view"
 import { variance } from "../numbers"
-import { DIGIT_MODULES, spellEan } from "../symbology"
+import { CODE_MODULES, DIGIT_MODULES, spellEan } from "../symbology"
 import { bestSymbols, bestValidCodes, buildTrellis } from "./trellis"
 
-/** A code, how strongly one profile speaks for it, and the position of its middle on that profile. */
-export type Evidence = { ean: string; weight: number; position: number }
+/** A code, how strongly one profile speaks for it, and where on that profile it lies. */
+export type Evidence = { ean: string; weight: number; start: number; end: number }
 
 const MAX_MISFIT = 0.12
 const MAX_LOCAL_MISFIT = 0.45
-/** A fit that is worse than this counts for less, in proportion. */
-const TRUSTED_MISFIT = 0.05
+/** A fit that is more doubtful than this counts for less, in proportion. */
+const TRUSTED_DOUBT = 0.25
 /** A camera's sharpening makes small negative taps. Large ones are a fit forcing itself onto regular stripes. */
 const MAX_NEGATIVE_TAPS = 0.3
 const RIVALS = 2
 /** The margin is the share by which the closest rival's misfit exceeds the code's own. */
 const MIN_MARGIN = 0.3
+/** The heavier the blur, the likelier that a rival in a slightly different view was overlooked. */
+const MIN_MARGIN_PER_BLUR = 0.17
 const AMPLE_MARGIN = 1.5
 /** A code with more than this many times the error can't come close by a refit. */
 const RIVAL_REACH = 4
@@ -40,8 +42,10 @@ export function* weighEvidence(settled: Fit): Generator<void, Evidence | null> {
     // The view was bent to suit the winner, so a rival gets to bend it too.
     if (rival.ean !== ean) margin = Math.min(margin, polish(fit, rival.symbols).misfit / fit.misfit - 1)
   }
-  const weight = (margin - MIN_MARGIN) * Math.min(1, TRUSTED_MISFIT / fit.misfit)
-  return weight > 0 ? { ean, weight, position: fit.positions[SAMPLES / 2]! } : null
+  const minMargin = Math.max(MIN_MARGIN, MIN_MARGIN_PER_BLUR / sharpness(fit))
+  const weight = (margin - minMargin) * Math.min(1, TRUSTED_DOUBT / doubt(fit))
+  const { positions } = fit
+  return weight > 0 ? { ean, weight, start: positionOf(positions, 0), end: positionOf(positions, CODE_MODULES) } : null
 }
 
 const polish = (fit: Fit, symbols: readonly number[]) => refit(refit(fit, symbols), symbols)

@@ -1,6 +1,6 @@
 import { guessView, type Hunch } from "../model/guessView"
 import { moduleAt, positionsThrough, SAMPLES } from "../model/samples"
-import { type Fit, refit, type View } from "../model/view"
+import { doubt, type Fit, refit, type View } from "../model/view"
 import { findEdges } from "../profile/edges"
 import { findSharpCode } from "../profile/sharpCode"
 import { findSpans, type Span } from "../profile/spans"
@@ -22,11 +22,11 @@ export type Outcome = {
 
 const WORK = { profile: 1, settle: 1, track: 1.5 }
 const SHARP_HUNCH: Hunch = { lightStiffness: 6, blurBias: 0 }
-const MAX_TRACKS = 3
+const MAX_TRACKS = 2
 const MAX_ROUNDS = 4
 /** Another round is worth it while the misfit falls below this share of the last. */
 const PROGRESS = 0.92
-const MISFIT = { convincing: 0.04, hopeful: 0.1, hopeless: 0.2 }
+const DOUBT = { convincing: 0.25, hopeful: 0.4, hopeless: 1 }
 
 export function* readProfile(profile: Float32Array, assumptions: Assumptions): Generator<void, Outcome> {
   const edges = findEdges(profile)
@@ -45,7 +45,7 @@ export function* readProfile(profile: Float32Array, assumptions: Assumptions): G
     const { fit, work } = yield* fitSpan(profile, span, assumptions)
     outcome.work += work
     if (!fit) continue
-    const hope = (span.promise * MISFIT.hopeful) / Math.max(fit.misfit, MISFIT.convincing)
+    const hope = (span.promise * DOUBT.hopeful) / Math.max(doubt(fit), DOUBT.convincing)
     if (hope > outcome.hope) outcome.hope = hope
     outcome.evidence = yield* weighEvidence(fit)
     if (outcome.evidence) break
@@ -96,7 +96,7 @@ function* settle(start: View): Generator<void, Fit> {
   }
 }
 
-function isWorthAnotherRound({ misfit, symbols }: Fit, misfitBefore: number): boolean {
-  const isRead = misfit < MISFIT.convincing && spellEan(symbols) !== null
-  return !isRead && misfit < MISFIT.hopeless && misfit < PROGRESS * misfitBefore
+function isWorthAnotherRound(fit: Fit, misfitBefore: number): boolean {
+  const isRead = doubt(fit) < DOUBT.convincing && spellEan(fit.symbols) !== null
+  return !isRead && doubt(fit) < DOUBT.hopeless && fit.misfit < PROGRESS * misfitBefore
 }

@@ -10,13 +10,16 @@ type Alphabet = { modules: number; patterns: readonly number[]; nextBit: number 
  */
 export type Part = { alphabet: Alphabet; centre: number; isDigit: boolean }
 
+/** Tracking counts darkness in whole numbers up to this, which an interpreter needn't allocate as it may fractions. */
+export const FULL_DARKNESS = 512
+
 export type Template = {
   symbol: number
   /** The last four modules, which shape the next part's templates. */
   tail: number
-  darkness: Float32Array
+  darkness: Int16Array
   /** The change of darkness per module, which says how a small shift would look. */
-  slopes: Float32Array
+  slopes: Int16Array
   slopeSum: number
   slopeSquares: number
 }
@@ -58,13 +61,13 @@ function drawTemplates(table: Float32Array, { modules, patterns, nextBit }: Alph
   const last = 2 * modules - 1
   return patterns.map((pattern, symbol) => {
     const bits = (((tail << modules) | pattern) << 2) | (nextBit << 1)
-    const darkness = new Float32Array(last + 1)
+    const darkness = new Int16Array(last + 1)
     for (let i = 0; i <= last; i++) {
       const entry = 2 * ((bits >> ((last - i) >> 1)) % WINDOWS) + (i & 1)
       // The last module's window ends in a bit that isn't known yet.
-      darkness[i] = i < last - 1 ? table[entry]! : (table[entry]! + table[entry + 2]!) / 2
+      darkness[i] = FULL_DARKNESS * (i < last - 1 ? table[entry]! : (table[entry]! + table[entry + 2]!) / 2)
     }
-    const slopes = new Float32Array(last + 1)
+    const slopes = new Int16Array(last + 1)
     let slopeSum = 0
     let slopeSquares = 0
     for (let i = 0; i <= last; i++) {
