@@ -14,6 +14,8 @@ export const cartChange = z.object({
   quantity: z.int().min(0).max(999),
   /** Made before signing in, so it joins the account's cart by the larger quantity. */
   asGuest: z.boolean().optional(),
+  /** Made on a line of the cart, so it doesn't bring back one that was removed or ordered on another device. */
+  onlyIfHeld: z.boolean().optional(),
 })
 export type CartChange = z.infer<typeof cartChange>
 

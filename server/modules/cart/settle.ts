@@ -6,6 +6,7 @@ import {
   type CartLine,
   type CartNotice,
 } from "@zwirn/contract/cart/cart"
+import * as notice from "@zwirn/contract/cart/notices"
 import type { Article } from "@zwirn/contract/catalogue/product"
 import type { Language, Text } from "@zwirn/contract/language"
 import { findArticles } from "#modules/catalogue/articles"
@@ -13,7 +14,6 @@ import { judgeCode } from "#modules/discounts/redeeming"
 import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
 import type { Audience } from "#platform/http/viewer"
-import * as notice from "./notices"
 import { replaceItems, type StoredCart } from "./queries"
 
 /** A line as the customer wants it, before stock and limits have had their say. */

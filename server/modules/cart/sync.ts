@@ -10,11 +10,12 @@ type Combine = (held: number, named: number) => number
 const replace: Combine = (_held, named) => named
 
 /** Gives `wishes` itself if there is nothing to apply. */
-function apply(wishes: Wish[], changes: Pick<CartChange, "variantId" | "quantity">[], combine: Combine) {
+function apply(wishes: Wish[], changes: Omit<CartChange, "id">[], combine: Combine) {
   if (changes.length === 0) return wishes
   const byVariant = new Map(wishes.map((wish) => [wish.variantId, wish]))
-  for (const { variantId, quantity } of changes) {
+  for (const { variantId, quantity, onlyIfHeld } of changes) {
     const held = byVariant.get(variantId)
+    if (onlyIfHeld && !held?.quantity) continue
     byVariant.set(variantId, { ...held, variantId, quantity: combine(held?.quantity ?? 0, quantity) })
   }
   return [...byVariant.values()].filter(({ quantity }) => quantity > 0)

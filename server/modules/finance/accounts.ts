@@ -21,7 +21,7 @@ export const openAccount = (tx: Transaction, { order, customer, addressee, metho
 
 const LOCK = prepared(`SELECT ${ACCOUNT} FROM finance_accounts a WHERE order_id = $1 FOR NO KEY UPDATE`)
 
-/** All that happens to an order's money takes turns here. The order, its variants and its code are locked before. */
+/** All that happens to an order's money takes turns here. */
 export const lockAccount = async (tx: Transaction, orderId: string) =>
   (await tx.one<{ account: Account }>(LOCK, [orderId])).account
 

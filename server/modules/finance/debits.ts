@@ -1,5 +1,5 @@
 import { berlinDay, later } from "#platform/berlinTime"
-import type { Queryable, Transaction } from "#platform/database/database"
+import { prepared, type Queryable, type Transaction } from "#platform/database/database"
 import { bookPayment, type Payment } from "./accounts"
 import { INVOICE_DAYS } from "./howToPay"
 
@@ -37,14 +37,14 @@ export const markExported = (tx: Transaction, debits: Debit[], fileId: number) =
     [debits.map(({ orderId }) => orderId), fileId],
   )
 
+const SETTLE = prepared(`
+  UPDATE finance_accounts a SET debit_state = 'settled' FROM finance_mandates m
+  WHERE a.order_id = $1 AND m.id = a.mandate_id
+  RETURNING 'debit' AS kind, a.debit_amount AS amount, m.holder AS payer, m.sealed_iban AS "sealedIban"`)
+
 /** Books the money of an exported debit. The caller has locked the account. */
 export async function settleDebit(tx: Transaction, orderId: string, at: Date) {
-  const payment = await tx.one<Payment>(
-    `UPDATE finance_accounts a SET debit_state = 'settled' FROM finance_mandates m
-     WHERE a.order_id = $1 AND m.id = a.mandate_id
-     RETURNING 'debit' AS kind, a.debit_amount AS amount, m.holder AS payer, m.sealed_iban AS "sealedIban"`,
-    [orderId],
-  )
+  const payment = await tx.one<Payment>(SETTLE, [orderId])
   await bookPayment(tx, orderId, payment, at)
 }
 

@@ -86,7 +86,8 @@ export async function getOrder(db: Queryable, orderId: string) {
   return order
 }
 
-const LOCK = prepared("SELECT FROM orders WHERE id = $1 FOR NO KEY UPDATE")
+// Bank work can hold an account for a while, so that is waited for before any stock is locked.
+const LOCK = prepared("SELECT FROM orders JOIN finance_accounts ON order_id = id WHERE id = $1 FOR NO KEY UPDATE")
 
 /** All that changes an order or its returns takes turns here. Whoever also locks the cart does that first. */
 export async function lockOrder(tx: Transaction, orderId: string) {

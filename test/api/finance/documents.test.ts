@@ -1,11 +1,10 @@
 import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { lockOrder } from "@zwirn/server/modules/orders/reading"
 import { shipOrder } from "@zwirn/server/modules/orders/shipping"
-import { BinaryBitmap, HybridBinarizer, QRCodeReader, RGBLuminanceSource } from "@zxing/library"
-import sharp from "sharp"
-import { extractText, renderPageAsImage } from "unpdf"
+import { extractText } from "unpdf"
 import { describe, expect, it } from "vitest"
 import { addProduct } from "../../support/goods"
+import { codesInPicture, firstPageOf } from "../../support/independentReader"
 import {
   addCode,
   byCard,
@@ -24,16 +23,7 @@ const shop = shopPerFile({ environment: { RETAILER_NAME: "Zwirn & Söhne GmbH" }
 const pdfOf = (customer, order, at = 0) =>
   shop.call(orderRoutes.document, { orderId: order.id, number: order.documents[at].number }, customer)
 const textOf = async (pdf) => (await extractText(new Uint8Array(pdf))).text.join(" ").replace(/\s+/g, " ")
-
-async function qrCodeOn(pdf) {
-  const page = await renderPageAsImage(new Uint8Array(pdf), 1, {
-    scale: 3,
-    canvasImport: () => import("@napi-rs/canvas"),
-  })
-  const { data, info } = await sharp(page).flatten().greyscale().raw().toBuffer({ resolveWithObject: true })
-  const pixels = new RGBLuminanceSource(new Uint8ClampedArray(data), info.width, info.height)
-  return new QRCodeReader().decode(new BinaryBitmap(new HybridBinarizer(pixels))).getText()
-}
+const qrCodeOn = async (pdf) => (await codesInPicture(await firstPageOf(pdf)))[0].text
 
 describe("an invoice", () => {
   it("has what UStG §14 asks for, and a QR code that banking apps read", async () => {

@@ -1,7 +1,7 @@
 import { returnRoutes } from "@zwirn/contract/returns/routes"
+import { startSession } from "@zwirn/server/modules/accounts/sessions"
 import { randomUUID } from "node:crypto"
 import { describe, expect, it, onTestFinished } from "vitest"
-import { startSession } from "@zwirn/server/modules/accounts/sessions"
 import { deliveredOrder, placeOrder, readOrder, requestReturn, returnOf, tellWarehouse } from "../../support/orders"
 import { addCustomer, ADDRESS } from "../../support/people"
 import { startShop } from "../../support/shop"

@@ -14,17 +14,20 @@ const BOTTOM = 735
 
 const COLOURS = { ink: "#0B0B0B", muted: "#525252", rule: "#D4D4D4", accent: "#8E1A26" }
 
-const geist = (cut: string) =>
-  readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/geist/${cut}/Geist_${cut}.ttf`))
+function geist(cut: string) {
+  const path = createRequire(import.meta.url).resolve(`@expo-google-fonts/geist/${cut}/Geist_${cut}.ttf`)
+  return openFont(readFileSync(path)) as Font
+}
+
+// Opened once, since reading their tables takes longer than drawing a document.
 const FONTS = { regular: geist("400Regular"), bold: geist("700Bold") }
-const glyphs = openFont(FONTS.regular) as Font
 
 /** Geist has the Latin and Cyrillic alphabets. Other scripts are transliterated, which beats empty boxes. */
 const printable = (text: string) =>
   text
     .normalize()
     .replace(/[^\n -~]/gu, (letter) =>
-      glyphs.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0) ? letter : anyAscii(letter),
+      FONTS.regular.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0) ? letter : anyAscii(letter),
     )
 
 export interface Cell {
@@ -47,7 +50,8 @@ export function openSheet(about: { title: string; author: string; language: stri
     lang: about.language,
     info: { Title: about.title, Author: about.author },
   })
-  for (const [name, bytes] of Object.entries(FONTS)) pdf.registerFont(name, bytes)
+  // @ts-expect-error -- pdfkit takes an opened font, which its types, a few releases older, don't say.
+  for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font)
   let y = TOP
 
   function style({ from = LEFT, to = RIGHT, align, size = 9.5, font = "regular", colour = "ink", spacing }: Cell) {

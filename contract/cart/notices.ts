@@ -1,8 +1,8 @@
-import { MAX_LINES, MAX_PER_LINE } from "@zwirn/contract/cart/cart"
-import { describeVariant } from "@zwirn/contract/catalogue/describeVariant"
-import type { Article } from "@zwirn/contract/catalogue/product"
-import type { Language, Text } from "@zwirn/contract/language"
-import { formatMoney } from "@zwirn/contract/money"
+import { MAX_LINES, MAX_PER_LINE } from "./cart"
+import { describeVariant } from "../catalogue/describeVariant"
+import type { Article } from "../catalogue/product"
+import type { Language, Text } from "../language"
+import { formatMoney } from "../money"
 
 function nameOf(article: Article, language: Language) {
   const variant = describeVariant(article, language)
@@ -38,4 +38,9 @@ export const priceChanged = (article: Article, before: number): Text => ({
 export const cartFull = (article: Article): Text => ({
   de: `${nameOf(article, "de")} passt nicht mehr hinein: Der Warenkorb fasst ${MAX_LINES} verschiedene Artikel.`,
   en: `${nameOf(article, "en")} doesn't fit: the cart holds ${MAX_LINES} different items.`,
+})
+
+export const gone = (article: Article): Text => ({
+  de: `${nameOf(article, "de")} ist nicht mehr im Warenkorb: ausverkauft oder auf einem anderen Gerät entfernt oder bestellt.`,
+  en: `${nameOf(article, "en")} is no longer in your cart: it sold out, or was removed or ordered on another device.`,
 })
