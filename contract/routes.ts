@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accounts/routes"
 import { addressRoutes } from "./addresses/routes"
 import { alertRoutes } from "./alerts/routes"
+import { auditRoutes } from "./audit/routes"
 import { bankingRoutes } from "./banking/routes"
 import { cardRoutes } from "./cards/routes"
 import { cartRoutes } from "./cart/routes"
@@ -30,6 +31,7 @@ const groups: Record<string, Route>[] = [
   accountRoutes,
   addressRoutes,
   alertRoutes,
+  auditRoutes,
   bankingRoutes,
   cardRoutes,
   cartRoutes,

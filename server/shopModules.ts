@@ -1,6 +1,7 @@
 import { accountsModule } from "#modules/accounts/module"
 import { addressesModule } from "#modules/addresses/module"
 import { alertsModule } from "#modules/alerts/module"
+import { auditModule } from "#modules/audit/module"
 import { bankingModule } from "#modules/banking/module"
 import { cardsModule } from "#modules/cards/module"
 import { cartModule } from "#modules/cart/module"
@@ -32,6 +33,7 @@ export interface ModuleParts {
 export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => [
   mediaModule(),
   accountsModule,
+  auditModule,
   cardsModule,
   addressesModule,
   catalogueModule,

@@ -7,12 +7,19 @@ import { GUEST } from "@/lib/api/queries"
 import { keepOnlyAnswersFor } from "@/lib/api/storedCache"
 import { parts } from "@/lib/device/device"
 import type { AfterSignIn } from "@/lib/navigation/routes"
-import { leaveSteps } from "@/lib/navigation/root"
+import { leaveSteps, rootNavigation, type Destination } from "@/lib/navigation/root"
 import { useCartState } from "@/store/cart"
 import { beginSession, endSession } from "@/store/session"
 import { clearPersonalStates } from "@/store/storedState"
 import { showToast } from "@/ui/feedback/Toast"
 import { useAuthTexts } from "./texts"
+
+function destinationOf({ user }: Session, after: AfterSignIn): Destination | undefined {
+  if (after?.next === "Checkout") return { name: after.next }
+  // A console that a link has opened keeps its place.
+  const isConsoleOpen = rootNavigation.getRootState()?.routes.some(({ name }) => name === "Console")
+  return user.role === "customer" || isConsoleOpen ? undefined : { name: "Console" }
+}
 
 export function useFinishSignIn(after: AfterSignIn) {
   const t = useAuthTexts()
@@ -21,8 +28,7 @@ export function useFinishSignIn(after: AfterSignIn) {
     await beginSession(session)
     // The shop's screens have given way to the one about the deletion.
     if (session.user.deletionRequestedAt) return
-    const next = after?.next === "Checkout" ? { name: after.next } : undefined
-    leaveSteps(["SignIn", "Register", "ResetPassword"], next)
+    leaveSteps(["SignIn", "Register", "ResetPassword"], destinationOf(session, after))
     showToast(t("signedIn"))
   }
 }

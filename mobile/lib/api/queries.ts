@@ -17,11 +17,14 @@ export const GUEST = "guest"
 export const CacheOwner = createContext(GUEST)
 
 /** Every key names its owner, so that nobody is shown another's prices or data. */
-const keyOf = (route: Route, owner: string, input: object) => [route.path, owner, input] as const
+const keyOf = (route: Route, owner: string, input: object) => [route.path, owner, input, route.access] as const
 
 export const useQueryKey = (route: Route, input: object = {}) => keyOf(route, use(CacheOwner), input)
 
 export const ownerOfKey = (queryKey: readonly unknown[]) => queryKey[1]
+
+/** What staff read is about other people, and is never stored on the device. */
+export const isStaffKey = (queryKey: readonly unknown[]) => queryKey[3] === "agent" || queryKey[3] === "merchandiser"
 
 /** For answers that are of no use later or offline. They stay out of the stored cache. */
 export const fleeting = { gcTime: 5 * 60_000, meta: { fleeting: true } }

@@ -18,6 +18,8 @@ function formatsIn(language: Language) {
     date: inBerlin({ day: "numeric", month: "long", year: "numeric" }),
     /** Montag */
     weekday: inBerlin({ weekday: "long" }),
+    /** 4. Jan. 2027, 18:02 */
+    dateAndTime: inBerlin({ day: "numeric", month: "short", year: "numeric", hour: "2-digit", minute: "2-digit" }),
     /** 4. Jan., 18:02 */
     dayAndTime: inBerlin({ day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" }),
   }

@@ -6,7 +6,7 @@ import { Heading, Text } from "../primitives/Text"
 import { PinnedBar } from "./PinnedBar"
 
 // Room for a field's error and the next control above the keyboard.
-const KEYBOARD_CLEARANCE = 96
+export const KEYBOARD_CLEARANCE = 96
 
 interface Props {
   title?: string

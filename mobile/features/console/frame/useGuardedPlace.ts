@@ -1,0 +1,54 @@
+import { usePreventRemove } from "@react-navigation/native"
+import { useCallback, useEffect, useEffectEvent, useState } from "react"
+import { useGo } from "@/lib/navigation/useGo"
+import { useAskToDiscard } from "@/ui/forms/useLeaveGuard"
+import type { Place } from "../kit/place"
+
+interface Visit extends Place {
+  /** The record in another section that led here, and to which "back" returns. */
+  origin?: Place
+}
+
+/** Where the console is. The rail, the lists, the back button and links all pass its one guard of unsaved changes. */
+export function useGuardedPlace(linked: Place, isStacked: boolean) {
+  const go = useGo()
+  const askToDiscard = useAskToDiscard()
+  const [visit, setVisit] = useState<Visit>(linked)
+  const [unsavedCount, setUnsavedCount] = useState(0)
+
+  const holdUnsaved = useCallback(() => {
+    setUnsavedCount((count) => count + 1)
+    return () => setUnsavedCount((count) => count - 1)
+  }, [])
+
+  const guarded = (leave: () => void) => (unsavedCount > 0 ? askToDiscard(leave) : leave())
+  const isHere = ({ section, recordId }: Place) => section === visit.section && recordId === visit.recordId
+
+  function moveTo(next: Visit) {
+    setVisit(next)
+    go.setParams({ section: next.section, recordId: next.recordId })
+  }
+
+  function askToMove(next: Visit) {
+    if (!isHere(next)) guarded(() => moveTo(next))
+  }
+
+  // A link has changed the address already, so that is put back until the move is certain.
+  const followLink = useEffectEvent((next: Place) => {
+    if (isHere(next)) return
+    moveTo(visit)
+    askToMove(next)
+  })
+  useEffect(() => followLink({ section: linked.section, recordId: linked.recordId }), [linked.section, linked.recordId])
+
+  const above = visit.recordId ? { section: visit.section } : {}
+  const behind = visit.origin ?? (isStacked && visit.section ? above : undefined)
+
+  // Android's back button is GO_BACK, and the swipe on iOS is POP.
+  usePreventRemove(unsavedCount > 0 || behind !== undefined, ({ data: { action } }) => {
+    if (behind && ["GO_BACK", "POP"].includes(action.type)) askToMove(behind)
+    else guarded(() => go.dispatch(action))
+  })
+
+  return { visit, moveTo, askToMove, holdUnsaved }
+}
