@@ -38,8 +38,9 @@ const GROUPINGS = new Set(
 )
 
 // Only these may end a compound, or laptops would be tops.
-const COMPOUND_END =
-  /(kleid|(strick|sweat)?jacke|mantel|(bade|strumpf)?hose|rock|(nacht)?hemd|bluse|pullover|pulli|(sweat|polo)?shirt|weste|blazer|sakko|jeans|(hand)?schuh|stiefel|tasche|schal|mutze|socke|gurtel|dress|coat)(e[nrs]?|[ns])?$/
+const COMPOUND_HEADS = `kleid (strick|sweat)?jacke mantel (bade|strumpf)?hose rock (nacht)?hemd bluse pullover pulli
+  (sweat|polo)?shirt weste blazer sakko jeans (hand)?schuh stiefel tasche schal mutze socke gurtel dress coat`
+const COMPOUND_END = new RegExp(`(${COMPOUND_HEADS.split(/\s+/).join("|")})(e[nrs]?|[ns])?$`)
 
 const kindOfWord = (word: string) => knownBySpelling.get(spellingOf(word))
 

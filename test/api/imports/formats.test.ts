@@ -166,6 +166,12 @@ describe("plain columns", () => {
     expect(await shop.variants("p.name, b.name, v.size")).toEqual([["Parka", "Auer", "M"]])
   })
 
+  test("keep a row that lends its number to a group of rows like itself", async () => {
+    expect((await shop.catalogue("id;item_group_id;title;price\n7;7;Schal kurz;20\n8;7;Schal lang;25")).accepted).toBe(
+      2,
+    )
+  })
+
   test("read a workbook, with the shop's further columns", async () => {
     const path = fileWith(
       workbookOf({

@@ -20,7 +20,8 @@ const SET_NAMESAKES_APART = `
     RETURNING p.group_key AS taken, g.group_key)
   UPDATE staged s SET group_key = renamed.group_key FROM renamed WHERE s.group_key = taken`
 
-const SAME_OPTIONS = `colour_key(c.colour) = colour_key(coalesce(o.colour, '')) AND v.size_key = coalesce(o.size_key, '${ONE_SIZE}')`
+const SAME_OPTIONS = `
+  colour_key(c.colour) = colour_key(coalesce(o.colour, '')) AND v.size_key = coalesce(o.size_key, '${ONE_SIZE}')`
 const NO_OTHER_EAN = "(o.ean IS NULL OR v.ean_is_in_house)"
 
 /** How a row without a known EAN finds its variant, from the surest way down. */

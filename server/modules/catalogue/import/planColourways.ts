@@ -5,7 +5,8 @@ import { planPictures } from "./planPictures"
 
 const PLANNED = `
   SELECT named.*, known.id, known.id IS NULL AS is_new
-  FROM (SELECT product_id, colour_key, min(row) AS row, min(origin) AS origin, (array_agg(colour ORDER BY row))[1] AS colour,
+  FROM (SELECT product_id, colour_key, min(row) AS row, min(origin) AS origin,
+               (array_agg(colour ORDER BY row))[1] AS colour,
                min(colour_family) AS colour_family, first_given(pictures ORDER BY row) AS pictures
         FROM planned_variants GROUP BY product_id, colour_key) AS named
   LEFT JOIN LATERAL (SELECT min(id) AS id FROM colourways c
@@ -54,7 +55,8 @@ export async function planColourways(feed: CatalogueFeed) {
   const changed = await keep(
     tx,
     "changed_colourways",
-    `SELECT r.* FROM planned_colourways r JOIN colourways c USING (id) WHERE ${values.differ} OR c.product_id <> r.product_id`,
+    `SELECT r.* FROM planned_colourways r JOIN colourways c USING (id)
+     WHERE ${values.differ} OR c.product_id <> r.product_id`,
   )
 
   return {

@@ -22,7 +22,8 @@ const PAGE = 500
 const ADD_GALLERIES = `
   UPDATE planned_colourways pc
   SET pictures = coalesce(
-    nullif(pc.pictures || ARRAY(SELECT name FROM unnest(gallery.names) name WHERE name <> ALL (coalesce(own.names, '{}'))), '{}'),
+    nullif(pc.pictures || ARRAY(SELECT name FROM unnest(gallery.names) name
+                                WHERE name <> ALL (coalesce(own.names, '{}'))), '{}'),
     gallery.names)
   FROM (SELECT product_id, array_agg(picture.name ORDER BY row, place) AS names
         FROM staged JOIN homes USING (group_key), unnest(gallery) WITH ORDINALITY AS picture (name, place)
@@ -40,7 +41,8 @@ const FILES = `
 const REPLACE_FILES = `
   UPDATE planned_colourways pc SET pictures = found.paths[:${MAX_PICTURES}]
   FROM (SELECT row, array_agg(path ORDER BY place) FILTER (WHERE path IS NOT NULL) AS paths
-        FROM (SELECT pc.row, CASE WHEN file.name IS NULL THEN picture.name ELSE file.path END AS path, min(picture.place) AS place
+        FROM (SELECT pc.row, CASE WHEN file.name IS NULL THEN picture.name ELSE file.path END AS path,
+                     min(picture.place) AS place
               FROM planned_colourways pc
               CROSS JOIN unnest(pictures) WITH ORDINALITY AS picture (name, place)
               LEFT JOIN picture_files file USING (name)

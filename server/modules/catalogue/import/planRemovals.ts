@@ -18,7 +18,8 @@ const DESERTED = `
   FROM (SELECT product_id, count(*)
         FROM (SELECT product_id FROM left_out_variants
               UNION ALL
-              SELECT m.product_id FROM matches m JOIN planned_variants r USING (row) WHERE r.product_id <> m.product_id) AS going
+              SELECT m.product_id FROM matches m JOIN planned_variants r USING (row)
+              WHERE r.product_id <> m.product_id) AS going
         GROUP BY product_id) AS gone
   JOIN products p ON p.id = gone.product_id
   WHERE NOT p.withdrawn AND NOT EXISTS (SELECT FROM planned_products r WHERE r.id = p.id)

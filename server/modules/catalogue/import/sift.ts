@@ -14,7 +14,8 @@ const MARK_PARENTS = `
     AND (size IS NULL AND colour IS NULL AND (sku = group_key OR sku IS NULL AND price IS NULL)
          OR sku = group_key AND price IS NULL AND NOT names_group)
     AND EXISTS (SELECT FROM ${OFFERS} child
-                WHERE child.group_key = s.group_key AND child.names_group AND child.row <> s.row)`
+                WHERE child.group_key = s.group_key AND child.names_group AND child.row <> s.row
+                  AND (coalesce(child.size, child.colour) IS NOT NULL OR s.price IS NULL))`
 
 const REPEATED_GTINS = `
   UPDATE staged s SET kind = 'refused'
