@@ -3,6 +3,7 @@ import { defineConfig } from "vitest/config"
 const project = (name) => ({ extends: true, test: { name, include: [`${name}/**/*.test.ts`] } })
 
 export default defineConfig({
+  resolve: { alias: { "@": `${import.meta.dirname}/../mobile` } },
   test: {
     root: import.meta.dirname,
     setupFiles: ["support/seed.ts"],

@@ -1,11 +1,13 @@
-import { cart, cartNotice, totalsOf, type Cart, type CartLine } from "@zwirn/contract/cart/cart"
-import { article, type Article } from "@zwirn/contract/catalogue/product"
+import { cart, cartNotice, totalsOf, type Cart, type CartLine, type CartNotice } from "@zwirn/contract/cart/cart"
+import { cartChange } from "@zwirn/contract/cart/routes"
+import { article } from "@zwirn/contract/catalogue/product"
 import { randomUUID } from "expo-crypto"
 import { useMemo } from "react"
 import { z } from "zod"
+import { surprisesIn } from "./cartSurprises"
 import { defineStoredState } from "./storedState"
 
-const pendingChange = z.object({ id: z.string(), article, quantity: z.int(), asGuest: z.boolean() })
+const pendingChange = cartChange.omit({ variantId: true }).extend({ article })
 type PendingChange = z.infer<typeof pendingChange>
 
 const cartState = z.object({
@@ -55,16 +57,13 @@ export type ShownCart = ReturnType<typeof useCart>
 
 export const usePieceCount = () => useCartState((state) => linesOf(state).reduce((sum, line) => sum + line.quantity, 0))
 
-const changeTo = (changed: Article, quantity: number, asGuest: boolean): PendingChange => ({
-  id: randomUUID(),
-  article: changed,
-  quantity,
-  asGuest,
-})
+export type CartEdit = Omit<PendingChange, "id" | "asGuest">
 
-export const queueChange = (changed: Article, quantity: number) =>
+const changeOf = (edit: CartEdit, asGuest: boolean): PendingChange => ({ ...edit, id: randomUUID(), asGuest })
+
+export const queueChange = (edit: CartEdit) =>
   void useCartState.setState(({ pending, ownerId }) => ({
-    pending: [...pending, changeTo(changed, quantity, ownerId === null)],
+    pending: [...pending, changeOf(edit, ownerId === null)],
   }))
 
 /** Gives the cart to whoever signed in. What another account left on this phone joins theirs as a guest's cart would. */
@@ -72,18 +71,25 @@ export const handCartTo = (ownerId: string) =>
   void useCartState.setState((state) =>
     state.ownerId === null || state.ownerId === ownerId
       ? { ownerId }
-      : { ownerId, confirmed: null, pending: linesOf(state).map((line) => changeTo(line, line.quantity, true)) },
+      : {
+          ownerId,
+          confirmed: null,
+          pending: linesOf(state).map((line) => changeOf({ article: line, quantity: line.quantity }, true)),
+        },
   )
 
 export const acceptServerCart = (confirmed: Cart, appliedIds: string[] = []) =>
-  void useCartState.setState(({ pending, notices }) => ({
-    confirmed,
-    pending: pending.filter(({ id }) => !appliedIds.includes(id)),
-    notices: [
-      ...notices.filter((old) => !confirmed.notices.some(({ variantId }) => variantId === old.variantId)),
-      ...confirmed.notices,
-    ],
-  }))
+  void useCartState.setState((state) => {
+    const isApplied = ({ id }: PendingChange) => appliedIds.includes(id)
+    const pending = state.pending.filter((change) => !isApplied(change))
+    const seen = linesOf({ ...state, pending: state.pending.filter(isApplied) })
+    const news = [...confirmed.notices, ...surprisesIn(confirmed, seen)]
+
+    const stillHolds = (old: CartNotice) =>
+      !news.some(({ variantId, kind }) => variantId === old.variantId && kind === old.kind) &&
+      confirmed.lines.some(({ variantId }) => variantId === old.variantId) === old.quantity > 0
+    return { confirmed, pending, notices: [...state.notices.filter(stillHolds), ...news] }
+  })
 
 export const dismissNotices = () => void useCartState.setState({ notices: [] })
 

@@ -3,9 +3,12 @@ import { cartRoutes, MAX_CHANGES } from "@zwirn/contract/cart/routes"
 import type { Article } from "@zwirn/contract/catalogue/product"
 import { api } from "@/lib/api/client"
 import { fleeting, outdate, useQueryKey } from "@/lib/api/queries"
-import { acceptServerCart, handCartTo, queueChange, useCartState } from "@/store/cart"
+import { takingTurns } from "@/lib/takingTurns"
+import { acceptServerCart, handCartTo, queueChange, useCartState, type CartEdit } from "@/store/cart"
 import { usePreferences } from "@/store/preferences"
 import { currentUser } from "@/store/session"
+
+const RETRY_MILLISECONDS = 30_000
 
 async function sendChanges(): Promise<void> {
   const userId = currentUser()?.id ?? null
@@ -27,10 +30,8 @@ async function sendChanges(): Promise<void> {
   if (pending.length > MAX_CHANGES) return sendChanges()
 }
 
-let lastCall = Promise.resolve()
-
 /** The cart's calls take turns, so that an older answer never overwrites a newer one. */
-const inTurn = (call: () => Promise<void>) => (lastCall = lastCall.then(call, call))
+const inTurn = takingTurns()
 
 export const syncCart = () => inTurn(sendChanges)
 
@@ -50,11 +51,17 @@ export function useCartSync() {
     queryKey: useQueryKey(cartRoutes.sync),
     queryFn: () => syncCart().then(() => null),
     staleTime: 0,
+    refetchInterval: ({ state }) => state.error !== null && RETRY_MILLISECONDS,
   })
 }
 
 /** Changes the cart at once, and tells the server when it can. */
-export function setQuantity(article: Article, quantity: number) {
-  queueChange(article, quantity)
+function changeCart(edit: CartEdit) {
+  queueChange(edit)
   void outdate(cartRoutes.sync)
 }
+
+export const putInCart = (article: Article, quantity: number) => changeCart({ article, quantity })
+
+/** For a line that the cart shows. 0 removes it. */
+export const setQuantity = (article: Article, quantity: number) => changeCart({ article, quantity, onlyIfHeld: true })

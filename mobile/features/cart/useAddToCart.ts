@@ -4,7 +4,7 @@ import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { linesOf, useCartState } from "@/store/cart"
 import { feelSuccess } from "@/ui/feedback/haptics"
 import { showToast } from "@/ui/feedback/Toast"
-import { setQuantity } from "./api"
+import { putInCart } from "./api"
 import { useCartTexts } from "./texts"
 
 /** Adds one piece and says so, or says why not. */
@@ -19,7 +19,7 @@ export function useAddToCart() {
     if (held >= mostOrderable(article.onlineStock)) {
       return showToast(t(held >= MAX_PER_LINE ? "lineLimit" : "allInCart"), "info")
     }
-    setQuantity(article, held + 1)
+    putInCart(article, held + 1)
     feelSuccess()
     showToast(t("added"))
   }
