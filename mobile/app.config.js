@@ -22,11 +22,17 @@ module.exports = {
   android: {
     package: "de.zwirn.app",
     allowBackup: false,
-    // The libraries declare these, but a coarse position and the system's photo picker need neither.
-    blockedPermissions: ["android.permission.ACCESS_FINE_LOCATION", "android.permission.READ_EXTERNAL_STORAGE"],
+    // The libraries declare these, but a coarse position, the system's photo picker and local notifications need none.
+    blockedPermissions: [
+      "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "com.google.android.c2dm.permission.RECEIVE",
+      "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+    ],
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#0B0B0B" },
   },
   plugins: [
+    "expo-background-task",
     ["expo-camera", { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ["expo-image-picker", { microphonePermission: false }],
     [
@@ -40,6 +46,10 @@ module.exports = {
       },
     ],
     ["expo-localization", { supportedLocales: ["de", "en"] }],
+    [
+      "expo-notifications",
+      { enableRemoteNotifications: false, icon: "./assets/notification-icon.png", color: "#8E1A26" },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 200, backgroundColor: "#FFFFFF" }],
   ],

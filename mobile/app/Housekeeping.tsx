@@ -1,5 +1,6 @@
 import { use, useEffect } from "react"
 import { useProfileSync } from "@/features/account/api"
+import { useAlertUpkeep } from "@/features/alerts/api"
 import { useCardUpkeep } from "@/features/card/api"
 import { useCartSync } from "@/features/cart/api"
 import { useLostOrderRecovery } from "@/features/checkout/api"
@@ -27,13 +28,14 @@ export function Housekeeping() {
   useEffect(watchConnectivity, [])
   useEffect(keepCacheStored, [])
   useEffect(refetchOnLanguageChange, [])
-  useEffect(() => keepOnlyAnswersFor(owner), [owner])
+  useEffect(() => void keepOnlyAnswersFor(owner), [owner])
   useEffect(() => {
     if (rejection) rootNavigation.navigate("SignIn")
   }, [rejection])
 
   useCartSync()
   useCardUpkeep()
+  useAlertUpkeep()
   useProfileSync()
   useLostOrderRecovery()
   useWaitingScansLookup()

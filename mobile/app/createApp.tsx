@@ -6,6 +6,7 @@ import { useEffect, useState } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context"
+import { collectAlerts } from "@/features/alerts/collecting"
 import { sendCallsWith } from "@/lib/api/client"
 import { installParts, type AppParts } from "@/lib/device/device"
 import { sessionCredentials } from "@/store/session"
@@ -19,11 +20,16 @@ export function createApp(parts: AppParts) {
   sendCallsWith(sessionCredentials)
   void SplashScreen.preventAutoHideAsync()
 
+  // The screens or the background task may come first, and the other may follow in the same process.
+  let starting: Promise<void> | undefined
+  const startOnce = () => (starting ??= startUp())
+  parts.backgroundTask.define(() => startOnce().then(collectAlerts))
+
   return function App() {
     const [hasStarted, setStarted] = useState(false)
     useEffect(() => {
       // A phone whose storage is full or locked can still shop.
-      void Promise.allSettled([loadFonts(fonts), startUp()]).then(() => {
+      void Promise.allSettled([loadFonts(fonts), startOnce()]).then(() => {
         setStarted(true)
         SplashScreen.hide()
       })

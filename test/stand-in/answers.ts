@@ -1,6 +1,7 @@
 // The stand-in's fixed JSON. test/rules/standIn.test.ts holds each answer to the contract.
 import { accountRoutes } from "@zwirn/contract/accounts/routes"
 import { addressRoutes } from "@zwirn/contract/addresses/routes"
+import { alertRoutes } from "@zwirn/contract/alerts/routes"
 import { cardRoutes } from "@zwirn/contract/cards/routes"
 import { cartRoutes } from "@zwirn/contract/cart/routes"
 import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
@@ -13,6 +14,7 @@ import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { returnRoutes } from "@zwirn/contract/returns/routes"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
 import { supportRoutes } from "@zwirn/contract/support/routes"
+import { noNews } from "./alertSamples"
 import { claim, membership, noMembership } from "./cardSamples"
 import { storeRoutes } from "@zwirn/contract/stores/routes"
 import { address, cart, product, session, tile, variant } from "./samples"
@@ -42,6 +44,11 @@ export const answers = new Map([
   [storeRoutes.list, { stores: [bremen, kiel] }],
   [storeRoutes.ofVariant, { stores: stockOfVariant }],
   [storeRoutes.stock, { variants: stockInKiel }],
+  [alertRoutes.prefs, { sales: false, orders: false, priceDrops: false }],
+  [alertRoutes.changePrefs, { sales: true, orders: false, priceDrops: false }],
+  [alertRoutes.news, noNews],
+  [alertRoutes.inbox, { items: [], nextCursor: null }],
+  [alertRoutes.markRead, {}],
   [cartRoutes.sync, cart],
   [addressRoutes.list, { addresses: [address] }],
   [orderRoutes.checkoutTerms, checkoutTerms],

@@ -5,9 +5,11 @@ import type { AppParts } from "@/lib/device/device"
 import { i18n } from "@/lib/i18n/language"
 import { showToast } from "@/ui/feedback/Toast"
 import { markedBrightness } from "./brightness"
+import { browserFilePicker } from "./filePicker"
 import { downloadingFileSharer } from "./fileSharer"
 import { browserPhotoStorage } from "./photoStorage"
 import { browserPrinter } from "./printer"
+import { bannerPushChannel, noBackgroundTask } from "./pushChannel"
 import { browserTokenStore } from "./tokenStore"
 
 async function copyText(text: string) {
@@ -33,9 +35,12 @@ export function browser(apiUrl: string): AppParts {
     apiUrl: localStorage.getItem("dev.apiUrl") ?? apiUrl,
     tokenStore: browserTokenStore,
     fileSharer: downloadingFileSharer,
+    pickFile: browserFilePicker,
     photoReader: manipulatorPhotoReader(browserPhotoStorage),
     shrinkPhoto: manipulatorPhotoShrinker(browserPhotoStorage),
     brightness: markedBrightness,
+    pushChannel: bannerPushChannel,
+    backgroundTask: noBackgroundTask,
     openSettings: pointToSettings,
     printer: browserPrinter,
     shareText: copyText,

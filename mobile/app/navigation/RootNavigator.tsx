@@ -6,6 +6,8 @@ import { DeleteAccountScreen } from "@/features/account/DeleteAccountScreen"
 import { ProfileScreen } from "@/features/account/ProfileScreen"
 import { AddressesScreen } from "@/features/addresses/AddressesScreen"
 import { EditAddressScreen } from "@/features/addresses/EditAddressScreen"
+import { AlertSettingsScreen } from "@/features/alerts/AlertSettingsScreen"
+import { AlertsScreen } from "@/features/alerts/AlertsScreen"
 import { RegisterScreen } from "@/features/auth/RegisterScreen"
 import { ResetPasswordScreen } from "@/features/auth/ResetPasswordScreen"
 import { SignedInOnly } from "@/features/auth/SignedInOnly"
@@ -16,6 +18,7 @@ import { LinkCardScreen } from "@/features/card/LinkCardScreen"
 import { CartScreen } from "@/features/cart/CartScreen"
 import { CheckoutScreen } from "@/features/checkout/CheckoutScreen"
 import { OrderConfirmationScreen } from "@/features/checkout/OrderConfirmationScreen"
+import { ConsoleScreen } from "@/features/console/ConsoleScreen"
 import { ContactScreen } from "@/features/contact/ContactScreen"
 import { NewTicketScreen } from "@/features/contact/NewTicketScreen"
 import { TicketScreen } from "@/features/contact/TicketScreen"
@@ -73,6 +76,8 @@ export function RootNavigator() {
         <Stack.Screen name="Return" component={ReturnScreen} />
         <Stack.Screen name="Addresses" component={AddressesScreen} />
         <Stack.Screen name="EditAddress" component={EditAddressScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
@@ -80,6 +85,7 @@ export function RootNavigator() {
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="NewTicket" component={NewTicketScreen} />
         <Stack.Screen name="Ticket" component={TicketScreen} />
+        <Stack.Screen name="Console" component={ConsoleScreen} options={withoutHeader} />
       </Stack.Group>
     </Stack.Navigator>
   )

@@ -1,5 +1,7 @@
+import { AlertsLink } from "@/features/alerts/AlertsLink"
 import { SignInButtons } from "@/features/auth/SignedInOnly"
 import { useAuthTexts } from "@/features/auth/texts"
+import { ConsoleLink } from "@/features/console/ConsoleLink"
 import { ContactLink } from "@/features/contact/ContactLink"
 import { LegalLinks } from "@/features/legal/LegalLinks"
 import { useGo } from "@/lib/navigation/useGo"
@@ -21,8 +23,10 @@ export function AccountScreen() {
   return (
     <Page title={t("title")}>
       {user ? <Identity user={user} /> : <Welcome />}
+      {user && <ConsoleLink role={user.role} />}
       {user && <ShoppingLinks />}
       <Card padding="rows">
+        {user && <AlertsLink />}
         <ContactLink />
       </Card>
       {user && <SettingLinks />}

@@ -14,13 +14,21 @@ export const useOnline = () =>
     () => onlineManager.isOnline(),
   )
 
-export const probeServer = () => void api(healthRoute, {}).catch(() => onlineManager.setOnline(false))
+let probesSent = 0
+
+export function probeServer() {
+  const probe = ++probesSent
+  // One that was lost in dead reception can time out after a later one got through.
+  api(healthRoute, {}).catch(() => probe === probesSent && onlineManager.setOnline(false))
+}
 
 /** Notices a lost connection before a call fails, and its return without anyone tapping. Gives the way to stop. */
 export function watchConnectivity() {
   const network = addNetworkStateListener(({ isConnected }) =>
     isConnected ? probeServer() : onlineManager.setOnline(false),
   )
+  // iOS starts the whole app for a background task.
+  focusManager.setFocused(AppState.currentState !== "background")
   const activity = AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"))
   const timer = setInterval(() => {
     if (!onlineManager.isOnline() && focusManager.isFocused()) probeServer()

@@ -1,11 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister"
+import { focusManager, type Query } from "@tanstack/react-query"
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from "@tanstack/react-query-persist-client"
-import { ownerOfKey } from "./queries"
+import { favouriteRoutes } from "@zwirn/contract/favourites/routes"
+import { homeRoutes } from "@zwirn/contract/home/routes"
+import { listingRoutes } from "@zwirn/contract/listing/routes"
+import { orderRoutes } from "@zwirn/contract/orders/routes"
+import { takingTurns } from "../takingTurns"
+import { shortened } from "./longLists"
+import { GUEST, isStaffKey, ownerOfKey } from "./queries"
 import { KEEP_MILLISECONDS, queryClient } from "./queryClient"
 
 /** Raise this when a cached answer changes its shape. The old cache is then dropped. */
@@ -13,14 +20,23 @@ const CACHE_VERSION = "1"
 
 // Android can't read back a value above 2 MB, and a character takes up to three bytes.
 const MAX_CHARACTERS = 600_000
+const WRITE_DELAY_MILLISECONDS = 1_000
 
-/** Keeps the most recent answers that fit. */
+/** These outrank all other answers, and each outranks those before it. */
+const PRECIOUS = [orderRoutes.order, listingRoutes.categories, orderRoutes.list, favouriteRoutes.list, homeRoutes.home]
+
+const rankOf = ({ queryKey }: Pick<Query, "queryKey">) => PRECIOUS.findIndex(({ path }) => path === queryKey[0])
+
+/** Keeps what fits: the precious answers first, and then the most recent. */
 function serialize({ clientState, ...client }: PersistedClient) {
   let room = MAX_CHARACTERS
   const queries = clientState.queries
-    // An answer is kept even though its last refresh failed, but that failure is not.
-    .map((query) => ({ ...query, state: { ...query.state, status: "success", error: null, fetchFailureReason: null } }))
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map(({ state, ...query }) => ({
+      ...query,
+      // An answer is kept even though its last refresh failed, but that failure is not.
+      state: { ...state, data: shortened(state.data), status: "success", error: null, fetchFailureReason: null },
+    }))
+    .sort((a, b) => rankOf(b) - rankOf(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
       const size = JSON.stringify(query).length
       if (size > room) return false
@@ -30,12 +46,8 @@ function serialize({ clientState, ...client }: PersistedClient) {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
 }
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: "zwirn.cache",
-  throttleTime: 2_000,
-  serialize,
-})
+// The persister's own throttle can't be cut short, which a sign-out and a closing app need.
+const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: "zwirn.cache", throttleTime: 0, serialize })
 const storage = { queryClient, persister, buster: CACHE_VERSION }
 
 export async function restoreCache() {
@@ -44,12 +56,44 @@ export async function restoreCache() {
   await queryClient.invalidateQueries()
 }
 
-/** Writes the cache to the phone as it changes. Gives the way to stop. */
-export const keepCacheStored = () =>
-  persistQueryClientSubscribe({
-    ...storage,
-    dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.fleeting },
-  })
+let storedOwner = GUEST
 
-export const keepOnlyAnswersFor = (owner: string) =>
+// An answer can still arrive for someone who has signed out.
+const shouldDehydrateQuery = ({ queryKey, state, meta }: Query) =>
+  ownerOfKey(queryKey) === storedOwner &&
+  !meta?.fleeting &&
+  !isStaffKey(queryKey) &&
+  state.dataUpdatedAt > Date.now() - KEEP_MILLISECONDS
+
+const inTurn = takingTurns()
+let nextWrite: ReturnType<typeof setTimeout> | undefined
+
+function writeNow() {
+  clearTimeout(nextWrite)
+  nextWrite = undefined
+  return inTurn(() => persistQueryClientSave({ ...storage, dehydrateOptions: { shouldDehydrateQuery } }))
+}
+
+/** Writes the cache to the phone soon after it changes, and at once when the app is left. Gives the way to stop. */
+export function keepCacheStored() {
+  const stopFollowingCache = queryClient.getQueryCache().subscribe((event) => {
+    const changesAnswers = event.type === "removed" || (event.type === "updated" && event.action.type === "success")
+    if (!changesAnswers || event.query.meta?.fleeting) return
+    nextWrite ??= setTimeout(() => void writeNow(), WRITE_DELAY_MILLISECONDS)
+  })
+  const catchUp = () => void (nextWrite && writeNow())
+  const stopFollowingFocus = focusManager.subscribe(catchUp)
+
+  return () => {
+    stopFollowingCache()
+    stopFollowingFocus()
+    catchUp()
+  }
+}
+
+/** Takes everyone else's answers out of memory and off the phone. */
+export function keepOnlyAnswersFor(owner: string) {
+  storedOwner = owner
   queryClient.removeQueries({ predicate: ({ queryKey }) => ownerOfKey(queryKey) !== owner })
+  return writeNow()
+}

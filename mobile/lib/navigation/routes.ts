@@ -55,6 +55,8 @@ export type Routes = BrowseRoutes & {
   CardPurchases: undefined
   Receipts: undefined
   NewReceipt: undefined
+  Alerts: undefined
+  AlertSettings: undefined
   Profile: undefined
   ChangeEmail: undefined
   ChangePassword: undefined
@@ -64,6 +66,7 @@ export type Routes = BrowseRoutes & {
   NewTicket: { orderId?: string } | undefined
   Ticket: { ticketId: string }
   Legal: { page: string }
+  Console: { section?: string; recordId?: string } | undefined
   Addresses: undefined
   EditAddress: { addressId?: string } | undefined
 }

@@ -1,5 +1,5 @@
 import { cx } from "class-variance-authority"
-import type { ReactNode } from "react"
+import { useEffect, useState, type ReactNode } from "react"
 import { ActivityIndicator, View, type ViewProps } from "react-native"
 import Animated, { css, useReducedMotion } from "react-native-reanimated"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
@@ -14,14 +14,36 @@ const styles = css.create({
   },
 })
 
-/** Pulses its `Bone`s, which stand in the shape of what is being loaded. */
+const SLOW_MILLISECONDS = 1_000
+
+function SpinnerIfSlow() {
+  const [isSlow, setSlow] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_MILLISECONDS)
+    return () => clearTimeout(timer)
+  }, [])
+  if (!isSlow) return null
+
+  return (
+    <View aria-hidden className="absolute inset-0 max-h-96 items-center justify-center">
+      <View className="rounded-full border border-border bg-surface p-3">
+        <ActivityIndicator color={colours.ink} />
+      </View>
+    </View>
+  )
+}
+
+/** Pulses its `Bone`s, which stand in the shape of what is being loaded. A slow call adds a spinner. */
 export function Skeleton({ className, children }: { className?: string; children: ReactNode }) {
   const t = useCommonTexts()
   const isStill = useReducedMotion()
   return (
-    <Animated.View accessible role="progressbar" aria-label={t("loading")} style={isStill ? undefined : styles.pulse}>
-      <View className={className}>{children}</View>
-    </Animated.View>
+    <View accessible role="progressbar" aria-label={t("loading")}>
+      <Animated.View style={isStill ? undefined : styles.pulse}>
+        <View className={className}>{children}</View>
+      </Animated.View>
+      <SpinnerIfSlow />
+    </View>
   )
 }
 

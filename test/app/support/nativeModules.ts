@@ -2,6 +2,7 @@
 import { beforeEach, jest } from "@jest/globals"
 import { configure } from "@testing-library/react-native"
 import "react-native-gesture-handler/jestSetup"
+import { centre } from "./notificationCentre"
 
 configure({ asyncUtilTimeout: 20_000 })
 // Answers come over a real socket whenever they like, and not inside act().
@@ -25,6 +26,29 @@ jest.mock("expo-linking", () => ({
   openSettings: jest.fn(async () => undefined),
 }))
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }))
+
+beforeEach(() => void centre.reset())
+jest.mock("expo", () => {
+  const expo = jest.requireActual("expo")
+  const { nativeModules } = jest.requireActual("./notificationCentre")
+  return {
+    ...expo,
+    requireNativeModule: (name) => nativeModules[name] ?? expo.requireNativeModule(name),
+    // The presets play Expo Go, which runs no background tasks.
+    isRunningInExpoGo: () => false,
+  }
+})
+// Each test starts the app anew, which the library takes for a task that is defined too late, and warns of.
+jest.mock("expo-task-manager", () => {
+  const taskManager = jest.requireActual("expo-task-manager")
+  function defineTask(name, task) {
+    const { warn } = console
+    console.warn = () => undefined
+    taskManager.defineTask(name, task)
+    console.warn = warn
+  }
+  return { ...taskManager, defineTask }
+})
 
 jest.mock("expo-secure-store", () => {
   const keychain = new Map()
