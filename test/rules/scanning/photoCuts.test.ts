@@ -26,8 +26,8 @@ it("searches a small picture from the gallery once, as it is", () => {
   expect(cutsOf(size)).toEqual([{ area: { originX: 0, originY: 0, ...size }, size }])
 })
 
-it("cuts whole pixels from inside any photo, within the budget and without enlarging", () => {
-  fc.assert(
+it("cuts whole pixels from inside any photo, within the budget and without enlarging", async () => {
+  await fc.assert(
     fc.property(sizes(1, 4096), aims, (photo, anyAim) => {
       for (const { area, size } of cutsOf(photo, anyAim)) {
         expect([...Object.values(area), ...Object.values(size)].every((n) => Number.isInteger(n) && n >= 0)).toBe(true)
@@ -40,8 +40,8 @@ it("cuts whole pixels from inside any photo, within the budget and without enlar
   )
 })
 
-it("reaches a cut's size in steps that at most halve it", () => {
-  fc.assert(
+it("reaches a cut's size in steps that at most halve it", async () => {
+  await fc.assert(
     fc.property(sizes(16, 4096), aims, (photo, anyAim) => {
       for (const cut of cutsOf(photo, anyAim)) {
         const widths = [cut.area, ...scalingSteps(cut)].map(({ width }) => width)
