@@ -42,8 +42,8 @@ const whatIsProcessed = [
   section(
     { de: "Mitteilungen", en: "Notifications" },
     {
-      de: "Über Aktionen und Preissenkungen informieren wir Sie nur, wenn Sie das einschalten (Art. 6 Abs. 1 lit. a DSGVO). Wir speichern den Zeitpunkt Ihrer Einwilligung und eine zufällige Kennung Ihres Geräts. Mit demselben Schalter widerrufen Sie die Einwilligung jederzeit für die Zukunft. Die App holt Mitteilungen von unserem eigenen Server; ein Push-Dienstleister ist nicht beteiligt.",
-      en: "We tell you about campaigns and price drops only if you turn that on (GDPR article 6(1)(a)). We store the time of your consent and a random name for your device. The same switch withdraws your consent for the future at any time. The app fetches notifications from our own server; no push provider is involved.",
+      de: "Über Aktionen und Preissenkungen informieren wir Sie nur, wenn Sie das einschalten (Art. 6 Abs. 1 lit. a DSGVO). Wir speichern den Zeitpunkt Ihrer Einwilligung, eine zufällige Kennung Ihres Geräts, Ihre Mitteilungen, auch die zu Bestellungen, und die ausverkauften Größen, auf die Sie warten. Mit demselben Schalter widerrufen Sie die Einwilligung jederzeit für die Zukunft. Die App holt Mitteilungen von unserem eigenen Server; ein Push-Dienstleister ist nicht beteiligt.",
+      en: "We tell you about campaigns and price drops only if you turn that on (GDPR article 6(1)(a)). We store the time of your consent, a random name for your device, your notifications, those about orders included, and the sold-out sizes that you are waiting for. The same switch withdraws your consent for the future at any time. The app fetches notifications from our own server; no push provider is involved.",
     },
   ),
   section(

@@ -15,7 +15,7 @@ const samples = () => [
   "0a".repeat(32),
   "10:00",
   berlinToday(),
-  new Date().toISOString(),
+  "2027-01-04T10:00:00.000Z",
   1,
   0,
   100,
