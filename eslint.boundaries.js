@@ -3,10 +3,10 @@ import { readdirSync } from "node:fs"
 
 /** From low to high. A module may import those before it; one that isn't listed may import none. */
 const serverModules = [
-  "media",
   "feeds",
   "accounts",
   "audit",
+  "media",
   "cards",
   "addresses",
   "search",

@@ -20,15 +20,16 @@ export const lineOrEmpty = (maxLength: number) => z.string().trim().max(maxLengt
 
 export const line = (maxLength: number) => lineOrEmpty(maxLength).min(1)
 
-/** Text of one or more lines. Every kind of line end becomes "\n". */
-export const lines = (maxLength: number) =>
+/** Text of any number of lines. Every kind of line end becomes "\n". */
+export const linesOrEmpty = (maxLength: number) =>
   z
     .string()
     .overwrite((text) => text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n"))
     .trim()
-    .min(1)
     .max(maxLength)
     .refine((text) => isPrintable(text.replace(/[\n\t]/g, "")), unprintable)
+
+export const lines = (maxLength: number) => linesOrEmpty(maxLength).min(1)
 
 /** The random name under which an installation of the app keeps a guest's cart and favourites. */
 export const deviceId = line(100)

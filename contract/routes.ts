@@ -6,11 +6,13 @@ import { bankingRoutes } from "./banking/routes"
 import { cardRoutes } from "./cards/routes"
 import { cartRoutes } from "./cart/routes"
 import { catalogueRoutes } from "./catalogue/routes"
+import { staffBrandRoutes, staffCatalogueRoutes, staffColourRoutes, staffProductRoutes } from "./catalogue/staffRoutes"
 import { staffDiscountRoutes } from "./discounts/routes"
 import { favouriteRoutes } from "./favourites/routes"
 import { healthRoute } from "./health"
 import { homeRoutes } from "./home/routes"
 import { inspirationRoutes } from "./inspiration/routes"
+import { staffCampaignRoutes, staffOutfitRoutes, staffTrendRoutes } from "./inspiration/staffRoutes"
 import { legalRoutes } from "./legal/routes"
 import { listingRoutes } from "./listing/routes"
 import { mediaRoutes } from "./media/routes"
@@ -22,6 +24,7 @@ import { receiptRoutes } from "./receipts/routes"
 import { returnRoutes } from "./returns/routes"
 import type { Route } from "./route"
 import { storeRoutes } from "./stores/routes"
+import { staffStoreRoutes } from "./stores/staffRoutes"
 import { supportRoutes } from "./support/routes"
 import { staffSupportRoutes } from "./support/staffRoutes"
 import { warehouseRoutes } from "./warehouse/routes"
@@ -36,10 +39,17 @@ const groups: Record<string, Route>[] = [
   cardRoutes,
   cartRoutes,
   catalogueRoutes,
+  staffBrandRoutes,
+  staffCatalogueRoutes,
+  staffColourRoutes,
+  staffProductRoutes,
   staffDiscountRoutes,
   favouriteRoutes,
   homeRoutes,
   inspirationRoutes,
+  staffCampaignRoutes,
+  staffOutfitRoutes,
+  staffTrendRoutes,
   legalRoutes,
   listingRoutes,
   mediaRoutes,
@@ -50,6 +60,7 @@ const groups: Record<string, Route>[] = [
   receiptRoutes,
   returnRoutes,
   storeRoutes,
+  staffStoreRoutes,
   supportRoutes,
   staffSupportRoutes,
   warehouseRoutes,

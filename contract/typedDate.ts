@@ -72,7 +72,7 @@ export function readDate(text: string, latest: string, unwrittenYear?: string): 
 }
 
 // Both of the shop's languages put the day first, and a form shows how it has read a date.
-const typedDay = ({ dayFirst, monthFirst }: DateReadings) => dayFirst ?? monthFirst
+export const typedDay = ({ dayFirst, monthFirst }: DateReadings) => dayFirst ?? monthFirst
 
 export const berlinToday = () => berlinClock(new Date()).day
 

@@ -14,6 +14,8 @@ export const trailReaders = {
   bank_entry: "agent",
   product: "merchandiser",
   brand: "merchandiser",
+  colour: "merchandiser",
+  picture: "merchandiser",
   campaign: "merchandiser",
   outfit: "merchandiser",
   trend: "merchandiser",

@@ -14,6 +14,8 @@ const fits: { key: string; name: Text; spellings: string[] }[] = [
   { key: "maternity", name: { de: "Umstandsmode", en: "Maternity" }, spellings: ["umstand"] },
 ]
 
+export const fitKeys = fits.map(({ key }) => key)
+
 const spellingOf = (label: string) => foldedWords(label).join("").replace(/fit$/, "")
 
 const keysBySpelling = new Map(

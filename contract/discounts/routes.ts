@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { endsTooEarly } from "../editing"
 import { saying } from "../fieldMessages"
 import { count, id, instant } from "../fields"
 import { pageOf, serialCursor } from "../paging"
@@ -7,7 +8,7 @@ import { discountTerms, typedCode } from "./discount"
 
 const limit = z.int32().min(1).nullable()
 
-const codeSettings = discountTerms.extend({
+export const codeSettings = discountTerms.extend({
   code: typedCode.refine(
     (code) => /^[A-ZÄÖÜ\d_-]{3,40}$/.test(code),
     saying({
@@ -57,10 +58,7 @@ export const staffDiscountRoutes = {
         path: ["value"],
         ...saying({ de: "Bitte höchstens 100 %.", en: "The maximum is 100%." }),
       })
-      .refine(({ startsAt, endsAt }) => endsAt === null || Date.parse(endsAt) > Date.parse(startsAt), {
-        path: ["endsAt"],
-        ...saying({ de: "Das Ende muss nach dem Beginn liegen.", en: "The end must come after the start." }),
-      }),
+      .refine(({ startsAt, endsAt }) => endsAt === null || Date.parse(endsAt) > Date.parse(startsAt), endsTooEarly),
     output: discountCode,
   }),
 }

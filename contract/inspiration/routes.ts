@@ -5,6 +5,9 @@ import { tile } from "../listing/tile"
 import { picture } from "../media/pictures"
 import { defineRoute } from "../route"
 
+/** So long before its start, Home announces a campaign. */
+export const TEASER_DAYS = 14
+
 export const campaign = z.object({
   id,
   title: z.string(),

@@ -1,7 +1,23 @@
 import { z } from "zod"
+import { saying } from "../fieldMessages"
+import { lineOrEmpty } from "../fields"
 
 /** Either a path on this server, `/pictures/<hash>`, or an `https` link from a feed. */
 export const picture = z.string()
+
+export const chosenPicture = lineOrEmpty(10_000).refine(
+  (source) => source !== "",
+  saying({ de: "Bitte wählen Sie ein Bild.", en: "Please choose a picture." }),
+)
+
+const MAX_MEGABYTES = 20
+export const MAX_MEGAPIXELS = 50
+export const MAX_PICTURE_BYTES = MAX_MEGABYTES * 1024 * 1024
+
+export const pictureLimits = {
+  de: `Ein Bild darf höchstens ${MAX_MEGABYTES} MB und ${MAX_MEGAPIXELS} Megapixel haben.`,
+  en: `A picture may have at most ${MAX_MEGABYTES} MB and ${MAX_MEGAPIXELS} megapixels.`,
+}
 
 export const PICTURE_PATH = "/pictures/"
 

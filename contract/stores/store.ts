@@ -24,6 +24,9 @@ export const LEAST_PIECES: Record<StockStatus, number> = { none: 0, few: 1, in_s
 export const stockStatus = (quantity: number): StockStatus =>
   quantity >= LEAST_PIECES.in_stock ? "in_stock" : quantity >= LEAST_PIECES.few ? "few" : "none"
 
+/** After so many milliseconds, a count may be outdated. */
+export const FRESH_FOR = 24 * 3_600_000
+
 /** What one store has of one variant. */
 export const storeStock = z.object({
   status: z.enum(stockStatuses),

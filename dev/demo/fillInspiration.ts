@@ -1,10 +1,10 @@
 import { readFile } from "node:fs/promises"
 import type { Text } from "@zwirn/contract/language"
 import { filter } from "@zwirn/contract/listing/filter"
-import { insertOutfit } from "@zwirn/server/modules/inspiration/outfits"
+import { saveOutfit } from "@zwirn/server/modules/inspiration/outfits"
 import { storePicture } from "@zwirn/server/modules/media/pictures"
-import { insertCampaign } from "@zwirn/server/modules/selections/campaigns"
-import { insertTrend } from "@zwirn/server/modules/selections/trends"
+import { saveCampaign } from "@zwirn/server/modules/selections/campaigns"
+import { saveTrend } from "@zwirn/server/modules/selections/trends"
 import { inBerlin } from "@zwirn/server/platform/berlinTime"
 import type { Context } from "@zwirn/server/platform/context"
 import type { DemoFiles } from "./demoFiles"
@@ -24,7 +24,7 @@ export async function fillInspiration({ db, clock }: Context, { campaigns, trend
   })
 
   for (const campaign of campaigns) {
-    await insertCampaign(db, {
+    await saveCampaign(db, {
       ...(await poster(campaign)),
       filter: filter.parse(campaign.filter),
       membersOnly: campaign.membersOnly,
@@ -33,14 +33,14 @@ export async function fillInspiration({ db, clock }: Context, { campaigns, trend
     })
   }
   for (const trend of trends) {
-    await insertTrend(db, { ...(await poster(trend)), filter: filter.parse(trend.filter), publishedAt: midnightIn(0) })
+    await saveTrend(db, { ...(await poster(trend)), filter: filter.parse(trend.filter), publishedAt: midnightIn(0) })
   }
   for (const { pieces, department, daysAgo, ...outfit } of outfits) {
     const { ids } = await db.one<{ ids: number[] }>(COLOURWAYS, [
       pieces.map(({ groupId }) => groupId),
       pieces.map(({ colour }) => colour),
     ])
-    await insertOutfit(db, {
+    await saveOutfit(db, {
       ...(await poster(outfit)),
       department,
       colourwayIds: ids,

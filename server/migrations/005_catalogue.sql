@@ -16,6 +16,8 @@ CREATE TABLE categories (
 
 CREATE TABLE products (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- A higher one is newer.
+  serial bigint NOT NULL GENERATED ALWAYS AS IDENTITY UNIQUE,
   -- What a feed finds the product again by, such as its item_group_id.
   group_key text COLLATE "C" NOT NULL UNIQUE,
   brand_id uuid NOT NULL REFERENCES brands,
@@ -127,3 +129,42 @@ CREATE AGGREGATE first_given(anyelement) (SFUNC = first_of_two, STYPE = anyeleme
 CREATE FUNCTION colour_key(colour text) RETURNS text
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN replace(replace(replace(replace(lower(colour COLLATE "C"), 'Ä', 'ä'), 'Ö', 'ö'), 'Ü', 'ü'), 'ß', 'ss');
+
+-- Colour names that the shop doesn't know, with the family that a merchandiser gave them.
+CREATE TABLE assigned_colours (
+  id uuid PRIMARY KEY,
+  name text COLLATE "C" NOT NULL,
+  family text NOT NULL
+);
+
+CREATE FUNCTION colour_id(colour text) RETURNS uuid
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE RETURN md5(colour_key(colour))::uuid;
+CREATE INDEX ON colourways (colour_family, colour_id(colour));
+
+CREATE FUNCTION take_assigned_family() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.colour_family := coalesce((SELECT family FROM assigned_colours WHERE id = colour_id(NEW.colour)), 'other');
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER unknown_colour BEFORE INSERT OR UPDATE OF colour, colour_family ON colourways
+  FOR EACH ROW WHEN (NEW.colour_family = 'other' AND NEW.colour <> '') EXECUTE FUNCTION take_assigned_family();
+
+-- For the console's searches: lower case without accents, whatever the cluster's locale.
+CREATE FUNCTION folded(text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN replace(lower(regexp_replace(normalize($1, NFD), '[\u0300-\u036f]', '', 'g') COLLATE "C"), 'ß', 'ss');
+
+-- The same for "Müller & Co." and "mueller co".
+CREATE FUNCTION loose(text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN regexp_replace(folded($1), '[ -/:-@[-`{-~’´–]|([aou])e', '\1', 'g');
+
+CREATE FUNCTION mentions(name text, typed text) RETURNS boolean
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE RETURN typed = '' OR strpos(loose(name), loose(typed)) > 0;
+
+CREATE FUNCTION name_words(name text) RETURNS tsvector
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN array_to_tsvector(array_remove(regexp_split_to_array(folded(name), '[^a-z0-9]+'), ''));
+CREATE INDEX ON products USING gin (name_words(name)) WHERE NOT active;
+CREATE INDEX ON products (withdrawn, serial) WHERE NOT active;

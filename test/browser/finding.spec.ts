@@ -1,6 +1,6 @@
 import { homeRoutes } from "@zwirn/contract/home/routes"
 import { inspirationRoutes } from "@zwirn/contract/inspiration/routes"
-import { insertCampaign } from "@zwirn/server/modules/selections/campaigns"
+import { saveCampaign } from "@zwirn/server/modules/selections/campaigns"
 import { later } from "@zwirn/server/platform/berlinTime"
 import { addProduct, changeProduct, changeVariant } from "../support/goods"
 import { addCustomer } from "../support/people"
@@ -117,7 +117,7 @@ test("a members' campaign is closed to guests, and a teaser until it starts", as
   const startsAt = later(shop.clock.now(), { days: 1 })
   const { image } = await firstOnHome(shop, "campaigns")
   const campaign = { title: "Früher stöbern", image, filter: { category: "dresses" }, membersOnly: true }
-  const id = await insertCampaign(shop.db, { ...campaign, startsAt, endsAt: later(startsAt, { days: 7 }) })
+  const id = await saveCampaign(shop.db, { ...campaign, startsAt, endsAt: later(startsAt, { days: 7 }) })
 
   await page.goto(`/campaigns/${id}`)
   await expect(text(page, /Kundenkarte/)).toBeVisible()

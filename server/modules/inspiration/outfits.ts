@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import type { Department } from "@zwirn/contract/catalogue/department"
 import type { OutfitCard, OutfitPiece } from "@zwirn/contract/inspiration/routes"
 import { COLOURWAY_JSON, presentColourway, type StoredColourway } from "#modules/catalogue/colourways"
@@ -20,18 +21,19 @@ export interface NewOutfit {
   publishedAt: Date | null
 }
 
-/** Gives the new outfit's id. */
-export async function insertOutfit(db: Queryable, outfit: NewOutfit) {
+/** Adds an outfit or replaces it, and gives its id. */
+export async function saveOutfit(db: Queryable, outfit: NewOutfit, id: string = randomUUID()) {
   const { title, titleEn, image, department, publishedAt, colourwayIds } = outfit
-  const { id } = await db.one<{ id: string }>(
+  await db.run(
     `WITH outfit AS (
-       INSERT INTO outfits (title, title_en, image, department, published_at) VALUES ($1, $2, $3, $4, $5) RETURNING id
-     ), pieces AS (
-       INSERT INTO outfit_pieces (outfit_id, colourway_id, position)
-       SELECT * FROM outfit, unnest($6::integer[]) WITH ORDINALITY
+       INSERT INTO outfits (id, title, title_en, image, department, published_at) VALUES ($1, $2, $3, $4, $5, $6)
+       ON CONFLICT (id) DO UPDATE SET title = $2, title_en = $3, image = $4, department = $5, published_at = $6
+     ), taken_out AS (
+       DELETE FROM outfit_pieces WHERE outfit_id = $1 AND colourway_id <> ALL ($7)
      )
-     SELECT id FROM outfit`,
-    [title, titleEn, image, department, publishedAt, [...new Set(colourwayIds)]],
+     INSERT INTO outfit_pieces (outfit_id, colourway_id, position) SELECT $1, * FROM unnest($7::integer[]) WITH ORDINALITY
+     ON CONFLICT (outfit_id, colourway_id) DO UPDATE SET position = excluded.position`,
+    [id, title, titleEn || null, image, department, publishedAt, [...new Set(colourwayIds)]],
   )
   return id
 }

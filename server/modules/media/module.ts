@@ -1,7 +1,9 @@
 import { servedWidth } from "@zwirn/contract/media/pictures"
 import { mediaRoutes } from "@zwirn/contract/media/routes"
+import { recordAudit } from "#modules/audit/auditTrail"
 import { handle } from "#platform/http/endpoint"
 import type { ServerModule } from "#platform/module"
+import { checkPicture, savePicture } from "./pictures"
 import { createRenditions, RENDITION_TYPE } from "./renditions"
 
 export function mediaModule(): ServerModule {
@@ -13,6 +15,15 @@ export function mediaModule(): ServerModule {
         bytes: await rendition(db, input.hash, servedWidth(input.width)),
         cacheForGood: true,
       })),
+      handle(mediaRoutes.upload, async ({ db, clock }, { input, viewer }) => {
+        const picture = await checkPicture(Buffer.from(input.content, "base64"))
+        const subject = { kind: "picture", id: picture.hash }
+        await db.transaction(async (tx) => {
+          await savePicture(tx, picture)
+          await recordAudit(tx, { actorId: viewer.id, subject, action: "created", at: clock.now() })
+        })
+        return { picture: picture.path }
+      }),
     ],
   }
 }

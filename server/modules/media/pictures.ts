@@ -1,12 +1,8 @@
 import { createHash } from "node:crypto"
-import { PICTURE_PATH } from "@zwirn/contract/media/pictures"
+import { MAX_MEGAPIXELS, MAX_PICTURE_BYTES, PICTURE_PATH, pictureLimits } from "@zwirn/contract/media/pictures"
 import sharp from "sharp"
 import { prepared, type Queryable } from "#platform/database/database"
 import { Refusal } from "#platform/http/refusal"
-
-const MAX_MEGABYTES = 20
-const MAX_MEGAPIXELS = 50
-export const MAX_PICTURE_BYTES = MAX_MEGABYTES * 1024 * 1024
 
 const FORMATS = ["jpeg", "png", "webp", "gif", "tiff"]
 
@@ -16,11 +12,7 @@ const notAPicture = () =>
     en: "The file is not a picture in JPEG, PNG, WebP, AVIF, GIF or TIFF format.",
   })
 
-export const pictureTooLarge = () =>
-  new Refusal(413, "picture_too_large", {
-    de: `Ein Bild darf höchstens ${MAX_MEGABYTES} MB und ${MAX_MEGAPIXELS} Megapixel haben.`,
-    en: `A picture may have at most ${MAX_MEGABYTES} MB and ${MAX_MEGAPIXELS} megapixels.`,
-  })
+export const pictureTooLarge = () => new Refusal(413, "picture_too_large", pictureLimits)
 
 export interface CheckedPicture {
   hash: string
@@ -59,3 +51,15 @@ export async function storePicture(db: Queryable, bytes: Uint8Array) {
 export const isStoredPicture = (path: string) =>
   `(starts_with(${path}, '${PICTURE_PATH}')
     AND EXISTS (SELECT FROM pictures WHERE hash = substr(${path}, ${PICTURE_PATH.length + 1})))`
+
+const UNKNOWN = `
+  SELECT FROM unnest($1::text[]) source WHERE NOT starts_with(source, 'https://') AND NOT ${isStoredPicture("source")}`
+
+/** Refuses whatever is neither a stored picture nor an https link. */
+export async function requirePictures(db: Queryable, sources: string[]) {
+  if (!(await db.first(UNKNOWN, [sources]))) return
+  throw new Refusal(422, "unknown_picture", {
+    de: "Ein Bild ist nicht gespeichert. Bitte laden Sie es hoch.",
+    en: "A picture is not stored. Please upload it.",
+  })
+}

@@ -1,13 +1,14 @@
-import type { Campaign } from "@zwirn/contract/inspiration/routes"
+import { randomUUID } from "node:crypto"
+import { TEASER_DAYS, type Campaign } from "@zwirn/contract/inspiration/routes"
 import { filter, type Filter } from "@zwirn/contract/listing/filter"
 import type { Context } from "#platform/context"
 import { prepared, type Queryable } from "#platform/database/database"
+import { asInstant } from "#platform/database/instants"
 import { notFound } from "#platform/http/refusal"
 import type { Audience } from "#platform/http/viewer"
 import { campaignEnded, campaignNotStarted, membersOnly } from "./refusals"
 import { showsIn, type Visit } from "./visit"
 
-const TEASER_DAYS = 14
 const MAX_ON_HOME = 8
 
 export interface NewCampaign {
@@ -20,18 +21,18 @@ export interface NewCampaign {
   membersOnly?: boolean
 }
 
-/** Gives the new campaign's id. */
-export async function insertCampaign(db: Queryable, campaign: NewCampaign) {
+/** Adds a campaign or replaces it, and gives its id. */
+export async function saveCampaign(db: Queryable, campaign: NewCampaign, id: string = randomUUID()) {
   const { title, titleEn, image, startsAt, endsAt } = campaign
-  const { id } = await db.one<{ id: string }>(
-    `INSERT INTO campaigns (title, title_en, image, filter, starts_at, ends_at, members_only)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING id`,
-    [title, titleEn, image, filter.parse(campaign.filter), startsAt, endsAt, campaign.membersOnly ?? false],
+  await db.run(
+    `INSERT INTO campaigns (id, title, title_en, image, filter, starts_at, ends_at, members_only)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT (id) DO UPDATE
+     SET title = $2, title_en = $3, image = $4, filter = $5, starts_at = $6, ends_at = $7, members_only = $8`,
+    [id, title, titleEn || null, image, filter.parse(campaign.filter), startsAt, endsAt, campaign.membersOnly ?? false],
   )
   return id
 }
-
-const asInstant = (column: string) => `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
 
 const columns = (language: string, now: string) => `
   id, in_language(${language}, title, title_en) AS title, image, members_only AS "membersOnly",

@@ -17,3 +17,17 @@ export function campaignNotStarted(startsAt: Date) {
 
 export const campaignEnded = () =>
   new Refusal(410, "campaign_ended", { de: "Diese Aktion ist beendet.", en: "This offer has ended." })
+
+export const campaignCancelled = () =>
+  new Refusal(409, "campaign_cancelled", {
+    de: "Diese Aktion wurde abgesagt und lässt sich nicht mehr ändern.",
+    en: "This campaign has been cancelled and can no longer be changed.",
+  })
+
+export const endsInThePast = () =>
+  new Refusal(
+    422,
+    "ends_in_the_past",
+    { de: "Das Ende liegt in der Vergangenheit.", en: "The end lies in the past." },
+    { field: "endsAt" },
+  )

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import type { Trend } from "@zwirn/contract/inspiration/routes"
 import { filter, type Filter } from "@zwirn/contract/listing/filter"
 import type { Context } from "#platform/context"
@@ -13,14 +14,16 @@ export interface NewTrend {
   titleEn?: string
   image: string
   filter: Filter
-  publishedAt: Date
+  /** Null for a draft. */
+  publishedAt: Date | null
 }
 
-/** Gives the new trend's id. */
-export async function insertTrend(db: Queryable, trend: NewTrend) {
-  const { id } = await db.one<{ id: string }>(
-    "INSERT INTO trends (title, title_en, image, filter, published_at) VALUES ($1, $2, $3, $4, $5) RETURNING id",
-    [trend.title, trend.titleEn, trend.image, filter.parse(trend.filter), trend.publishedAt],
+/** Adds a trend or replaces it, and gives its id. */
+export async function saveTrend(db: Queryable, trend: NewTrend, id: string = randomUUID()) {
+  await db.run(
+    `INSERT INTO trends (id, title, title_en, image, filter, published_at) VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (id) DO UPDATE SET title = $2, title_en = $3, image = $4, filter = $5, published_at = $6`,
+    [id, trend.title, trend.titleEn || null, trend.image, filter.parse(trend.filter), trend.publishedAt],
   )
   return id
 }

@@ -1,6 +1,9 @@
 import { storeRoutes } from "@zwirn/contract/stores/routes"
+import { staffStoreRoutes } from "@zwirn/contract/stores/staffRoutes"
+import { readRecord, saveRecord } from "#modules/audit/editedRecords"
 import { handle } from "#platform/http/endpoint"
 import type { ServerModule } from "#platform/module"
+import { listAllStores, storeRecords } from "./editing"
 import { listStores } from "./stores"
 import { stockInAllStores, stockInOneStore } from "./storeStock"
 
@@ -13,5 +16,9 @@ export const storesModule: ServerModule = {
     handle(storeRoutes.stock, async ({ db, clock }, { input }) => ({
       variants: await stockInOneStore(db, input, clock.now()),
     })),
+
+    handle(staffStoreRoutes.list, ({ db }, { input }) => listAllStores(db, input)),
+    handle(staffStoreRoutes.read, ({ db }, { input }) => readRecord(db, storeRecords, input.recordId)),
+    handle(staffStoreRoutes.save, (context, call) => saveRecord(context, storeRecords, call)),
   ],
 }

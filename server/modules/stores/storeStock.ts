@@ -1,10 +1,8 @@
 import { compareSizes } from "@zwirn/contract/catalogue/sizes"
 import type { StockInStore, StockOfVariant } from "@zwirn/contract/stores/routes"
-import { stockStatus, type StoreStock } from "@zwirn/contract/stores/store"
+import { FRESH_FOR, stockStatus, type StoreStock } from "@zwirn/contract/stores/store"
 import { prepared, type Queryable } from "#platform/database/database"
 import { notFound } from "#platform/http/refusal"
-
-const FRESH_FOR = 24 * 3_600_000
 
 interface Count {
   quantity: number | null

@@ -1,5 +1,5 @@
 import { alertRoutes } from "@zwirn/contract/alerts/routes"
-import { insertCampaign } from "@zwirn/server/modules/selections/campaigns"
+import { saveCampaign } from "@zwirn/server/modules/selections/campaigns"
 import { later } from "@zwirn/server/platform/berlinTime"
 import { addCustomer } from "../../support/people"
 
@@ -12,7 +12,7 @@ export async function addSubscriber(shop, prefs, person = {}) {
 
 /** Runs for a week. Gives its id. */
 export const addCampaign = (shop, start, more = {}) =>
-  insertCampaign(shop.db, {
+  saveCampaign(shop.db, {
     title: "Mäntel bis −40 %",
     image: "https://pictures.example/coats.jpg",
     filter: {},

@@ -1,6 +1,6 @@
 import { homeRoutes } from "@zwirn/contract/home/routes"
-import { insertOutfit } from "@zwirn/server/modules/inspiration/outfits"
-import { insertCampaign } from "@zwirn/server/modules/selections/campaigns"
+import { saveOutfit } from "@zwirn/server/modules/inspiration/outfits"
+import { saveCampaign } from "@zwirn/server/modules/selections/campaigns"
 import { beforeAll, expect, it } from "vitest"
 import { addProduct } from "../../support/goods"
 import { addCustomer } from "../../support/people"
@@ -53,9 +53,9 @@ it("shows what was viewed and can still be bought, in that order and at the view
 it("opens with a running campaign in place of the welcome, followed by the department's outfits", async () => {
   const [startsAt, endsAt] = [new Date("2031-03-01"), new Date("2031-04-01")]
   const look = { title: "Frühling", image: "/look", colourwayIds: [colourways.Kleid], publishedAt: startsAt }
-  await insertCampaign(shop.db, { ...look, filter: {}, startsAt, endsAt })
-  await insertOutfit(shop.db, { ...look, department: "men" })
-  const id = await insertOutfit(shop.db, { ...look, department: "women" })
+  await saveCampaign(shop.db, { ...look, filter: {}, startsAt, endsAt })
+  await saveOutfit(shop.db, { ...look, department: "men" })
+  const id = await saveOutfit(shop.db, { ...look, department: "women" })
 
   shop.clock.set(startsAt)
   const sections = await home({ department: "women" })

@@ -1,8 +1,8 @@
 import { homeRoutes } from "@zwirn/contract/home/routes"
 import { inspirationRoutes } from "@zwirn/contract/inspiration/routes"
 import { listingRoutes } from "@zwirn/contract/listing/routes"
-import { insertCampaign } from "@zwirn/server/modules/selections/campaigns"
-import { insertTrend } from "@zwirn/server/modules/selections/trends"
+import { saveCampaign } from "@zwirn/server/modules/selections/campaigns"
+import { saveTrend } from "@zwirn/server/modules/selections/trends"
 import { randomUUID } from "node:crypto"
 import { beforeAll, beforeEach, describe, expect, it } from "vitest"
 import { addProduct } from "../../support/goods"
@@ -24,7 +24,7 @@ beforeEach(async () => {
   await shop.db.run("DELETE FROM campaigns")
 })
 
-const addCampaign = (more = {}) => insertCampaign(shop.db, { ...COATS, startsAt: START, endsAt: END, ...more })
+const addCampaign = (more = {}) => saveCampaign(shop.db, { ...COATS, startsAt: START, endsAt: END, ...more })
 
 async function onHome(kind, as = {}, department = "women") {
   const { sections } = await shop.call(homeRoutes.home, { department }, as)
@@ -92,7 +92,7 @@ describe("a campaign", () => {
 })
 
 it("a trend opens with its listing when it is published", async () => {
-  const trend = await insertTrend(shop.db, { ...COATS, publishedAt: END })
+  const trend = await saveTrend(shop.db, { ...COATS, publishedAt: END })
   expect(await onHome("trends")).toEqual([])
   expect((await shop.send(listingRoutes.products, { trend })).status).toBe(404)
 

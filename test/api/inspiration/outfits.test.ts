@@ -1,5 +1,5 @@
 import { inspirationRoutes } from "@zwirn/contract/inspiration/routes"
-import { insertOutfit } from "@zwirn/server/modules/inspiration/outfits"
+import { saveOutfit } from "@zwirn/server/modules/inspiration/outfits"
 import { describe, expect, it } from "vitest"
 import { addProduct, addVariant, changeProduct } from "../../support/goods"
 import { addCustomer } from "../../support/people"
@@ -8,7 +8,7 @@ import { shopPerFile } from "../../support/shopPerFile"
 const shop = shopPerFile()
 
 const addOutfit = (pieces, publishedAt = new Date(0)) =>
-  insertOutfit(shop.db, {
+  saveOutfit(shop.db, {
     title: "Stadtbummel",
     image: "/look",
     department: "women",

@@ -1,5 +1,5 @@
 import { listingRoutes, PAGE_SIZE } from "@zwirn/contract/listing/routes"
-import { insertTrend } from "@zwirn/server/modules/selections/trends"
+import { saveTrend } from "@zwirn/server/modules/selections/trends"
 import * as fc from "fast-check"
 import { expect, it } from "vitest"
 import { addProduct, changeProduct, changeVariant } from "../../support/goods"
@@ -96,7 +96,7 @@ it("lists and counts as a plain reading of the rules does, after changes of pric
       const filters = [chosen, trendFilter].filter(Boolean).map((one) => ({ ...one, store: one.store && store }))
       const trend =
         filters[1] &&
-        (await insertTrend(shop.db, { title: "Trend", image: "/t", filter: filters[1], publishedAt: new Date(0) }))
+        (await saveTrend(shop.db, { title: "Trend", image: "/t", filter: filters[1], publishedAt: new Date(0) }))
       const [selection, as] = [{ ...filters[0], trend }, isMember ? holder : {}]
 
       const tiles = await allTiles(shop, { ...selection, sort }, as)

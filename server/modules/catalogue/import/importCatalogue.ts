@@ -4,6 +4,7 @@ import { allowNestedLoops, countRows, keep } from "#modules/feeds/staging"
 import { requireColumns } from "#modules/feeds/table"
 import type { Database } from "#platform/database/database"
 import { saveCategories } from "../categories"
+import { takeCatalogueTurn } from "../editing/turn"
 import { lockColourways, refreshInSlices } from "./colourwayBatches"
 import { catalogueLayout, type CatalogueFeed } from "./layout"
 import { match } from "./match"
@@ -64,6 +65,7 @@ async function planCatalogue(feed: CatalogueFeed, department: Department | undef
       .sort((a, b) => a.row - b.row),
 
     async apply() {
+      await takeCatalogueTurn(tx)
       await keep(tx, "touched_colourways", TOUCHED)
 
       // What is new comes first, since nobody can be waiting for it.

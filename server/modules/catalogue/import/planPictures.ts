@@ -1,12 +1,13 @@
 import { readFile, realpath, stat } from "node:fs/promises"
 import { dirname, isAbsolute, join, sep } from "node:path"
+import { MAX_PICTURES } from "@zwirn/contract/catalogue/staffProduct"
+import { MAX_PICTURE_BYTES } from "@zwirn/contract/media/pictures"
 import { pMapIterable } from "p-map"
 import { quoted, type Cause } from "#modules/feeds/causes"
 import { keep } from "#modules/feeds/staging"
 import {
   checkPicture,
   isStoredPicture,
-  MAX_PICTURE_BYTES,
   pictureTooLarge,
   savePicture,
   type CheckedPicture,
@@ -15,7 +16,6 @@ import { Refusal } from "#platform/http/refusal"
 import { missingPicture } from "./causes"
 import type { CatalogueFeed } from "./layout"
 
-const MAX_PICTURES = 30
 const PAGE = 500
 
 // A colour shows its own pictures, then those of the product that belong to no colour.
