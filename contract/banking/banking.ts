@@ -3,6 +3,9 @@ import { count, instant } from "../fields"
 
 export const MAX_STATEMENT_BYTES = 20 * 2 ** 20
 
+/** All imported statements share one audit trail. */
+export const STATEMENT_TRAIL = { kind: "bank_statement", id: "all" } as const
+
 export const bankFileKinds = ["debits", "refunds"] as const
 export type BankFileKind = (typeof bankFileKinds)[number]
 
@@ -50,6 +53,10 @@ export const unmatchedEntry = z.object({
   cause: z.enum(unmatchedCauses),
 })
 export type UnmatchedEntry = z.infer<typeof unmatchedEntry>
+
+/** It has no cause once it has been dealt with. */
+export const bankEntry = unmatchedEntry.extend({ cause: unmatchedEntry.shape.cause.nullable() })
+export type BankEntry = z.infer<typeof bankEntry>
 
 export const statementReport = z.object({
   booked: count,

@@ -3,6 +3,7 @@ import { id, queryInteger } from "../fields"
 import { pageOf, serialCursor } from "../paging"
 import { defineRoute, file, nothing } from "../route"
 import {
+  bankEntry,
   bankFile,
   bankFileKinds,
   MAX_STATEMENT_BYTES,
@@ -37,7 +38,14 @@ export const bankingRoutes = {
     input: z.object({ kind: z.enum(bankFileKinds) }),
     output: z.object({ file: bankFile.nullable() }),
   }),
-  // The same XML, however often it is fetched.
+  fileSummary: defineRoute({
+    method: "GET",
+    path: "/staff/bank/files/:fileId/summary",
+    access: "agent",
+    input: z.object({ fileId: serial }),
+    output: bankFile,
+  }),
+  // The same XML, however often it is fetched. Each time leaves an audit row.
   file: defineRoute({
     method: "GET",
     path: "/staff/bank/files/:fileId",
@@ -60,6 +68,13 @@ export const bankingRoutes = {
     access: "agent",
     input: z.object({ cursor: serialCursor }),
     output: pageOf(unmatchedEntry),
+  }),
+  entry: defineRoute({
+    method: "GET",
+    path: "/staff/bank/unmatched/:entryId",
+    access: "agent",
+    input: z.object({ entryId: serial }),
+    output: bankEntry,
   }),
   // Money that came in becomes the order's payment, and money that left its returned debit. Null sets the entry aside.
   assign: defineRoute({

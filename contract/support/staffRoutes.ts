@@ -19,7 +19,7 @@ export type StaffTicket = z.infer<typeof staffTicket>
 const seenTicket = z.object({ ticketId: id, version: z.int() })
 
 export const staffSupportRoutes = {
-  // The ticket that has had its status longest comes first.
+  // Open tickets come oldest first, and any other list newest first.
   queue: defineRoute({
     method: "GET",
     path: "/staff/tickets",

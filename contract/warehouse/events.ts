@@ -8,12 +8,15 @@ const event = <Type extends string, Data extends z.ZodRawShape>(type: Type, data
 /** An order's number or a return's code. */
 export const reference = line(40).toUpperCase()
 
+export const trackingFields = { carrier: lineOrEmpty(40), trackingNumber: lineOrEmpty(60) }
+export const returnNote = lineOrEmpty(300)
+
 /** In the shape that Standard Webhooks recommends. `timestamp` is when it happened, not when it was sent. */
 export const warehouseEvent = z.discriminatedUnion("type", [
   event("order.shipped", {
     orderNumber: reference,
-    carrier: lineOrEmpty(40).nullish(),
-    trackingNumber: lineOrEmpty(60).nullish(),
+    carrier: trackingFields.carrier.nullish(),
+    trackingNumber: trackingFields.trackingNumber.nullish(),
     trackingUrl: line(500)
       .pipe(z.url({ protocol: /^https$/ }))
       .nullish(),
@@ -28,9 +31,9 @@ export const warehouseEvent = z.discriminatedUnion("type", [
       .nullish(),
     /** False for pieces that are refunded but can't be sold again. */
     restock: z.boolean().nullish(),
-    note: lineOrEmpty(300).nullish(),
+    note: returnNote.nullish(),
   }),
-  event("return.rejected", { returnCode: reference, note: lineOrEmpty(300).nullish() }),
+  event("return.rejected", { returnCode: reference, note: returnNote.nullish() }),
 ])
 export type WarehouseEvent = z.infer<typeof warehouseEvent>
 

@@ -8,6 +8,7 @@ import type { Context } from "@zwirn/server/platform/context"
 import type { ShopSize } from "./catalogue/products"
 import { writeDemoFiles } from "./demoFiles"
 import { fillCards } from "./fillCards"
+import { fillDesk } from "./fillDesk"
 import { fillInspiration } from "./fillInspiration"
 import { fillOrders } from "./fillOrders"
 import { fillPeople } from "./fillPeople"
@@ -37,6 +38,7 @@ export async function fillDemoShop(context: Context, size: ShopSize, report: (st
     await fillCards(context)
     await fillOrders(context)
     await fillTickets(context)
+    await fillDesk(context)
   } finally {
     await rm(directory, { recursive: true })
   }

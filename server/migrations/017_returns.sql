@@ -16,6 +16,7 @@ CREATE TABLE returns (
   UNIQUE (order_id, position),
   CHECK ((status = 'refunded') = (refunded_at IS NOT NULL))
 );
+CREATE INDEX ON returns (order_id) WHERE status = 'label_issued';
 
 -- A row for each single piece. `unit` is its place in the order item's unit_discounts.
 CREATE TABLE return_pieces (

@@ -41,7 +41,7 @@ async function withShop(work: (context: Context) => Promise<void>) {
 const tally = ({ count, total }: { count: number; total: number }) => `${count} for ${formatMoney(total, "en")}`
 
 async function saveFile(context: Context, fileId: number, folder: string) {
-  const { name, bytes } = await readBankFile(context, fileId)
+  const { name, bytes } = await readBankFile(context, null, fileId)
   const path = fromCaller(join(folder, name))
   await writeFile(path, bytes, { mode: 0o600 }).catch((error: Error) => {
     throw new SetupError(`The file can't be saved (${error.message}). Get it with \`bank fetch ${fileId} FOLDER\`.`)

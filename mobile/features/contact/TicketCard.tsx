@@ -8,11 +8,11 @@ import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
 import { useContactTexts } from "./texts"
 
-const LOOKS = { unread: "accent", open: "warning", answered: "success", closed: "neutral" } as const
+export const TICKET_LOOKS = { unread: "accent", open: "warning", answered: "success", closed: "neutral" } as const
 
 export function TicketBadge({ state }: { state: TicketStatus | "unread" }) {
   const t = useContactTexts()
-  return <Badge look={LOOKS[state]} label={t(state)} />
+  return <Badge look={TICKET_LOOKS[state]} label={t(state)} />
 }
 
 export function TicketCard({ ticket }: { ticket: TicketSummary }) {

@@ -29,16 +29,24 @@ export function useConversation(ticketId: string) {
 }
 
 /** A message keeps its id until it has arrived or is reworded, so that any number of tries make one. */
-export function useMessageSender() {
-  const write = useAnswerWriter(supportRoutes.ticket)
+export function useSendingOnce() {
   const unconfirmed = useRef(new Map<string, string>())
-
-  async function deliver(content: object, send: (messageId: string) => Promise<Ticket>) {
+  return async (content: unknown, send: (messageId: string) => Promise<Ticket>) => {
     const wording = JSON.stringify(content)
     const messageId = unconfirmed.current.get(wording) ?? randomUUID()
     unconfirmed.current.set(wording, messageId)
     const ticket = await send(messageId)
     unconfirmed.current.clear()
+    return ticket
+  }
+}
+
+export function useMessageSender() {
+  const write = useAnswerWriter(supportRoutes.ticket)
+  const sendOnce = useSendingOnce()
+
+  const deliver: typeof sendOnce = async (content, send) => {
+    const ticket = await sendOnce(content, send)
     await write({ ticketId: ticket.id }, ticket)
     void outdate(supportRoutes.tickets)
     return ticket

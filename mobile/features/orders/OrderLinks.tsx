@@ -1,5 +1,6 @@
 import type { Order } from "@zwirn/contract/orders/order"
 import { orderRoutes } from "@zwirn/contract/orders/routes"
+import type { staffOrderRoutes } from "@zwirn/contract/orders/staffRoutes"
 import { api } from "@/lib/api/client"
 import { parts } from "@/lib/device/device"
 import { useAction } from "@/lib/forms/useAction"
@@ -12,32 +13,46 @@ import { LinkRow } from "@/ui/primitives/LinkRow"
 import { useOrderTexts } from "./texts"
 
 /** The order's documents, and the way to customer service. */
-export function OrderLinks({ order: { id: orderId, documents } }: { order: Order }) {
+export function OrderLinks({ order }: { order: Order }) {
   const t = useOrderTexts()
   const go = useGo()
+  return (
+    <Card padding="rows">
+      <DocumentRows order={order} route={orderRoutes.document} />
+      <LinkRow
+        icon="message-circle"
+        label={t("help")}
+        onPress={() => go.navigate("NewTicket", { orderId: order.id })}
+      />
+    </Card>
+  )
+}
+
+interface DocumentsProps {
+  order: Pick<Order, "id" | "documents">
+  route: typeof orderRoutes.document | typeof staffOrderRoutes.document
+}
+
+export function DocumentRows({ order: { id: orderId, documents }, route }: DocumentsProps) {
+  const t = useOrderTexts()
   const { money } = useFormats()
   const { run, isRunning, failure } = useAction()
 
   const share = (number: string) =>
-    run(async () =>
-      parts().fileSharer.share(`Zwirn-${number}.pdf`, await api(orderRoutes.document, { orderId, number })),
-    )
+    run(async () => parts().fileSharer.share(`Zwirn-${number}.pdf`, await api(route, { orderId, number })))
 
   return (
     <>
-      <Card padding="rows">
-        {documents.map(({ kind, number, total }) => (
-          <LinkRow
-            key={number}
-            icon="file-text"
-            label={t(kind)}
-            detail={`${number} · ${money(total)}`}
-            onPress={() => share(number)}
-          />
-        ))}
-        {isRunning && <Spinner />}
-        <LinkRow icon="message-circle" label={t("help")} onPress={() => go.navigate("NewTicket", { orderId })} />
-      </Card>
+      {documents.map(({ kind, number, total }) => (
+        <LinkRow
+          key={number}
+          icon="file-text"
+          label={t(kind)}
+          detail={`${number} · ${money(total)}`}
+          onPress={() => share(number)}
+        />
+      ))}
+      {isRunning && <Spinner />}
       <FailureNotice error={failure} />
     </>
   )

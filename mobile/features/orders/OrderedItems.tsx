@@ -13,10 +13,10 @@ import { useOrderTexts } from "./texts"
 type Item = Omit<OrderItem, "id" | "returnable" | "returnedQty"> & { returnedQty?: number }
 
 /** Each item with its material, as BGB §312j wants it shown before an order. */
-export function OrderedItems({ items, children }: { items: Item[]; children?: ReactNode }) {
+export function OrderedItems({ title, items, children }: { title?: string; items: Item[]; children?: ReactNode }) {
   const t = useOrderTexts()
   return (
-    <Card title={t("items")} className="gap-3">
+    <Card title={title ?? t("items")} className="gap-3">
       {items.map((item) => (
         <ItemRow key={item.variantId} item={item} />
       ))}

@@ -1,6 +1,6 @@
 import type { Order } from "@zwirn/contract/orders/order"
 import { formatIban } from "@zwirn/contract/payments/iban"
-import type { HowToPay, PaymentState } from "@zwirn/contract/payments/payment"
+import type { HowToPay, OrderPayment, PaymentState } from "@zwirn/contract/payments/payment"
 import { View } from "react-native"
 import { useFormats } from "@/lib/i18n/formats"
 import { Notice } from "@/ui/feedback/Notice"
@@ -12,7 +12,7 @@ import { Heading, Text } from "@/ui/primitives/Text"
 import { CopyRow } from "./CopyRow"
 import { usePaymentTexts } from "./texts"
 
-const LOOKS: Record<PaymentState, BadgeLook> = {
+export const PAYMENT_LOOKS: Record<PaymentState, BadgeLook> = {
   open: "warning",
   settled: "success",
   returned: "danger",
@@ -24,15 +24,7 @@ const LOOKS: Record<PaymentState, BadgeLook> = {
 /** Where the money stands, and how to pay what is open. */
 export function PaymentCard({ order: { payment } }: { order: Order }) {
   const t = usePaymentTexts()
-  const { money } = useFormats()
   const { howToPay } = payment
-  const amounts = [
-    { label: t("credited"), cents: payment.credited },
-    { label: t("received"), cents: payment.received },
-    { label: t("refunded"), cents: payment.refunded },
-    { label: t("refundDue"), cents: payment.refundDue },
-    { label: t("toPay"), cents: payment.open },
-  ].filter(({ cents }) => cents > 0)
 
   return (
     <Card className="gap-2">
@@ -40,16 +32,27 @@ export function PaymentCard({ order: { payment } }: { order: Order }) {
         <Heading level={2} size="body">
           {t("title", { method: payment.name })}
         </Heading>
-        <Badge look={LOOKS[payment.state]} label={t(payment.state)} />
+        <Badge look={PAYMENT_LOOKS[payment.state]} label={t(payment.state)} />
       </View>
       {payment.failure ? <Notice kind="danger" message={payment.failure} /> : null}
-      {amounts.map(({ label, cents }) => (
-        <FactRow key={label} label={label} value={money(cents)} />
-      ))}
+      <PaymentAmounts payment={payment} refundLabel={t("refundDue")} />
       {howToPay?.dueOn === null && <Notice kind="info" message={payment.description} />}
       {howToPay && <Instructions how={howToPay} />}
     </Card>
   )
+}
+
+export function PaymentAmounts({ payment, refundLabel }: { payment: OrderPayment; refundLabel: string }) {
+  const t = usePaymentTexts()
+  const { money } = useFormats()
+  const amounts = [
+    { label: t("credited"), cents: payment.credited },
+    { label: t("received"), cents: payment.received },
+    { label: t("refunded"), cents: payment.refunded },
+    { label: refundLabel, cents: payment.refundDue },
+    { label: t("toPay"), cents: payment.open },
+  ].filter(({ cents }) => cents > 0)
+  return amounts.map(({ label, cents }) => <FactRow key={label} label={label} value={money(cents)} />)
 }
 
 function Instructions({ how }: { how: HowToPay }) {

@@ -57,7 +57,11 @@ function Step({ kind, at, amount, line }: StepProps) {
   )
 }
 
-export function Timeline({ order: { timeline, status, tracking } }: { order: Order }) {
+export function Timeline({
+  order: { timeline, status, tracking },
+}: {
+  order: Pick<Order, "timeline" | "status" | "tracking">
+}) {
   const steps: StepProps[] = [...timeline, ...(STILL_TO_COME[status] ?? []).map((kind) => ({ kind }))]
   const lineTo = (next?: StepProps) => next && (next.at ? "done" : "coming")
 

@@ -26,7 +26,7 @@ export function ReceiptPhoto({ photo }: { photo: string }) {
   )
 }
 
-const inBase64 = ({ bytes }: FileAnswer) => z.util.uint8ArrayToBase64(bytes)
+export const inBase64 = ({ bytes }: FileAnswer) => z.util.uint8ArrayToBase64(bytes)
 
 export function PhotoSheet({ claimId, onClose }: { claimId: string; onClose: () => void }) {
   const t = useReceiptTexts()

@@ -40,7 +40,7 @@ export function ReceiptsScreen() {
   )
 }
 
-const LOOKS = { submitted: "warning", approved: "success", rejected: "danger" } as const
+export const CLAIM_LOOKS = { submitted: "warning", approved: "success", rejected: "danger" } as const
 
 function ClaimCard({ claim, onShowPhoto }: { claim: Claim; onShowPhoto: () => void }) {
   const t = useReceiptTexts()
@@ -53,7 +53,7 @@ function ClaimCard({ claim, onShowPhoto }: { claim: Claim; onShowPhoto: () => vo
         <Heading level={2} size="body" className="shrink">
           {claim.storeName}
         </Heading>
-        <Badge look={LOOKS[claim.status]} label={t(claim.status)} />
+        <Badge look={CLAIM_LOOKS[claim.status]} label={t(claim.status)} />
       </View>
       <View accessible className="flex-row items-end gap-3">
         <Text size="small" tone="secondary" className="flex-1">

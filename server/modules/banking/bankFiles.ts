@@ -73,12 +73,21 @@ export async function listBankFiles(db: Queryable, cursor = Number.MAX_SAFE_INTE
   return toPage(rows)
 }
 
-export async function readBankFile({ db, secrets }: Context, fileId: number) {
+export async function getBankFile(db: Queryable, fileId: number) {
+  const file = await db.first<BankFile>(`SELECT ${FILE} FROM finance_bank_files WHERE id = $1::bigint`, [fileId])
+  if (!file) throw notFound()
+  return file
+}
+
+/** The audit row tells colleagues that the file may be at the bank already. */
+export async function readBankFile({ db, secrets, clock }: Context, actorId: string | null, fileId: number) {
   const file = await db.first<{ messageId: string; sealed: string }>(
     `SELECT message_id AS "messageId", sealed_xml AS sealed FROM finance_bank_files WHERE id = $1`,
     [fileId],
   )
   if (!file) throw notFound()
+  const subject = { kind: "bank_file", id: String(fileId) }
+  await db.transaction((tx) => recordAudit(tx, { actorId, subject, action: "fetched", at: clock.now() }))
   return {
     name: `${file.messageId}.xml`,
     mediaType: "application/xml",

@@ -1,8 +1,8 @@
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
 import { handle } from "#platform/http/endpoint"
 import type { ServerModule } from "#platform/module"
-import { createBankFile, listBankFiles, readBankFile } from "./bankFiles"
-import { assignEntry, listUnmatched } from "./statements/entries"
+import { createBankFile, getBankFile, listBankFiles, readBankFile } from "./bankFiles"
+import { assignEntry, getEntry, listUnmatched } from "./statements/entries"
 import { importStatement } from "./statements/importStatement"
 import { waitingBankWork } from "./waiting"
 
@@ -13,11 +13,13 @@ export const bankingModule: ServerModule = {
     handle(bankingRoutes.createFile, async (context, { viewer, input }) => ({
       file: await createBankFile(context, viewer.id, input.kind),
     })),
-    handle(bankingRoutes.file, (context, { input }) => readBankFile(context, input.fileId)),
+    handle(bankingRoutes.fileSummary, ({ db }, { input }) => getBankFile(db, input.fileId)),
+    handle(bankingRoutes.file, (context, { viewer, input }) => readBankFile(context, viewer.id, input.fileId)),
     handle(bankingRoutes.importStatement, (context, { viewer, input }) =>
       importStatement(context, viewer.id, Buffer.from(input.content, "base64"), input.dryRun),
     ),
     handle(bankingRoutes.unmatched, (context, { input }) => listUnmatched(context, input.cursor)),
+    handle(bankingRoutes.entry, (context, { input }) => getEntry(context, input.entryId)),
     handle(bankingRoutes.assign, async (context, { viewer, input }) => {
       await assignEntry(context, viewer.id, input.entryId, input.orderId)
       return {}

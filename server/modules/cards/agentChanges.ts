@@ -53,7 +53,12 @@ export const changeCard = (context: Context, agentId: string, change: CardChange
   actOnCard(context, agentId, change, async (tx, before) => {
     await updateCard(tx, change, context.clock.now())
     const { tier, status, birthDate = before.birthDate } = change
-    return { action: "change", details: { tier, status, newBirthDate: birthDate !== before.birthDate } }
+    const details = {
+      tier: tier === before.tier ? undefined : tier,
+      status: status === before.status ? undefined : status,
+      newBirthDate: birthDate !== before.birthDate,
+    }
+    return { action: "change", details }
   })
 
 export const unlinkCard = (context: Context, agentId: string, seen: CardVersion) =>

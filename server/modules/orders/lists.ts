@@ -1,5 +1,6 @@
 import type { OrderSummary } from "@zwirn/contract/orders/order"
-import type { StaffOrder } from "@zwirn/contract/orders/staffRoutes"
+import type { StaffOrder, staffOrderRoutes } from "@zwirn/contract/orders/staffRoutes"
+import type { CheckedInput } from "@zwirn/contract/route"
 import { ACCOUNT, standingOf, type Account } from "#modules/finance/standing"
 import { prepared, type Queryable } from "#platform/database/database"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
@@ -37,11 +38,28 @@ const CUSTOMER = `
 export const findCustomer = async (db: Queryable, customerId: string | null) =>
   (await db.first<WithCustomer>(`${CUSTOMER} WHERE id = $1`, [customerId]))?.customer ?? null
 
-export async function lookUpOrders(db: Queryable, typed: string | undefined, cursor = Number.MAX_SAFE_INTEGER) {
+export async function eansOf(db: Queryable, items: { variantId: string }[]) {
+  const variantIds = items.map(({ variantId }) => variantId)
+  const rows = await db.all<{ id: string; ean: string }>("SELECT id, ean FROM variants WHERE id = ANY ($1)", [
+    variantIds,
+  ])
+  return new Map(rows.map(({ id, ean }) => [id, ean]))
+}
+
+const AWAITING = {
+  shipment: "o.status = 'paid'",
+  return: "o.id = ANY (ARRAY(SELECT order_id FROM returns WHERE status = 'label_issued'))",
+}
+
+export async function lookUpOrders(
+  db: Queryable,
+  { q: typed, awaiting, cursor = Number.MAX_SAFE_INTEGER }: CheckedInput<typeof staffOrderRoutes.lookup>,
+) {
   const [condition, value] = typed ? readLookup(typed) : ["$1", true]
   // Matches are gathered first. Walking back through all orders until a page is full would take long for a rare name.
   const rows = await db.all<SummaryRow & WithCustomer & { cursor: number }>(
-    `WITH found AS ${typed ? "" : "NOT"} MATERIALIZED (SELECT serial FROM orders o WHERE ${condition})
+    `WITH found AS ${typed || awaiting ? "" : "NOT"} MATERIALIZED (
+       SELECT serial FROM orders o WHERE ${condition} AND ${awaiting ? AWAITING[awaiting] : "true"})
      SELECT ${SUMMARY}, (${CUSTOMER} WHERE id = o.user_id)
      FROM (SELECT serial FROM found WHERE serial < $2 ORDER BY serial DESC LIMIT ${PAGE_ROWS}) page
      JOIN orders o USING (serial) ORDER BY o.serial DESC`,

@@ -6,7 +6,7 @@ import type { Context } from "#platform/context"
 import { handle } from "#platform/http/endpoint"
 import { cancelOrder } from "./cancelling"
 import { documentOf } from "./documents"
-import { findCustomer, lookUpOrders } from "./lists"
+import { eansOf, findCustomer, lookUpOrders } from "./lists"
 import { presentOrder } from "./present"
 import { getOrder, lockOrder } from "./reading"
 
@@ -14,11 +14,13 @@ export function staffEndpoints(methods: PaymentMethod[]) {
   async function show(context: Context, orderId: string, language: Language) {
     const order = await getOrder(context.db, orderId)
     const customer = await findCustomer(context.db, order.customerId)
-    return { ...presentOrder(context, methods, order, language), customer }
+    const { items, ...shown } = presentOrder(context, methods, order, language)
+    const eans = await eansOf(context.db, items)
+    return { ...shown, customer, items: items.map((item) => ({ ...item, ean: eans.get(item.variantId) ?? "" })) }
   }
 
   return [
-    handle(staffOrderRoutes.lookup, ({ db }, { input }) => lookUpOrders(db, input.q, input.cursor)),
+    handle(staffOrderRoutes.lookup, ({ db }, { input }) => lookUpOrders(db, input)),
     handle(staffOrderRoutes.order, (context, { input, audience }) => show(context, input.orderId, audience.language)),
     handle(staffOrderRoutes.cancel, async (context, { viewer, input: { orderId }, audience }) => {
       await context.db.transaction(async (tx) => {

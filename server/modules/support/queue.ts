@@ -15,23 +15,24 @@ function readSearch(typed: string) {
 }
 
 // Planned for its values each time, so the conditions on what is null fall away before an index is chosen.
-const QUEUE = `
+const queue = (isOldestFirst: boolean) => `
   SELECT ${SUMMARY}, ${FOR_STAFF}, ${cursorAlong("status_since")} FROM tickets t
   WHERE ($1::text IS NULL OR t.status = $1)
-    AND ($2::timestamptz IS NULL OR (t.status_since, t.serial) > ($2, $3))
+    AND ($2::timestamptz IS NULL OR (t.status_since, t.serial) ${isOldestFirst ? ">" : "<"} ($2, $3))
     AND (NOT $4
          OR ($5::text IS NOT NULL AND t.user_id = (SELECT id FROM users WHERE email = $5))
          OR t.serial = $6
          OR t.words @@ $7::tsquery)
-  ORDER BY t.status_since, t.serial LIMIT ${PAGE_ROWS}`
+  ORDER BY ${isOldestFirst ? "t.status_since, t.serial" : "t.status_since DESC, t.serial DESC"} LIMIT ${PAGE_ROWS}`
 
 export async function readQueue(
   db: Queryable,
   { q = "", status, cursor }: CheckedInput<typeof staffSupportRoutes.queue>,
 ) {
   const isSearch = q !== ""
-  const rows = await db.all<QueuedTicket & { cursor: string }>(QUEUE, [
-    status ?? (isSearch ? null : "open"),
+  const shown = status ?? (isSearch ? null : "open")
+  const rows = await db.all<QueuedTicket & { cursor: string }>(queue(shown === "open"), [
+    shown,
     ...readCursor(cursor),
     isSearch,
     ...readSearch(q),

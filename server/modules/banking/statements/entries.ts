@@ -1,12 +1,12 @@
-import type { UnmatchedCause, UnmatchedEntry } from "@zwirn/contract/banking/banking"
+import type { BankEntry, UnmatchedCause, UnmatchedEntry } from "@zwirn/contract/banking/banking"
 import { maskIban } from "@zwirn/contract/payments/iban"
 import { z } from "zod"
-import { recordAudit } from "#modules/audit/auditTrail"
+import { recordAudit, type AuditEntry } from "#modules/audit/auditTrail"
 import { getOrder } from "#modules/orders/reading"
 import type { Context } from "#platform/context"
 import { prepared, type Queryable, type Transaction } from "#platform/database/database"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
-import { Refusal } from "#platform/http/refusal"
+import { notFound, Refusal } from "#platform/http/refusal"
 import { inBankTransaction } from "../bankWork"
 import { bookReturnedDebit, bookTransfer } from "./booking"
 import type { Movement } from "./camt"
@@ -57,6 +57,18 @@ export async function listUnmatched(context: Context, cursor = 0) {
   return toPage(rows.map((row) => ({ ...presentEntry(context, row), cursor: row.id })))
 }
 
+/** An entry that waits, or that an agent has dealt with. The others are in the archive only. */
+export async function getEntry(context: Context, entryId: number): Promise<BankEntry> {
+  const row = await context.db.first<EntryRow>(
+    `SELECT ${ENTRY} FROM finance_statement_entries entry
+     WHERE id = $1 AND (unmatched_cause IS NOT NULL OR EXISTS (
+       SELECT FROM audit_trail WHERE subject_id = entry.id::text AND subject_kind = 'bank_entry'))`,
+    [entryId],
+  )
+  if (!row) throw notFound()
+  return presentEntry(context, row)
+}
+
 const alreadyDealtWith = () =>
   new Refusal(409, "entry_dealt_with", {
     de: "Diese Buchung wartet nicht mehr auf eine Zuordnung.",
@@ -80,18 +92,21 @@ export const assignEntry = (context: Context, actorId: string, entryId: number, 
     const row = await tx.first<EntryRow>(`SELECT ${ENTRY} FROM ${UNMATCHED} AND id = $1`, [entryId])
     if (!row) throw alreadyDealtWith()
     const { amount } = row
+    const audit = (subject: AuditEntry["subject"], action: string, details?: object) =>
+      recordAudit(tx, { actorId, subject, action, details, at: context.clock.now() })
+    const order = orderId ? await getOrder(tx, orderId) : undefined
 
-    if (orderId) {
-      const { id } = await getOrder(tx, orderId)
+    if (order) {
+      const { id } = order
       if (row.currency !== "EUR") throw doesNotFit()
       const fitted = await (amount < 0
         ? bookReturnedDebit(context, tx, id, -amount)
         : bookTransfer(context, tx, id, unseal(context, row)))
       if (!fitted) throw doesNotFit()
+      await audit({ kind: "order", id }, "bank_entry_assigned", { entryId, amount })
     }
     await tx.run("UPDATE finance_statement_entries SET unmatched_cause = NULL WHERE id = $1", [entryId])
-
-    const subject = orderId ? { kind: "order", id: orderId } : { kind: "bank_entry", id: String(entryId) }
-    const action = orderId ? "bank_entry_assigned" : "set_aside"
-    await recordAudit(tx, { actorId, subject, action, details: { entryId, amount }, at: context.clock.now() })
+    await audit({ kind: "bank_entry", id: String(entryId) }, order ? "assigned" : "set_aside", {
+      number: order?.number,
+    })
   })

@@ -1,4 +1,4 @@
-import type { StatementReport } from "@zwirn/contract/banking/banking"
+import { STATEMENT_TRAIL, type StatementReport } from "@zwirn/contract/banking/banking"
 import { recordAudit } from "#modules/audit/auditTrail"
 import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
@@ -36,15 +36,9 @@ export async function importStatement(context: Context, actorId: string | null, 
     await tx.run("SAVEPOINT untouched")
     const report = await bookAll(context, tx, movements)
     if (report.repeated < movements.length) {
-      const subject = {
-        kind: "bank_statement",
-        id: statements
-          .map(({ id }) => id)
-          .join()
-          .slice(0, 200),
-      }
-      const details = { booked: report.booked, unmatched: report.unmatched.length }
-      await recordAudit(tx, { actorId, subject, action: "imported", details, at: context.clock.now() })
+      const name = statements.map(({ id }) => id).join(", ")
+      const details = { name: name.slice(0, 200), booked: report.booked, unmatched: report.unmatched.length }
+      await recordAudit(tx, { actorId, subject: STATEMENT_TRAIL, action: "imported", details, at: context.clock.now() })
     }
     if (dryRun) await tx.run("ROLLBACK TO untouched")
     return report

@@ -1,0 +1,40 @@
+import { defineTexts } from "@/lib/i18n/defineTexts"
+
+export const useBankFileTexts = defineTexts("agent-bank-files", {
+  none: { de: "Noch keine Bankdateien", en: "No bank files yet" },
+  choose: { de: "Einziehen und erstatten", en: "Collect and refund" },
+  chooseHint: {
+    de: "Erstellen Sie eine Datei aus dem, was fällig ist, und reichen Sie sie im Online-Banking ein.",
+    en: "Make a file of what is due, and submit it to your bank.",
+  },
+  new: { de: "Neue Bankdatei", en: "New bank file" },
+  debits: { de: "Lastschriften", en: "Direct debits" },
+  refunds: { de: "Erstattungen", en: "Refunds" },
+  debitsHint: {
+    de: "Versendete Bestellungen, abzüglich ihrer Retouren. Jede kommt nur in eine Datei.",
+    en: "Shipped orders, net of their returns. Each goes into one file only.",
+  },
+  refundsHint: {
+    de: "Das Geld geht auf das Konto zurück, von dem es kam. Mit dem Erstellen der Datei gilt es als erstattet.",
+    en: "The money goes back to the account that it came from. It counts as refunded once the file is made.",
+  },
+  count_one: { de: "1 Posten", en: "1 item" },
+  count_other: { de: "{{count, number}} Posten", en: "{{count, number}} items" },
+  nothingDue: { de: "Nichts fällig", en: "Nothing is due" },
+  create: { de: "Datei erstellen", en: "Make the file" },
+  createHint: {
+    de: "Das lässt sich nicht zurücknehmen. Bitte reichen Sie die Datei noch heute bei der Bank ein.",
+    en: "This can't be undone. Please submit the file to the bank today.",
+  },
+  withoutAccount: {
+    de: "Zu diesen Bestellungen ist eine Erstattung fällig, aber das Geld kam ohne IBAN: {{numbers}}",
+    en: "A refund is due on these orders, but the money came without an IBAN: {{numbers}}",
+  },
+  createdAt: { de: "Erstellt am {{time}}", en: "Made on {{time}}" },
+  download: { de: "Datei speichern", en: "Save the file" },
+  submitOnce: {
+    de: "Reichen Sie die Datei genau einmal im Online-Banking ein. Das Protokoll zeigt, wer sie schon gespeichert hat.",
+    en: "Submit the file to your bank exactly once. The audit trail shows who has saved it already.",
+  },
+  fetched: { de: "Gespeichert", en: "Saved" },
+})

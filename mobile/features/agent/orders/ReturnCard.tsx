@@ -1,0 +1,58 @@
+import type { StaffOrder } from "@zwirn/contract/orders/staffRoutes"
+import type { OrderReturn } from "@zwirn/contract/returns/return"
+import { useState } from "react"
+import { View } from "react-native"
+import { useStatusTexts } from "@/features/orders/texts"
+import { useStatusBadge } from "@/features/orders/useStatusBadge"
+import { useReturnTexts } from "@/features/returns/texts"
+import { useFormats } from "@/lib/i18n/formats"
+import { Notice } from "@/ui/feedback/Notice"
+import { FactRow } from "@/ui/layout/FactRow"
+import { Button } from "@/ui/primitives/Button"
+import { BadgedCard } from "../BadgedCard"
+import { ReceiptForm, RejectionForm } from "./ReturnForms"
+import { ReturnedLine } from "./ReturnedLine"
+import { useStaffOrderTexts } from "./texts"
+
+export function ReturnCard({ sentBack, items }: { sentBack: OrderReturn; items: StaffOrder["items"] }) {
+  const t = useStaffOrderTexts()
+  const returnText = useReturnTexts()
+  const statusText = useStatusTexts()
+  const badgeOf = useStatusBadge()
+  const { money } = useFormats()
+  const [chosen, choose] = useState<"receive" | "reject">()
+  const { code, status, note, refund } = sentBack
+  const isAwaited = status === "label_issued"
+  const verdict = isAwaited ? chosen : undefined
+  const lines = sentBack.items.flatMap((line) =>
+    items.filter(({ id }) => id === line.orderItemId).map((item) => ({ ...line, item })),
+  )
+  const cancel = () => choose(undefined)
+
+  return (
+    <BadgedCard title={statusText("return", { code })} badge={badgeOf(status)}>
+      {verdict === "receive" ? (
+        <ReceiptForm returnCode={code} lines={lines} onCancel={cancel} />
+      ) : (
+        lines.map((line, index) => <ReturnedLine key={index} line={line} />)
+      )}
+      {verdict === "reject" && <RejectionForm returnCode={code} onCancel={cancel} />}
+      {note ? <Notice kind="info" icon="message-circle" message={note} /> : null}
+      {!verdict && status !== "rejected" && (
+        <FactRow label={isAwaited ? t("expectedRefund") : returnText("refund")} value={money(refund.total)} />
+      )}
+      {isAwaited && !verdict && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="outline"
+            size="medium"
+            label={t("reject")}
+            onPress={() => choose("reject")}
+            className="grow"
+          />
+          <Button size="medium" label={t("receive")} onPress={() => choose("receive")} className="grow" />
+        </View>
+      )}
+    </BadgedCard>
+  )
+}

@@ -1,0 +1,67 @@
+import { defineTexts } from "@/lib/i18n/defineTexts"
+
+export const useStaffOrderTexts = defineTexts("agent-orders", {
+  search: { de: "Nummer, Name oder E-Mail", en: "Number, name or e-mail" },
+  searchHint: {
+    de: "Suchen Sie nach ganzen Namen, einer E-Mail-Adresse, einem Retourencode oder der Nummer einer Bestellung, einer Rechnung oder eines Retourenpakets.",
+    en: "Search by whole names, an e-mail address, a return code, or the number of an order, an invoice or a return parcel.",
+  },
+  all: { de: "Alle", en: "All" },
+  shipment: { de: "Zu versenden", en: "To ship" },
+  return: { de: "Retouren", en: "Returns" },
+  none_all: { de: "Noch keine Bestellungen", en: "No orders yet" },
+  none_shipment: { de: "Alles ist versendet", en: "Everything has shipped" },
+  none_return: { de: "Keine Retoure wird erwartet", en: "No return is awaited" },
+  choose: { de: "Wählen Sie eine Bestellung", en: "Choose an order" },
+
+  placedAt: { de: "Bestellt am {{time}}", en: "Ordered on {{time}}" },
+  items: { de: "Artikel", en: "Items" },
+  discountCode: { de: "Rabattcode", en: "Discount code" },
+  returnUntil: { de: "Rückgabe möglich bis {{day}}", en: "Can be returned until {{day}}" },
+  payment: { de: "Zahlung", en: "Payment" },
+  method: { de: "Zahlart", en: "Method" },
+  refundDue: { de: "Zu erstatten", en: "To refund" },
+  dueOn: { de: "Fällig am", en: "Due on" },
+  overdue: { de: "Die Zahlung ist überfällig.", en: "The payment is overdue." },
+  cancelHint: {
+    de: "Sie wird nicht versendet, und die Artikel gehen zurück in den Verkauf. Bezahltes wird erstattet.",
+    en: "It won't be shipped, and its items go back on sale. Anything paid is refunded.",
+  },
+
+  ship: { de: "Versand erfassen", en: "Enter the shipment" },
+  deliver: { de: "Zustellung erfassen", en: "Enter the delivery" },
+  receive: { de: "Eingang erfassen", en: "Receive" },
+  reject: { de: "Ablehnen", en: "Reject" },
+  shippedOn: { de: "Versendet am", en: "Shipped on" },
+  deliveredOn: { de: "Zugestellt am", en: "Delivered on" },
+  dayOutOfRange: {
+    de: "Bitte wählen Sie einen Tag zwischen dem {{day}} und heute.",
+    en: "Please choose a day between {{day}} and today.",
+  },
+  carrier: { de: "Paketdienst (optional)", en: "Carrier (optional)" },
+  trackingNumber: { de: "Sendungsnummer (optional)", en: "Tracking number (optional)" },
+  startsReturnWindow: { de: "Ab diesem Tag läuft die Rückgabefrist.", en: "The return period runs from this day." },
+  bookShipment: { de: "Als versendet buchen", en: "Book as shipped" },
+  bookDelivery: { de: "Als zugestellt buchen", en: "Book as delivered" },
+  bookReceipt: { de: "Annehmen und erstatten", en: "Accept and refund" },
+  bookRejection: { de: "Retoure ablehnen", en: "Reject the return" },
+  accepted: { de: "Angenommen", en: "Accepted" },
+  acceptSome: {
+    de: "Nehmen Sie mindestens ein Stück an, oder lehnen Sie die Retoure ab.",
+    en: "Accept at least one piece, or reject the return.",
+  },
+  restock: { de: "Wieder in den Verkauf nehmen", en: "Put back on sale" },
+  reason: { de: "Grund der Ablehnung", en: "Reason for rejecting" },
+  reasonNeeded: {
+    de: "Bitte nennen Sie den Grund, aus dem nicht alles angenommen wird.",
+    en: "Please say why not everything is accepted.",
+  },
+  reasonHint: { de: "Steht in der App bei der Retoure.", en: "The customer sees it beside the return." },
+  expectedRefund: { de: "Erwartete Erstattung", en: "Expected refund" },
+  applied: { de: "Gebucht", en: "Booked" },
+  repeated: { de: "Das war schon gebucht", en: "That had been booked already" },
+
+  didReceive: { de: "Retoure {{code}} angenommen", en: "Return {{code}} accepted" },
+  didReject: { de: "Retoure {{code}} abgelehnt", en: "Return {{code}} rejected" },
+  didAssign: { de: "Buchung über {{amount}} zugeordnet", en: "Bank entry of {{amount}} assigned" },
+})

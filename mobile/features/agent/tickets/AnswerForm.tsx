@@ -1,0 +1,54 @@
+import { staffSupportRoutes, type StaffTicket } from "@zwirn/contract/support/staffRoutes"
+import { newMessage } from "@zwirn/contract/support/ticket"
+import { useState } from "react"
+import { useUnsavedChanges } from "@/features/console/kit/place"
+import { useSendingOnce } from "@/features/contact/api"
+import { Refused } from "@/lib/api/errors"
+import { useCheckedForm } from "@/lib/forms/useCheckedForm"
+import { FailureNotice } from "@/ui/feedback/Notice"
+import { showToast } from "@/ui/feedback/Toast"
+import { Field } from "@/ui/forms/Field"
+import { Button } from "@/ui/primitives/Button"
+import { change } from "../api"
+import { useTicketTexts } from "./texts"
+
+const answer = newMessage.pick({ text: true })
+
+export function AnswerForm({ ticket }: { ticket: StaffTicket }) {
+  const t = useTicketTexts()
+  const sendOnce = useSendingOnce()
+  const form = useCheckedForm(answer, { text: "" })
+  useUnsavedChanges(form.isDirty)
+
+  // An answer belongs to the conversation as it was when the writing began. What came since stops it once.
+  const [version, setVersion] = useState(ticket.version)
+  if (!form.isDirty && version < ticket.version) setVersion(ticket.version)
+
+  const send = form.submitTo(async ({ text }) => {
+    try {
+      await sendOnce(text, (messageId) =>
+        change(staffSupportRoutes.answer, { ticketId: ticket.id, version, text, messageId }),
+      )
+    } catch (error) {
+      if (error instanceof Refused && error.body.ticket) setVersion((error.body.ticket as StaffTicket).version)
+      throw error
+    }
+    form.fields.reset()
+    showToast(t("sent"))
+  })
+
+  return (
+    <>
+      <Field
+        form={form}
+        name="text"
+        multiline
+        label={t(`answerIn_${ticket.customer.language}`)}
+        hint={t("answerHint")}
+        readOnly={form.isSubmitting}
+      />
+      <FailureNotice error={form.failure} onRetry={send} />
+      <Button icon="send" label={t("send")} busy={form.isSubmitting} onPress={send} />
+    </>
+  )
+}
