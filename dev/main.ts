@@ -1,9 +1,9 @@
 import { once } from "node:events"
-import { runCommand } from "@zwirn/server/platform/setupError"
+import { networkInterfaces } from "node:os"
+import { runCommand, SetupError } from "@zwirn/server/platform/setupError"
 import { stopOnSignal } from "@zwirn/server/platform/shutdown"
 import { Command } from "commander"
-import { lanNetwork } from "lan-network"
-import { DEMO_PASSWORD, demoLogins } from "./demo/logins"
+import { DEMO_PASSWORD, demoLogins, unlinkedDemoCard } from "./demo/logins"
 import { spawnExpo } from "./expo"
 import { startMailbox } from "./server/mailbox"
 import { startDevServer } from "./server/startDevServer"
@@ -11,14 +11,23 @@ import { serveTags } from "./tags/serveTags"
 
 const options = new Command("npm run dev --")
   .description("Starts the demo shop: server, worker, mailbox and app.")
-  .option("--phone", "serve a phone in the same network too")
+  .option("--phone [address]", "serve a phone in the same network too, which reaches this machine at that address")
   .option("--api <url>", "start only the app, for a server that is already running")
   .option("--port-offset <number>", "add this to every port", Number, 0)
   .parse()
-  .opts<{ phone?: boolean; api?: string; portOffset: number }>()
+  .opts<{ phone?: true | string; api?: string; portOffset: number }>()
 
 const port = (usual: number) => usual + options.portOffset
 const appPort = port(8081)
+
+function hostName() {
+  if (options.phone !== true) return options.phone ?? "127.0.0.1"
+  const network = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === "IPv4" && !entry.internal)
+  if (!network) throw new SetupError("This machine is in no network that a phone could share.")
+  return network.address
+}
 
 async function startBackend(host: string) {
   const apiPort = process.env.PORT || String(port(3000))
@@ -40,24 +49,29 @@ async function startBackend(host: string) {
   API       ${apiUrl}
   Logins    ${logins.join(", ")}
   Password  ${DEMO_PASSWORD}
+  Card      ${unlinkedDemoCard.cardNumber}, born ${unlinkedDemoCard.birthDate}  (for any account to link)
 `)
   return {
     apiUrl,
-    stop: () =>
-      server
-        .stop()
-        .then(mailbox.stop)
-        .then(() => tags.close()),
+    async stop() {
+      await tags.close()
+      await server.stop()
+      await mailbox.stop()
+    },
   }
 }
 
 await runCommand(async () => {
-  const host = options.phone ? (await lanNetwork()).address : "127.0.0.1"
+  const host = hostName()
   const backend = options.api ? { apiUrl: options.api, stop: () => Promise.resolve() } : await startBackend(host)
   const expo = spawnExpo(["start", "--web", options.phone ? "--lan" : "--localhost", "--port", String(appPort)], {
     project: "dev/app",
     // Without a terminal nobody is there to look at a browser.
-    env: { EXPO_PUBLIC_API_URL: backend.apiUrl, ...(!process.stdout.isTTY && { BROWSER: "none" }) },
+    env: {
+      EXPO_PUBLIC_API_URL: backend.apiUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      ...(!process.stdout.isTTY && { BROWSER: "none" }),
+    },
   })
 
   // Expo takes over the keyboard, so Ctrl-C ends it first.
