@@ -11,7 +11,7 @@ export type CartLine = z.infer<typeof cartLine>
 
 /** Something that the server changed in the cart, and that the customer has to be told. */
 export const cartNotice = z.object({
-  kind: z.enum(["reduced", "unavailable", "price_changed", "cart_full"]),
+  kind: z.enum(["reduced", "unavailable", "price_raised", "price_lowered", "cart_full"]),
   variantId: id,
   /** What the line holds now. */
   quantity: count,

@@ -9,5 +9,12 @@ export function CartNotices() {
   if (notices.length === 0) return null
 
   const message = notices.map((notice) => notice.message).join("\n")
-  return <Notice kind="warning" message={message} action={{ label: t("understood"), onPress: dismissNotices }} />
+  const isGoodNews = notices.every(({ kind }) => kind === "price_lowered")
+  return (
+    <Notice
+      kind={isGoodNews ? "success" : "warning"}
+      message={message}
+      action={{ label: t("understood"), onPress: dismissNotices }}
+    />
+  )
 }

@@ -40,7 +40,11 @@ function grant(wishes: Wish[], articles: Map<string, Article>, language: Languag
       lines.push({ ...article, quantity })
       if (quantity < wished) tell("reduced", quantity, notice.reduced(article, quantity))
       if (toldPrice !== undefined && toldPrice !== article.price) {
-        tell("price_changed", quantity, notice.priceChanged(article, toldPrice))
+        tell(
+          article.price > toldPrice ? "price_raised" : "price_lowered",
+          quantity,
+          notice.priceChanged(article, toldPrice),
+        )
       }
     }
   }

@@ -30,7 +30,9 @@ interface Checkout {
 
 /** A new price that the caller already reckons with is no surprise. A changed quantity always is. */
 const isAsExpected = (cart: Cart, expectedTotal: number) =>
-  cart.lines.length > 0 && cart.total === expectedTotal && cart.notices.every(({ kind }) => kind === "price_changed")
+  cart.lines.length > 0 &&
+  cart.total === expectedTotal &&
+  cart.notices.every(({ kind }) => kind === "price_raised" || kind === "price_lowered")
 
 interface ChosenPayment extends Pick<Audience, "language"> {
   method: PaymentMethod

@@ -58,7 +58,7 @@ export function renderLetter({ subject, title, blocks, files }: Letter, language
 <html lang="${language}">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escapeHtml(subject)}</title></head>
 <body style="margin:0;background:white;color:${INK};font:16px/1.5 Geist,Helvetica,Arial,sans-serif">
-  <div style="max-width:560px;margin:0 auto;padding:24px">
+  <div style="max-width:560px;margin:0 auto;padding:24px;word-break:break-word">
     <p style="padding-bottom:16px;border-bottom:2px dashed ${ACCENT};font-size:22px;font-weight:800;letter-spacing:5px">ZWIRN</p>
     <h1 style="font-size:24px;line-height:1.3">${escapeHtml(title)}</h1>
     ${blocks.map(blockAsHtml).join("\n")}

@@ -30,7 +30,7 @@ describe("a cart's prices", () => {
     const [guest, variant] = [newGuest(), await addVariant(shop, { price: 5000 })]
     await sync(shop, guest, change(variant, 2))
     await changeVariant(shop, variant, { price: 5500 })
-    expect(await sync(shop, guest)).toMatchObject({ subtotal: 11_000, notices: [{ kind: "price_changed" }] })
+    expect(await sync(shop, guest)).toMatchObject({ subtotal: 11_000, notices: [{ kind: "price_raised" }] })
     expect((await sync(shop, guest)).notices).toEqual([])
   })
 })
