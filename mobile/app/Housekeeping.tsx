@@ -6,13 +6,15 @@ import { useCartSync } from "@/features/cart/api"
 import { useLostOrderRecovery } from "@/features/checkout/api"
 import { useWaitingScansLookup } from "@/features/scanner/api"
 import { useMyStoreUpkeep } from "@/features/stores/myStore"
-import { watchConnectivity } from "@/lib/api/connectivity"
+import { useOnline, watchConnectivity } from "@/lib/api/connectivity"
 import { CacheOwner } from "@/lib/api/queries"
 import { queryClient } from "@/lib/api/queryClient"
 import { keepCacheStored, keepOnlyAnswersFor } from "@/lib/api/storedCache"
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { i18n } from "@/lib/i18n/language"
 import { rootNavigation } from "@/lib/navigation/root"
 import { useSessionRejection } from "@/store/session"
+import { useAnnouncement } from "@/ui/feedback/useAnnouncement"
 
 function refetchOnLanguageChange() {
   const refetch = () => void queryClient.invalidateQueries()
@@ -22,6 +24,7 @@ function refetchOnLanguageChange() {
 
 /** What goes on whichever screen is open. */
 export function Housekeeping() {
+  const t = useCommonTexts()
   const owner = use(CacheOwner)
   const rejection = useSessionRejection()
 
@@ -33,6 +36,7 @@ export function Housekeeping() {
     if (rejection) rootNavigation.navigate("SignIn")
   }, [rejection])
 
+  useAnnouncement(useOnline() ? undefined : t("offlineBar"))
   useCartSync()
   useCardUpkeep()
   useAlertUpkeep()

@@ -38,7 +38,10 @@ export async function endSession(rejection: string | null = null) {
 
 /** Runs after the stored states are back. iOS keeps the keychain when an app is deleted, so a lone token is dropped. */
 export async function restoreSession() {
-  const token = await parts().tokenStore.read()
+  // A token that the keychain can no longer decrypt is lost, and its owner has to sign in again.
+  const token = await parts()
+    .tokenStore.read()
+    .catch(() => null)
   if (token && currentUser()) useToken.setState({ token, rejection: null })
   else await endSession()
 }

@@ -37,6 +37,9 @@ export const typeScale = {
   caption: [12, 16],
 }
 
+/** iOS enlarges text to over 350 %, at which a heading's words no longer fit on a line. */
+export const MAX_FONT_SCALE = 2
+
 export const space = { page: 16, grid: 8, cards: 12 }
 
 /** On a wide screen the content keeps a centred column. */

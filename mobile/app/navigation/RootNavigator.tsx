@@ -46,7 +46,12 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={withBackHeader}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={withoutHeader} />
       <Stack.Screen name="Menu" component={MenuScreen} options={{ ...withoutHeader, animation: "slide_from_left" }} />
-      <Stack.Screen name="Product" component={ProductScreen} options={withoutHeader} />
+      {/* From iOS 26 on, a swipe anywhere leads back, and would compete with the gallery's. */}
+      <Stack.Screen
+        name="Product"
+        component={ProductScreen}
+        options={{ ...withoutHeader, fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="StoreStock" component={StoreStockScreen} />
       <Stack.Screen name="Stores" component={StoresScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} options={{ ...withoutHeader, animation: "fade" }} />

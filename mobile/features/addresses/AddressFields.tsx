@@ -1,5 +1,5 @@
 import { postalAddress, type PostalAddress } from "@zwirn/contract/addresses/routes"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { useFullName } from "@/store/session"
 import { Field } from "@/ui/forms/Field"
@@ -20,7 +20,16 @@ export function AddressFields({ form, onDone }: { form: AddressForm; onDone?: ()
   return (
     <View className="gap-3">
       <Field form={form} name="name" next="street" label={t("name")} autoComplete="name" {...words} />
-      <Field form={form} name="street" next="postcode" label={t("street")} autoComplete="address-line1" {...words} />
+      {/* Android takes "address-line1" for the federal state. */}
+      <Field
+        form={form}
+        name="street"
+        next="postcode"
+        label={t("street")}
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
+        {...words}
+      />
       <View className="flex-row gap-2">
         <Field
           form={form}
@@ -36,6 +45,7 @@ export function AddressFields({ form, onDone }: { form: AddressForm; onDone?: ()
           name="city"
           next={onDone}
           label={t("city")}
+          autoComplete={Platform.select({ android: "postal-address-locality" })}
           textContentType="addressCity"
           className="flex-[3]"
           {...words}

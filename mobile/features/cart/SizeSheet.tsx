@@ -47,7 +47,7 @@ export function SizeSheet({ product, colourway, onClose }: Props) {
               <Text weight="semibold" tone={isSoldOut ? "muted" : "ink"} className={isSoldOut ? "line-through" : ""}>
                 {size}
               </Text>
-              <Text size="small" tone="muted">
+              <Text size="small" tone="muted" className="shrink">
                 {aside}
               </Text>
             </Tappable>

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list"
 import type { Tile } from "@zwirn/contract/listing/tile"
 import { useWindowDimensions, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { loadMore } from "@/lib/api/pages"
 import { usePreferences } from "@/store/preferences"
 import { space } from "@/theme/tokens"
@@ -27,6 +28,7 @@ function useGrid() {
 
 export function TileGrid({ tiles, query }: { tiles: Tile[]; query: ReturnType<typeof useTiles> }) {
   const { columns, tileWidth, margin } = useGrid()
+  const { bottom } = useSafeAreaInsets()
   const pull = usePullToRefresh(query.refetch)
 
   return (
@@ -43,7 +45,7 @@ export function TileGrid({ tiles, query }: { tiles: Tile[]; query: ReturnType<ty
       onEndReached={() => loadMore(query)}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: margin + space.page - space.grid / 2 }}
+      contentContainerStyle={{ paddingHorizontal: margin + space.page - space.grid / 2, paddingBottom: bottom }}
       ListFooterComponent={
         <View className="gap-3 px-1 pb-10">
           <NextPage pages={query} />

@@ -1,7 +1,7 @@
 import type { OutfitCard } from "@zwirn/contract/inspiration/routes"
 import { useWindowDimensions, View } from "react-native"
 import { useGo } from "@/lib/navigation/useGo"
-import { space } from "@/theme/tokens"
+import { MAX_FONT_SCALE, space } from "@/theme/tokens"
 import { useColumn } from "@/ui/layout/useColumn"
 import { Poster } from "@/ui/media/Poster"
 import { Slides } from "@/ui/media/Slides"
@@ -23,7 +23,7 @@ export function OutfitCarousel({ outfits }: { outfits: OutfitCard[] }) {
       <Slides
         items={outfits}
         width={width - space.page}
-        height={pictureHeight + CAPTION_HEIGHT * fontScale}
+        height={pictureHeight + CAPTION_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)}
         slideWidth={cardWidth + space.grid}
       >
         {({ id, title, image, pieceCount }) => (

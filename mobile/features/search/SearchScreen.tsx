@@ -2,6 +2,7 @@ import { MAX_QUERY_LENGTH } from "@zwirn/contract/listing/filter"
 import { useState } from "react"
 import { View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useGo } from "@/lib/navigation/useGo"
 import { useSettled } from "@/lib/useSettled"
 import { forgetSearches, noteSearch, useHabits } from "@/store/habits"
@@ -18,6 +19,7 @@ const MIN_SUGGESTED_LENGTH = 2
 export function SearchScreen() {
   const t = useSearchTexts()
   const go = useGo()
+  const { bottom } = useSafeAreaInsets()
   const [typed, setTyped] = useState("")
   const query = typed.trim()
   const settled = useSettled(query)
@@ -40,7 +42,7 @@ export function SearchScreen() {
           onSubmitEditing={() => search(query)}
         />
       </View>
-      <KeyboardAwareScrollView keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: bottom }}>
         <View className="px-4">
           {query ? (
             <LinkRow icon="search" label={t("allResults", { query })} onPress={() => search(query)} />

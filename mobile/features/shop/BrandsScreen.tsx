@@ -3,6 +3,7 @@ import { fold, includesLoosely } from "@zwirn/contract/fold"
 import { listingRoutes, type Brand } from "@zwirn/contract/listing/routes"
 import { useRef, useState } from "react"
 import { ScrollView, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useListingTexts } from "@/features/listing/texts"
 import { useRouteQuery } from "@/lib/api/queries"
 import { space } from "@/theme/tokens"
@@ -36,6 +37,7 @@ export function BrandsScreen() {
 function BrandIndex({ brands }: { brands: Brand[] }) {
   const t = useShopTexts()
   const listing = useListingTexts()
+  const { bottom } = useSafeAreaInsets()
   const list = useRef<FlashListRef<Row>>(null)
   const [typed, setTyped] = useState("")
   const [exclusiveOnly, setExclusiveOnly] = useState(false)
@@ -50,7 +52,12 @@ function BrandIndex({ brands }: { brands: Brand[] }) {
         <SearchField label={listing("searchBrands")} value={typed} onChangeText={setTyped} />
       </View>
       <View>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4 py-3">
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2 px-4 py-3"
+        >
           <ToggleChip
             label={t("exclusiveOnly")}
             checked={exclusiveOnly}
@@ -76,7 +83,7 @@ function BrandIndex({ brands }: { brands: Brand[] }) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: space.page, paddingBottom: space.page * 3 }}
+        contentContainerStyle={{ paddingHorizontal: space.page, paddingBottom: space.page * 3 + bottom }}
         ListEmptyComponent={<Text tone="secondary">{listing("noBrand")}</Text>}
         renderItem={({ item }) =>
           typeof item === "string" ? (

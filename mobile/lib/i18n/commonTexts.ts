@@ -3,6 +3,8 @@ import { defineTexts } from "./defineTexts"
 
 export const useCommonTexts = defineTexts("common", {
   back: { de: "Zurück", en: "Back" },
+  nextField: { de: "Weiter", en: "Next" },
+  done: { de: "Fertig", en: "Done" },
   close: { de: "Schließen", en: "Close" },
   cancel: { de: "Abbrechen", en: "Cancel" },
   save: { de: "Speichern", en: "Save" },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { ScrollView, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Icon, type IconName } from "../primitives/Icon"
 import { Heading, Text } from "../primitives/Text"
 
@@ -13,12 +14,13 @@ interface Props {
 
 /** Fills the place of content that isn't there. */
 export function EmptyState({ icon, title, hint, children }: Props) {
+  const { bottom } = useSafeAreaInsets()
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center px-6 py-10"
     >
-      <View className="w-full max-w-[360px] items-center gap-2">
+      <View className="w-full max-w-[360px] items-center gap-2" style={{ marginBottom: bottom }}>
         <View className="mb-3 h-20 w-20 items-center justify-center rounded-full border-[1.5px] border-dashed border-accent">
           <Icon name={icon} size={28} />
         </View>

@@ -7,7 +7,7 @@ import { useErrorTexts } from "@/lib/api/errorTexts"
 import { durations } from "@/theme/tokens"
 import { Icon, type IconName } from "../primitives/Icon"
 import { Text } from "../primitives/Text"
-import { useAnnouncement } from "./useAnnouncement"
+import { announce } from "./useAnnouncement"
 
 const SHOWN_MILLISECONDS = 2_500
 // Below the header, so that the bag's count stays in sight.
@@ -15,7 +15,10 @@ const TOP_OFFSET = 60
 
 const useShown = create<{ toast?: { message: string; icon: IconName } }>(() => ({}))
 
-export const showToast = (message: string, icon: IconName = "check") => useShown.setState({ toast: { message, icon } })
+export function showToast(message: string, icon: IconName = "check") {
+  useShown.setState({ toast: { message, icon } })
+  announce(message)
+}
 
 /** For a failed action that has no place of its own on the screen. */
 export function useFailureToast() {
@@ -26,7 +29,6 @@ export function useFailureToast() {
 export function ToastOutlet() {
   const { toast } = useShown()
   const insets = useSafeAreaInsets()
-  useAnnouncement(toast?.message)
   useEffect(() => {
     if (!toast) return
     const timer = setTimeout(() => useShown.setState({ toast: undefined }), SHOWN_MILLISECONDS)

@@ -1,5 +1,10 @@
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from "expo-haptics"
+import * as Haptics from "expo-haptics"
+import { Platform } from "react-native"
 
-export const feelTap = () => void impactAsync(ImpactFeedbackStyle.Light)
+// On Android an impact runs the vibration motor, even for someone who has turned touch feedback off.
+export const feelTap = () =>
+  void (Platform.OS === "android"
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+    : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light))
 
-export const feelSuccess = () => void notificationAsync(NotificationFeedbackType.Success)
+export const feelSuccess = () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)

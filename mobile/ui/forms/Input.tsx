@@ -2,7 +2,7 @@ import { cva } from "class-variance-authority"
 import { useState, type ComponentRef, type Ref } from "react"
 import { TextInput, View, type TextInputProps } from "react-native"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
-import { colours } from "@/theme/tokens"
+import { colours, MAX_FONT_SCALE } from "@/theme/tokens"
 import { useAnnouncement } from "../feedback/useAnnouncement"
 import { IconButton } from "../primitives/IconButton"
 import { Text } from "../primitives/Text"
@@ -17,6 +17,8 @@ const field = cva("w-full border bg-surface pl-4 font-regular text-[16px] text-i
 
 export interface InputProps extends Omit<TextInputProps, "secureTextEntry"> {
   label: string
+  /** For a screen reader, where several inputs have the same label. */
+  spokenLabel?: string
   hint?: string
   error?: string
   /** A password, with a button that shows it. */
@@ -26,6 +28,7 @@ export interface InputProps extends Omit<TextInputProps, "secureTextEntry"> {
 
 export function Input({
   label,
+  spokenLabel = label,
   hint,
   error,
   secret = false,
@@ -42,18 +45,21 @@ export function Input({
 
   return (
     <View className={className}>
-      <Text size="small" weight="semibold" className="mb-1.5">
+      <Text aria-hidden size="small" weight="semibold" className="mb-1.5">
         {label}
       </Text>
       <View className="justify-center">
         <TextInput
           {...props}
-          aria-label={label}
+          aria-label={spokenLabel}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           multiline={multiline}
           secureTextEntry={secret && !isShown}
           placeholderTextColor={colours.muted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS's number pads have no return key. This names the button above them, which is otherwise English or missing.
+          inputAccessoryViewButtonLabel={t(props.enterKeyHint === "next" ? "nextField" : "done")}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false)

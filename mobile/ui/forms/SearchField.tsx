@@ -1,6 +1,6 @@
 import { TextInput, View, type TextInputProps } from "react-native"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
-import { colours } from "@/theme/tokens"
+import { colours, MAX_FONT_SCALE } from "@/theme/tokens"
 import { Icon } from "../primitives/Icon"
 import { IconButton } from "../primitives/IconButton"
 
@@ -19,6 +19,7 @@ export function SearchField({ label, ...props }: Props) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colours.secondary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

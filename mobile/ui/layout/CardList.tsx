@@ -28,6 +28,7 @@ export function CardList<Item>({ items, keyOf, header, footer, children, ...prop
         renderItem={({ item }) => <Row>{children(item)}</Row>}
         ListHeaderComponent={<Row>{header}</Row>}
         ListFooterComponent={<Row>{footer}</Row>}
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingTop: space.page, paddingBottom: bottom }}
       />

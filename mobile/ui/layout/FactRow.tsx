@@ -6,7 +6,7 @@ import { Text } from "../primitives/Text"
 export function FactRow({ label, value, children }: { label: string; value: string; children?: ReactNode }) {
   return (
     <View className="flex-row items-center gap-2">
-      <Text size="small" tone="secondary">
+      <Text size="small" tone="secondary" className="max-w-[66%]">
         {label}
       </Text>
       {children}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Heading, Text } from "../primitives/Text"
@@ -7,6 +7,9 @@ import { PinnedBar } from "./PinnedBar"
 
 // Room for a field's error and the next control above the keyboard.
 export const KEYBOARD_CLEARANCE = 96
+
+// In a lower window, or with large text, a pinned footer would leave no room for the page. It then scrolls with it.
+const MIN_HEIGHT_TO_PIN = 480
 
 interface Props {
   title?: string
@@ -22,13 +25,17 @@ interface Props {
 /** A scrolling screen in a narrow column, which keeps the focused field above the keyboard. */
 export function Page({ title, aside, intro, ground = "grey", footer, children }: Props) {
   const { bottom } = useSafeAreaInsets()
+  const { height, fontScale } = useWindowDimensions()
+  const isPinned = height / fontScale >= MIN_HEIGHT_TO_PIN
+  const bar = footer && <PinnedBar>{footer}</PinnedBar>
+
   return (
     <View className={ground === "grey" ? "flex-1 bg-base" : "flex-1 bg-surface"}>
       <KeyboardAwareScrollView
         tabIndex={0}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+        contentContainerStyle={{ flexGrow: 1, justifyContent: "space-between", paddingBottom: footer ? 0 : bottom }}
       >
         <View className="w-full max-w-form gap-3 self-center p-4 pb-6">
           {title ? (
@@ -44,8 +51,9 @@ export function Page({ title, aside, intro, ground = "grey", footer, children }:
           ) : null}
           {children}
         </View>
+        {!isPinned && bar}
       </KeyboardAwareScrollView>
-      {footer && <PinnedBar>{footer}</PinnedBar>}
+      {isPinned && bar}
     </View>
   )
 }

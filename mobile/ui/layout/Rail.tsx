@@ -15,7 +15,12 @@ export function Rail<Item>({ items, keyOf, visible = 2.2, children }: Props<Item
   const { width, isWide } = useColumn()
   const itemWidth = Math.round((width - space.page) / (isWide ? visible * 2 : visible) - space.grid)
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4">
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="gap-2 px-4"
+    >
       {items.map((item) => (
         <Fragment key={keyOf(item)}>{children(item, itemWidth)}</Fragment>
       ))}

@@ -41,6 +41,20 @@ export function Slides<Item>({ items, width, height, slideWidth = width, dots, c
         onSnapToItem={setShown}
         renderItem={({ item, index }) => children(item, index)}
       />
+      {/* The carousel shows a screen reader only its current slide, so without dots this is the way to the others. */}
+      {!dots && items.length > 1 && (
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={t("slide", { number: shown + 1, total: items.length })}
+          aria-valuenow={shown + 1}
+          accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === "increment" ? carousel.current?.next() : carousel.current?.prev()
+          }
+          className="absolute inset-x-0 bottom-0 h-0.5"
+        />
+      )}
       {dots && items.length > 1 && (
         <View className="absolute bottom-1 flex-row self-center">
           {items.map((_, index) => (

@@ -1,5 +1,6 @@
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { announce } from "../feedback/useAnnouncement"
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
 
@@ -14,18 +15,23 @@ interface Props {
 
 export function Stepper({ name, value, min = 1, max, onChange }: Props) {
   const t = useCommonTexts()
+  // A phone's screen reader doesn't say a group's label, so the buttons carry it too.
+  const label = t("quantityOf", { name })
+
+  function step(next: number) {
+    onChange(next)
+    if (Platform.OS === "ios") announce(String(next))
+  }
+
   return (
-    <View
-      role="group"
-      aria-label={t("quantityOf", { name })}
-      className="flex-row items-center rounded-pill border border-border"
-    >
+    <View role="group" aria-label={label} className="flex-row items-center rounded-pill border border-border">
       <IconButton
         icon="minus"
         iconSize={16}
         label={t("fewer")}
+        accessibilityHint={label}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => step(value - 1)}
       />
       <Text aria-live="polite" size="small" weight="semibold" className="min-w-4 text-center">
         {value}
@@ -34,8 +40,9 @@ export function Stepper({ name, value, min = 1, max, onChange }: Props) {
         icon="plus"
         iconSize={16}
         label={t("more")}
+        accessibilityHint={label}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => step(value + 1)}
       />
     </View>
   )

@@ -1,5 +1,6 @@
 import { cva, type VariantProps } from "class-variance-authority"
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
+import { MAX_FONT_SCALE } from "@/theme/tokens"
 
 const text = cva("", {
   variants: {
@@ -30,7 +31,9 @@ export type TextProps = NativeTextProps & VariantProps<typeof text>
 export type Tone = NonNullable<TextProps["tone"]>
 
 export function Text({ size, weight, tone, className, ...props }: TextProps) {
-  return <NativeText {...props} className={text({ size, weight, tone, className })} />
+  return (
+    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} className={text({ size, weight, tone, className })} />
+  )
 }
 
 const HEADING_SIZES = { 1: "title", 2: "heading", 3: "body" } as const
