@@ -5,11 +5,13 @@ import { storeRoutes } from "@zwirn/contract/stores/routes"
 import { openSettings } from "expo-linking"
 import * as Location from "expo-location"
 import { chooseMyStore } from "@/features/stores/myStore"
+import { useNow } from "@/lib/useNow"
 import { useHabits } from "@/store/habits"
 import { product, variant } from "../stand-in/samples"
 import { bremen, kiel } from "../stand-in/storeSamples"
 import { openApp, passTime, press, standInPerTest, takeOverTimers } from "./support/app"
 
+jest.mock("@/lib/useNow")
 jest.mock("expo-location", () => ({
   Accuracy: { Low: 2 },
   getForegroundPermissionsAsync: jest.fn(),
@@ -33,6 +35,7 @@ function allowLocation(granted) {
 
 beforeEach(() => {
   jest.clearAllMocks()
+  useNow.mockReturnValue(new Date())
   allowLocation(false)
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: kiel.lat, longitude: kiel.lng } })
 })
@@ -42,7 +45,7 @@ it.each([
   ["2027-01-09T13:30+01:00", "Today 10:00–13:00, 14:00–18:00 · closed now, Updated yesterday"],
   ["2027-01-10T12:30+01:00", "Closed today, Updated 2 days ago"],
 ])("at %s a store's card says: %s", async (now, facts) => {
-  takeOverTimers().setSystemTime(new Date(now))
+  useNow.mockReturnValue(new Date(now))
   await openApp(standIn, STOCK)
   await screen.findByText("Kiel")
   expect(cards()).toEqual([
