@@ -3,32 +3,43 @@ import { once } from "node:events"
 import { createInterface } from "node:readline"
 import { text } from "node:stream/consumers"
 import { fileURLToPath } from "node:url"
+import root from "../../package.json" with { type: "json" }
 import { devEnvironment } from "./devSettings"
 
-const ENTRY = fileURLToPath(new URL("../../server/main.ts", import.meta.url))
+const ROOT = fileURLToPath(new URL("../..", import.meta.url))
+const [, ...START] = root.scripts.start.split(" ")
 
-/** Starts the production entry as a process of its own. Rejects with what it printed if it ends before it is ready. */
-export async function startProductionProcess(environment: Record<string, string | undefined>) {
-  const child = spawn(process.execPath, ["--import", "tsx", ENTRY], {
+/**
+ * Starts what `npm start` does, with no npm in between to swallow a SIGKILL. Rejects with what the process printed if it
+ * ends before it is ready. An address that it doesn't listen on is empty.
+ */
+export async function startProductionProcess(environment: Record<string, string | undefined>, only?: "api" | "worker") {
+  const child = spawn(process.execPath, only ? [...START, only] : START, {
+    cwd: ROOT,
     env: { PATH: process.env.PATH, ...devEnvironment, LOG_LEVEL: "info", ...environment },
     stdio: ["ignore", "pipe", "pipe"],
   })
   const ended = once(child, "exit")
+  const printed = text(child.stderr)
   const logLines: string[] = []
 
-  const url = await new Promise<string>((resolve, reject) => {
+  const announcement = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on("line", (line) => {
       logLines.push(line)
-      const announced = /"url":"([^"]+)"/.exec(line)?.[1]
-      if (announced) resolve(announced)
+      if (line.includes("Zwirn is ready")) resolve(line)
     })
-    void text(child.stderr).then((printed) => reject(new Error(printed)))
+    void printed.then((lines) => reject(new Error(lines)))
   })
+
+  const { url = "", metricsUrl = "" } = JSON.parse(announcement) as { url?: string; metricsUrl?: string }
 
   return {
     url,
+    metricsUrl,
     pid: child.pid,
     logLines,
+    /** What it wrote to standard error, once it has ended. */
+    printed,
     /** Gives the exit code. */
     async stop(signal: NodeJS.Signals = "SIGTERM") {
       child.kill(signal)

@@ -9,6 +9,8 @@ import type { Settings } from "./settings"
 export interface Context {
   settings: Settings
   db: Database
+  /** For reads that may be a few seconds old. It is `db` itself unless the settings name a replica. */
+  replica: Database
   jobs: JobQueue
   clock: Clock
   secrets: Secrets

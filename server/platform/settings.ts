@@ -43,15 +43,16 @@ const partnerToken = z
   .optional()
   .describe("32 or more random characters without spaces")
 
+const databaseUrl = z.string().regex(/^postgres(ql)?:\/\//)
+
 const databaseSettings = z.object({
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//)
-    .describe("PostgreSQL's address, such as postgres://user:password@host:5432/zwirn"),
+  DATABASE_URL: databaseUrl.describe("PostgreSQL's address, such as postgres://user:password@host:5432/zwirn"),
 })
 
 const serverSettings = databaseSettings.extend({
   DATABASE_POOL_SIZE: wholeNumber(2, 500).prefault("10").describe("a number of connections from 2 to 500"),
+  DATABASE_WAIT_SECONDS: wholeNumber(0, 3600).prefault("10").describe("a number of seconds up to 3600"),
+  DATABASE_REPLICA_URL: databaseUrl.optional().describe("a streaming replica's address, written like DATABASE_URL"),
   HOST: text.prefault("127.0.0.1").describe("the address to listen on"),
   PORT: wholeNumber(0, 65_535).prefault("3000").describe("a port number"),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).describe("the mail server's address, such as smtps://user:password@host"),
@@ -59,6 +60,9 @@ const serverSettings = databaseSettings.extend({
   ALLOWED_ORIGINS: listOf(origin).prefault("").describe("browser origins between commas, such as https://shop.example"),
   TRUSTED_PROXIES: listOf(proxy).prefault("loopback").describe("addresses or subnets between commas, or loopback"),
   CALLS_PER_MINUTE: wholeNumber(60, 1e9).prefault("3000").describe("a number of calls, 60 or more"),
+  CALLS_AT_ONCE: wholeNumber(1, 100_000).prefault("400").describe("a number of calls from 1 to 100000"),
+  METRICS_HOST: text.prefault("127.0.0.1").describe("the address to offer metrics on"),
+  METRICS_PORT: wholeNumber(0, 65_535).optional().describe("a port number"),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"])
     .prefault("info")

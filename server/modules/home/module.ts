@@ -1,6 +1,6 @@
 import { homeRoutes } from "@zwirn/contract/home/routes"
-import { handle } from "#platform/http/endpoint"
+import { handleOnReplica } from "#platform/http/endpoint"
 import type { ServerModule } from "#platform/module"
 import { readHome } from "./sections"
 
-export const homeModule: ServerModule = { endpoints: [handle(homeRoutes.home, readHome)] }
+export const homeModule: ServerModule = { endpoints: [handleOnReplica(homeRoutes.home, readHome)] }

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto"
 import pg from "pg"
+import { patiently } from "./busy"
 
 export type Statement = string | { name: string; text: string }
 
@@ -22,7 +23,10 @@ export interface Transaction extends Queryable {
 
 export interface Database extends Queryable {
   pool: pg.Pool
-  /** Commits when `work` returns and rolls back when it throws. Inside, use only `tx`, or the pool can run dry. */
+  /**
+   * Commits when `work` returns and rolls back when it throws; after a `Busy`, it runs `work` again. Inside, use only
+   * `tx`, or the pool can run dry.
+   */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>
   close(): Promise<void>
 }
@@ -50,20 +54,52 @@ function queryable(client: pg.Pool | pg.PoolClient): Queryable {
   }
 }
 
+async function transact<Result>(pool: pg.Pool, work: (tx: Transaction) => Promise<Result>) {
+  const client = await pool.connect()
+  let broken = false
+  try {
+    await client.query("BEGIN")
+    const result = await work({ ...queryable(client), client })
+    await client.query("COMMIT")
+    return result
+  } catch (error) {
+    await client.query("ROLLBACK").catch(() => (broken = true))
+    throw error
+  } finally {
+    client.release(broken)
+  }
+}
+
+const SESSION_SETTINGS = [
+  // Compiling a query takes longer than any of ours runs.
+  "jit=off",
+  // A machine that dies in a transaction would otherwise keep its locks for two hours.
+  "tcp_keepalives_idle=15",
+  "tcp_keepalives_interval=5",
+  "tcp_keepalives_count=3",
+]
+
 interface PoolOptions {
   size?: number
+  /** For getting a connection, and again for each statement. Without it, a statement may take any time. */
+  timeoutMilliseconds?: number
   onLostConnection?: (error: Error) => void
 }
 
-export function openDatabase(url: string, { size = 10, onLostConnection }: PoolOptions = {}): Database {
+export function openDatabase(
+  url: string,
+  { size = 10, timeoutMilliseconds, onLostConnection }: PoolOptions = {},
+): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: size,
-    connectionTimeoutMillis: 5_000,
+    connectionTimeoutMillis: timeoutMilliseconds ?? 10_000,
+    query_timeout: timeoutMilliseconds,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 15_000,
     idleTimeoutMillis: 60_000,
     application_name: "zwirn",
-    // Compiling a query takes longer than any of ours runs.
-    options: "-c jit=off",
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
     types,
   })
   // Without listeners, a connection that breaks would end the process. A running query fails by itself.
@@ -74,22 +110,7 @@ export function openDatabase(url: string, { size = 10, onLostConnection }: PoolO
     ...queryable(pool),
     pool,
     close: () => pool.end(),
-
-    async transaction(work) {
-      const client = await pool.connect()
-      let broken = false
-      try {
-        await client.query("BEGIN")
-        const result = await work({ ...queryable(client), client })
-        await client.query("COMMIT")
-        return result
-      } catch (error) {
-        await client.query("ROLLBACK").catch(() => (broken = true))
-        throw error
-      } finally {
-        client.release(broken)
-      }
-    },
+    transaction: (work) => patiently(() => transact(pool, work)),
   }
 }
 

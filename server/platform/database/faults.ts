@@ -2,6 +2,7 @@ import pg from "pg"
 
 export const NO_SUCH_DATABASE = "3D000"
 export const NOT_PERMITTED = "42501"
+export const LOCK_NOT_AVAILABLE = "55P03"
 
 export const hasSqlState = (error: unknown, state: string) => error instanceof pg.DatabaseError && error.code === state
 

@@ -1,9 +1,10 @@
+import { setTimeout as pause } from "node:timers/promises"
 import { fileURLToPath } from "node:url"
 import { runner } from "node-pg-migrate"
 import pg from "pg"
 import { SetupError } from "../setupError"
 import { withDatabase, type Queryable } from "./database"
-import { hasSqlState, NO_SUCH_DATABASE, NOT_PERMITTED } from "./faults"
+import { hasSqlState, isOutage, NO_SUCH_DATABASE, NOT_PERMITTED } from "./faults"
 
 const MIGRATIONS = fileURLToPath(new URL("../../migrations", import.meta.url))
 
@@ -28,6 +29,19 @@ export async function checkDatabase(url: string) {
   })
   if (encoding !== "UTF8") {
     throw new SetupError(`The database is encoded as ${encoding}. Set DATABASE_URL to one that was created as UTF8.`)
+  }
+}
+
+/** Tries `start` again for some seconds while PostgreSQL is away, as it is when both come up together. */
+export async function onceDatabaseAnswers<Result>(seconds: number, start: () => Promise<Result>) {
+  const deadline = performance.now() + seconds * 1000
+  for (;;) {
+    try {
+      return await start()
+    } catch (error) {
+      if (!isOutage(error instanceof SetupError ? error.cause : error) || performance.now() >= deadline) throw error
+    }
+    await pause(500)
   }
 }
 
@@ -60,14 +74,18 @@ export async function createDatabaseIfMissing(url: string) {
 /** Gives the names of the migrations that it ran. Processes that start together take turns. */
 export async function migrate(url: string) {
   await checkDatabase(url)
-  const applied = await runner({
-    databaseUrl: url,
-    dir: MIGRATIONS,
-    direction: "up",
-    migrationsTable: "migrations",
-    singleTransaction: true,
-    advisoryLockMode: "wait",
-    log: () => undefined,
+  const applied = await withDatabase(url, async ({ pool }) => {
+    // A connection of the runner's own would end the process if it broke.
+    const dbClient = await pool.connect()
+    return runner({
+      dbClient,
+      dir: MIGRATIONS,
+      direction: "up",
+      migrationsTable: "migrations",
+      singleTransaction: true,
+      advisoryLockMode: "wait",
+      log: () => undefined,
+    }).finally(() => dbClient.release())
   })
   return applied.map((migration) => migration.name)
 }

@@ -3,6 +3,7 @@ import { z } from "zod"
 import { isOutage } from "../database/faults"
 import type { Log } from "../log"
 import { languageOf } from "./input"
+import { OVERLOADED } from "./overload"
 import { Refusal, serverFault, tooLarge, unavailable, unreadableRequest } from "./refusal"
 
 // Express and its body parser mark what the caller did wrong with a status.
@@ -17,12 +18,16 @@ function asRefusal(error: unknown) {
 
 export const errorHandler =
   (log: Log): ErrorRequestHandler =>
-  (error: unknown, request, response, next) => {
-    if (response.headersSent) return next(error)
+  (error: unknown, request, response, _next) => {
+    if (response.headersSent || response.destroyed) {
+      log.warn({ err: error, method: request.method, path: request.path }, "A call broke off")
+      return void response.destroy()
+    }
 
     const { status, code, text, details } = asRefusal(error)
     // The query stays out of the log: it holds what people search for.
-    if (status >= 500) log.error({ err: error, method: request.method, path: request.path }, "A call failed")
+    if (status >= 500 && code !== OVERLOADED)
+      log.error({ err: error, method: request.method, path: request.path }, "A call failed")
 
     const message = text[languageOf(request)]
     if (details.retryAfterSeconds) response.set("Retry-After", String(details.retryAfterSeconds))

@@ -5,11 +5,11 @@ import { SetupError } from "../setupError"
 
 const GRACE_MILLISECONDS = 15_000
 
-export async function listen(app: RequestListener, host: string, port: number) {
+export async function listen(app: RequestListener, host: string, port: number, settingNames = "HOST and PORT") {
   // Idle connections outlive those of common proxies, which would otherwise reuse one that is just closing.
   const server = createServer({ requestTimeout: 60_000, keepAliveTimeout: 75_000 }, app).listen(port, host)
   await once(server, "listening").catch((error: Error) => {
-    throw new SetupError(`The server can't listen (${error.message}). Set HOST and PORT to a free address.`)
+    throw new SetupError(`The server can't listen (${error.message}). Set ${settingNames} to a free address.`)
   })
   const bound = server.address() as AddressInfo
 

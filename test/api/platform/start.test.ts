@@ -46,9 +46,8 @@ describe("a database", () => {
     const placeholder = await listen(() => undefined, "127.0.0.1", 0)
     await placeholder.close()
     const { host } = new URL(placeholder.url)
-    const { message } = await startProductionProcess({ DATABASE_URL: `postgres://zwirn:hunter2@${host}/shop` }).catch(
-      (error) => error,
-    )
+    const environment = { DATABASE_URL: `postgres://zwirn:hunter2@${host}/shop`, DATABASE_WAIT_SECONDS: "1" }
+    const { message } = await startProductionProcess(environment).catch((error) => error)
     expect(message).toMatch(new RegExp(`^The database shop at ${host} can't be reached .* set DATABASE_URL .*\n$`))
     expect(message).not.toContain("hunter2")
   })

@@ -1,7 +1,7 @@
 // Reads the database through its own catalogue, so that these checks cover tables that are added later.
 
 /** Every row of every table in every schema, the job queue's too, as `{ table: rows }`. */
-async function allRows(db) {
+export async function allRows(db) {
   const tables = await db.all(
     `SELECT oid::regclass::text AS name FROM pg_class
      WHERE relkind IN ('r', 'm') AND relnamespace::regnamespace::text !~ '^(pg_|information_schema)' ORDER BY 1`,
