@@ -44,3 +44,6 @@ export const gone = (article: Article): Text => ({
   de: `${nameOf(article, "de")} ist nicht mehr im Warenkorb: ausverkauft oder auf einem anderen Gerät entfernt oder bestellt.`,
   en: `${nameOf(article, "en")} is no longer in your cart: it sold out, or was removed or ordered on another device.`,
 })
+
+export const kindOfPriceChange = ({ price }: Article, before: number) =>
+  price > before ? "price_raised" : "price_lowered"

@@ -1,5 +1,5 @@
 import { mostOrderable, type Cart, type CartLine, type CartNotice } from "@zwirn/contract/cart/cart"
-import { gone, priceChanged, reduced } from "@zwirn/contract/cart/notices"
+import { gone, kindOfPriceChange, priceChanged, reduced } from "@zwirn/contract/cart/notices"
 import type { Text } from "@zwirn/contract/language"
 import { currentLanguage } from "@/lib/i18n/language"
 
@@ -20,6 +20,8 @@ export const surprisesIn = (cart: Cart, seen: CartLine[]) =>
     const isCapped = line.quantity < before.quantity && line.quantity === mostOrderable(line.onlineStock)
     return [
       ...(isCapped ? notice("reduced", reduced(line, line.quantity)) : []),
-      ...(line.price === before.price ? [] : notice("price_changed", priceChanged(line, before.price))),
+      ...(line.price === before.price
+        ? []
+        : notice(kindOfPriceChange(line, before.price), priceChanged(line, before.price))),
     ]
   })

@@ -40,11 +40,7 @@ function grant(wishes: Wish[], articles: Map<string, Article>, language: Languag
       lines.push({ ...article, quantity })
       if (quantity < wished) tell("reduced", quantity, notice.reduced(article, quantity))
       if (toldPrice !== undefined && toldPrice !== article.price) {
-        tell(
-          article.price > toldPrice ? "price_raised" : "price_lowered",
-          quantity,
-          notice.priceChanged(article, toldPrice),
-        )
+        tell(notice.kindOfPriceChange(article, toldPrice), quantity, notice.priceChanged(article, toldPrice))
       }
     }
   }
