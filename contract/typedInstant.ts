@@ -58,7 +58,7 @@ export const typedInstant = entries
   .refine((typed) => parseInstant(typed) !== undefined, notAnInstant)
   .transform((typed) => parseInstant(typed) ?? "")
 
-/** The same, but null without a day. */
+/** The same, but null while both are empty. */
 export const typedInstantOrNone = entries
-  .refine((typed) => typed.day.trim() === "" || parseInstant(typed) !== undefined, notAnInstant)
+  .refine((typed) => (typed.day + typed.time).trim() === "" || parseInstant(typed) !== undefined, notAnInstant)
   .transform((typed) => parseInstant(typed) ?? null)

@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { article } from "../catalogue/product"
-import { count, id, instant, line } from "../fields"
+import { count, id, instant, line, queryFlag } from "../fields"
 import { pageOf } from "../paging"
 import { defineRoute, nothing } from "../route"
 import { alert, alertPrefs } from "./alert"
@@ -72,4 +72,18 @@ export const alertRoutes = {
   }),
   watch: watchRoute("PUT"),
   unwatch: watchRoute("DELETE"),
+  // For the campaign editor. The campaign need not be saved yet.
+  reach: defineRoute({
+    method: "GET",
+    path: "/staff/campaign-reach",
+    access: "merchandiser",
+    input: z.object({ campaignId: id, startsAt: instant, membersOnly: queryFlag }),
+    output: z.object({
+      /** Those who want such alerts and may see the campaign. */
+      subscribers: count,
+      /** Those of them whose one alert of that day would be this campaign's. */
+      reached: count,
+      notifiedAt: instant.nullable(),
+    }),
+  }),
 }

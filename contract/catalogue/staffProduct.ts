@@ -48,6 +48,14 @@ export const colourwayDraft = z.object({
 })
 export type ColourwayDraft = z.output<typeof colourwayDraft>
 
+export const hasSizes = z.refine<{ id: number | null; variants: object }>(
+  (colourway) => colourway.id !== null || Object.keys(colourway.variants).length > 0,
+  {
+    path: ["sizes"],
+    ...saying({ de: "Bitte fügen Sie mindestens eine Größe hinzu.", en: "Please add at least one size." }),
+  },
+)
+
 export const productFacts = z.object({
   name: line(300),
   nameEn: lineOrEmpty(300),
@@ -67,7 +75,7 @@ export const productFacts = z.object({
 
 export const productDraft = productFacts.extend({
   /** Under keys of the caller's choice, by which a refusal names its field. */
-  colourways: z.record(z.string().regex(/^[a-z][\w-]{0,50}$/), colourwayDraft),
+  colourways: z.record(z.string().regex(/^[a-z][\w-]{0,50}$/), colourwayDraft.check(hasSizes)),
 })
 export type ProductDraft = z.output<typeof productDraft>
 

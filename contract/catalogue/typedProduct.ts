@@ -4,6 +4,7 @@ import { formatAmount } from "../money"
 import { orNone, typedAmount, typedCount } from "../typedNumbers"
 import {
   colourwayDraft,
+  hasSizes,
   productFacts,
   variantDraft,
   type StaffColourway,
@@ -25,7 +26,7 @@ const typedVariant = z
   .pipe(variantDraft)
 export type TypedVariant = z.input<typeof typedVariant>
 
-const typedColourway = colourwayDraft.extend({ variants: z.record(z.string(), typedVariant) })
+const typedColourway = colourwayDraft.extend({ variants: z.record(z.string(), typedVariant) }).check(hasSizes)
 export type TypedColourway = z.input<typeof typedColourway>
 
 /** A product as it is typed into its form. It gives what the route takes. */

@@ -55,7 +55,7 @@ const outfitFacts = poster.extend({ department, publishedAt })
 export const outfitDraft = outfitFacts.extend({
   /** In the order in which they are shown. */
   pieces: z
-    .array(z.looseObject({ colourwayId: z.int32() }))
+    .array(z.object({ colourwayId: z.int32() }))
     .max(MAX_PIECES)
     .refine(
       (pieces) => pieces.length > 0,

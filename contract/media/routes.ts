@@ -16,6 +16,7 @@ export const mediaRoutes = {
     path: "/staff/pictures",
     access: "merchandiser",
     maxBodyBytes: Math.ceil(MAX_PICTURE_BYTES * 1.34),
+    timeoutMilliseconds: 120_000,
     input: z.object({ content: z.base64() }),
     output: z.object({ picture }),
     status: 201,

@@ -3,6 +3,7 @@ import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsy
 import { useState } from "react"
 import { View } from "react-native"
 import { parts } from "@/lib/device/device"
+import { pickPhoto } from "@/lib/device/pickPhoto"
 import { useAction } from "@/lib/forms/useAction"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { Notice } from "@/ui/feedback/Notice"
@@ -28,8 +29,7 @@ export function usePhotoChoice() {
   async function take({ name, launch }: Source) {
     // The system's gallery needs no permission.
     if (name === "camera" && !(await requestCameraPermissionsAsync()).granted) return "cameraDenied" as const
-    const [picked] = (await launch({ mediaTypes: "images" })).assets ?? []
-    if (picked) setPhoto(await parts().shrinkPhoto(picked.uri, PHOTO_PIXELS))
+    setPhoto(await pickPhoto(PHOTO_PIXELS, launch))
     return undefined
   }
 

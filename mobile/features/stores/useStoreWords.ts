@@ -28,7 +28,7 @@ export function useStoreWords() {
       return inOneLine(t("today", { hours }), !isOpenAt(openingHours, now) && t("closedNow"))
     },
 
-    updated({ updatedAt }: StoreStock, now: Date) {
+    updated({ updatedAt }: Pick<StoreStock, "updatedAt">, now: Date) {
       if (!updatedAt) return t("neverCounted")
       const { unit, count } = ageOf(new Date(updatedAt), now)
       return t(unit, { count })

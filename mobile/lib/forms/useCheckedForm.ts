@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { messagesIn } from "@zwirn/contract/fieldMessages"
-import { useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form"
+import { get, useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form"
 import type { z } from "zod"
 import { Refused } from "../api/errors"
 import { useLanguage } from "../i18n/language"
@@ -21,7 +21,9 @@ export function useCheckedForm<Typed extends FieldValues, Checked>(
 
   function showBesideFields(error: unknown) {
     const objections = Object.entries((error instanceof Refused && error.body.fields) || {})
-    const own = objections.filter((objection): objection is [Path<Typed>, string] => objection[0] in fields.getValues())
+    const entries = fields.getValues()
+    const isField = (name: string) => name in entries || typeof get(entries, name) === "string"
+    const own = objections.filter((objection): objection is [Path<Typed>, string] => isField(objection[0]))
     if (own.length === 0) throw error
     for (const [name, message] of own) fields.setError(name, { message }, { shouldFocus: true })
   }

@@ -9,7 +9,8 @@ interface Props {
   image: string | null
   width: number
   height?: number
-  onPress: () => void
+  /** Missing in a preview. */
+  onPress?: () => void
 }
 
 /** A picture with a caption that leads somewhere: a category, a trend, an outfit. */
@@ -18,7 +19,8 @@ export function Poster({ title, detail, image, width, height, onPress }: Props) 
     <Tappable
       role="link"
       label={detail ? `${title}, ${detail}` : title}
-      onPress={onPress}
+      onPress={() => onPress?.()}
+      disabled={!onPress}
       className="gap-2"
       style={{ width }}
     >

@@ -6,15 +6,15 @@ import { isMember, isStaying } from "./recipients"
 
 // The job and the look ahead share these, so that a phone schedules the very alert that will be written. $1 is now.
 
-const UNANNOUNCED = `
+export const UNANNOUNCED = `
   c.ends_at > $1 AND c.starts_at > $1::timestamptz - interval '24 hours'
   AND NOT EXISTS (SELECT FROM announced_campaigns WHERE campaign_id = c.id)`
 
 /** The first of a day wins it. Of two that start together, card holders hear of the one that only they can see. */
-const PRECEDENCE = "c.starts_at, c.members_only DESC, c.id"
+export const PRECEDENCE = "c.starts_at, c.members_only DESC, c.id"
 
 /** The day of its start. One that is told late counts for the day on which it is told. */
-const DAY = "(greatest(c.starts_at, $1::timestamptz - interval '5 minutes') AT TIME ZONE 'Europe/Berlin')::date"
+export const DAY = "(greatest(c.starts_at, $1::timestamptz - interval '5 minutes') AT TIME ZONE 'Europe/Berlin')::date"
 
 const NEXT_STARTED = `
   SELECT c.id, c.members_only AS "membersOnly", ${DAY} AS day

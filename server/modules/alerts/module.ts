@@ -11,6 +11,7 @@ import { readNews } from "./news"
 import { alertOrderUpdate } from "./orderUpdates"
 import { changePrefs, readPrefs } from "./prefs"
 import { alertDropsOfCustomer } from "./priceDrops"
+import { countReach } from "./reach"
 import { addWatch, readWatches, removeWatch } from "./stockWatches"
 
 export const alertsModule: ServerModule = {
@@ -34,6 +35,7 @@ export const alertsModule: ServerModule = {
       await removeWatch(db, viewer.id, input.variantId)
       return readWatches(db, viewer.id, audience)
     }),
+    handle(alertRoutes.reach, (context, { input }) => countReach(context, input)),
   ],
   workers: [
     work(writeOrderAlert, alertOrderUpdate),

@@ -71,13 +71,6 @@ function RailItem({
     <Tappable {...props} className="items-center gap-0.5 px-1 py-1.5">
       <View className={pill({ selected })}>
         <Icon name={icon} colour={selected ? "surface" : "secondary"} />
-        {count > 0 && (
-          <View className="absolute -top-1 left-10 min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
-            <Text size="caption" weight="bold" tone="surface" allowFontScaling={false}>
-              {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
-            </Text>
-          </View>
-        )}
       </View>
       <Text
         size="caption"
@@ -87,6 +80,13 @@ function RailItem({
       >
         {title}
       </Text>
+      {count > 0 && (
+        <View className="absolute left-[72px] top-0.5 min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
+          <Text size="caption" weight="bold" tone="surface" allowFontScaling={false}>
+            {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+          </Text>
+        </View>
+      )}
     </Tappable>
   )
 }

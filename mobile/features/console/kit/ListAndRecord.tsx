@@ -19,7 +19,7 @@ export function ListAndRecord({ list, placeholder, children }: Props) {
     <View className="flex-1 flex-row">
       <View
         className={isStacked ? "flex-1 bg-surface" : "w-80 border-r border-border bg-surface"}
-        style={{ display: isListCovered ? "none" : "flex" }}
+        style={isListCovered && { display: "none", position: "absolute", inset: 0 }}
       >
         {list}
       </View>

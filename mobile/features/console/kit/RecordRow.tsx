@@ -35,7 +35,7 @@ export function RecordRow({ id, title, aside, detail, note, badge, lead }: Props
 
   return (
     <Tappable
-      label={[title, detail, note, aside, badge && badge.label].filter(Boolean).join(", ")}
+      label={[title, aside, detail, note, badge && badge.label].filter(Boolean).join(", ")}
       aria-expanded={isOpen}
       onPress={choose}
       className={row({ isOpen })}

@@ -5,6 +5,7 @@ import { Refused } from "@/lib/api/errors"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { showToast } from "@/ui/feedback/Toast"
 import { useConsoleTexts } from "../texts"
+import { mergeEntries } from "./mergeEntries"
 import { useUnsavedChanges } from "./place"
 import { refreshConsole } from "./staffData"
 
@@ -17,8 +18,6 @@ interface Editing<Saved, Typed, Checked> {
   save: (entries: Checked, version: number) => Promise<Saved>
   onSaved?: (saved: Saved) => void
 }
-
-const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b)
 
 /**
  * A record's form. If a colleague saved first, the server answers 409 with their version as `current`. The form then
@@ -38,29 +37,29 @@ export function useEditor<Saved extends { version: number }, Typed extends Field
   const [wasOvertaken, setOvertaken] = useState(false)
   useUnsavedChanges(isDirty)
 
-  /** Makes `newer` the version being edited, and keeps what has been changed since `before`. Gives those fields. */
+  const lastRead = useRef(record)
+
+  /** Makes `newer` the version being edited, and keeps what has been changed since `before`. */
   function rebase(newer: Saved, before: Typed) {
-    const typed = fields.getValues()
-    const changed = Object.keys(typed).filter((name): name is Path<Typed> => !isSame(typed[name], before[name]))
+    const { merged, clashes } = mergeEntries<Typed>({ before, mine: fields.getValues(), theirs: toEntries(newer) })
     base.current = newer
+    lastRead.current = record
     fields.reset(toEntries(newer))
-    for (const name of changed) fields.setValue(name, typed[name], { shouldDirty: true })
-    return changed
+    fields.reset(merged, { keepDefaultValues: true })
+    return clashes
   }
 
   // A refresh must not raise the version under unsaved changes, or saving them would undo a colleague's unnoticed.
   const follow = useEffectEvent((newer: Saved) => rebase(newer, fields.getValues()))
   useEffect(() => {
-    if (record && !isDirty && record.version >= (base.current?.version ?? 0) && record !== base.current) follow(record)
+    if (record && !isDirty && record !== lastRead.current) follow(record)
   }, [record, isDirty])
 
   function takeOn(newer: Saved) {
-    const [before, theirs]: [Typed, Typed] = [toEntries(base.current), toEntries(newer)]
-    for (const name of rebase(newer, before)) {
-      const value: unknown = theirs[name]
-      if (isSame(value, before[name]) || isSame(value, fields.getValues(name))) continue
+    for (const { name, value } of rebase(newer, toEntries(base.current))) {
       const isText = typeof value === "string" && value !== ""
-      fields.setError(name, { message: isText ? t("changedMeanwhileTo", { value }) : t("changedMeanwhile") })
+      const message = isText ? t("changedMeanwhileTo", { value }) : t("changedMeanwhile")
+      fields.setError(name as Path<Typed>, { message })
     }
     setOvertaken(true)
   }

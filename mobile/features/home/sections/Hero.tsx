@@ -1,6 +1,5 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { useColumn } from "@/ui/layout/useColumn"
 import { Badge } from "@/ui/primitives/Badge"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
@@ -16,18 +15,20 @@ interface Props {
   title: string
   action: string
   badge?: string
-  onPress: () => void
+  width: number
+  /** Missing in a preview. */
+  onPress?: () => void
   /** The picture behind the words. */
   children: ReactNode
 }
 
-export function Hero({ eyebrow, title, action, badge, onPress, children }: Props) {
-  const { width } = useColumn()
+export function Hero({ eyebrow, title, action, badge, width, onPress, children }: Props) {
   return (
     <Tappable
       role="link"
       label={[badge, eyebrow, title, action].filter(Boolean).join(", ")}
-      onPress={onPress}
+      onPress={() => onPress?.()}
+      disabled={!onPress}
       className="bg-ink"
       style={{ width, height: HERO_HEIGHT }}
     >

@@ -1,4 +1,5 @@
 import { departmentNames } from "@zwirn/contract/catalogue/department"
+import type { Campaign } from "@zwirn/contract/inspiration/routes"
 import { useFormats } from "@/lib/i18n/formats"
 import { useLanguage } from "@/lib/i18n/language"
 import { useGo } from "@/lib/navigation/useGo"
@@ -13,37 +14,55 @@ import { Ticker } from "./Ticker"
 
 const BANNER_RATIO = 1.6
 
-export function Campaigns({ items, department }: SectionProps<"campaigns">) {
+interface CampaignHeroProps {
+  campaign: Omit<Campaign, "id">
+  width: number
+  onPress?: () => void
+}
+
+export function CampaignHero({ campaign, width, onPress }: CampaignHeroProps) {
   const t = useHomeTexts()
-  const go = useGo()
   const { day, dayAndTime } = useFormats()
+  const { title, image, phase, startsAt, endsAt, membersOnly } = campaign
+  return (
+    <Hero
+      title={title}
+      // A campaign that ends at midnight has the day before as its last.
+      eyebrow={
+        phase === "coming"
+          ? t("from", { time: dayAndTime(startsAt) })
+          : t("until", { day: day(Date.parse(endsAt) - 1) })
+      }
+      action={t(phase === "coming" ? "soon" : "discover")}
+      badge={membersOnly ? t("membersOnly") : undefined}
+      width={width}
+      onPress={onPress}
+    >
+      <Picture
+        source={image}
+        width={width}
+        height={HERO_HEIGHT}
+        drawnWidth={Math.max(width, HERO_HEIGHT * BANNER_RATIO)}
+        contentPosition="right"
+      />
+      <Scrim />
+    </Hero>
+  )
+}
+
+export function Campaigns({ items, department }: SectionProps<"campaigns">) {
+  const go = useGo()
   const { width } = useColumn()
 
   return (
     <>
       <Slides items={items} width={width} height={HERO_HEIGHT} dots="light">
-        {({ id, title, image, phase, startsAt, endsAt, membersOnly }) => (
-          <Hero
-            title={title}
-            // A campaign that ends at midnight has the day before as its last.
-            eyebrow={
-              phase === "coming"
-                ? t("from", { time: dayAndTime(startsAt) })
-                : t("until", { day: day(Date.parse(endsAt) - 1) })
-            }
-            action={t(phase === "coming" ? "soon" : "discover")}
-            badge={membersOnly ? t("membersOnly") : undefined}
-            onPress={() => go.navigate("Listing", { campaign: id, department })}
-          >
-            <Picture
-              source={image}
-              width={width}
-              height={HERO_HEIGHT}
-              drawnWidth={Math.max(width, HERO_HEIGHT * BANNER_RATIO)}
-              contentPosition="right"
-            />
-            <Scrim />
-          </Hero>
+        {(campaign) => (
+          <CampaignHero
+            campaign={campaign}
+            width={width}
+            onPress={() => go.navigate("Listing", { campaign: campaign.id, department })}
+          />
         )}
       </Slides>
       <Ticker />
@@ -55,7 +74,8 @@ export function Welcome({ items: [newest], department }: SectionProps<"welcome">
   const t = useHomeTexts()
   const go = useGo()
   const language = useLanguage()
-  const pictureWidth = Math.min(useColumn().width * 0.42, HERO_HEIGHT * 0.8)
+  const { width } = useColumn()
+  const pictureWidth = Math.min(width * 0.42, HERO_HEIGHT * 0.8)
 
   return (
     <>
@@ -63,6 +83,7 @@ export function Welcome({ items: [newest], department }: SectionProps<"welcome">
         title={t("welcome")}
         eyebrow={departmentNames[department][language]}
         action={t("discover")}
+        width={width}
         onPress={() => go.navigate("Listing", { department, sort: "newest" })}
       >
         <Picture

@@ -28,7 +28,7 @@ export type FilterPart = (typeof filterParts)[number]
 interface Props {
   scope: Selection
   choice: Choice
-  department: Department
+  department?: Department
   /** Shows this filter alone. */
   only?: FilterPart
   onApply: (choice: Choice) => void

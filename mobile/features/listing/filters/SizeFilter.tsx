@@ -12,7 +12,7 @@ import { ValueChips } from "./ValueChips"
 export function SizeFilter({ choice: { size: chosen }, facets, department, onChange }: FilterProps) {
   const t = useListingTexts()
   const language = useLanguage()
-  const areMine = useHabits((habits) => isSameSet(habits.sizes[department], chosen))
+  const areMine = useHabits((habits) => isSameSet(department && habits.sizes[department], chosen))
 
   const sizes = withChosen(facets.sizes, chosen).sort((a, b) => compareSizes(a.value, b.value))
   const groups = sizeKinds
@@ -36,7 +36,7 @@ export function SizeFilter({ choice: { size: chosen }, facets, department, onCha
           />
         </Fragment>
       ))}
-      {chosen && (
+      {chosen && department && (
         <ChoiceRow
           role="checkbox"
           label={t("saveMySizes", { department: departmentNames[department][language] })}

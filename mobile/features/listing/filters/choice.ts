@@ -8,8 +8,8 @@ export type Choice = Omit<Filter, "department" | "category" | "q">
 export interface FilterProps {
   choice: Choice
   facets: Facets
-  /** Whose sizes "my sizes" are. */
-  department: Department
+  /** Whose sizes "my sizes" are. Without it, they are not offered. */
+  department?: Department
   onChange: (changes: Choice) => void
 }
 

@@ -3,7 +3,7 @@ import { sizeKey } from "@zwirn/contract/catalogue/sizes"
 import type { ColourwayDraft, StaffColourway } from "@zwirn/contract/catalogue/staffProduct"
 import { requirePictures } from "#modules/media/pictures"
 import type { Transaction } from "#platform/database/database"
-import { colourExists, noSizes, sizeExists } from "./refusals"
+import { colourExists, sizeExists } from "./refusals"
 import { writeVariant } from "./variants"
 
 interface ColourwayWrite {
@@ -36,7 +36,6 @@ function refuseDoubleSizes({ draft, before, field }: ColourwayWrite) {
 export async function writeColourway(tx: Transaction, write: ColourwayWrite, now: Date) {
   const { productId, before, field } = write
   const { colour, images, variants } = write.draft
-  if (!before && Object.keys(variants).length === 0) throw noSizes(`${field}.colour`)
   if (colour !== before?.colour && (await tx.first(NAMESAKE, [productId, colour, before?.id]))) {
     throw colourExists(`${field}.colour`)
   }

@@ -8,7 +8,7 @@ import { refreshListings } from "../listings"
 import { settleBrand } from "./brands"
 import { settleCategory } from "./categoryChoice"
 import { writeColourway } from "./colourways"
-import { noSizes } from "./refusals"
+import { noColours } from "./refusals"
 import { lockColourwaysWhere, takeCatalogueTurn } from "./turn"
 import { isRecounted, VARIANT_FIELDS } from "./variants"
 
@@ -75,7 +75,7 @@ const lockColourwaysOf = (tx: Transaction, productId: string) => lockColourwaysW
 
 async function write({ tx, id, draft, before, now }: Write<Saved, ProductDraft>) {
   if (before && recountsMovedStock(before, draft)) throw changedMeanwhile(before)
-  if (!before && Object.keys(draft.colourways).length === 0) throw noSizes("colourways")
+  if (!before && Object.keys(draft.colourways).length === 0) throw noColours("colourways")
 
   const { nameEn, description, descriptionEn, material, makerContact } = draft
   await tx.run(UPSERT, [

@@ -18,9 +18,9 @@ export const sizeExists = beside("size_exists", {
   en: "This colour has this size already.",
 })
 
-export const noSizes = beside("no_sizes", {
-  de: "Bitte fügen Sie mindestens eine Größe hinzu.",
-  en: "Please add at least one size.",
+export const noColours = beside("no_colours", {
+  de: "Bitte fügen Sie mindestens eine Farbe hinzu.",
+  en: "Please add at least one colour.",
 })
 
 export const memberPriceTooHigh = beside("member_price_too_high", {

@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from "react"
+import { View } from "react-native"
+import { useLanguage } from "@/lib/i18n/language"
+import { Picture } from "@/ui/media/Picture"
+import { FormCard } from "./layout"
+import { useEditingTexts } from "./texts"
+
+export const PHONE_WIDTH = 390
+
+interface Props {
+  title: string
+  titleEn: string
+  children: (shown: { title: string; width: number }) => ReactNode
+}
+
+/** Shows an entry as the shop will, at most as wide as on a phone. */
+export function Preview({ title, titleEn, children }: Props) {
+  const t = useEditingTexts()
+  const language = useLanguage()
+  const [room, setRoom] = useState(0)
+  const shownTitle = (language === "en" && titleEn.trim()) || title.trim() || t("sampleTitle")
+  return (
+    <FormCard title={t("preview")}>
+      <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+        {room > 0 && children({ title: shownTitle, width: Math.min(room, PHONE_WIDTH) })}
+      </View>
+    </FormCard>
+  )
+}
+
+/** The picture before a list's row. */
+export const Thumbnail = ({ source, square }: { source: string | null; square?: boolean }) => (
+  <Picture
+    source={source}
+    width={square ? 56 : 42}
+    height={56}
+    drawnWidth={80}
+    contentPosition={square ? "right" : "center"}
+    className="rounded-tag"
+  />
+)

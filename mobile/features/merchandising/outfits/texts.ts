@@ -1,0 +1,24 @@
+import { defineTexts } from "@/lib/i18n/defineTexts"
+
+export const sectionTexts = {
+  add: { de: "Neues Outfit", en: "New outfit" },
+  search: { de: "Titel suchen", en: "Search titles" },
+  choose: { de: "Wählen Sie ein Outfit", en: "Choose an outfit" },
+  hint: {
+    de: "Outfits erscheinen auf der Startseite und bei jedem ihrer Teile.",
+    en: "Outfits show on Home and with each of their pieces.",
+  },
+}
+
+export const useOutfitEditorTexts = defineTexts("outfitEditor", {
+  ...sectionTexts,
+  pictureHint: { de: "Querformat, am besten 1600 × 1200.", en: "Landscape, ideally 1600 × 1200." },
+  addPieces: { de: "Teile hinzufügen", en: "Add pieces" },
+  searchPieces: { de: "Name, Marke, Farbe oder EAN", en: "Name, brand, colour or EAN" },
+  noPieces: {
+    de: "In dieser Abteilung ist nichts Passendes lieferbar.",
+    en: "Nothing of the kind is in stock in this department.",
+  },
+  done: { de: "Fertig · {{pieces}}", en: "Done · {{pieces}}" },
+  moveUp: { de: "{{name}} nach oben", en: "Move {{name}} up" },
+})

@@ -1,0 +1,46 @@
+import { addDays } from "@zwirn/contract/typedDate"
+import { useFormats } from "@/lib/i18n/formats"
+import { Input } from "@/ui/forms/Input"
+import { Button } from "@/ui/primitives/Button"
+import { useFieldNames } from "../editing/fieldNames"
+import { FieldRow, FormCard, Remark } from "../editing/layout"
+import { errorsAt, messageIn, type Entries } from "../editing/useEntry"
+import { useStoreEditorTexts } from "./texts"
+
+const SOME_MONDAY = "2024-01-01"
+const TRADING_DAYS = 6
+
+export function OpeningHours({ value: days, onChange, errors }: Entries<string[]>) {
+  const t = useStoreEditorTexts()
+  const nameOf = useFieldNames()
+  const { weekday } = useFormats()
+  const set = (isMeant: (day: number) => boolean, hours = "") =>
+    onChange(days.map((former, day) => (isMeant(day) ? hours : former)))
+
+  return (
+    <FormCard title={nameOf("openingHours")}>
+      <FieldRow narrow>
+        {days.slice(0, TRADING_DAYS).map((hours, day) => (
+          <Input
+            key={day}
+            label={weekday(addDays(SOME_MONDAY, day))}
+            value={hours}
+            onChangeText={(typed) => set((other) => other === day, typed)}
+            error={messageIn(errorsAt(errors, String(day)))}
+            placeholder={t(days.some(Boolean) ? "dayClosed" : "dayUnknown")}
+            keyboardType="numbers-and-punctuation"
+          />
+        ))}
+      </FieldRow>
+      <Remark hint={t("hoursHint")} error={Array.isArray(errors) ? undefined : messageIn(errors)} />
+      <Button
+        variant="outline"
+        size="small"
+        icon="copy"
+        label={t("likeMonday")}
+        onPress={() => set((day) => day < TRADING_DAYS, days[0])}
+        className="self-start"
+      />
+    </FormCard>
+  )
+}

@@ -1,0 +1,111 @@
+import type { RouteOutput } from "@zwirn/contract/route"
+import { staffStoreRoutes, storeDraft, type StoreRow } from "@zwirn/contract/stores/staffRoutes"
+import { typedDegrees } from "@zwirn/contract/typedNumbers"
+import { View } from "react-native"
+import { RecordPage } from "@/features/console/kit/RecordPage"
+import { RecordRow } from "@/features/console/kit/RecordRow"
+import { SaveBar } from "@/features/console/kit/SaveBar"
+import { timesOf } from "@/features/stores/useStoreWords"
+import { api } from "@/lib/api/client"
+import { useFormats } from "@/lib/i18n/formats"
+import { Notice } from "@/ui/feedback/Notice"
+import { Field } from "@/ui/forms/Field"
+import { Text } from "@/ui/primitives/Text"
+import { ChangeTrail } from "../editing/ChangeTrail"
+import { defineSection } from "../editing/defineSection"
+import { useFieldNames } from "../editing/fieldNames"
+import { FieldRow, FormCard, Remark } from "../editing/layout"
+import { Tick } from "../editing/Tick"
+import { useEntry } from "../editing/useEntry"
+import { useRecordEditor } from "../editing/useRecordEditor"
+import { OpeningHours } from "./OpeningHours"
+import { sectionTexts, useStoreEditorTexts } from "./texts"
+import { useFeedState } from "./useFeedState"
+
+type SavedStore = RouteOutput<typeof staffStoreRoutes.read>
+
+const schema = storeDraft.extend({
+  lat: typedDegrees.pipe(storeDraft.shape.lat),
+  lng: typedDegrees.pipe(storeDraft.shape.lng),
+})
+
+const toEntries = (store: SavedStore | undefined) => ({
+  code: store?.code ?? "",
+  name: store?.name ?? "",
+  street: store?.street ?? "",
+  postcode: store?.postcode ?? "",
+  city: store?.city ?? "",
+  lat: String(store?.lat ?? ""),
+  lng: String(store?.lng ?? ""),
+  openingHours: store?.openingHours?.map(timesOf) ?? Array.from({ length: 7 }, () => ""),
+  closed: store?.closed ?? false,
+})
+
+function Row({ item }: { item: StoreRow }) {
+  const { age, badge } = useFeedState(item)
+  return <RecordRow id={item.id} title={item.name} aside={item.code} detail={item.city} note={age} badge={badge} />
+}
+
+function Editor({ record }: { record?: SavedStore }) {
+  const t = useStoreEditorTexts()
+  const nameOf = useFieldNames()
+  const { dateAndTime } = useFormats()
+  const { age, isOutdated, badge } = useFeedState(record)
+  const editor = useRecordEditor({ record, schema, toEntries, save: (input) => api(staffStoreRoutes.save, input) })
+
+  const side = (
+    <>
+      <FormCard title={t("feed")}>
+        <View>
+          <Text>{age}</Text>
+          <Remark hint={record?.lastFeedAt ? dateAndTime(record.lastFeedAt) : undefined} />
+        </View>
+        {record && isOutdated && <Notice kind="warning" message={t("feedOutdated")} />}
+      </FormCard>
+      <ChangeTrail kind="store" record={record} />
+    </>
+  )
+
+  return (
+    <RecordPage
+      title={record?.name ?? t("add")}
+      badge={record && badge}
+      side={side}
+      footer={<SaveBar editor={editor} />}
+    >
+      <FormCard title={t("address")}>
+        <Field form={editor} name="name" next="code" label={nameOf("name")} />
+        <Field
+          form={editor}
+          name="code"
+          next="street"
+          label={nameOf("code")}
+          hint={t("codeHint")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <Field form={editor} name="street" next="postcode" label={nameOf("street")} />
+        <FieldRow narrow>
+          <Field form={editor} name="postcode" next="city" label={nameOf("postcode")} inputMode="numeric" />
+          <Field form={editor} name="city" next="lat" label={nameOf("city")} />
+        </FieldRow>
+        <FieldRow narrow>
+          <Field form={editor} name="lat" next="lng" label={nameOf("lat")} inputMode="decimal" />
+          <Field form={editor} name="lng" label={nameOf("lng")} inputMode="decimal" />
+        </FieldRow>
+        <Tick {...useEntry(editor, "closed")} label={nameOf("closed")} detail={t("closedHint")} />
+      </FormCard>
+      <OpeningHours {...useEntry(editor, "openingHours")} />
+    </RecordPage>
+  )
+}
+
+export const storesSection = defineSection({
+  name: "stores",
+  title: { de: "Filialen", en: "Stores" },
+  icon: "map-pin",
+  routes: staffStoreRoutes,
+  texts: sectionTexts,
+  Row,
+  Editor,
+})
