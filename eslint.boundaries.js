@@ -29,7 +29,9 @@ const serverModules = [
   "banking",
   "receipts",
   "support",
+  "desk",
   "alerts",
+  "imports",
   "privacy",
 ]
 

@@ -1,11 +1,11 @@
-import { hasBody, type Route, type RouteInput } from "./route"
+import { hasJsonBody, type Route, type RouteInput } from "./route"
 
 export interface HttpRequest {
   method: Route["method"]
   /** Path and query. */
   target: string
   headers: Record<string, string>
-  body?: string
+  body?: string | Uint8Array<ArrayBuffer>
 }
 
 /** Spreads a route's input over path, headers and query or body. The server gathers it again the same way. */
@@ -24,13 +24,17 @@ export function toHttpRequest<R extends Route>(route: R, input: RouteInput<R>): 
       .map(([field, header]) => [header, take(field)]),
   )
 
-  if (hasBody(route)) {
+  if (hasJsonBody(route)) {
     const body = JSON.stringify(Object.fromEntries(rest))
     return { method: route.method, target: path, headers: { ...headers, "Content-Type": "application/json" }, body }
   }
 
+  const { fileField = "" } = route
+  const body = rest.get(fileField) as HttpRequest["body"]
+  rest.delete(fileField)
+
   const query = new URLSearchParams()
   for (const [field, value] of rest) for (const entry of [value].flat()) query.append(field, String(entry))
   const search = query.toString()
-  return { method: route.method, target: search ? `${path}?${search}` : path, headers }
+  return { method: route.method, target: search ? `${path}?${search}` : path, headers, body }
 }

@@ -21,8 +21,12 @@ export interface Route {
   input: z.ZodType<object, object>
   /** Input fields that travel as headers: field name to header name. */
   headers?: Record<string, string>
+  /** The input field, a `sentFile`, that is the whole body. The other fields then travel as query. */
+  fileField?: string
   /** For a route that takes more than the usual 64 KB. */
   maxBodyBytes?: number
+  /** For a route that the app must wait longer for than usual. */
+  timeoutMilliseconds?: number
   output: z.ZodType
   status?: 201 | 202
 }
@@ -45,4 +49,7 @@ export interface FileAnswer {
 /** The output of a route that answers with a file in place of JSON. */
 export const file = z.custom<FileAnswer>()
 
-export const hasBody = (route: Route) => route.method !== "GET" && route.method !== "DELETE"
+/** The caller gives its bytes, and the server reads them as they arrive. */
+export const sentFile = z.custom() as z.ZodType<AsyncIterable<Uint8Array>, Uint8Array>
+
+export const hasJsonBody = (route: Route) => route.method !== "GET" && route.method !== "DELETE" && !route.fileField

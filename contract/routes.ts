@@ -7,10 +7,12 @@ import { cardRoutes } from "./cards/routes"
 import { cartRoutes } from "./cart/routes"
 import { catalogueRoutes } from "./catalogue/routes"
 import { staffBrandRoutes, staffCatalogueRoutes, staffColourRoutes, staffProductRoutes } from "./catalogue/staffRoutes"
+import { deskRoutes } from "./desk/routes"
 import { staffDiscountRoutes } from "./discounts/routes"
 import { favouriteRoutes } from "./favourites/routes"
 import { healthRoute } from "./health"
 import { homeRoutes } from "./home/routes"
+import { catalogueExportRoute, importRoutes, stockFeedRoutes } from "./imports/routes"
 import { inspirationRoutes } from "./inspiration/routes"
 import { staffCampaignRoutes, staffOutfitRoutes, staffTrendRoutes } from "./inspiration/staffRoutes"
 import { legalRoutes } from "./legal/routes"
@@ -43,9 +45,13 @@ const groups: Record<string, Route>[] = [
   staffCatalogueRoutes,
   staffColourRoutes,
   staffProductRoutes,
+  deskRoutes,
   staffDiscountRoutes,
   favouriteRoutes,
   homeRoutes,
+  ...Object.values(importRoutes),
+  { catalogueExportRoute },
+  stockFeedRoutes,
   inspirationRoutes,
   staffCampaignRoutes,
   staffOutfitRoutes,

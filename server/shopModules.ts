@@ -6,9 +6,11 @@ import { bankingModule } from "#modules/banking/module"
 import { cardsModule } from "#modules/cards/module"
 import { cartModule } from "#modules/cart/module"
 import { catalogueModule } from "#modules/catalogue/module"
+import { deskModule } from "#modules/desk/module"
 import { discountsModule } from "#modules/discounts/module"
 import { favouritesModule } from "#modules/favourites/module"
 import { homeModule } from "#modules/home/module"
+import { importsModule } from "#modules/imports/module"
 import { inspirationModule } from "#modules/inspiration/module"
 import { legalModule } from "#modules/legal/module"
 import { listingModule } from "#modules/listing/module"
@@ -53,7 +55,9 @@ export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => 
   bankingModule,
   receiptsModule,
   supportModule,
+  deskModule,
   legalModule,
   alertsModule,
+  importsModule(),
   privacyModule,
 ]

@@ -9,6 +9,7 @@ export const trailReaders = {
   claim: "agent",
   order: "agent",
   card: "agent",
+  card_import: "agent",
   bank_file: "agent",
   bank_statement: "agent",
   bank_entry: "agent",

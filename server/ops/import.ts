@@ -1,12 +1,10 @@
 import { resolve } from "node:path"
 import { departments, type Department } from "@zwirn/contract/catalogue/department"
+import { columnMapping, mappingHint } from "@zwirn/contract/imports/columnMapping"
 import { Argument, Command, InvalidArgumentError } from "commander"
-import { importCards } from "#modules/cards/import/importCards"
 import { departmentsIn } from "#modules/catalogue/departmentWords"
-import { importCatalogue } from "#modules/catalogue/import/importCatalogue"
 import type { ColumnMap } from "#modules/feeds/columns"
-import { importStock } from "#modules/stores/import/importStock"
-import { importStores } from "#modules/stores/import/importStores"
+import { importers } from "#modules/imports/importers"
 import { systemClock } from "#platform/clock"
 import { withDatabase } from "#platform/database/database"
 import { createDatabaseIfMissing, migrate } from "#platform/database/setup"
@@ -14,8 +12,6 @@ import { Refusal } from "#platform/http/refusal"
 import { readDatabaseUrl } from "#platform/settings"
 import { SetupError } from "#platform/setupError"
 import { describeReport, progressPrinter } from "./importReport"
-
-export const importers = { catalogue: importCatalogue, stores: importStores, stock: importStock, cards: importCards }
 
 interface Flags {
   dryRun?: boolean
@@ -35,9 +31,10 @@ function readDepartment(name: string) {
 }
 
 function addMapping(pair: string, map: ColumnMap = {}): ColumnMap {
-  const [, header, field = ""] = /^(.+)=(.*)$/.exec(pair) ?? []
-  if (!header) throw new InvalidArgumentError('Write it as "Column=field", or as "Column=" to pass a column over.')
-  return { ...map, [header]: field.trim() }
+  const { data } = columnMapping.safeParse(pair)
+  if (!data) throw new InvalidArgumentError(mappingHint.en)
+  const [header, field] = data
+  return { ...map, [header]: field }
 }
 
 function forTerminal(error: unknown): never {

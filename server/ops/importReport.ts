@@ -1,5 +1,5 @@
-import type { Difference, ImportReport, Remark } from "#modules/feeds/report"
-import type { Progress } from "#modules/feeds/runImport"
+import type { Difference, ImportReport, Progress, Remark } from "@zwirn/contract/imports/report"
+import { atIntervals } from "#modules/feeds/progress"
 
 const SHOWN_REFUSALS = 200
 const SHOWN_WARNINGS = 3
@@ -65,11 +65,5 @@ const STEPS: Record<Progress["step"], string> = {
 }
 
 /** Prints a line to standard error for each step, and further ones while a step lasts. */
-export function progressPrinter() {
-  let last = { step: "", at: 0 }
-  return ({ step, done }: Progress) => {
-    if (step === last.step && performance.now() - last.at < PROGRESS_INTERVAL) return
-    last = { step, at: performance.now() }
-    console.error(`${STEPS[step]}…${done ? ` ${number(done)}` : ""}`)
-  }
-}
+export const progressPrinter = () =>
+  atIntervals(PROGRESS_INTERVAL, ({ step, done }) => console.error(`${STEPS[step]}…${done ? ` ${number(done)}` : ""}`))

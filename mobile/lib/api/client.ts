@@ -30,7 +30,7 @@ async function readFile(response: Response): Promise<FileAnswer> {
 async function exchange<R extends Route>(route: R, input: RouteInput<R>, token: string | null | undefined) {
   const { target, headers, ...request } = toHttpRequest(route, input)
   const timeout = new AbortController()
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MILLISECONDS)
+  const timer = setTimeout(() => timeout.abort(), route.timeoutMilliseconds ?? TIMEOUT_MILLISECONDS)
   try {
     const response = await fetch(parts().apiUrl + target, {
       ...request,

@@ -4,7 +4,7 @@ import type { AuditKind } from "@zwirn/contract/audit/routes"
 import type { Change } from "@zwirn/contract/editing"
 import type { Context } from "#platform/context"
 import type { Queryable, Transaction } from "#platform/database/database"
-import { hasSqlState } from "#platform/database/faults"
+import { hasSqlState, LOCK_NOT_AVAILABLE } from "#platform/database/faults"
 import { notFound, Refusal } from "#platform/http/refusal"
 import { recordAudit } from "./auditTrail"
 
@@ -56,8 +56,6 @@ const heldByImport = () =>
     de: "Gerade wird ein Import gespeichert. Bitte speichern Sie gleich noch einmal.",
     en: "An import is being saved right now. Please save again in a moment.",
   })
-
-const LOCK_NOT_AVAILABLE = "55P03"
 
 async function findVersioned<Saved, Draft>(db: Queryable, { find, factsOf }: RecordKind<Saved, Draft>, id: string) {
   const saved = await find(db, id)

@@ -1,4 +1,6 @@
+import { Busy } from "#platform/database/busy"
 import { prepared, type Transaction } from "#platform/database/database"
+import { hasSqlState, LOCK_NOT_AVAILABLE } from "#platform/database/faults"
 import { refreshListings } from "./listings"
 
 export interface Pieces {
@@ -6,14 +8,38 @@ export interface Pieces {
   quantity: number
 }
 
-const LOCK = prepared(`
-  SELECT FROM colourways WHERE id IN (SELECT colourway_id FROM variants WHERE id = ANY ($1))
-  ORDER BY id FOR NO KEY UPDATE`)
+const LONG_LOCK = "hashtext('long lock of colourways')"
+
+/** Until the transaction ends, nobody who calls `lockVariants` waits for a row. It waits for those who are past that. */
+export const announceLongLock = (tx: Transaction) => tx.run(`SELECT pg_advisory_xact_lock(${LONG_LOCK})`)
+
+const OF_VARIANTS = "id IN (SELECT colourway_id FROM variants WHERE id = ANY ($1)) ORDER BY id FOR NO KEY UPDATE"
+
+const LOCK_IF_CALM = prepared(`
+  WITH calm AS (SELECT pg_try_advisory_xact_lock_shared(${LONG_LOCK}))
+  SELECT (TABLE calm) AS "isLocked", count(*) FROM (SELECT FROM colourways WHERE (TABLE calm) AND ${OF_VARIANTS}) locked`)
+
+const LOCK_IF_FREE = prepared(`SELECT FROM colourways WHERE ${OF_VARIANTS} NOWAIT`)
+
+const beingUpdated = () =>
+  new Busy("goods_being_updated", {
+    de: "Preise und Bestand werden gerade aktualisiert, deshalb wurde nichts gebucht. Bitte versuchen Sie es in wenigen Sekunden noch einmal.",
+    en: "Prices and stock are being updated, so nothing has been booked. Please try again in a few seconds.",
+  })
 
 const idsOf = (pieces: Pieces[]) => pieces.map(({ variantId }) => variantId)
 
-/** Holds the prices and the stock of these variants still. Everyone locks in one order, so nobody deadlocks. */
-export const lockVariants = (tx: Transaction, variantIds: string[]) => tx.run(LOCK, [variantIds])
+/**
+ * Holds the prices and the stock of these variants still. Everyone locks in one order, so nobody deadlocks. If an import
+ * holds one of them, the transaction is rolled back and tried again.
+ */
+export async function lockVariants(tx: Transaction, variantIds: string[]) {
+  const { isLocked } = await tx.one<{ isLocked: boolean }>(LOCK_IF_CALM, [variantIds])
+  if (isLocked) return
+  await tx.run(LOCK_IF_FREE, [variantIds]).catch((error: unknown) => {
+    throw hasSqlState(error, LOCK_NOT_AVAILABLE) ? beingUpdated() : error
+  })
+}
 
 // A feed may have counted the shelf after the pieces were picked, so they can be gone from it already.
 const MOVE = prepared(`

@@ -1,6 +1,6 @@
+import type { Difference } from "@zwirn/contract/imports/report"
 import type { Queryable } from "#platform/database/database"
 import { LISTED_DIFFERENCES } from "./limits"
-import type { Difference } from "./report"
 
 /**
  * The new values of a table's columns, as SQL expressions. The dry run and the update are both made from them, so they

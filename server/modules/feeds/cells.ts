@@ -20,8 +20,11 @@ export function remembering<Value>(reader: CellReader<Value>): CellReader<Value>
   }
 }
 
-// An export puts an apostrophe before what a spreadsheet would take for a formula.
-const FORMULA_GUARD = /^'(?=[=+\-@＝＋－＠])/
+/** A spreadsheet would drop the zeros of 00710, round an EAN, and take the size 10/12 for a date. */
+export const SPOILED_AS_NUMBER = String.raw`(?:0\d+|\d{12,}|\d+[/-]\d+|[\d.,]+E\+?\d+)$`
+
+// Our own files put an apostrophe before such a number, and before what a spreadsheet would take for a formula.
+const GUARD = new RegExp(`^'(?=[-=+@＝＋－＠]|${SPOILED_AS_NUMBER})`)
 const INVISIBLE = /[^\P{Cc}\t\n\v\r]|[\u200b\ufeff]/gu
 
 function withinLength(value: string, maxLength: number) {
@@ -29,7 +32,7 @@ function withinLength(value: string, maxLength: number) {
   return value || undefined
 }
 
-const visible = (cell: string) => cell.replace(FORMULA_GUARD, "").replace(INVISIBLE, "").normalize("NFC").trim()
+const visible = (cell: string) => cell.replace(GUARD, "").replace(INVISIBLE, "").normalize("NFC").trim()
 
 /** Text that keeps its line breaks. */
 export const paragraphs = (maxLength: number) => (cell: string) =>

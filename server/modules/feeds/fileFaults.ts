@@ -3,7 +3,7 @@ import { Refusal } from "#platform/http/refusal"
 import { MAX_GIGABYTES, MAX_ROWS } from "./limits"
 
 // Each of these refuses a file as a whole.
-const fault = (code: string, text: Text) => new Refusal(422, code, text)
+const fault = (code: string, text: Text, body?: object) => new Refusal(422, code, text, { body })
 
 const LISTED_NAMES = 60
 
@@ -56,10 +56,11 @@ export const rowTooLong = (row: number) =>
 /** Each entry of `needs` lists fields, one of which would do. */
 export function missingColumns(needs: string[][], headers: string[]) {
   const needed = (or: string) => needs.map((fields) => fields.join(or)).join("; ")
-  return fault("missing_column", {
+  const text = {
     de: `Es fehlt eine Spalte für: ${needed(" oder ")}. Bitte ergänzen Sie sie oder ordnen Sie sie von Hand zu. Die Datei hat: ${listed(headers)}.`,
     en: `A column is missing for: ${needed(" or ")}. Add it, or map it by hand. The file has: ${listed(headers)}.`,
-  })
+  }
+  return fault("missing_column", text, { needs })
 }
 
 export const repeatedColumn = (header: string) =>

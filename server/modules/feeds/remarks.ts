@@ -1,8 +1,8 @@
+import type { Remark } from "@zwirn/contract/imports/report"
 import type { Language } from "@zwirn/contract/language"
 import type { Queryable } from "#platform/database/database"
 import type { Cause } from "./causes"
 import { LISTED_REFUSALS, LISTED_WARNINGS } from "./limits"
-import type { Remark } from "./report"
 import type { Table } from "./table"
 
 /** Made from the `detail` that the query gives for the row. */

@@ -1,6 +1,7 @@
 import { createReadStream } from "node:fs"
 import { stat } from "node:fs/promises"
 import { text } from "node:stream/consumers"
+import type { SampledColumn } from "@zwirn/contract/imports/report"
 import { cutOff, sumOfRows, tooManyCells, type Cause } from "./causes"
 import { headerReader, placeColumns, type ColumnMap, type Layout, type Placement } from "./columns"
 import { emptyFile, fileTooLarge, missingColumns, unreadableFile } from "./fileFaults"
@@ -14,6 +15,8 @@ export interface Table<Field extends string> {
   sheet: string | null
   headers: string[]
   placement: Placement<Field>
+  /** Those that have a header, each with its field and its first value. */
+  columns: SampledColumn[]
   /** The lines below the header that hold something, in batches. */
   lines(): AsyncIterable<Line[]>
   /** Why a line's cells can't be taken for what their headers say. */
@@ -69,20 +72,36 @@ function misfitsIn(sheet: Sheet, header: Line) {
   }
 }
 
+const SAMPLE_LENGTH = 80
+
+function columnsOf(sheet: Sheet, header: Line, placement: Placement<string>) {
+  const below = sheet.head.filter(({ row }) => row > header.row)
+  return header.cells
+    .map((name, index) => ({
+      header: name.trim(),
+      field: Object.keys(placement).find((field) => placement[field]?.includes(index)) ?? null,
+      sample: below.map(({ cells }) => cells[index]?.trim().slice(0, SAMPLE_LENGTH)).find(Boolean) ?? "",
+    }))
+    .filter((column) => column.header !== "")
+}
+
 export async function openTable<Field extends string>(
   path: string,
   layout: Layout<Field>,
   map: ColumnMap = {},
+  onColumns?: (columns: SampledColumn[]) => Promise<unknown>,
 ): Promise<Table<Field>> {
   const { sheet, header } = findHeader(await sheetsOf(path), headerReader(layout, map))
   const headers = header.cells.map((cell) => cell.trim())
   // Files that were joined repeat their header.
   const isHeader = (cells: string[]) => headers.every((name, index) => name === cells[index]?.trim())
 
+  const placement = placeColumns(layout, map, headers)
   const table = {
     sheet: sheet.name,
     headers,
-    placement: placeColumns(layout, map, headers),
+    placement,
+    columns: columnsOf(sheet, header, placement),
     misfit: misfitsIn(sheet, header),
     async *lines() {
       for await (const batch of sheet.linesFrom(header)) {
@@ -91,6 +110,7 @@ export async function openTable<Field extends string>(
       }
     },
   }
+  await onColumns?.(table.columns)
   requireColumns(table, layout.needs)
   return table
 }

@@ -3,6 +3,7 @@ import { promisify } from "node:util"
 import type { Access, Route } from "@zwirn/contract/route"
 import { json, type Request, type Response } from "express"
 import type { Context } from "../context"
+import { receiveFile } from "./files"
 import { checkPartnerToken, checkSignature } from "./partners"
 import { deletionPending, forbidden, sessionEnded, signInRequired } from "./refusal"
 import type { FindViewer } from "./viewer"
@@ -25,9 +26,10 @@ async function identify(context: Context, access: Access, authorization: string 
 /** The access check of a route. It reads the body only after the token, so that strangers can't send large ones. */
 export function admissionTo(route: Route, context: Context, findViewer: FindViewer) {
   const signedBodies = new WeakMap<IncomingMessage, Buffer>()
+  const limit = route.maxBodyBytes ?? USUAL_BODY_BYTES
   const readBody = promisify(
     json({
-      limit: route.maxBodyBytes ?? USUAL_BODY_BYTES,
+      limit,
       verify: route.access === "signed" ? (request, _response, body) => signedBodies.set(request, body) : undefined,
     }),
   )
@@ -35,7 +37,8 @@ export function admissionTo(route: Route, context: Context, findViewer: FindView
   return async (request: Request, response: Response) => {
     const viewer = await identify(context, route.access, request.get("Authorization"), findViewer)
     if (viewer?.awaitsDeletion && !route.openDuringDeletion) throw deletionPending()
-    await readBody(request, response)
+    if (route.fileField) request.body = receiveFile(request, limit)
+    else await readBody(request, response)
     if (route.access === "signed") checkSignature(context, request, signedBodies.get(request))
     return viewer
   }

@@ -1,6 +1,6 @@
 import { messagesIn } from "@zwirn/contract/fieldMessages"
 import type { Language } from "@zwirn/contract/language"
-import { hasBody, type Route } from "@zwirn/contract/route"
+import { hasJsonBody, type Route } from "@zwirn/contract/route"
 import type { Request } from "express"
 import { invalidInput, unreadableRequest } from "./refusal"
 
@@ -20,7 +20,8 @@ const queryOf = (request: Request) => Object.fromEntries(Object.entries(request.
 export function readInput(route: Route, request: Request, language: Language) {
   const headers = Object.entries(route.headers ?? {}).map(([field, header]) => [field, request.get(header)] as const)
   const given = {
-    ...(hasBody(route) ? bodyOf(request) : queryOf(request)),
+    ...(hasJsonBody(route) ? bodyOf(request) : queryOf(request)),
+    ...(route.fileField && { [route.fileField]: request.body as unknown }),
     ...Object.fromEntries(headers),
     ...request.params,
   }

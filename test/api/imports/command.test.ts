@@ -18,14 +18,6 @@ const ops = (DATABASE_URL, path, ...flags) =>
     },
   )
 
-const untilWaiting = (count) =>
-  expect
-    .poll(
-      () => shop.db.run("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"),
-      { timeout: 60_000 },
-    )
-    .toBe(count)
-
 const RANGE = "sku,title,gender,price,quantity\nK,Kleid,female,100,5\nR,Rock,female,50,5"
 const CHANGES = "sku,title,gender,price,quantity\nK,Kleid,female,90,5\nH,Hut,male,30,1"
 
@@ -70,7 +62,7 @@ test("an import that is killed half-way changes nothing", async () => {
   const before = await whileDressIsLocked(async () => {
     const snapshot = await shop.snapshot()
     const running = ops(shop.databaseUrl, feedOf(CHANGES))
-    await untilWaiting(1)
+    await shop.untilWaiting(1)
     running.child.kill("SIGKILL")
     await expect(running).rejects.toMatchObject({ signal: "SIGKILL" })
     return snapshot
@@ -83,7 +75,7 @@ test("an import that is killed half-way changes nothing", async () => {
 test("two imports take turns, and the shop sells meanwhile", async () => {
   const imports = await whileDressIsLocked(async (skirt) => {
     const started = [shop.catalogue(CHANGES), shop.catalogue(CHANGES)]
-    await untilWaiting(2)
+    await shop.untilWaiting(2)
     await shop.db.transaction(async (tx) => {
       await lockVariants(tx, [skirt])
       await reserveStock(tx, [{ variantId: skirt, quantity: 5 }])

@@ -1,5 +1,5 @@
-import { importers } from "@zwirn/server/ops/import"
-import { beforeEach } from "vitest"
+import { importers } from "@zwirn/server/modules/imports/importers"
+import { beforeEach, expect } from "vitest"
 import { fileWith } from "../../rules/feeds/files"
 import { shopPerFile } from "../../support/shopPerFile"
 
@@ -18,13 +18,15 @@ const TABLES = [
   "pictures",
 ]
 
+export const WAITING = "FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+
 /** A file of the lines of a template, without their indentation. */
 export const feedOf = (text, name) => fileWith(`${text.trim().replace(/^ +/gm, "")}\n`, name)
 
 /** A shop whose catalogue is empty before each test, with `shop.catalogue(text, options)` and the like. */
-export function importingShop() {
-  const shop = shopPerFile()
-  beforeEach(() => shop.db.run(`TRUNCATE ${TABLES}, search_documents CASCADE`))
+export function importingShop(options = {}) {
+  const shop = shopPerFile(options)
+  beforeEach(() => shop.db.run(`TRUNCATE ${TABLES}, search_documents, imports CASCADE`))
 
   for (const [kind, importer] of Object.entries(importers)) {
     shop[kind] = (text, options) => importer(shop.db, { path: feedOf(text), now: shop.clock.now(), ...options })
@@ -42,6 +44,8 @@ export function importingShop() {
   /** Changes with any write to the catalogue, even one of the same values. */
   shop.snapshot = () =>
     shop.db.all(TABLES.map((table) => `SELECT xmin::text, t::text FROM ${table} t`).join(" UNION ALL ") + " ORDER BY 2")
+
+  shop.untilWaiting = (count) => expect.poll(() => shop.db.run(`SELECT ${WAITING}`), { timeout: 60_000 }).toBe(count)
 
   return shop
 }

@@ -13,8 +13,8 @@ const shop = shopPerFile({ environment: { LOG_LEVEL: "silent" } })
 
 const traces = Object.values(ottilie)
 const isArchive = (table) => table.startsWith("finance_")
-// Only staff act in the first, and a row of the second lives for 30 minutes.
-const UNFILLED_TABLES = ["audit_trail", "open_charges"]
+// Only staff act in the trail and in imports, and an open charge lives for 30 minutes.
+const UNFILLED_TABLES = ["audit_trail", "import_parts", "imports", "open_charges"]
 
 let customer, neighbour, before
 

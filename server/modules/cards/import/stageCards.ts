@@ -1,3 +1,4 @@
+import type { FieldOf } from "@zwirn/contract/imports/fieldNames"
 import { readDate } from "@zwirn/contract/typedDate"
 import { repeatsRow } from "#modules/feeds/causes"
 import { gtin, oneOf, yesOrNo } from "#modules/feeds/cells"
@@ -8,7 +9,7 @@ import { stage } from "#modules/feeds/staging"
 import { berlinDay } from "#platform/berlinTime"
 import { ambiguousDate, notABirthDate, notACardNumber, unknownStatus } from "./causes"
 
-const fields = {
+const fields: Record<Field, string> = {
   card_number:
     "kartennummer, karten nr, kundenkartennummer, card no, card nr, kundenkarte, karte, card, ean, barcode, nummer, number",
   birth_date: "geburtsdatum, date of birth, dob, birthday, geburtstag, geb datum, geb dat, geboren, geboren am, born",
@@ -17,7 +18,7 @@ const fields = {
   blocked: "gesperrt, sperre",
   active: "aktiv, gültig, valid",
 }
-export type Field = keyof typeof fields
+export type Field = FieldOf<"cards">
 
 export const layout: Layout<Field> = { fields, needs: [["card_number"]] }
 

@@ -79,3 +79,9 @@ export const missingPicture = (name: string): Cause => ({
   de: `Das Bild ${quoted(name)} liegt nicht im Ordner der Datei.`,
   en: `The picture ${quoted(name)} is not in the file's folder.`,
 })
+
+export const pictureNotUploaded = (name: string): Cause => ({
+  code: "picture_not_uploaded",
+  de: `Das Bild ${quoted(name)} ist kein Link. Bitte nennen Sie einen https-Link oder laden Sie es beim Produkt hoch.`,
+  en: `The picture ${quoted(name)} is not a link. Give an https link, or upload it to the product.`,
+})

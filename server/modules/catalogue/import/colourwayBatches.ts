@@ -1,12 +1,17 @@
 import { allowNestedLoops, inBatches } from "#modules/feeds/staging"
 import type { Transaction } from "#platform/database/database"
 import { refreshListings } from "../listings"
+import { announceLongLock } from "../stock"
 
 const SLICE = 20_000
 
 /** Locks the colourways whose ids a query gives, in the order in which everyone does. */
-export const lockColourways = (tx: Transaction, ids: string) =>
-  tx.run(`SELECT count(*) FROM (SELECT FROM colourways WHERE id IN (${ids}) ORDER BY id FOR NO KEY UPDATE) AS locked`)
+export async function lockColourways(tx: Transaction, ids: string) {
+  await announceLongLock(tx)
+  await tx.run(
+    `SELECT count(*) FROM (SELECT FROM colourways WHERE id IN (${ids}) ORDER BY id FOR NO KEY UPDATE) AS locked`,
+  )
+}
 
 /** Refreshes the listings of the colourways whose ids a query gives, however many they are. */
 export async function refreshInSlices(tx: Transaction, ids: string) {

@@ -14,6 +14,7 @@ import { planRemovals } from "./planRemovals"
 import { placeVariants, planVariants } from "./planVariants"
 import { sift } from "./sift"
 import { stageCatalogue } from "./stageCatalogue"
+import { deferIfMany, refreshStaleListings } from "./staleListings"
 
 export interface CatalogueImportOptions extends ImportOptions {
   /** For the products that name none. */
@@ -22,12 +23,11 @@ export interface CatalogueImportOptions extends ImportOptions {
 
 const LARGE_FILE = 3000
 
-// The colourways that shoppers can see already, and that the import changes in any way.
+// The colourways that shoppers can see already, and whose own rows or variants the import changes.
 const TOUCHED = `
   SELECT id FROM changed_colourways
   UNION SELECT origin FROM changed_variants
   UNION SELECT colourway_id FROM left_out_variants WHERE has_stock
-  UNION SELECT id FROM colourways WHERE product_id IN (SELECT id FROM changed_products UNION ALL TABLE deserted_products)
   UNION SELECT id FROM planned_colourways
         WHERE NOT is_new AND (product_id, colour_key) IN (
           SELECT product_id, colour_key FROM changed_variants
@@ -35,6 +35,11 @@ const TOUCHED = `
 
 const NEW = "SELECT id FROM planned_colourways WHERE is_new"
 const WHOLLY_NEW = `${NEW} AND origin IS NULL AND product_id IN (SELECT id FROM planned_products WHERE is_new)`
+
+const RELISTED = `
+  TABLE touched_colourways
+  UNION SELECT id FROM colourways WHERE product_id IN (SELECT id FROM changed_products UNION ALL TABLE deserted_products)
+  UNION (${NEW} EXCEPT ${WHOLLY_NEW})`
 
 async function planCatalogue(feed: CatalogueFeed, department: Department | undefined): Promise<Plan> {
   const { tx, table, full } = feed
@@ -75,13 +80,18 @@ async function planCatalogue(feed: CatalogueFeed, department: Department | undef
       await variants.fillNewColourways()
       await refreshInSlices(tx, WHOLLY_NEW)
 
-      await lockColourways(tx, "TABLE touched_colourways")
+      // No order locks a product.
       await products.changeKnown()
+      await removals.withdrawProducts()
+      const relisted = await deferIfMany(tx, RELISTED)
+
+      await lockColourways(tx, `TABLE touched_colourways UNION ${relisted}`)
       await colourways.changeKnown()
+      await removals.emptyShelves()
       await variants.changeLockedColourways()
-      await removals.apply()
-      await refreshInSlices(tx, `TABLE touched_colourways UNION (${NEW} EXCEPT ${WHOLLY_NEW})`)
+      await refreshInSlices(tx, relisted)
     },
+    afterCommit: refreshStaleListings,
   }
 }
 

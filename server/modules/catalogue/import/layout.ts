@@ -1,3 +1,4 @@
+import type { FieldOf } from "@zwirn/contract/imports/fieldNames"
 import type { Layout } from "#modules/feeds/columns"
 import type { Row } from "#modules/feeds/row"
 import type { Feed } from "#modules/feeds/runImport"
@@ -16,7 +17,7 @@ export const stockFields = {
   availability: "verfügbarkeit, stock status, lagerstatus, lieferstatus, in stock, is in stock, auf lager, lieferbar",
 }
 
-const fields = {
+const fields: Record<CatalogueField, string> = {
   ...stockFields,
   item_group_id: `handle, url handle, product handle, hauptartikelnr, hauptartikelnummer, hauptartikel, vaterartikel,
     vaterartikelnummer, vaterartikelnr, parent sku, parent id, parent, group id, mainnumber, modellnummer, modellnr,
@@ -65,7 +66,7 @@ const fields = {
   image_src: "product image url",
 }
 
-export type CatalogueField = keyof typeof fields
+export type CatalogueField = FieldOf<"catalogue">
 export type CatalogueRow = Row<CatalogueField>
 export type CatalogueFeed = Feed<CatalogueField>
 

@@ -13,7 +13,7 @@ import {
   type CheckedPicture,
 } from "#modules/media/pictures"
 import { Refusal } from "#platform/http/refusal"
-import { missingPicture } from "./causes"
+import { missingPicture, pictureNotUploaded } from "./causes"
 import type { CatalogueFeed } from "./layout"
 
 const PAGE = 500
@@ -70,8 +70,9 @@ async function loadPicture(folder: string, name: string): Promise<CheckedPicture
   }
 }
 
-async function loadFiles({ tx, path, table, remarks, dryRun, onProgress }: CatalogueFeed, count: number) {
+async function loadFiles({ tx, path, table, remarks, dryRun, isUpload, onProgress }: CatalogueFeed, count: number) {
   const folder = await realpath(dirname(path))
+  const load = async (name: string) => (isUpload ? pictureNotUploaded(name) : loadPicture(folder, name))
   const fields = (["image_link", "image_src", "additional_image_link"] as const).filter((one) => table.placement[one])
   await tx.run("CREATE INDEX ON picture_files (number)")
 
@@ -82,7 +83,7 @@ async function loadFiles({ tx, path, table, remarks, dryRun, onProgress }: Catal
       `SELECT name, row, place FROM picture_files WHERE ${page} ORDER BY number`,
       [done, PAGE],
     )
-    const loading = pMapIterable(files, async (file) => ({ ...file, loaded: await loadPicture(folder, file.name) }), {
+    const loading = pMapIterable(files, async (file) => ({ ...file, loaded: await load(file.name) }), {
       concurrency: 8,
     })
 

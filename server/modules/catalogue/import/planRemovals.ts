@@ -33,11 +33,9 @@ export async function planRemovals({ tx, full }: CatalogueFeed) {
     variants: await countRows(tx, "left_out_variants WHERE has_stock"),
     products: await keep(tx, "deserted_products", DESERTED),
 
-    async apply() {
-      await tx.run("UPDATE variants SET shelf_stock = 0 WHERE id IN (SELECT id FROM left_out_variants WHERE has_stock)")
-      await tx.run(
-        "UPDATE products SET withdrawn = true, left_out_of_feed = true WHERE id IN (TABLE deserted_products)",
-      )
-    },
+    emptyShelves: () =>
+      tx.run("UPDATE variants SET shelf_stock = 0 WHERE id IN (SELECT id FROM left_out_variants WHERE has_stock)"),
+    withdrawProducts: () =>
+      tx.run("UPDATE products SET withdrawn = true, left_out_of_feed = true WHERE id IN (TABLE deserted_products)"),
   }
 }

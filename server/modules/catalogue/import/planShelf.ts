@@ -2,6 +2,7 @@ import { assignments } from "#modules/feeds/assignments"
 import { countRows, keep } from "#modules/feeds/staging"
 import type { Transaction } from "#platform/database/database"
 import { lockColourways, refreshInSlices } from "./colourwayBatches"
+import { deferIfMany, refreshStaleListings } from "./staleListings"
 
 // "In stock" without a number is worth one piece: more could sell what isn't there.
 const shelf = assignments("v", {
@@ -43,7 +44,8 @@ export async function planShelf(tx: Transaction, counts: string, full: boolean) 
     async apply() {
       await lockColourways(tx, "SELECT colourway_id FROM changed_shelves")
       await keep(tx, "flipped_colourways", SET_SHELF)
-      await refreshInSlices(tx, "TABLE flipped_colourways")
+      await refreshInSlices(tx, await deferIfMany(tx, "TABLE flipped_colourways"))
     },
+    afterCommit: refreshStaleListings,
   }
 }

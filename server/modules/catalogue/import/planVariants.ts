@@ -1,7 +1,7 @@
 import { ONE_SIZE } from "@zwirn/contract/catalogue/sizes"
+import type { Difference } from "@zwirn/contract/imports/report"
 import { formatMoney } from "@zwirn/contract/money"
 import { assignments } from "#modules/feeds/assignments"
-import type { Difference } from "#modules/feeds/report"
 import { countRows, keep } from "#modules/feeds/staging"
 import { noQuantity, sameOptions } from "./causes"
 import { settleInHouseEans } from "./inHouseEans"
@@ -84,9 +84,6 @@ export async function planVariants({ tx, table, now, language }: CatalogueFeed) 
     fillNewColourways: () => tx.run(INSERT, [now, true]),
 
     async changeLockedColourways() {
-      // Apart, since a statement that sets the EAN would make carts and orders wait even where it stays the same.
-      await tx.run(`UPDATE variants v SET ean = r.ean, ean_is_in_house = false
-                    FROM changed_variants r WHERE v.id = r.variant_id AND v.ean <> r.ean`)
       await tx.run(
         `UPDATE variants v
          SET ${assignments("v", shown).set}, colourway_id = pc.id, size_key = coalesce(r.size_key, v.size_key),
@@ -94,6 +91,9 @@ export async function planVariants({ tx, table, now, language }: CatalogueFeed) 
          FROM changed_variants r ${WITH_COLOURWAY} WHERE v.id = r.variant_id`,
         [now],
       )
+      // Apart and late, since a statement that sets the EAN makes carts wait, even where it stays the same.
+      await tx.run(`UPDATE variants v SET ean = r.ean, ean_is_in_house = false
+                    FROM changed_variants r WHERE v.id = r.variant_id AND v.ean <> r.ean`)
       await tx.run(INSERT, [now, false])
     },
   }

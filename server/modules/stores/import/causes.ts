@@ -39,6 +39,18 @@ export const notAPostcode = (cell: string): Cause => ({
 
 export const perhapsStoreColumn = (header: string) =>
   new Refusal(422, "perhaps_store_column", {
-    de: `Nennt die Spalte "${header}" Filialen? Bitte ordnen Sie sie von Hand dem Feld store_code zu, oder keinem Feld, wenn die Datei den Bestand des Lagers zählt.`,
-    en: `Does the column "${header}" name stores? Map it by hand to store_code, or to nothing if the file is the warehouse's count.`,
+    de: `Nennt die Spalte "${header}" Filialen? Bitte ordnen Sie sie von Hand dem Feld Filiale (store_code) zu, oder keinem Feld, wenn die Datei den Bestand des Lagers zählt.`,
+    en: `Does the column "${header}" name stores? Map it by hand to the store (store_code), or to nothing if the file is the warehouse's count.`,
   })
+
+export const notTheWarehouses = (header: string) =>
+  new Refusal(422, "names_stores", {
+    de: `Die Spalte "${header}" nennt Filialen, aber hier wird nur das Lager gezählt. Nennt sie etwas anderes, übergehen Sie sie mit map=${header}=.`,
+    en: `The column "${header}" names stores, but only the warehouse is counted here. If it names something else, pass it over with map=${header}=.`,
+  })
+
+export const anotherStore = (cell: string): Cause => ({
+  code: "another_store",
+  de: `Die Datei wurde für eine andere Filiale als ${quoted(cell)} gesendet.`,
+  en: `The file was sent for another store than ${quoted(cell)}.`,
+})

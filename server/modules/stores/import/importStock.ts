@@ -1,12 +1,20 @@
+import type { Difference } from "@zwirn/contract/imports/report"
 import { planShelf } from "#modules/catalogue/import/planShelf"
 import { looseSpelling, type ColumnMap } from "#modules/feeds/columns"
 import { LISTED_DIFFERENCES } from "#modules/feeds/limits"
-import type { Difference } from "#modules/feeds/report"
 import { runImport, type Feed, type ImportOptions, type Plan } from "#modules/feeds/runImport"
 import { countRows } from "#modules/feeds/staging"
+import { requireColumns } from "#modules/feeds/table"
 import type { Database } from "#platform/database/database"
-import { perhapsStoreColumn } from "./causes"
+import { notTheWarehouses, perhapsStoreColumn } from "./causes"
 import { stageCounts, stockLayout, type CountTotals, type StockField } from "./stageCounts"
+
+export interface StockImportOptions extends ImportOptions {
+  /** What the sender may count. A file that counts the other is refused. */
+  only?: "stores" | "warehouse"
+  /** The code or name of the one store that the file counts. */
+  store?: string
+}
 
 const SAME_ENTRY = "s.variant_number = r.variant_number AND s.store_number = r.store_number"
 const LEFT_OUT = `store_stock s WHERE store_number = ANY ($1) AND NOT EXISTS (SELECT FROM counts r WHERE ${SAME_ENTRY})`
@@ -55,14 +63,17 @@ function checkIsWarehouse({ table }: Feed<StockField>, map: ColumnMap) {
   if (doubtful) throw perhapsStoreColumn(doubtful)
 }
 
-async function planStock(feed: Feed<StockField>, map: ColumnMap = {}): Promise<Plan> {
-  const isWarehouse = !feed.table.placement.store_code
+async function planStock(feed: Feed<StockField>, { map = {}, only, store }: StockImportOptions): Promise<Plan> {
+  const storeColumn = feed.table.columns.find(({ field }) => field === "store_code")
+  const isWarehouse = !storeColumn && store === undefined
+  if (isWarehouse && only === "stores") requireColumns(feed.table, [["store_code"]])
+  if (storeColumn && only === "warehouse") throw notTheWarehouses(storeColumn.header)
   if (isWarehouse) checkIsWarehouse(feed, map)
-  const totals = await stageCounts(feed)
+  const totals = await stageCounts(feed, store)
   const plan = isWarehouse ? await planShelf(feed.tx, "counts", feed.full) : await planStoreStock(feed, totals)
   return { accepted: totals.accepted, ...plan }
 }
 
 /** Sets the stock of stores or, from a file without a store column, of the warehouse. It never changes a price. */
-export const importStock = (db: Database, options: ImportOptions) =>
-  runImport(db, { layout: stockLayout, plan: (feed) => planStock(feed, options.map) }, options)
+export const importStock = (db: Database, options: StockImportOptions) =>
+  runImport(db, { layout: stockLayout, plan: (feed) => planStock(feed, options) }, options)

@@ -1,3 +1,4 @@
+import type { FieldOf } from "@zwirn/contract/imports/fieldNames"
 import { assignments } from "#modules/feeds/assignments"
 import { emptyCell, repeatsRow } from "#modules/feeds/causes"
 import { code, line } from "#modules/feeds/cells"
@@ -11,7 +12,7 @@ import { notACoordinate, notAPostcode, notHours } from "./causes"
 import { parseOpeningHours } from "./openingHours"
 import { STORE_CODE_HEADERS, storeCode } from "./storeCode"
 
-const fields = {
+const fields: Record<Field, string> = {
   store_code: `${STORE_CODE_HEADERS}, code, kürzel, id, nummer, nr`,
   name: "filialname, store name, business name, bezeichnung, filiale, store, branch",
   street: "straße, straße und hausnummer, straße nr, adresse, anschrift, address, address line 1, street address",
@@ -21,7 +22,7 @@ const fields = {
   lng: "lon, long, longitude, längengrad, länge",
   opening_hours: "öffnungszeiten, hours, opening times",
 }
-type Field = keyof typeof fields
+type Field = FieldOf<"stores">
 
 const layout: Layout<Field> = { fields, needs: [["store_code"]] }
 const NEW_STORE_NEEDS = ["name", "city", "lat", "lng"] as const

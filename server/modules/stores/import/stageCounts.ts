@@ -1,4 +1,5 @@
 import { readEan } from "@zwirn/contract/ean"
+import type { FieldOf } from "@zwirn/contract/imports/fieldNames"
 import { LEAST_PIECES } from "@zwirn/contract/stores/store"
 import { notAGtin } from "#modules/catalogue/import/causes"
 import { stockFields } from "#modules/catalogue/import/layout"
@@ -9,16 +10,17 @@ import { RowFault, type Row } from "#modules/feeds/row"
 import type { Feed } from "#modules/feeds/runImport"
 import { keep, stage } from "#modules/feeds/staging"
 import type { Queryable } from "#platform/database/database"
-import { ambiguousSku, unknownStore, unknownVariant } from "./causes"
+import { Refusal } from "#platform/http/refusal"
+import { ambiguousSku, anotherStore, unknownStore, unknownVariant } from "./causes"
 import { STORE_CODE_HEADERS, storeCode } from "./storeCode"
 
 const WAREHOUSE = 0
 
-const fields = {
+const fields: Record<StockField, string> = {
   ...stockFields,
   store_code: `${STORE_CODE_HEADERS}, store, filiale, branch, location, standort, store name, filialname`,
 }
-export type StockField = keyof typeof fields
+export type StockField = FieldOf<"stock">
 
 export const stockLayout: Layout<StockField> = {
   fields,
@@ -35,9 +37,23 @@ async function storeFinder(db: Queryable) {
     const wanted = storeCode(cell)
     const namesakes = stores.filter(({ name }) => name.toUpperCase() === wanted)
     const store = stores.find((one) => one.code === wanted) ?? (namesakes.length === 1 ? namesakes[0] : undefined)
-    if (!store) throw new RowFault(unknownStore(cell))
-    return store.number
+    return store?.number
   })
+}
+
+/** Reads whose count a row is. A file that was sent for one `store` needs no column for it, and may name no other. */
+async function storeReader(db: Queryable, store: string | undefined) {
+  const find = await storeFinder(db)
+  const own = store === undefined ? WAREHOUSE : find(store)
+  if (own === undefined) throw new Refusal(422, "unknown_store", unknownStore(store ?? ""))
+
+  function readCell(cell: string) {
+    const number = find(cell)
+    if (number === undefined) throw new RowFault(unknownStore(cell))
+    if (own !== WAREHOUSE && number !== own) throw new RowFault(anotherStore(cell))
+    return number
+  }
+  return (row: Row<StockField>) => (row.hasColumn("store_code") ? row.require("store_code", readCell) : own)
 }
 
 function readVariant(row: Row<StockField>) {
@@ -110,13 +126,13 @@ async function refuseLeftOver({ tx, table, remarks }: Feed<StockField>) {
  * Reads the file into `counts`: a row for each variant and store, with the quantity that the store had `before`. A
  * refused row stays, without a quantity, so that a full feed leaves its stock alone.
  */
-export async function stageCounts(feed: Feed<StockField>) {
+export async function stageCounts(feed: Feed<StockField>, onlyStore?: string) {
   const { tx, table } = feed
-  const findStore = await storeFinder(tx)
+  const readStore = await storeReader(tx, onlyStore)
   const columns = { store_number: "integer", quantity: "integer", is_exact: "boolean", ean: "text", sku: "text" }
   let readable = 0
   await stage(feed, columns, (row) => {
-    const store = row.hasColumn("store_code") ? row.require("store_code", findStore) : WAREHOUSE
+    const store = readStore(row)
     const { ean, sku } = readVariant(row)
     const count = row.attempt(() => readCount(row))
     if (count) readable++
