@@ -49,6 +49,8 @@ export function Picture({
       ) : (
         <Icon name="image" size={Math.min(width / 3, 32)} colour="outline" />
       )}
+      {/* A photo on white would have no edge on the white page. */}
+      <View className="pointer-events-none absolute inset-0 bg-ink/[0.03]" />
     </View>
   )
 }
