@@ -6,7 +6,7 @@ import { DEMO_PASSWORD, demoLogins } from "../../dev/demo/logins"
 import { readPain, statementOf } from "../api/banking/bank"
 import { receipt } from "../support/cards"
 import { byCard, deliveredOrder, placeOrder, readOrder, requestReturn } from "../support/orders"
-import { addCustomer } from "../support/people"
+import { addCustomer, PASSWORD } from "../support/people"
 import { expect, test } from "./support/journey"
 import { button, field, fill, heading, inspect, openAs, radio, signIn, tab, text } from "./support/steps"
 
@@ -204,6 +204,7 @@ test("on a phone each section stacks, and a tablet shows the same record beside 
     await inspect(page, `narrow-${section}`)
     await button(page, row).first().click()
     await expect(heading(page, section)).toBeHidden()
+    expect((await heading(page, "Protokoll").boundingBox()).width).toBeGreaterThan(240)
     await inspect(page, `narrow-${section}-record`)
 
     await page.setViewportSize(tablet)
@@ -217,4 +218,33 @@ test("on a phone each section stacks, and a tablet shows the same record beside 
   await inspect(page, "narrow-sections")
   await button(page, "Zum Shop").click()
   await expect(tab(page, "Damen")).toBeVisible()
+})
+
+test.describe("in English, on an upright tablet", () => {
+  test.use({ locale: "en-GB", viewport: { width: 820, height: 1180 } })
+
+  test("a draft outlasts the rail, the list and a lost connection", async ({ page, context, shop }) => {
+    const { email } = await addCustomer(shop, { role: "agent", language: "en" })
+    await page.goto("/sign-in")
+    await fill(page, { "E-mail address": email, Password: PASSWORD })
+    await button(page, "Sign in").click()
+    await button(page, /^Şebnem/).click()
+    const draft = field(page, "Your answer (in German)")
+    await draft.fill("Guten Tag")
+
+    for (const wayOut of [tab(page, "Orders"), button(page, /^Mara Vogel/)]) {
+      await wayOut.click()
+      await confirm(page, "Cancel")
+    }
+    await context.setOffline(true)
+    await button(page, "Send the answer").click()
+    await expect(page.getByRole("alert").first()).toHaveText(/You're offline/)
+    await expect(draft).toHaveValue("Guten Tag")
+    await inspect(page, "english-ticket-offline")
+
+    await tab(page, "Orders").click()
+    await confirm(page, "Discard")
+    await expect(heading(page, "You're offline")).toBeVisible()
+    await inspect(page, "english-orders-offline")
+  })
 })

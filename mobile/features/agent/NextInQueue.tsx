@@ -8,5 +8,5 @@ export function NextInQueue({ queue }: { queue: { data?: InfiniteData<{ items: {
   const t = useAgentTexts()
   const { recordId, open } = useConsole()
   const next = queue.data?.pages[0]?.items.find(({ id }) => id !== recordId)
-  return next && <Button size="small" icon="arrow-right" label={t("next")} onPress={() => open(next.id)} />
+  return next && <Button variant="outline" icon="arrow-right" label={t("next")} onPress={() => open(next.id)} />
 }

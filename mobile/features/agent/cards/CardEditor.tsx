@@ -8,6 +8,7 @@ import { useController } from "react-hook-form"
 import { View } from "react-native"
 import { z } from "zod"
 import { birthDateField } from "@/features/card/birthDate"
+import { CardBody } from "@/features/card/CardFace"
 import { useCardTexts } from "@/features/card/texts"
 import { AuditTrail } from "@/features/console/kit/AuditTrail"
 import { ChoiceChips } from "@/features/console/kit/ChoiceChips"
@@ -22,6 +23,8 @@ import { useFormats } from "@/lib/i18n/formats"
 import { Notice } from "@/ui/feedback/Notice"
 import { DateField } from "@/ui/forms/DateField"
 import { Card } from "@/ui/layout/Card"
+import { Badge } from "@/ui/primitives/Badge"
+import { IconNote } from "@/ui/primitives/IconNote"
 import { Text } from "@/ui/primitives/Text"
 import { Customer, nameOf } from "../Customer"
 import { CardActions } from "./CardActions"
@@ -52,7 +55,7 @@ function Editor({ card }: { card: CardRecord }) {
   return (
     <RecordPage
       title={formatEan(card.cardNumber)}
-      subtitle={linkedAt ? t("linkedAt", { day: date(linkedAt) }) : t("notLinked")}
+      subtitle={linkedAt ? t("linkedAt", { day: date(linkedAt) }) : undefined}
       badge={{ label: t(status), look: CARD_LOOKS[status] }}
       side={
         <>
@@ -66,6 +69,13 @@ function Editor({ card }: { card: CardRecord }) {
         <Notice kind="info" message={t("closedHint")} />
       ) : (
         <>
+          <CardBody badge={<Badge look={card.tier === "premium" ? "accent" : "surface"} label={cardText(card.tier)} />}>
+            <IconNote
+              icon={status === "blocked" ? "lock" : "user"}
+              tone="surface"
+              text={holder ? nameOf(holder) : t("notLinked")}
+            />
+          </CardBody>
           <CardActions card={card} disabled={editor.isDirty} />
           <Card title={t("details")} className="gap-3">
             <View className="gap-1.5">

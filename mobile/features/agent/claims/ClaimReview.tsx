@@ -33,25 +33,29 @@ function Review({ claim }: { claim: ClaimRecord }) {
   const { id, status, customer } = claim
   const isWaiting = status === "submitted"
 
+  const entries = (
+    <Card className="gap-3">
+      <View className="gap-1">
+        <Text size="title" weight="bold">
+          {money(claim.amount)}
+        </Text>
+        <FactRow label={receipt("store")} value={claim.storeName} />
+        <FactRow label={receipt("date")} value={date(claim.purchaseDate)} />
+        <FactRow label={receipt("number")} value={claim.receiptNumber} />
+      </View>
+      <Decision claim={claim} />
+      {!isWaiting && <NextInQueue queue={queue} />}
+    </Card>
+  )
+
   return (
     <RecordPage
       title={receipt("numbered", { number: claim.receiptNumber })}
       subtitle={t("submittedAt", { time: dateAndTime(claim.createdAt) })}
       badge={{ label: t(status), look: CLAIM_LOOKS[status] }}
-      actions={!isWaiting && <NextInQueue queue={queue} />}
       side={
         <>
-          <Card className="gap-3">
-            <View className="gap-1">
-              <Text size="title" weight="bold">
-                {money(claim.amount)}
-              </Text>
-              <FactRow label={receipt("store")} value={claim.storeName} />
-              <FactRow label={receipt("date")} value={date(claim.purchaseDate)} />
-              <FactRow label={receipt("number")} value={claim.receiptNumber} />
-            </View>
-            <Decision claim={claim} />
-          </Card>
+          {claim.hasPhoto && entries}
           <Customer {...customer} name={nameOf(customer)} />
           <AuditTrail kind="claim" id={id} describe={() => t(status)} />
         </>
@@ -59,6 +63,7 @@ function Review({ claim }: { claim: ClaimRecord }) {
     >
       {isWaiting && claim.cardStatus !== "active" && <Notice kind="warning" message={t("cardNotActive")} />}
       {claim.hasPhoto ? <ClaimPhoto claimId={id} /> : <Notice kind="info" icon="camera-off" message={t("noPhoto")} />}
+      {!claim.hasPhoto && entries}
     </RecordPage>
   )
 }

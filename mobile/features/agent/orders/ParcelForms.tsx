@@ -27,7 +27,12 @@ function useEventTime(earliest: string) {
 
 export function ShipmentForm({ order, onCancel }: Props) {
   const t = useStaffOrderTexts()
-  const entries = z.object({ timestamp: useEventTime(order.placedAt), ...trackingFields })
+  const entries = z
+    .object({ timestamp: useEventTime(order.placedAt), ...trackingFields })
+    .refine(({ carrier, trackingNumber }) => !carrier || trackingNumber, {
+      path: ["trackingNumber"],
+      message: t("numberNeeded"),
+    })
   const form = useCheckedForm(entries, { timestamp: writeDate(berlinToday()), carrier: "", trackingNumber: "" })
 
   return (

@@ -1,7 +1,7 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const useStaffOrderTexts = defineTexts("agent-orders", {
-  search: { de: "Nummer, Name oder E-Mail", en: "Number, name or e-mail" },
+  search: { de: "Nummer, Name, E-Mail", en: "Number, name or e-mail" },
   searchHint: {
     de: "Suchen Sie nach ganzen Namen, einer E-Mail-Adresse, einem Retourencode oder der Nummer einer Bestellung, einer Rechnung oder eines Retourenpakets.",
     en: "Search by whole names, an e-mail address, a return code, or the number of an order, an invoice or a return parcel.",
@@ -40,6 +40,10 @@ export const useStaffOrderTexts = defineTexts("agent-orders", {
   },
   carrier: { de: "Paketdienst (optional)", en: "Carrier (optional)" },
   trackingNumber: { de: "Sendungsnummer (optional)", en: "Tracking number (optional)" },
+  numberNeeded: {
+    de: "Der Paketdienst wird nur mit einer Sendungsnummer gespeichert.",
+    en: "The carrier is saved only with a tracking number.",
+  },
   startsReturnWindow: { de: "Ab diesem Tag läuft die Rückgabefrist.", en: "The return period runs from this day." },
   bookShipment: { de: "Als versendet buchen", en: "Book as shipped" },
   bookDelivery: { de: "Als zugestellt buchen", en: "Book as delivered" },

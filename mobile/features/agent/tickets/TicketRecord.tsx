@@ -38,16 +38,13 @@ function Conversation({ ticket }: { ticket: StaffTicket }) {
       subtitle={`${ticket.number} · ${nameOf(customer)}`}
       badge={{ label: t(status), look: TICKET_LOOKS[status] }}
       actions={
-        <>
-          <Button
-            variant="outline"
-            size="small"
-            label={t(isClosed ? "reopen" : "close")}
-            busy={isRunning}
-            onPress={toggle}
-          />
-          {status !== "open" && <NextInQueue queue={queue} />}
-        </>
+        <Button
+          variant="outline"
+          size="small"
+          label={t(isClosed ? "reopen" : "close")}
+          busy={isRunning}
+          onPress={toggle}
+        />
       }
       side={
         <>
@@ -60,6 +57,7 @@ function Conversation({ ticket }: { ticket: StaffTicket }) {
       <FailureNotice error={failure} onRetry={toggle} />
       <Messages messages={ticket.messages} customerName={nameOf(customer)} />
       <AnswerForm ticket={ticket} />
+      {status !== "open" && <NextInQueue queue={queue} />}
     </RecordPage>
   )
 }

@@ -1,8 +1,17 @@
+import { cva } from "class-variance-authority"
 import { Fragment, type ReactNode } from "react"
 import { View } from "react-native"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import type { IconName } from "@/ui/primitives/Icon"
 import { useConsole } from "./place"
+
+// A list that was taken out of the layout would lose its scroll position.
+const listPane = cva("bg-surface", {
+  variants: {
+    isStacked: { true: "flex-1", false: "w-80 border-r border-border" },
+    isListCovered: { true: "pointer-events-none invisible absolute inset-0" },
+  },
+})
 
 interface Props {
   list: ReactNode
@@ -11,16 +20,13 @@ interface Props {
   children: (recordId: string) => ReactNode
 }
 
-/** A section's layout. On a phone the record hides the list, which keeps its search and its scroll position. */
+/** A section's layout. On a phone the record covers the list. */
 export function ListAndRecord({ list, placeholder, children }: Props) {
   const { recordId, isStacked } = useConsole()
   const isListCovered = isStacked && recordId !== undefined
   return (
     <View className="flex-1 flex-row">
-      <View
-        className={isStacked ? "flex-1 bg-surface" : "w-80 border-r border-border bg-surface"}
-        style={isListCovered && { display: "none", position: "absolute", inset: 0 }}
-      >
+      <View aria-hidden={isListCovered} className={listPane({ isStacked, isListCovered })}>
         {list}
       </View>
       {(isListCovered || !isStacked) && (
