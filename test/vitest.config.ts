@@ -1,3 +1,5 @@
+// Vitest needs this to report a failure, and Node 20 lacks it.
+import "core-js/stable/map/group-by.js"
 import { defineConfig } from "vitest/config"
 
 const project = (name) => ({ extends: true, test: { name, include: [`${name}/**/*.test.ts`] } })
