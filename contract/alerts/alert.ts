@@ -24,7 +24,10 @@ export const alertTarget = z.discriminatedUnion("name", [
   z.object({ name: z.literal("Listing"), params: z.object({ campaign: id }) }),
   z.object({ name: z.literal("Order"), params: z.object({ orderId: id }) }),
   z.object({ name: z.literal("Return"), params: z.object({ orderId: id, returnId: id }) }),
-  z.object({ name: z.literal("Product"), params: z.object({ productId: id, variantId: id }) }),
+  z.object({
+    name: z.literal("Product"),
+    params: z.object({ productId: id, colour: z.string().optional(), variantId: id.optional() }),
+  }),
   z.object({ name: z.literal("Alerts") }),
 ])
 export type AlertTarget = z.infer<typeof alertTarget>

@@ -5,6 +5,7 @@ import { bookTransfer } from "@zwirn/server/modules/banking/statements/booking"
 import { setCode } from "@zwirn/server/modules/cart/setCode"
 import { syncCart } from "@zwirn/server/modules/cart/sync"
 import { cancelOrder } from "@zwirn/server/modules/orders/cancelling"
+import { writeOrderAlert } from "@zwirn/server/modules/orders/news"
 import { placeOrder } from "@zwirn/server/modules/orders/placeOrder"
 import { lockOrder } from "@zwirn/server/modules/orders/reading"
 import { bankMethods } from "@zwirn/server/modules/payments/bankMethods"
@@ -20,11 +21,16 @@ export const DEMO_IBAN = "DE02120300000000202051"
 
 const methods = [...bankMethods, createTestCard()]
 
-/** The shop as it was some days ago. The past sends no mail. */
+/** The shop as it was some days ago. The past fills the inbox, but sends no mail. */
 export const daysEarlier = (context: Context, days: number): Context => ({
   ...context,
   clock: { now: () => later(context.clock.now(), { days: -days }) },
-  jobs: { ...context.jobs, enqueue: () => Promise.resolve() },
+  jobs: {
+    ...context.jobs,
+    enqueue: async (tx, job, data) => {
+      if (job.name === writeOrderAlert.name) await context.jobs.enqueue(tx, job, data)
+    },
+  },
 })
 
 export interface Purchase {

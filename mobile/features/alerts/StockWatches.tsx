@@ -1,13 +1,14 @@
 import { useMutation } from "@tanstack/react-query"
 import { alertRoutes } from "@zwirn/contract/alerts/routes"
 import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
+import { useEffect } from "react"
 import { api } from "@/lib/api/client"
 import { outdate, useAnswerWriter, useRouteQuery } from "@/lib/api/queries"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
 import { Notice } from "@/ui/feedback/Notice"
-import { useFailureToast } from "@/ui/feedback/Toast"
+import { showToast, useFailureToast } from "@/ui/feedback/Toast"
 import { Card } from "@/ui/layout/Card"
 import { Button } from "@/ui/primitives/Button"
 import { IconButton } from "@/ui/primitives/IconButton"
@@ -37,6 +38,9 @@ function useWatchChange(route: typeof alertRoutes.watch | typeof alertRoutes.unw
   })
 }
 
+// Signing in builds the product's page anew, so a guest's wish has to wait outside it.
+const wishesOfGuest = new Set<string>()
+
 /** For a sold-out size. The wish counts even if the phone shows no alerts, since the inbox still gets it. */
 export function StockWatchButton({ variantId }: { variantId: string }) {
   const t = useAlertTexts()
@@ -44,16 +48,27 @@ export function StockWatchButton({ variantId }: { variantId: string }) {
   const user = useUser()
   const isWatched = useWatchedArticles().some((article) => article.variantId === variantId)
   const { readiness, prepare } = useReadiness()
-  const watch = useWatchChange(alertRoutes.watch, prepare)
+  const { mutate: watch, isPending } = useWatchChange(alertRoutes.watch, prepare)
   const unwatch = useWatchChange(alertRoutes.unwatch)
-  const ask = () => (user ? watch.mutate(variantId) : go.navigate("SignIn"))
+  const confirmation = t("watching")
 
-  if (!isWatched)
-    return <Button variant="outline" icon="bell" label={t("watch")} busy={watch.isPending} onPress={ask} />
+  function ask() {
+    if (user) return watch(variantId)
+    wishesOfGuest.add(variantId)
+    go.setParams({ variantId })
+    go.navigate("SignIn")
+  }
+
+  useEffect(() => {
+    if (!user || !wishesOfGuest.delete(variantId)) return
+    watch(variantId, { onSuccess: () => showToast(confirmation, "bell") })
+  }, [user, variantId, watch, confirmation])
+
+  if (!isWatched) return <Button variant="outline" icon="bell" label={t("watch")} busy={isPending} onPress={ask} />
   const takeBack = { label: t("unwatch"), onPress: () => unwatch.mutate(variantId) }
   return (
     <>
-      <Notice kind="success" icon="bell" message={t("watching")} action={takeBack} />
+      <Notice kind="success" icon="bell" message={confirmation} action={takeBack} />
       <ReadinessNotice readiness={readiness} onRetry={ask} />
     </>
   )

@@ -25,8 +25,14 @@ export const useAlertTexts = defineTexts("alerts", {
     de: "Wählen Sie, worüber wir Sie informieren. Sie können alles jederzeit wieder ausschalten.",
     en: "Choose what we tell you about. You can turn any of it off again at any time.",
   },
-  salesHint: { de: "Zum Start, höchstens einmal am Tag", en: "As they begin, once a day at most" },
-  ordersHint: { de: "Versand, Rücksendung und Erstattung", en: "Shipping, returns and refunds" },
+  salesHint: {
+    de: "Sobald eine Aktion beginnt, höchstens einmal am Tag",
+    en: "As soon as a campaign begins, once a day at most",
+  },
+  ordersHint: {
+    de: "Zu Versand und Zustellung, Rücksendung und Erstattung",
+    en: "On shipping and delivery, returns and refunds",
+  },
   priceDropsHint: {
     de: "Wenn ein Favorit mindestens 10\u00a0% günstiger wird",
     en: "When a favourite's price falls by 10% or more",

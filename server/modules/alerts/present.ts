@@ -9,10 +9,17 @@ import { campaignWords, orderWords, priceDropWords, restockWords, type Words } f
 
 type OrderFacts = Pick<OrderNews, "orderId" | "returnId" | "kind"> & { number: string; image: string | null }
 
+/** Only a price drop has a price. */
+interface ArticleFacts {
+  variantId: string
+  price?: number
+  anySize?: boolean
+}
+
 export type AlertRow = Pick<Alert, "id" | "unread" | "campaignDay"> & { at: Date } & (
     | { topic: "sales"; facts: null }
     | { topic: "orders"; facts: OrderFacts }
-    | { topic: "priceDrops" | "backInStock"; facts: { variantId: string; price?: number } }
+    | { topic: "priceDrops" | "backInStock"; facts: ArticleFacts }
   )
 
 export const ALERT_COLUMNS = `id, topic, at, unread, campaign_day AS "campaignDay", facts`
@@ -47,10 +54,13 @@ const aboutOrder = ({ orderId, returnId, kind, number, image }: OrderFacts): Con
   stillHolds: true,
 })
 
-const aboutArticle = (article: Article, droppedTo: number | undefined): Content => ({
+const aboutArticle = (article: Article, { variantId, price: droppedTo, anySize }: ArticleFacts): Content => ({
   ...(droppedTo === undefined ? restockWords(article) : priceDropWords(article, droppedTo)),
   image: article.image,
-  target: { name: "Product", params: { productId: article.productId, variantId: article.variantId } },
+  target: {
+    name: "Product",
+    params: { productId: article.productId, ...(anySize ? { colour: article.colour } : { variantId }) },
+  },
   stillHolds: droppedTo === undefined ? article.onlineStock > 0 : article.price <= droppedTo,
 })
 
@@ -70,7 +80,7 @@ export async function presentAlerts(db: Queryable, rows: AlertRow[], audience: A
       return campaign && aboutCampaign(campaign, row.campaignDay === berlinDay(now))
     }
     const article = articles?.get(row.facts.variantId)
-    return article && aboutArticle(article, row.facts.price)
+    return article && aboutArticle(article, row.facts)
   }
 
   return rows.flatMap((row) => {

@@ -31,8 +31,8 @@ const alertDropsWhere = (condition: string) => `
     RETURNING *)
   INSERT INTO alerts (user_id, topic, at, facts)
   SELECT (SELECT user_id FROM favourite_lists WHERE id = list_id), 'priceDrops', $2,
-         jsonb_build_object('variantId', variant_id, 'price', price)
-  FROM untold`
+         jsonb_build_object('variantId', variant_id, 'price', price, 'anySize', NOT size_chosen)
+  FROM untold JOIN favourites USING (list_id, variant_id)`
 
 const OF_COLOURWAYS = alertDropsWhere("v.colourway_id = ANY ($1)")
 const OF_CUSTOMER = alertDropsWhere("l.user_id = $1")

@@ -86,13 +86,14 @@ it("waits for consent", async () => {
 })
 
 it("waits until the chosen size can be had, while a heart without a size takes any at that price", async () => {
-  const { variants } = await addProduct(shop, { variants: [{ size: "S" }, { size: "M" }] })
+  const { id: productId, variants } = await addProduct(shop, { variants: [{ size: "S" }, { size: "M" }] })
   const [small, medium] = variants
   const [sure, undecided] = [await fanOf(small), await fanOf({ colourwayId: small.colourwayId })]
   await changeVariant(shop, small, { salePrice: 4000, stock: 0 })
   expect([await toldPrices(sure), await toldPrices(undecided)]).toEqual([[], []])
   await changeVariant(shop, medium, { salePrice: 4000 })
   expect([await toldPrices(sure), await toldPrices(undecided)]).toEqual([[], ["40.00"]])
+  expect((await inboxOf(shop, undecided))[0].target.params).toEqual({ productId, colour: "Rot" })
   await changeVariant(shop, small, { stock: 1 })
   expect([await toldPrices(sure), await toldPrices(undecided)]).toEqual([["40.00"], ["40.00"]])
 })
