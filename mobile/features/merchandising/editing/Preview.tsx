@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react"
 import { View } from "react-native"
 import { useLanguage } from "@/lib/i18n/language"
-import { Picture } from "@/ui/media/Picture"
 import { FormCard } from "./layout"
 import { useEditingTexts } from "./texts"
 
@@ -27,15 +26,3 @@ export function Preview({ title, titleEn, children }: Props) {
     </FormCard>
   )
 }
-
-/** The picture before a list's row. */
-export const Thumbnail = ({ source, square }: { source: string | null; square?: boolean }) => (
-  <Picture
-    source={source}
-    width={square ? 56 : 42}
-    height={56}
-    drawnWidth={80}
-    contentPosition={square ? "right" : "center"}
-    className="rounded-tag"
-  />
-)

@@ -2,7 +2,7 @@ import { departmentNames, type Department } from "@zwirn/contract/catalogue/depa
 import { RecordRow } from "@/features/console/kit/RecordRow"
 import { useFormats } from "@/lib/i18n/formats"
 import { useLanguage } from "@/lib/i18n/language"
-import { Thumbnail } from "./Preview"
+import { Thumbnail } from "./Thumbnail"
 import { usePublicationBadge } from "./Publication"
 
 interface Published {
