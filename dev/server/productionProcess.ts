@@ -7,14 +7,13 @@ import root from "../../package.json" with { type: "json" }
 import { devEnvironment } from "./devSettings"
 
 const ROOT = fileURLToPath(new URL("../..", import.meta.url))
-const [, ...START] = root.scripts.start.split(" ")
 
 /**
  * Starts what `npm start` does, with no npm in between to swallow a SIGKILL. Rejects with what the process printed if it
  * ends before it is ready. An address that it doesn't listen on is empty.
  */
 export async function startProductionProcess(environment: Record<string, string | undefined>, only?: "api" | "worker") {
-  const child = spawn(process.execPath, only ? [...START, only] : START, {
+  const child = spawn("sh", ["-c", `${root.scripts.start} ${only ?? ""}`], {
     cwd: ROOT,
     env: { PATH: process.env.PATH, ...devEnvironment, LOG_LEVEL: "info", ...environment },
     stdio: ["ignore", "pipe", "pipe"],

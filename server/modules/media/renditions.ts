@@ -1,6 +1,7 @@
 import sharp from "sharp"
 import { prepared, type Queryable } from "#platform/database/database"
 import { notFound } from "#platform/http/refusal"
+import { inPixelTurn } from "./pixelWork"
 
 export const RENDITION_TYPE = "image/webp"
 const TALLEST_SHAPE = 4
@@ -29,7 +30,7 @@ export function createRenditions() {
   const underWay = new Map<string, Promise<Buffer>>()
 
   const load = async (db: Queryable, hash: string, width: number) =>
-    (await db.first<{ bytes: Buffer }>(RENDITION, [hash, width]))?.bytes ?? render(db, hash, width)
+    (await db.first<{ bytes: Buffer }>(RENDITION, [hash, width]))?.bytes ?? inPixelTurn(() => render(db, hash, width))
 
   return (db: Queryable, hash: string, width: number) => {
     const key = `${hash}/${width}`

@@ -2,6 +2,7 @@ import { MAX_PHOTO_MEGABYTES, PHOTO_PIXELS } from "@zwirn/contract/receipts/clai
 import type { FileAnswer } from "@zwirn/contract/route"
 import sharp from "sharp"
 import { checkPicture } from "#modules/media/pictures"
+import { inPixelTurn } from "#modules/media/pixelWork"
 import type { Queryable } from "#platform/database/database"
 import { notFound } from "#platform/http/refusal"
 import { damagedPhoto, photoTooLarge } from "./refusals"
@@ -11,12 +12,11 @@ export async function cleanPhoto(base64: string) {
   const sent = Buffer.from(base64, "base64")
   if (sent.length > MAX_PHOTO_MEGABYTES * 1024 ** 2) throw photoTooLarge()
   const { bytes } = await checkPicture(sent)
-  return sharp(bytes, { autoOrient: true, failOn: "truncated" })
+  const cleaning = sharp(bytes, { autoOrient: true, failOn: "truncated" })
     .resize(PHOTO_PIXELS, PHOTO_PIXELS, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg()
-    .toBuffer()
-    .catch(() => Promise.reject(damagedPhoto()))
+  return inPixelTurn(() => cleaning.toBuffer()).catch(() => Promise.reject(damagedPhoto()))
 }
 
 /** With `ownerId`, another's photo is not found. */
