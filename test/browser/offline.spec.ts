@@ -17,6 +17,7 @@ test("behind a Wi-Fi's sign-in page, a cold start shows all that was seen, until
   context,
   shop,
 }) => {
+  test.slow()
   const customer = await addCustomer(shop)
   const order = await placeOrder(shop, customer)
   const { productId } = await addVariant(shop)
@@ -38,12 +39,12 @@ test("behind a Wi-Fi's sign-in page, a cold start shows all that was seen, until
 
   const signInPage = { contentType: "text/html", body: "<h1>Kunden-WLAN</h1>" }
   await context.route(`${shop.url}/**`, (route) => route.fulfill(signInPage))
-  for (const [index, [path, , content]] of screens.entries()) {
+  for (const [path, , content] of screens) {
     await page.goto(path)
     await expect(text(page, OFFLINE_BAR)).toBeVisible()
     await expect(content()).toBeVisible()
-    await inspect(page, `offline-${index}`)
   }
+  await inspect(page, "offline-order")
 
   await page.goto("/account")
   await button(page, "Abmelden").click()

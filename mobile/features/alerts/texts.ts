@@ -58,7 +58,7 @@ export const useAlertTexts = defineTexts("alerts", {
 
   watch: { de: "Melden, wenn wieder da", en: "Tell me when it's back" },
   watching: {
-    de: "Wir melden uns, sobald diese Größe wieder da ist.",
+    de: "Wir melden uns bei Ihnen, sobald diese Größe wieder verfügbar ist.",
     en: "We'll tell you as soon as this size is back.",
   },
   unwatch: { de: "Nicht mehr warten", en: "Stop waiting" },

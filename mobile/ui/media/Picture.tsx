@@ -1,7 +1,8 @@
+import { onlineManager } from "@tanstack/react-query"
 import { pictureUrl } from "@zwirn/contract/media/pictures"
 import { cx } from "class-variance-authority"
 import { Image, type ImageProps } from "expo-image"
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { PixelRatio, StyleSheet, View } from "react-native"
 import { parts } from "@/lib/device/device"
 import { durations } from "@/theme/tokens"
@@ -28,6 +29,11 @@ export function Picture({
   ...props
 }: Props) {
   const [brokenSource, setBrokenSource] = useState<string>()
+  // One that failed for want of a connection gets another try when that is back.
+  useEffect(() => {
+    if (brokenSource) return onlineManager.subscribe((isOnline) => isOnline && setBrokenSource(undefined))
+  }, [brokenSource])
+
   return (
     <View
       aria-hidden
