@@ -30,6 +30,9 @@ export function Slides<Item>({ items, width, height, slideWidth = width, dots, c
   return (
     <View style={{ width, height }}>
       <Carousel
+        // It keeps its first slide size, so a turned tablet needs a new one.
+        key={slideWidth}
+        defaultIndex={Math.min(shown, items.length - 1)}
         ref={carousel}
         data={items}
         loop={false}

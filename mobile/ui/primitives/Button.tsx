@@ -12,7 +12,7 @@ const button = cva("flex-row items-center justify-center gap-2 rounded-pill bord
       outline: "border-border bg-surface",
       danger: "border-danger-pale bg-danger-pale",
     },
-    size: { small: "min-h-9 px-4", medium: "min-h-11 px-5", large: "min-h-12 px-5" },
+    size: { small: "min-h-9 px-4", medium: "min-h-11 px-3.5", large: "min-h-12 px-5" },
     disabled: { true: "opacity-40" },
   },
 })

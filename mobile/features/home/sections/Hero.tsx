@@ -6,6 +6,9 @@ import { Text } from "@/ui/primitives/Text"
 
 export const HERO_HEIGHT = 360
 
+/** On a wide screen it grows, or little would be left of the banner. */
+export const heroHeight = (width: number) => Math.max(HERO_HEIGHT, Math.round(width / 2))
+
 // The hero's height is fixed, so its large words can grow only so far.
 const MAX_TEXT_SCALE = 1.3
 const SMALL_PHONE = 360
@@ -30,7 +33,7 @@ export function Hero({ eyebrow, title, action, badge, width, onPress, children }
       onPress={() => onPress?.()}
       disabled={!onPress}
       className="bg-ink"
-      style={{ width, height: HERO_HEIGHT }}
+      style={{ width, height: heroHeight(width) }}
     >
       {children}
       <View className="absolute bottom-9 left-5 w-[54%] items-start gap-2">
@@ -51,7 +54,7 @@ export function Hero({ eyebrow, title, action, badge, width, onPress, children }
           numberOfLines={4}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
-          {title}
+          {title.replace(/ ([%€])/g, "\u00a0$1")}
         </Text>
         <View className="mt-1 min-h-11 justify-center rounded-pill bg-surface px-5">
           <Text size="small" weight="semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>

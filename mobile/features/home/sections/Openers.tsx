@@ -8,7 +8,7 @@ import { Picture } from "@/ui/media/Picture"
 import { Scrim } from "@/ui/media/Scrim"
 import { Slides } from "@/ui/media/Slides"
 import { useHomeTexts } from "../texts"
-import { Hero, HERO_HEIGHT } from "./Hero"
+import { Hero, heroHeight } from "./Hero"
 import type { SectionProps } from "./props"
 import { Ticker } from "./Ticker"
 
@@ -41,8 +41,8 @@ export function CampaignHero({ campaign, width, onPress }: CampaignHeroProps) {
       <Picture
         source={image}
         width={width}
-        height={HERO_HEIGHT}
-        drawnWidth={Math.max(width, HERO_HEIGHT * BANNER_RATIO)}
+        height={heroHeight(width)}
+        drawnWidth={Math.max(width, heroHeight(width) * BANNER_RATIO)}
         contentPosition="right"
       />
       <Scrim />
@@ -56,7 +56,7 @@ export function Campaigns({ items, department }: SectionProps<"campaigns">) {
 
   return (
     <>
-      <Slides items={items} width={width} height={HERO_HEIGHT} dots="light">
+      <Slides items={items} width={width} height={heroHeight(width)} dots="light">
         {(campaign) => (
           <CampaignHero
             campaign={campaign}
@@ -75,7 +75,7 @@ export function Welcome({ items: [newest], department }: SectionProps<"welcome">
   const go = useGo()
   const language = useLanguage()
   const { width } = useColumn()
-  const pictureWidth = Math.min(width * 0.42, HERO_HEIGHT * 0.8)
+  const pictureWidth = Math.min(width * 0.42, heroHeight(width) * 0.8)
 
   return (
     <>
@@ -89,8 +89,8 @@ export function Welcome({ items: [newest], department }: SectionProps<"welcome">
         <Picture
           source={newest?.image}
           width={pictureWidth}
-          height={HERO_HEIGHT}
-          drawnWidth={HERO_HEIGHT}
+          height={heroHeight(width)}
+          drawnWidth={heroHeight(width)}
           className="self-end"
         />
       </Hero>

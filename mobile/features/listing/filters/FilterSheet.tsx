@@ -49,11 +49,13 @@ export function FilterSheet({ scope, choice, department, only, onApply, onClose 
         variant="outline"
         label={t("reset")}
         onPress={() => (only ? change(only.cleared) : setDraft({}))}
+        size="medium"
         className="grow"
       />
       <Button
         label={facets ? t("show", { count: facets.total }) : t("apply")}
         onPress={() => onApply(draft)}
+        size="medium"
         className="grow-[4]"
       />
     </View>
