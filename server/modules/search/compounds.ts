@@ -1,6 +1,6 @@
+import { remembering } from "#modules/feeds/cells"
 import { NEVER_ENDINGS, UNDIVIDED } from "./lexicon"
 import { isGarment, lookUp, stemOf } from "./meanings"
-import { remembering } from "./remembering"
 import { plain, plainSet, wordsOf } from "./spelling"
 
 /** A compound is what its `head` says: a Lederjacke is a Jacke. */

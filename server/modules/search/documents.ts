@@ -1,7 +1,8 @@
 import { colourSwatch } from "@zwirn/contract/catalogue/colours"
+import { remembering } from "#modules/feeds/cells"
 import { guessedCuts, knownCut, namesGarment } from "./compounds"
+import { initialsOf } from "./initials"
 import { actsAsFilter, isFiller, isGarment, lookUp, meaningOf, stemOf, widerKinds } from "./meanings"
-import { remembering } from "./remembering"
 import { plain, properName, runsOf, wordsOf } from "./spelling"
 import { MARK, type Mark, type Term } from "./terms"
 
@@ -91,7 +92,9 @@ const nameTerms = (name: string, leads: boolean) =>
 const brandTerms = remembering((brand) => {
   const words = wordsOf(brand).filter((word) => !isFiller(word))
   const wholes = [words, ...["", " und ", " and "].map((and) => wordsOf(brand.replace(/[&+]/g, and)))]
+  const initials = initialsOf(brand)
   return [
+    ...(initials ? [{ mark: MARK.brandWord, stem: initials }] : []),
     ...wholes.map((whole) => ({ mark: MARK.brand, stem: plain(whole.join("")), spelling: brand })),
     ...runsOf(words).map(({ joined }) => ({ mark: MARK.brandWord, stem: properName(joined) })),
     ...words.map((word) => (isGarment(word) || actsAsFilter(word) ? literally(word) : asName(MARK.brandWord, word))),

@@ -1,8 +1,8 @@
 import { colourFamilyTable } from "@zwirn/contract/catalogue/colourFamilies"
 import { colourFamily, colourSwatch } from "@zwirn/contract/catalogue/colours"
 import { departments, type Department } from "@zwirn/contract/catalogue/department"
+import { remembering } from "#modules/feeds/cells"
 import { FILLERS, GARMENTS, QUALITIES } from "./lexicon"
-import { remembering } from "./remembering"
 import { plain, plainSet, wordsOf } from "./spelling"
 
 interface Entry {

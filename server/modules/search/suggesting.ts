@@ -1,5 +1,6 @@
+import { remembering } from "#modules/feeds/cells"
+import { initialsOf } from "./initials"
 import { isFiller, meaningOf } from "./meanings"
-import { remembering } from "./remembering"
 import { plain, wordsOf } from "./spelling"
 import { likeliestWord, SHORTEST_TYPO } from "./typos"
 
@@ -13,6 +14,7 @@ function readName(name: string) {
   return {
     whole: from(0),
     fromLaterWords: words.slice(1).flatMap((_, place) => from(place + 1)),
+    initials: initialsOf(name),
     meanings: words.map(meaningOf),
     spellings: [name, ...words].map((spelling) => ({ spelling, initial: plain(spelling)[0] })),
   }
@@ -30,6 +32,7 @@ function bestFirst<Entry>(text: string, entries: Entry[], namesOf: (entry: Entry
     ...new Set([
       ...having((name) => name.whole.some(isBegun)),
       ...having((name) => name.fromLaterWords.some(isBegun) || name.meanings.includes(meaning)),
+      ...having((name) => whole.some((typed) => typed === name.initials)),
     ]),
   ]
 }

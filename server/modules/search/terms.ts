@@ -1,5 +1,5 @@
 /** Raise this when the same texts would give other terms. Stored ones are then made anew. */
-export const TERMS_VERSION = 1
+export const TERMS_VERSION = 2
 
 /** A term is a mark and a stem. The mark says how the word belongs to the piece, and so how well it matches. */
 export const MARK = {

@@ -1,9 +1,10 @@
 import { colourFamilyTable } from "@zwirn/contract/catalogue/colourFamilies"
-import { sizeKey, sizeKind } from "@zwirn/contract/catalogue/sizes"
+import { sizeKind } from "@zwirn/contract/catalogue/sizes"
 import type { Filter } from "@zwirn/contract/listing/filter"
 import { TIER, type TypedWord } from "./matching"
 import { actsAsFilter, colourOf, departmentOf, isFiller } from "./meanings"
 import { wordsOf } from "./spelling"
+import { joinWaistAndLength, sizesMeantBy } from "./typedSizes"
 
 const MAX_WORDS = 12
 
@@ -19,7 +20,7 @@ const joinTones = (text: string) =>
 
 /** The words of a text that say something. */
 export function typedWords(text: string) {
-  const all = wordsOf(joinTones(text))
+  const all = wordsOf(joinWaistAndLength(joinTones(text)))
   const telling = all.filter((word) => !isFiller(word))
   return (telling.length > 0 ? telling : all).slice(0, MAX_WORDS)
 }
@@ -33,7 +34,7 @@ const namesNothing = ({ ways }: TypedWord) => ways.every(({ tier }) => tier === 
 export function takeFilters(words: TypedWord[]): { filter: Filter; sought: TypedWord[] } {
   const sizes = words.filter((typed) => namesNothing(typed) && sizeKind(typed.word) !== "other")
   const sale = words.filter((typed) => namesNothing(typed) && SALE.test(typed.word))
-  const filter = { size: sizes.map(({ word }) => sizeKey(word)), sale: sale.length > 0 }
+  const filter = { size: sizes.flatMap(({ word }) => sizesMeantBy(word)), sale: sale.length > 0 }
 
   const sought = words.filter((typed) => !sizes.includes(typed) && !sale.includes(typed))
   const [department, second] = sought.flatMap(({ word }) => departmentOf(word) ?? [])

@@ -26,6 +26,9 @@ const RANGE = [
   ["Trockenes Sonnenschutz-Top Rocker", "Tanks", { brand: "Léon D'Été", variants: inColours("Grau") }],
   ["Chelsea-Stiefelette", "Stiefel", { brand: "Mulligan's" }],
   ["Lederhandschuhe", "Handschuhe", { brand: "Sønder Hav", exclusive: true }],
+  ["Jeans Nils", "Jeans", { brand: "Dorn & Gaspar", variants: [{ size: "W30/L32" }, { size: "W31/L34" }] }],
+  ["Jeans Piet", "Jeans", { brand: "Berg & Hof", variants: [{ size: "W30/L34" }] }],
+  ["Strampler", "Bodys", { brand: "Xaver Lenz", department: "kids", variants: [{ size: "98/104" }] }],
 ]
 
 export async function addRange(shop) {

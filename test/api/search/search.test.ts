@@ -34,6 +34,11 @@ describe("finds exactly, and without a correction,", () => {
     ["k.oliver, koliver, oliver", ["Sweatshirt"]],
     ["oliv, olive jacke, olivgrüner blouson", ["Blouson"]],
     ["little black dress", ["Little Black Dress"]],
+    ["w30, jeans W30", ["Jeans Nils", "Jeans Piet"]],
+    ["W30/L32, jeans w30 l32, w30l32, w31", ["Jeans Nils"]],
+    ["98, strampler 104, 98/104", ["Strampler"]],
+    ["d&g, D & G jeans, dg", ["Jeans Nils"]],
+    ["w32, w31 l32, strampler 116, bh, xl", []],
     ["bluse, grünes kleid, waschmaschine, dose, 4006381333931", []],
   ])("%s", async (texts, names) => {
     for (const text of texts.split(", ")) {
@@ -128,6 +133,7 @@ describe("suggests", () => {
     ["leo", "Léon D'Été"],
     ["jack und s", "Jack & Söhne"],
     ["jacks", "Jack & Söhne"],
+    ["d&g", "Dorn & Gaspar"],
     ["hav", "Sønder Hav"],
     ["mullgians", "Mulligan's"],
   ])("for %s the brand %s", async (text, name) => {

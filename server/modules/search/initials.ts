@@ -1,0 +1,11 @@
+import { sizeKind } from "@zwirn/contract/catalogue/sizes"
+import { actsAsFilter, isFiller, lookUp } from "./meanings"
+import { plain, wordsOf } from "./spelling"
+
+/** `dg` for Dorn & Gaspar. Initials that already mean something, such as BH or XL, stand for no brand. */
+export function initialsOf(brand: string) {
+  const words = wordsOf(brand).filter((word) => !isFiller(word))
+  const initials = plain(words.map(([initial]) => initial).join(""))
+  const isTaken = lookUp(initials) || actsAsFilter(initials) || sizeKind(initials) !== "other"
+  return words.length > 1 && !isTaken ? initials : undefined
+}
