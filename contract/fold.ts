@@ -9,11 +9,10 @@ export const fold = (text: string) =>
 /** The folded words of a text, without the punctuation between them. */
 export const foldedWords = (text: string): string[] => fold(text).match(/[\p{L}\p{N}]+/gu) ?? []
 
-// "Müller" is typed as "mueller" and as "muller".
-const letters = (text: string) =>
-  foldedWords(text)
-    .join("")
-    .replace(/([aou])e/g, "$1")
+/** One spelling for the folded `mueller` and `muller`, as both of which "Müller" is typed. */
+export const withoutUmlautE = (folded: string) => folded.replace(/([aou])e/g, "$1")
+
+const letters = (text: string) => withoutUmlautE(foldedWords(text).join(""))
 
 /** Whether a name holds what was typed, whatever their accents, punctuation and spaces. */
 export const includesLoosely = (name: string, typed: string) => letters(name).includes(letters(typed))

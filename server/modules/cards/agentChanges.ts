@@ -2,11 +2,12 @@ import type { CardRecord } from "@zwirn/contract/cards/card"
 import type { cardRoutes } from "@zwirn/contract/cards/routes"
 import type { CheckedInput } from "@zwirn/contract/route"
 import { recordAudit } from "#modules/audit/auditTrail"
+import { changedMeanwhile } from "#modules/audit/editedRecords"
 import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
 import { detachCard, issueCard, retireCard } from "./cards"
 import { getCardRecord } from "./records"
-import { cardChanged, cardClosed, ownCard } from "./refusals"
+import { cardClosed, ownCard } from "./refusals"
 import { tellTill } from "./tillFeed"
 
 type CardVersion = CheckedInput<typeof cardRoutes.unlink>
@@ -29,7 +30,7 @@ const actOnCard = (
   db.transaction(async (tx) => {
     await tx.run("SELECT FROM loyalty_cards WHERE id = $1 FOR NO KEY UPDATE", [cardId])
     const card = await getCardRecord(tx, cardId)
-    if (card.version !== version) throw cardChanged(card)
+    if (card.version !== version) throw changedMeanwhile(card)
     if (card.status === "closed") throw cardClosed()
     if (card.holder?.id === agentId) throw ownCard()
 

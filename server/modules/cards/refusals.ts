@@ -1,4 +1,4 @@
-import { MIN_AGE, type CardRecord } from "@zwirn/contract/cards/card"
+import { MIN_AGE } from "@zwirn/contract/cards/card"
 import { Refusal } from "#platform/http/refusal"
 
 /** The same for an unknown number and a wrong date, so that it tells nobody which numbers exist. */
@@ -32,14 +32,6 @@ export const tooYoung = () =>
     "too_young",
     { de: `Die Kundenkarte gibt es ab ${MIN_AGE} Jahren.`, en: `You must be ${MIN_AGE} or older to get a card.` },
     { field: "birthDate" },
-  )
-
-export const cardChanged = (current: CardRecord) =>
-  new Refusal(
-    409,
-    "changed_meanwhile",
-    { de: "Diese Karte wurde inzwischen geändert.", en: "This card has been changed in the meantime." },
-    { body: { current } },
   )
 
 export const cardClosed = () =>

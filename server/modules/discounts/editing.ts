@@ -1,6 +1,7 @@
 import type { DiscountCode, staffDiscountRoutes } from "@zwirn/contract/discounts/routes"
 import type { CheckedInput } from "@zwirn/contract/route"
 import { recordAudit } from "#modules/audit/auditTrail"
+import { changedMeanwhile } from "#modules/audit/editedRecords"
 import type { Context } from "#platform/context"
 import type { Queryable, Transaction } from "#platform/database/database"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
@@ -48,13 +49,7 @@ const UPDATE = `
 async function whyNotSaved(tx: Transaction, edited: EditedCode) {
   const current = await findCode(tx, edited.codeId)
   if (!current && edited.version > 0) return notFound()
-  if (current && current.version !== edited.version) {
-    const text = {
-      de: "Jemand hat diesen Code inzwischen geändert. Bitte prüfen Sie den neuen Stand.",
-      en: "Someone has changed this code in the meantime. Please check the newer version.",
-    }
-    return new Refusal(409, "changed_meanwhile", text, { body: { current } })
-  }
+  if (current && current.version !== edited.version) return changedMeanwhile(current)
   const text = current
     ? {
         de: "Ein Code lässt sich nicht umbenennen. Bitte legen Sie einen neuen an.",

@@ -1,10 +1,8 @@
-import { foldedWords } from "@zwirn/contract/fold"
+import { foldedWords, withoutUmlautE } from "@zwirn/contract/fold"
 import anyAscii from "any-ascii"
 
 /** The words of a name in one spelling, so that "Mueller" finds Müller and "Lukasiewicz" finds Łukasiewicz. */
-export const nameWords = (name: string) => [
-  ...new Set(foldedWords(anyAscii(name)).map((word) => word.replace(/([aou])e/g, "$1"))),
-]
+export const nameWords = (name: string) => [...new Set(foldedWords(anyAscii(name)).map(withoutUmlautE))]
 
 /** Reads what an agent has typed or scanned. Gives a condition on the orders `o`, and its value for $1. */
 export function readLookup(typed: string): [condition: string, value: unknown] {

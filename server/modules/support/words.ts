@@ -1,10 +1,10 @@
-import { foldedWords } from "@zwirn/contract/fold"
+import { foldedWords, withoutUmlautE } from "@zwirn/contract/fold"
 
 const MAX_WORD_LENGTH = 40
 
-/** The words by which agents find a ticket. "Müller" is typed as "mueller" and as "muller". */
+/** The words by which agents find a ticket. */
 export const wordsOf = (text: string) => [
-  ...new Set(foldedWords(text).map((word) => [...word.replace(/([aou])e/g, "$1")].slice(0, MAX_WORD_LENGTH).join(""))),
+  ...new Set(foldedWords(text).map((word) => [...withoutUmlautE(word)].slice(0, MAX_WORD_LENGTH).join(""))),
 ]
 
 // The start of a number, or a single letter, would stand for most of the index.
