@@ -19,8 +19,7 @@ const piece = z.object({
 export const orderToShip = z.object({
   orderNumber: z.string(),
   placedAt: instant,
-  /** Null if the customer's account has been erased since. */
-  address: postalAddress.nullable(),
+  address: postalAddress,
   items: z.array(piece),
 })
 export type OrderToShip = z.infer<typeof orderToShip>

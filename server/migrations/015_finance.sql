@@ -1,4 +1,5 @@
--- Tables named finance_* are the archive. Erasing a customer cuts their user_id and leaves the rest as it is.
+-- Tables named finance_* are the archive. Erasing a customer cuts their user_id and leaves the rest as it is,
+-- until its legal term ends.
 
 CREATE TABLE finance_mandates (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -17,6 +18,7 @@ CREATE TABLE finance_mandates (
   removed boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON finance_mandates (user_id);
+CREATE INDEX ON finance_mandates (used_on);
 
 CREATE TABLE finance_bank_files (
   id bigint PRIMARY KEY,
@@ -27,6 +29,7 @@ CREATE TABLE finance_bank_files (
   sealed_xml text NOT NULL,
   created_at timestamptz NOT NULL
 );
+CREATE INDEX ON finance_bank_files (created_at);
 
 -- What is owed for one order.
 CREATE TABLE finance_accounts (
@@ -45,12 +48,12 @@ CREATE TABLE finance_accounts (
   balance integer NOT NULL GENERATED ALWAYS AS (total - credited - received + refunded) STORED,
   -- Set when the order ships.
   due_on date,
-  mandate_id uuid REFERENCES finance_mandates,
+  mandate_id uuid REFERENCES finance_mandates ON DELETE SET NULL,
   -- An order is debited once at most.
   debit_state text CHECK (debit_state IN ('waiting', 'exported', 'settled', 'returned')),
   debit_amount cents NOT NULL DEFAULT 0,
-  debit_file_id bigint REFERENCES finance_bank_files,
-  CHECK ((mandate_id IS NULL) = (debit_state IS NULL))
+  debit_file_id bigint REFERENCES finance_bank_files ON DELETE SET NULL,
+  CHECK (mandate_id IS NULL OR debit_state IS NOT NULL)
 );
 CREATE INDEX ON finance_accounts (user_id, balance);
 CREATE INDEX ON finance_accounts (due_on) WHERE debit_state = 'waiting' AND due_on IS NOT NULL AND balance > 0;
@@ -73,16 +76,18 @@ CREATE TABLE finance_payments (
   CHECK ((kind = 'provider') = (provider_reference IS NOT NULL))
 );
 CREATE INDEX ON finance_payments (order_id);
+CREATE INDEX ON finance_payments (received_at) WHERE payer IS NOT NULL;
 
 -- A refund is written down before it is sent, so that sending it again can't pay it twice.
 CREATE TABLE finance_refunds (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   payment_id bigint NOT NULL REFERENCES finance_payments,
   amount cents NOT NULL CHECK (amount > 0),
-  file_id bigint REFERENCES finance_bank_files,
+  file_id bigint REFERENCES finance_bank_files ON DELETE SET NULL,
   sent_at timestamptz
 );
 CREATE INDEX ON finance_refunds (payment_id);
+CREATE INDEX ON finance_refunds (file_id);
 
 -- A sequence would leave a gap whenever a transaction fails.
 CREATE TABLE finance_counters (
@@ -101,6 +106,7 @@ CREATE TABLE finance_documents (
   pdf bytea,
   UNIQUE NULLS NOT DISTINCT (order_id, return_id)
 );
+CREATE INDEX ON finance_documents (issued_at);
 
 CREATE TABLE finance_statement_entries (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
@@ -109,9 +115,10 @@ CREATE TABLE finance_statement_entries (
   booked_on date NOT NULL,
   amount bigint NOT NULL,
   currency text NOT NULL,
-  -- The other party's name, IBAN and text.
-  sealed_details text NOT NULL,
+  -- The other party's name, IBAN and text, for the legal term.
+  sealed_details text,
   -- Set while the entry waits for an agent.
   unmatched_cause text
 );
 CREATE INDEX ON finance_statement_entries (id) WHERE unmatched_cause IS NOT NULL;
+CREATE INDEX ON finance_statement_entries (booked_on) WHERE sealed_details IS NOT NULL;

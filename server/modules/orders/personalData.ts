@@ -1,6 +1,8 @@
 import pMap from "p-map"
 import type { PersonalData } from "#modules/accounts/personalData"
-import { getOrder } from "./reading"
+import { cancelOrder } from "./cancelling"
+import { allows } from "./history"
+import { getOrder, lockOrder } from "./reading"
 
 export const orderData: PersonalData = {
   async export({ db }, userId) {
@@ -8,10 +10,20 @@ export const orderData: PersonalData = {
     const orders = await pMap(rows, ({ id }) => getOrder(db, id), { concurrency: 2 })
     return { orders: orders.map(({ customerId, isListed, ...order }) => order) }
   },
-  erase: (_context, tx, userId) =>
-    tx.run(
+  async erase(context, tx, userId) {
+    // Without its address, an order could never be sent.
+    const unshipped = await tx.all<{ id: string }>(
+      "SELECT id FROM orders WHERE user_id = $1 AND status IN ('pending_payment', 'paid') ORDER BY serial",
+      [userId],
+    )
+    for (const { id } of unshipped) {
+      const order = await lockOrder(tx, id)
+      if (allows(order.status, "cancelled")) await cancelOrder(context, tx, order)
+    }
+    await tx.run(
       `UPDATE orders SET user_id = NULL, idempotency_key = NULL, address = NULL, name_words = NULL, tracking = NULL
        WHERE user_id = $1`,
       [userId],
-    ),
+    )
+  },
 }

@@ -1,4 +1,5 @@
 import { privacyRoutes } from "@zwirn/contract/privacy/routes"
+import { purgeArchive } from "#modules/finance/archive"
 import { handle } from "#platform/http/endpoint"
 import { workOnSchedule } from "#platform/jobs/worker"
 import type { ServerModule } from "#platform/module"
@@ -14,5 +15,8 @@ export const privacyModule: ServerModule = {
     handle(privacyRoutes.requestDeletion, (context, { viewer }) => requestDeletion(context, viewer)),
     handle(privacyRoutes.withdrawDeletion, (context, { viewer }) => withdrawDeletion(context, viewer.id)),
   ],
-  workers: [workOnSchedule("erase-accounts", "40 * * * *", eraseDueAccounts)],
+  workers: [
+    workOnSchedule("erase-accounts", "40 * * * *", eraseDueAccounts),
+    workOnSchedule("purge-archive", "50 3 * * *", purgeArchive),
+  ],
 }

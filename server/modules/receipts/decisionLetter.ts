@@ -1,6 +1,7 @@
-import { locales, type Language, type Text } from "@zwirn/contract/language"
+import type { Language, Text } from "@zwirn/contract/language"
 import { formatMoney } from "@zwirn/contract/money"
 import type { Claim } from "@zwirn/contract/receipts/claim"
+import { spellDay } from "@zwirn/contract/spellDay"
 import type { Letter } from "#platform/mail/letter"
 
 const approved: Text = { de: "Ihr Kassenbon ist genehmigt", en: "Your receipt is approved" }
@@ -9,7 +10,7 @@ const ourNote: Text = { de: "Hinweis vom Kundenservice", en: "Note from customer
 
 export function decisionLetter(claim: Claim, language: Language): Letter {
   const title = (claim.status === "approved" ? approved : rejected)[language]
-  const day = new Date(claim.purchaseDate).toLocaleDateString(locales[language], { dateStyle: "long", timeZone: "UTC" })
+  const day = spellDay(claim.purchaseDate, language)
   const amount = formatMoney(claim.amount, language)
   return {
     subject: `Zwirn: ${title}`,

@@ -83,7 +83,7 @@ describe("30 days after she asked for deletion", () => {
     expect(found.filter(({ table }) => table !== "users")).toEqual([])
   })
 
-  it("her orders and invoices stay, and her cards are closed", async () => {
+  it("her orders and invoices stay, the unshipped order is cancelled, and her cards are closed", async () => {
     const { orders, finance_documents, loyalty_cards, former_cards } = before.hers
     const cards = [...loyalty_cards, ...former_cards.map(({ card_id }) => ({ id: card_id }))]
     const now = (columns, table, key, rows) =>
@@ -91,7 +91,8 @@ describe("30 days after she asked for deletion", () => {
         rows.map((row) => row[key]),
       ])
 
-    expect(orders).toMatchObject(await now("total, status", "orders", "id", orders))
+    const expected = orders.map((order) => (order.status === "paid" ? { ...order, status: "cancelled" } : order))
+    expect(expected).toMatchObject(await now("total, status", "orders", "id", orders))
     expect(finance_documents).toHaveLength(3)
     expect(finance_documents).toMatchObject(await now("content", "finance_documents", "number", finance_documents))
     expect(await now("status", "loyalty_cards", "id", cards)).toEqual([{ status: "closed" }, { status: "closed" }])
