@@ -78,9 +78,10 @@ CREATE TABLE variants (
 CREATE INDEX ON variants (colourway_id);
 CREATE INDEX ON variants (sku);
 
--- Every price that a variant has had before its current one.
+-- Every price that a variant has had before its current one. Only the trigger below writes it, and a foreign key would
+-- double that trigger's time, during which a large import makes orders wait.
 CREATE TABLE price_history (
-  variant_id uuid NOT NULL REFERENCES variants,
+  variant_id uuid NOT NULL,
   price cents NOT NULL,
   sale_price cents,
   member_price cents,

@@ -1,4 +1,5 @@
 import { agentSections } from "@/features/agent/sections"
+import { importsSection } from "@/features/imports/section"
 import { brandsSection } from "@/features/merchandising/brands/section"
 import { campaignsSection } from "@/features/merchandising/campaigns/section"
 import { codesSection } from "@/features/merchandising/codes/section"
@@ -11,6 +12,7 @@ import type { ConsoleSection } from "./section"
 
 const merchandiser: ConsoleSection[] = [
   productsSection,
+  importsSection,
   campaignsSection,
   outfitsSection,
   trendsSection,
@@ -21,4 +23,4 @@ const merchandiser: ConsoleSection[] = [
 ]
 
 /** In the rail's order. */
-export const sectionsOf = { agent: agentSections, merchandiser }
+export const sectionsOf = { agent: [...agentSections, importsSection], merchandiser }

@@ -29,7 +29,7 @@ async function refusedRowsFile({ db }: Context, visit: Visit) {
 
 function consoleEndpoints(role: ImportingRole) {
   const routes = importRoutes[role]
-  const visit = ({ input, viewer, audience }: Call<typeof routes.read>): Visit => ({
+  const visit = ({ input, viewer, audience }: Omit<Call<typeof routes.read>, "network">): Visit => ({
     importId: input.importId,
     role,
     actorId: viewer.id,

@@ -75,7 +75,7 @@ function importFile(context: Context, run: Run, path: string) {
       .catch((error: unknown) => log.warn({ err: error }, "An import's progress was lost"))
   }
 
-  // On a connection of its own, so that calls and other jobs keep the whole pool.
+  // On a connection of its own, which has no time limit and leaves the pool to calls and other jobs.
   return withDatabase(settings.DATABASE_URL, (db) =>
     importers[run.kind](db, {
       ...run.choices,

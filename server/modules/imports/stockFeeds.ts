@@ -6,6 +6,7 @@ import pLimit from "p-limit"
 import type { Observers } from "#modules/feeds/runImport"
 import { importStock } from "#modules/stores/import/importStock"
 import type { Context } from "#platform/context"
+import { withDatabase } from "#platform/database/database"
 import { handle, type Call } from "#platform/http/endpoint"
 import { Refusal } from "#platform/http/refusal"
 import { failed, reported } from "./outcomes"
@@ -15,14 +16,21 @@ import { withTemporaryFile } from "./temporaryFile"
 
 type FeedCall = Pick<Call<typeof stockFeedRoutes.till>, "input" | "audience">
 
-async function importFeed({ db, clock }: Context, source: Partner, { input, audience }: FeedCall, path: string) {
+async function importFeed(
+  { db, clock, settings }: Context,
+  source: Partner,
+  { input, audience }: FeedCall,
+  path: string,
+) {
   const { dryRun, full, store } = input
   const { language } = audience
   const now = clock.now()
   const choices = { full, map: Object.fromEntries(input.map ?? []) }
   const only = source === "till" ? "stores" : "warehouse"
+  const options = { ...choices, path, now, dryRun, language, only, store } as const
+  // The pool's connections give up on a long statement.
   const run = (observers?: Observers) =>
-    importStock(db, { ...choices, ...observers, path, now, dryRun, language, only, store })
+    withDatabase(settings.DATABASE_URL, (own) => importStock(own, { ...options, ...observers }))
   if (dryRun) return run()
 
   // Until it has an outcome it counts as uploading, which no list shows.

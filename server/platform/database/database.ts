@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto"
 import pg from "pg"
-import { patiently } from "./busy"
+import { createPatience } from "./busy"
 
 export type Statement = string | { name: string; text: string }
 
@@ -106,6 +106,7 @@ export function openDatabase(
   pool.on("connect", (client) => client.on("error", (error) => onLostConnection?.(error)))
   pool.on("error", () => undefined)
 
+  const patiently = createPatience()
   return {
     ...queryable(pool),
     pool,

@@ -36,8 +36,9 @@ function serve(context: Context, endpoint: Endpoint, { findViewer, gate }: HttpP
     const audience = { language: languageOf(request), isMember: viewer?.isMember ?? false }
     const input = readInput(route, request, audience.language)
     const call = { input, viewer, audience, network: networkOf(request) }
-    const answer = await gate.pass(() => endpoint.answer(context, call))
-    await send(response, route, answer)
+    const answer = () => endpoint.answer(context, call)
+    // Whatever takes a file is still reading its body.
+    await send(response, route, await (route.fileField ? answer() : gate.pass(answer)))
   }
 }
 

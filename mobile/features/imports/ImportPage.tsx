@@ -1,0 +1,74 @@
+import { isRunning, trailOf, type ImportRecord } from "@zwirn/contract/imports/import"
+import { useState } from "react"
+import { AuditTrail } from "@/features/console/kit/AuditTrail"
+import { LoadedRecord } from "@/features/console/kit/LoadedRecord"
+import { useUnsavedChanges } from "@/features/console/kit/place"
+import { RecordPage } from "@/features/console/kit/RecordPage"
+import { useFormats } from "@/lib/i18n/formats"
+import { useImport } from "./api"
+import { Columns } from "./Columns"
+import { Findings } from "./Findings"
+import { NextStep } from "./NextStep"
+import { Options } from "./Options"
+import { RunProgress } from "./RunProgress"
+import { Summary, Verdict } from "./Summary"
+import { useImportTexts } from "./texts"
+import { useImportHeadings } from "./wording"
+
+export function ImportPage({ id }: { id: string }) {
+  return (
+    <LoadedRecord query={useImport(id)}>{(record) => <Loaded key={record.version} record={record} />}</LoadedRecord>
+  )
+}
+
+function Loaded({ record }: { record: ImportRecord }) {
+  const t = useImportTexts()
+  const { dateAndTime } = useFormats()
+  const { id, kind, actor, report } = record
+  const [edited, setEdited] = useState<ImportRecord["choices"]>()
+  const choices = edited ?? record.choices
+  const runs = isRunning(record)
+  const isOpen = record.hasFile && ["checked", "failed"].includes(record.status)
+  useUnsavedChanges(isOpen && edited !== undefined)
+
+  const columns = record.columns.length > 0 && !runs && (
+    <Columns
+      record={record}
+      map={choices.map}
+      onChange={isOpen ? (map) => setEdited({ ...choices, map }) : undefined}
+    />
+  )
+
+  return (
+    <RecordPage
+      {...useImportHeadings(record)}
+      subtitle={[t(kind), record.choices.full && t("full"), actor, dateAndTime(record.updatedAt)]
+        .filter(Boolean)
+        .join(" · ")}
+      footer={isOpen && <NextStep record={record} edited={edited} />}
+      side={
+        <>
+          {isOpen && <Options kind={kind} choices={choices} onChange={setEdited} />}
+          {report && columns}
+          {record.source === "console" && (
+            <AuditTrail
+              kind={trailOf(kind)}
+              id={id}
+              describe={({ action }) => t(action === "applied" || action === "discarded" ? action : "uploaded")}
+            />
+          )}
+        </>
+      }
+    >
+      {runs ? <RunProgress record={record} /> : <Verdict record={record} />}
+      {report && !runs && (
+        <>
+          <Summary report={report} />
+          <Findings id={id} kind={kind} report={report} />
+        </>
+      )}
+      {/* Without a report, the columns are what needs attention. */}
+      {!report && columns}
+    </RecordPage>
+  )
+}

@@ -1,0 +1,68 @@
+import type { ImportRecord, KeptReport } from "@zwirn/contract/imports/import"
+import { tallied } from "@zwirn/contract/imports/report"
+import { View } from "react-native"
+import { Notice } from "@/ui/feedback/Notice"
+import { Card } from "@/ui/layout/Card"
+import { FactRow } from "@/ui/layout/FactRow"
+import { Text, type Tone } from "@/ui/primitives/Text"
+import { useImportTexts } from "./texts"
+import { useFieldName } from "./wording"
+
+const WAYS = ["added", "changed", "removed"] as const
+
+/** Says where an import stands that is not running. */
+export function Verdict({ record: { kind, status, report, fault, hasFile } }: { record: ImportRecord }) {
+  const t = useImportTexts()
+  const nameOf = useFieldName(kind)
+
+  if (fault?.needs) {
+    const fields = fault.needs.map((oneOf) => oneOf.map(nameOf).join(t("or"))).join("; ")
+    return <Notice kind="danger" message={`${t("missingColumn", { fields })} ${hasFile ? t("mapHint") : ""}`} />
+  }
+  if (fault) return <Notice kind="danger" message={fault.message} />
+  if (!report) return <Notice kind="info" message={t("goneHint")} />
+  if (report.accepted === 0) return <Notice kind="danger" message={t("nothingAccepted")} />
+  if (status === "applied") return <Notice kind="success" message={t("appliedHint")} />
+
+  const changesAnything = Object.values(report.changes).some((tally) => WAYS.some((way) => tally[way] > 0))
+  return (
+    <>
+      <Notice kind="info" message={t(changesAnything ? "dryRunHint" : "noChangeHint")} />
+      {kind === "cards" && <Notice kind="info" icon="lock" message={t("personalHint")} />}
+    </>
+  )
+}
+
+export function Summary({ report: { accepted, refusedCount, warningCounts, changes } }: { report: KeptReport }) {
+  const t = useImportTexts()
+  const warnings = Object.values(warningCounts).reduce((sum, count) => sum + count, 0)
+  return (
+    <Card className="gap-2">
+      <View className="mb-1 flex-row flex-wrap gap-3 border-b border-border pb-3">
+        <Figure label={t("accepted")} value={accepted} tone="ink" />
+        <Figure label={t("refused")} value={refusedCount} tone="danger-ink" />
+        <Figure label={t("warnings")} value={warnings} tone="warning-ink" />
+      </View>
+      {tallied.map((what) => {
+        const tally = changes[what]
+        if (!tally) return null
+        const counts = WAYS.filter((way) => tally[way] > 0).map((way) => t(way, { value: tally[way] }))
+        return <FactRow key={what} label={t(what)} value={counts.join(" · ") || t("unchanged")} />
+      })}
+    </Card>
+  )
+}
+
+function Figure({ label, value, tone }: { label: string; value: number; tone: Tone }) {
+  const t = useImportTexts()
+  return (
+    <View accessible className="grow">
+      <Text size="title" weight="bold" tone={value > 0 ? tone : "muted"}>
+        {t("number", { value })}
+      </Text>
+      <Text size="caption" tone="secondary">
+        {label}
+      </Text>
+    </View>
+  )
+}
