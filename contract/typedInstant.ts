@@ -7,7 +7,7 @@ const YEARS_AHEAD = 50
 const RECENT_DAYS = 60
 
 /** The year may be left out: `24.12.` is the next Christmas Eve, unless the last one was only weeks ago. */
-export function parseComingDate(text: string, today = berlinToday()) {
+function parseComingDate(text: string, today = berlinToday()) {
   const earliest = addDays(today, -RECENT_DAYS)
   const year = Number(earliest.slice(0, 4))
   const [day, yearAfter] = [year, year + 1].map((one) =>

@@ -4,7 +4,7 @@ import { id, instant, line } from "../fields"
 import { language } from "../language"
 import { berlinToday, calendarDay } from "../typedDate"
 
-export const roles = ["customer", "agent", "merchandiser"] as const
+const roles = ["customer", "agent", "merchandiser"] as const
 export type Role = (typeof roles)[number]
 
 export const MIN_PASSWORD_LENGTH = 8

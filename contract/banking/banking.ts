@@ -30,7 +30,7 @@ export const waitingBankWork = z.object({
 })
 export type WaitingBankWork = z.infer<typeof waitingBankWork>
 
-export const unmatchedCauses = [
+const unmatchedCauses = [
   "no_order",
   "several_orders",
   "unexpected_amount",

@@ -12,7 +12,7 @@ export const discountTerms = z.object({
 })
 export type DiscountTerms = z.infer<typeof discountTerms>
 
-export const codeProblems = ["unknown", "expired", "used_up", "already_used", "members_only", "below_minimum"] as const
+const codeProblems = ["unknown", "expired", "used_up", "already_used", "members_only", "below_minimum"] as const
 export type CodeProblem = (typeof codeProblems)[number]
 
 export const codeInCart = discountTerms.extend({

@@ -12,7 +12,7 @@ export const MAX_RECENTLY_VIEWED = 12
 const sectionOf = <const Kind extends string, Item extends z.ZodType>(kind: Kind, item: Item) =>
   z.object({ kind: z.literal(kind), items: z.array(item).min(1) })
 
-export const homeSection = z.discriminatedUnion("kind", [
+const homeSection = z.discriminatedUnion("kind", [
   sectionOf("campaigns", campaign),
   // Opens the page in place of the campaigns while none is running: the newest piece with a picture.
   sectionOf("welcome", tile),

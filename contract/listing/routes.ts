@@ -11,7 +11,7 @@ import { tile } from "./tile"
 export const PAGE_SIZE = 24
 
 /** A campaign's or a trend's own filter is met as well as the shopper's. */
-export const selection = filter.extend({ campaign: id.optional(), trend: id.optional() })
+const selection = filter.extend({ campaign: id.optional(), trend: id.optional() })
 export type Selection = z.output<typeof selection>
 
 /** Each count is the number of tiles with that value, under all the other filters. */

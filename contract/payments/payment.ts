@@ -3,7 +3,7 @@ import { saying } from "../fieldMessages"
 import { cents, id, line } from "../fields"
 import { debitableIban } from "./iban"
 
-export const namedMethod = z.object({ method: z.string(), name: z.string(), description: z.string() })
+const namedMethod = z.object({ method: z.string(), name: z.string(), description: z.string() })
 
 export const mandate = z.object({
   id,
@@ -15,7 +15,7 @@ export const mandate = z.object({
 export type Mandate = z.infer<typeof mandate>
 
 /** What the customer has to enter for a method. */
-export const paymentForm = z.discriminatedUnion("kind", [
+const paymentForm = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("none") }),
   // Answered with `mandateId` for a saved mandate, or with `mandate` once the customer has accepted `wording`.
   z.object({ kind: z.literal("mandate"), wording: z.string(), saved: z.array(mandate) }),
@@ -52,7 +52,7 @@ export const paymentStates = ["open", "settled", "returned", "partly_refunded", 
 export type PaymentState = (typeof paymentStates)[number]
 
 /** `dueOn` is a Berlin day, and null until the order has shipped. */
-export const howToPay = z.discriminatedUnion("kind", [
+const howToPay = z.discriminatedUnion("kind", [
   z.object({
     kind: z.literal("transfer"),
     dueOn: z.iso.date().nullable(),

@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { id, instant, line, lines } from "../fields"
 
-export const MAX_MESSAGE_LENGTH = 4000
+const MAX_MESSAGE_LENGTH = 4000
 
 /** `open` waits for an agent, and `answered` for the customer. A customer's message opens a ticket again. */
 export const ticketStatus = z.enum(["open", "answered", "closed"])

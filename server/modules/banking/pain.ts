@@ -13,7 +13,7 @@ import { debitId, refundId } from "./references"
 const FOREIGN = /[^A-Za-z\d/?:().,'+ ÄÖÜäöüß&*$%-]/gu
 
 /** One character that the bank doesn't take would have the whole file refused. */
-export const bankSpelling = (name: string) =>
+const bankSpelling = (name: string) =>
   name
     .normalize()
     .replace(FOREIGN, (letter) => anyAscii(letter))

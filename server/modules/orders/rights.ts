@@ -6,7 +6,7 @@ import { timeOf, type StoredOrder } from "./reading"
 const DAY = 86_400_000
 
 /** Counted in Berlin days, of which the day of the delivery is not one. */
-export function returnWindow(deliveredAt: Date, now: Date) {
+function returnWindow(deliveredAt: Date, now: Date) {
   const lastDay = berlinDay(later(deliveredAt, { days: RETURN_DAYS }))
   const daysLeft = (Date.parse(lastDay) - Date.parse(berlinDay(now))) / DAY
   return { lastDay, daysLeft: daysLeft >= 0 ? daysLeft : null }

@@ -11,7 +11,7 @@ export const VAT_PERCENT = 19
 /** The tax within a price. */
 export const vatIn = (gross: number, percent: number) => Math.round((gross * percent) / (100 + percent))
 
-export type DocumentLine = Pick<OrderItem, "brand" | "name" | "colour" | "size" | "unitPrice" | "quantity">
+type DocumentLine = Pick<OrderItem, "brand" | "name" | "colour" | "size" | "unitPrice" | "quantity">
 
 /** What an invoice charges, or what a credit note takes back. */
 export interface Amounts {
