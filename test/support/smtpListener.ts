@@ -16,7 +16,9 @@ export async function startSmtpListener() {
     },
     async onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address)
-      listener.mails.push({ ...(await simpleParser(stream)), recipients })
+      const mail = await simpleParser(stream).catch((error) => void done(error))
+      if (!mail) return
+      listener.mails.push({ ...mail, recipients })
       done()
     },
   })

@@ -5,9 +5,10 @@ import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { systemClock } from "@zwirn/server/platform/clock"
 import { openDatabase } from "@zwirn/server/platform/database/database"
 import { createDatabaseIfMissing } from "@zwirn/server/platform/database/setup"
-import { afterAll, beforeAll, expect, it } from "vitest"
+import { afterAll, beforeAll, expect, it, vi } from "vitest"
 import { startProductionProcess } from "../../../dev/server/productionProcess"
 import { dropDatabase, scratchDatabaseUrl } from "../../../dev/server/scratchDatabase"
+import { startLine } from "../../drill/line"
 import { change, orderFor, sync } from "../../support/carts"
 import { clientFor } from "../../support/client"
 import { addVariant } from "../../support/goods"
@@ -19,21 +20,28 @@ import { startSmtpListener } from "../../support/smtpListener"
 const databaseUrl = scratchDatabaseUrl()
 const db = openDatabase(databaseUrl, { size: 3 })
 const shop = { context: { db, clock: systemClock } }
-let smtp, processes, clients
+let smtp, lines, processes, clients
 
 beforeAll(async () => {
   smtp = await startSmtpListener()
   await createDatabaseIfMissing(databaseUrl)
-  // They start together, on a database that is not yet migrated.
-  processes = await Promise.all(
-    [1, 2].map(() => startProductionProcess({ DATABASE_URL: databaseUrl, SMTP_URL: smtp.url })),
-  )
+  lines = [await startLine(databaseUrl), await startLine(smtp.url)]
+  const [toDatabase, toMailServer] = lines
+  const environment = { DATABASE_URL: toDatabase.url, SMTP_URL: toMailServer.url, DATABASE_WAIT_SECONDS: "60" }
+
+  // They start together, before PostgreSQL and the mail server answer, on a database that is not yet migrated.
+  for (const line of lines) line.goAway()
+  const starting = Promise.all([1, 2].map(() => startProductionProcess(environment)))
+  await vi.waitUntil(() => toDatabase.turnedDown > 0, 100_000)
+  toDatabase.comeBack()
+  processes = await starting
+  toMailServer.comeBack()
   clients = processes.map(({ url }) => clientFor(url))
 }, 120_000)
 
 afterAll(async () => {
   await Promise.all(processes.map((process) => process.stop("SIGKILL")))
-  await Promise.all([smtp.stop(), db.close()])
+  await Promise.all([...lines.map((line) => line.stop()), smtp.stop(), db.close()])
   await dropDatabase(databaseUrl)
 })
 
