@@ -71,7 +71,9 @@ it("signing out takes the person's data off the phone", async () => {
   await waitFor(async () => expect(await storedOnPhone()).not.toContain(session.user.id))
   expect(await phone.tokenStore.read()).toBeNull()
   expect(screen.getByRole("button", { name: "Cart" })).toBeOnTheScreen()
-  expect(standIn.callsTo(accountRoutes.logout)).toMatchObject([
-    { headers: { authorization: `Bearer ${session.token}` } },
-  ])
+  await waitFor(() =>
+    expect(standIn.callsTo(accountRoutes.logout)).toMatchObject([
+      { headers: { authorization: `Bearer ${session.token}` } },
+    ]),
+  )
 })

@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister"
 import { focusManager, type Query } from "@tanstack/react-query"
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
   type PersistedClient,
+  type Persister,
 } from "@tanstack/react-query-persist-client"
 import { favouriteRoutes } from "@zwirn/contract/favourites/routes"
 import { homeRoutes } from "@zwirn/contract/home/routes"
@@ -46,8 +46,18 @@ function serialize({ clientState, ...client }: PersistedClient) {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
 }
 
-// The persister's own throttle can't be cut short, which a sign-out and a closing app need.
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: "zwirn.cache", throttleTime: 0, serialize })
+const KEY = "zwirn.cache"
+
+// TanStack's own persister has a throttle that a sign-out can't cut short, and that stalls when the clock is set back.
+const persister: Persister = {
+  // On a full phone the older copy has to go, since it may be someone else's.
+  persistClient: (client) => AsyncStorage.setItem(KEY, serialize(client)).catch(() => AsyncStorage.removeItem(KEY)),
+  removeClient: () => AsyncStorage.removeItem(KEY),
+  async restoreClient() {
+    const stored = await AsyncStorage.getItem(KEY)
+    return stored ? (JSON.parse(stored) as PersistedClient) : undefined
+  },
+}
 const storage = { queryClient, persister, buster: CACHE_VERSION }
 
 export async function restoreCache() {
