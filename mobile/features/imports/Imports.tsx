@@ -72,7 +72,7 @@ function ImportRow({ summary }: { summary: ImportSummary }) {
 
   return (
     <>
-      {isRunning(summary) && <Following id={id} />}
+      {isRunning(summary) && <Following key={id} {...summary} />}
       <RecordRow
         id={id}
         title={title}
@@ -86,7 +86,7 @@ function ImportRow({ summary }: { summary: ImportSummary }) {
 }
 
 /** Has the list read again when an import ends whose page isn't open. */
-function Following({ id }: { id: string }) {
-  useImport(id)
+function Following({ id, status }: ImportSummary) {
+  useImport(id, status)
   return null
 }

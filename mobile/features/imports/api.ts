@@ -1,5 +1,5 @@
 import type { ImportKind } from "@zwirn/contract/imports/fieldNames"
-import { isRunning, PART_BYTES, type ImportingRole } from "@zwirn/contract/imports/import"
+import { isRunning, PART_BYTES, type ImportingRole, type ImportSummary } from "@zwirn/contract/imports/import"
 import { importRoutes } from "@zwirn/contract/imports/routes"
 import { randomUUID } from "expo-crypto"
 import { useEffect, useRef, useState } from "react"
@@ -17,15 +17,20 @@ export const useImportingRole = (): ImportingRole => (useUser()?.role === "agent
 
 export const useImportRoutes = () => importRoutes[useImportingRole()]
 
-/** Follows an import while it runs. The list and the audit trail are read again when it ends. */
-export function useImport(importId: string) {
+/** Follows an import while it runs. When its status is another than was `shown`, list and audit trail are read again. */
+export function useImport(importId: string, shown?: ImportSummary["status"]) {
   const query = useRouteQuery(
     useImportRoutes().read,
     { importId },
     { ...live, refetchInterval: ({ state }) => (state.data && isRunning(state.data) ? POLL_MILLISECONDS : false) },
   )
-  const runs = query.data && isRunning(query.data)
-  useEffect(() => (runs ? () => void refreshConsole() : undefined), [runs])
+  const status = query.data?.status
+  const known = useRef(shown)
+  useEffect(() => {
+    if (!status) return
+    if (known.current && known.current !== status) void refreshConsole()
+    known.current = status
+  }, [status])
   return query
 }
 

@@ -1,4 +1,4 @@
-import { foldedWords } from "@zwirn/contract/fold"
+import { foldedWords, withoutUmlautE } from "@zwirn/contract/fold"
 import type { Queryable } from "#platform/database/database"
 import { knownCategories, type Category } from "./categoryTree"
 import { departmentsIn, isDepartmentWord } from "./departmentWords"
@@ -7,11 +7,7 @@ import { departmentsIn, isDepartmentWord } from "./departmentWords"
 const spellingOf = (name: string) =>
   name
     .split(/[&+]| (?:and|und) /i)
-    .map((part) =>
-      foldedWords(part)
-        .join("")
-        .replace(/([aou])e/g, "$1"),
-    )
+    .map((part) => withoutUmlautE(foldedWords(part).join("")))
     .sort()
     .join("&")
 

@@ -1,4 +1,4 @@
-import { foldedWords } from "@zwirn/contract/fold"
+import { foldedWords, withoutUmlautE } from "@zwirn/contract/fold"
 import { noSuchColumn, noSuchField, repeatedColumn } from "./fileFaults"
 
 /** What an importer looks for in a file. */
@@ -18,10 +18,7 @@ export type ColumnMap = Record<string, string>
 export type Placement<Field extends string> = Partial<Record<Field, number[]>>
 
 /** The same for `Größe`, `GROESSE` and `grosse`, and for `sale price` and `sale_price`. */
-export const looseSpelling = (text: string) =>
-  foldedWords(text)
-    .map((word) => word.replace(/([aou])e/g, "$1"))
-    .join("")
+export const looseSpelling = (text: string) => foldedWords(text).map(withoutUmlautE).join("")
 
 // Other additions change the meaning: "Preis (netto)" and "Price (USD)" are not the price.
 const HARMLESS_ADDITION =
@@ -64,6 +61,7 @@ export function headerReader<Field extends string>({ fields, lists = [] }: Layou
   }
 }
 
+/** With a `fault` if two columns are equally sure for one field. */
 export function placeColumns<Field extends string>(layout: Layout<Field>, map: ColumnMap, headers: string[]) {
   const absent = Object.keys(map).find((header) => !headers.map(looseSpelling).includes(looseSpelling(header)))
   if (absent !== undefined) throw noSuchColumn(absent, headers)
@@ -77,11 +75,12 @@ export function placeColumns<Field extends string>(layout: Layout<Field>, map: C
     .sort((a, b) => a.rank - b.rank)
 
   const placement: Placement<Field> = {}
+  let fault: Error | undefined
   for (const { field, rank, header, index } of columns) {
     const rivals = columns.filter((column) => column.field === field)
-    if (layout.lists?.includes(field)) placement[field] = rivals.map((column) => column.index)
-    else if (!placement[field] && rivals[1]?.rank === rank) throw repeatedColumn(header)
-    else placement[field] ??= [index]
+    const isList = layout.lists?.includes(field)
+    if (!isList && !placement[field] && rivals[1]?.rank === rank) fault ??= repeatedColumn(header, rivals[1].header)
+    placement[field] ??= isList ? rivals.map((column) => column.index) : [index]
   }
-  return placement
+  return { placement, fault }
 }

@@ -63,11 +63,19 @@ export function missingColumns(needs: string[][], headers: string[]) {
   return fault("missing_column", text, { needs })
 }
 
-export const repeatedColumn = (header: string) =>
-  fault("repeated_column", {
-    de: `Die Spalte "${header}" kommt zweimal vor. Bitte entfernen Sie eine oder benennen Sie sie um.`,
-    en: `The column "${header}" appears twice. Remove or rename one of them.`,
-  })
+export const repeatedColumn = (header: string, rival: string) =>
+  fault(
+    "repeated_column",
+    header !== rival
+      ? {
+          de: `Die Spalten "${header}" und "${rival}" stehen für dasselbe Feld. Bitte verwenden Sie nur eine.`,
+          en: `The columns "${header}" and "${rival}" stand for the same field. Use only one of them.`,
+        }
+      : {
+          de: `Die Spalte "${header}" kommt zweimal vor. Bitte entfernen Sie eine oder benennen Sie sie um.`,
+          en: `The column "${header}" appears twice. Remove or rename one of them.`,
+        },
+  )
 
 export const noSuchColumn = (header: string, headers: string[]) =>
   fault("no_such_column", {

@@ -96,7 +96,7 @@ export async function openTable<Field extends string>(
   // Files that were joined repeat their header.
   const isHeader = (cells: string[]) => headers.every((name, index) => name === cells[index]?.trim())
 
-  const placement = placeColumns(layout, map, headers)
+  const { placement, fault } = placeColumns(layout, map, headers)
   const table = {
     sheet: sheet.name,
     headers,
@@ -111,6 +111,7 @@ export async function openTable<Field extends string>(
     },
   }
   await onColumns?.(table.columns)
+  if (fault) throw fault
   requireColumns(table, layout.needs)
   return table
 }

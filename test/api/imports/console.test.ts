@@ -42,6 +42,12 @@ test("a missing column is mapped by hand, the dry run changes nothing, and apply
   expect([await actions(applied), await storedFiles()]).toEqual([["applied", "created"], ["refused"]])
 })
 
+test("of two columns for one field, one can be passed over", async () => {
+  const record = await staff.dryRun("catalogue", "Name;Preis EUR;Preis brutto\nRock;10;11\n")
+  expect([record.fault.code, record.columns.length]).toEqual(["repeated_column", 3])
+  expect((await staff.check(record, { map: { "Preis EUR": "" } })).accepted).toBe(1)
+})
+
 test("the refused rows come back as text, and go in once they are corrected", async () => {
   const file = `sku,ean,title,size,price\nA,,Rock,M,10\n00710,${ean(1)},=1+1,10/12,viel\u0000\n`
   const csv = String(await staff.call("refusedRows", await staff.dryRun("catalogue", file)))
