@@ -1,7 +1,7 @@
 import type { BankFile, BankFileKind } from "@zwirn/contract/banking/banking"
 import { recordAudit } from "#modules/audit/auditTrail"
 import { lockCollectable, markExported } from "#modules/finance/debits"
-import { ordersWithBankRefund, planPayouts, type Payout } from "#modules/finance/refunds"
+import { ordersWithBankRefund, planPayouts } from "#modules/finance/refunds"
 import { isoTime } from "#modules/orders/reading"
 import { bookPayout } from "#modules/returns/refunding"
 import { inBerlin } from "#platform/berlinTime"
@@ -45,10 +45,8 @@ async function exportDebits(context: Context, tx: Transaction) {
 }
 
 async function exportRefunds(context: Context, tx: Transaction) {
-  const payouts: Payout<"bank">[] = []
-  for (const { orderId } of await ordersWithBankRefund(tx, MAX_REFUNDS)) {
-    payouts.push(...(await planPayouts(tx, orderId, "bank")))
-  }
+  const orderIds = (await ordersWithBankRefund(tx, MAX_REFUNDS)).map(({ orderId }) => orderId)
+  const payouts = await planPayouts(tx, orderIds, "bank")
   if (payouts.length === 0) return null
   const file = await storeFile(context, tx, "refunds", payouts, refundsXml)
   for (const payout of payouts) await bookPayout(context, tx, payout, file.id)

@@ -25,6 +25,9 @@ const LOCK = prepared(`SELECT ${ACCOUNT} FROM finance_accounts a WHERE order_id 
 export const lockAccount = async (tx: Transaction, orderId: string) =>
   (await tx.one<{ account: Account }>(LOCK, [orderId])).account
 
+export const lockAccounts = (tx: Transaction, orderIds: string[]) =>
+  tx.run("SELECT FROM finance_accounts WHERE order_id = ANY ($1) FOR NO KEY UPDATE", [orderIds])
+
 /** Lowers what the customer has to pay for the order. */
 export const creditAccount = (tx: Transaction, orderId: string, amount: number) =>
   tx.run("UPDATE finance_accounts SET credited = credited + $2 WHERE order_id = $1", [orderId, amount])

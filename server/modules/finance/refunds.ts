@@ -1,5 +1,5 @@
 import { prepared, type Queryable, type Transaction } from "#platform/database/database"
-import { lockAccount } from "./accounts"
+import { lockAccount, lockAccounts } from "./accounts"
 
 /** The way on which a payment came, and so the only one on which it goes back. */
 export type Channel = "provider" | "bank"
@@ -48,26 +48,26 @@ export type Payout<On extends Channel = Channel> = Destinations[On] & {
   amount: number
 }
 
-const PLAN = prepared(`
+const PLAN = `
   WITH planned AS (
     INSERT INTO finance_refunds (payment_id, amount)
-    SELECT share.payment_id, share.amount FROM ${DUE_SHARES} AND a.order_id = $1 AND channel = $2
+    SELECT share.payment_id, share.amount FROM ${DUE_SHARES} AND a.order_id = ANY ($1) AND channel = $2
     RETURNING payment_id, amount)
-  UPDATE finance_payments p SET refunded = p.refunded + planned.amount FROM planned WHERE p.id = planned.payment_id`)
+  UPDATE finance_payments p SET refunded = p.refunded + planned.amount FROM planned WHERE p.id = planned.payment_id`
 
-const UNSENT = prepared(`
+const UNSENT = `
   SELECT r.id, r.amount, a.order_id AS "orderId", a.order_number AS "orderNumber", a.method,
          p.provider_reference AS "providerReference", p.payer, p.sealed_iban AS "sealedIban"
   FROM finance_accounts a
   JOIN finance_payments p USING (order_id)
   JOIN finance_refunds r ON r.payment_id = p.id
-  WHERE a.order_id = $1 AND r.sent_at IS NULL AND ${CHANNEL} = $2 ORDER BY r.id`)
+  WHERE a.order_id = ANY ($1) AND r.sent_at IS NULL AND ${CHANNEL} = $2 ORDER BY a.order_number, r.id`
 
 /** Writes down what is to be paid back on this channel, and gives all of it that has not been sent. */
-export async function planPayouts<On extends Channel>(tx: Transaction, orderId: string, channel: On) {
-  await lockAccount(tx, orderId)
-  await tx.run(PLAN, [orderId, channel])
-  return tx.all<Payout<On>>(UNSENT, [orderId, channel])
+export async function planPayouts<On extends Channel>(tx: Transaction, orderIds: string[], channel: On) {
+  await lockAccounts(tx, orderIds)
+  await tx.run(PLAN, [orderIds, channel])
+  return tx.all<Payout<On>>(UNSENT, [orderIds, channel])
 }
 
 const MARK_SENT = prepared(`

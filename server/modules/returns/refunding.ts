@@ -25,7 +25,7 @@ export async function bookPayout(context: Context, tx: Transaction, payout: Payo
 /** A payout has its key before the provider hears of it, so a second try after a crash pays nothing twice. */
 export async function payOutThroughProvider(context: Context, methods: PaymentMethod[], orderId: string) {
   const { db } = context
-  for (const payout of await db.transaction((tx) => planPayouts(tx, orderId, "provider"))) {
+  for (const payout of await db.transaction((tx) => planPayouts(tx, [orderId], "provider"))) {
     const { id, amount, method, providerReference: reference } = payout
     await providerFor(methods, method).refund({ key: `${orderId}/${id}`, reference, amount })
     await db.transaction((tx) => bookPayout(context, tx, payout))

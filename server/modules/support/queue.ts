@@ -6,12 +6,22 @@ import { FOR_STAFF, SUMMARY } from "./columns"
 import { cursorAlong, readCursor } from "./cursor"
 import { havingAll, wordsOf } from "./words"
 
-/** What was typed, read as an e-mail address, a ticket's serial number and words. Any of them may be null. */
-function readSearch(typed: string) {
+const MANY_TICKETS = 2000
+
+/** What was typed, read as an e-mail address, tickets' serial numbers and words. Any of them may be null. */
+async function readSearch(db: Queryable, typed: string) {
   if (typed.includes("@")) return [typed.toLowerCase(), null, null]
   const words = wordsOf(typed)
-  const serial = /^s?(\d{1,15})$/.exec(words.join(""))?.[1]
-  return [null, serial ?? null, havingAll(words) || null]
+  if (words.length === 0) return [null, null, null]
+  const named = /^s?(\d{1,15})$/.exec(words.join(""))?.[1]
+
+  // Walking along the tickets until a page is full is quick for a common word, but reads them all for a rare one.
+  const found = await db.all<{ serial: number }>(
+    `SELECT serial FROM tickets WHERE words @@ $1::tsquery LIMIT ${MANY_TICKETS}`,
+    [havingAll(words)],
+  )
+  if (found.length === MANY_TICKETS) return [null, [named], havingAll(words)]
+  return [null, [named, ...found.map(({ serial }) => serial)], null]
 }
 
 // Planned for its values each time, so the conditions on what is null fall away before an index is chosen.
@@ -21,7 +31,7 @@ const queue = (isOldestFirst: boolean) => `
     AND ($2::timestamptz IS NULL OR (t.status_since, t.serial) ${isOldestFirst ? ">" : "<"} ($2, $3))
     AND (NOT $4
          OR ($5::text IS NOT NULL AND t.user_id = (SELECT id FROM users WHERE email = $5))
-         OR t.serial = $6
+         OR t.serial = ANY ($6)
          OR t.words @@ $7::tsquery)
   ORDER BY ${isOldestFirst ? "t.status_since, t.serial" : "t.status_since DESC, t.serial DESC"} LIMIT ${PAGE_ROWS}`
 
@@ -35,7 +45,7 @@ export async function readQueue(
     shown,
     ...readCursor(cursor),
     isSearch,
-    ...readSearch(q),
+    ...(await readSearch(db, q)),
   ])
   const { openCount } = await db.one<{ openCount: number }>(
     `SELECT count(*) AS "openCount" FROM tickets WHERE status = 'open'`,

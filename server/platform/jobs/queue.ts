@@ -1,6 +1,6 @@
 import type { ConnectionOptions, PgBoss } from "pg-boss"
 import type { z } from "zod"
-import type { Transaction } from "../database/database"
+import { prepared, type Transaction } from "../database/database"
 
 /** A kind of job. A lower module declares one to tell a higher module, which works it, without importing that. */
 export interface Job<Data extends object = object> {
@@ -18,8 +18,9 @@ export interface JobQueue {
   discard<Data extends object>(tx: Transaction, job: Job<Data>, having: Partial<Data>): Promise<void>
 }
 
+// The queue's statements take longer to plan than to run.
 const within = (tx: Transaction): ConnectionOptions => ({
-  db: { executeSql: (text, values) => tx.client.query(text, values) },
+  db: { executeSql: async (text, values) => ({ rows: await tx.all(prepared(text), values) }) },
 })
 
 export const createJobQueue = (boss: PgBoss): JobQueue => ({
