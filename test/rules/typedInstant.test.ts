@@ -19,9 +19,9 @@ it.each([
   expect(parseInstant({ day, time, exact: "" }, "2027-01-08")).toBe(instant)
 })
 
-it("an instant that is left alone in its fields stays what it was", () => {
+it("an instant that is left alone in its fields stays what it was", async () => {
   const moments = fc.date({ min: new Date("2020-01-01"), max: new Date("2060-01-01"), noInvalidDate: true })
-  fc.assert(
+  await fc.assert(
     fc.property(moments, (moment) => parseInstant(writeInstant(moment.toISOString())) === moment.toISOString()),
     { examples: [[new Date("2027-10-31T01:30:12Z")]] },
   )
