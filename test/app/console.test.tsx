@@ -127,7 +127,8 @@ it("an editor keeps its version through a refresh, and then lays its changes ove
   standIn.refuse(cardRoutes.change, 409, { message: "Changed.", current })
   await press("Save")
   await screen.findByText(/someone else was quicker/)
-  standIn.answer(cardRoutes.change, { ...current, version: 3, birthDate: "1988-12-04" })
+  const saved = { ...current, version: 3, birthDate: "1988-12-04" }
+  for (const route of [cardRoutes.change, cardRoutes.record]) standIn.answer(route, saved)
   await press("Save")
 
   await screen.findByText("Saved")

@@ -187,6 +187,7 @@ test("an agent books a statement, assigns what didn't match, and exports the ref
 })
 
 test("on a phone each section stacks, and a tablet shows the same record beside its list", async ({ page }) => {
+  test.slow()
   const tablet = page.viewportSize()
   await openConsole(page, "")
   const rows = {

@@ -1,4 +1,4 @@
-import { usePreventRemove } from "@react-navigation/native"
+import { usePreventRemove, useRoute } from "@react-navigation/native"
 import { useCallback, useEffect, useEffectEvent, useState } from "react"
 import { useGo } from "@/lib/navigation/useGo"
 import { useAskToDiscard } from "@/ui/forms/useLeaveGuard"
@@ -10,10 +10,11 @@ interface Visit extends Place {
 }
 
 /** Where the console is. The rail, the lists, the back button and links all pass its one guard of unsaved changes. */
-export function useGuardedPlace(linked: Place, isStacked: boolean) {
+export function useGuardedPlace({ section, recordId }: Place, isStacked: boolean) {
   const go = useGo()
+  const { key } = useRoute()
   const askToDiscard = useAskToDiscard()
-  const [visit, setVisit] = useState<Visit>(linked)
+  const [visit, setVisit] = useState<Visit>({ section, recordId })
   const [unsavedCount, setUnsavedCount] = useState(0)
 
   const holdUnsaved = useCallback(() => {
@@ -22,7 +23,7 @@ export function useGuardedPlace(linked: Place, isStacked: boolean) {
   }, [])
 
   const guarded = (leave: () => void) => (unsavedCount > 0 ? askToDiscard(leave) : leave())
-  const isHere = ({ section, recordId }: Place) => section === visit.section && recordId === visit.recordId
+  const isHere = (place: Place) => place.section === visit.section && place.recordId === visit.recordId
 
   function moveTo(next: Visit) {
     setVisit(next)
@@ -34,12 +35,14 @@ export function useGuardedPlace(linked: Place, isStacked: boolean) {
   }
 
   // A link has changed the address already, so that is put back until the move is certain.
-  const followLink = useEffectEvent((next: Place) => {
-    if (isHere(next)) return
+  const followLink = useEffectEvent(() => {
+    const route = go.getState().routes.find((other) => other.key === key)
+    const next = (route?.params ?? {}) as Place
+    if (!route || isHere(next)) return
     moveTo(visit)
-    askToMove(next)
+    askToMove({ section: next.section, recordId: next.recordId })
   })
-  useEffect(() => followLink({ section: linked.section, recordId: linked.recordId }), [linked.section, linked.recordId])
+  useEffect(() => go.addListener("state", () => followLink()), [go])
 
   const above = visit.recordId ? { section: visit.section } : {}
   const behind = visit.origin ?? (isStacked && visit.section ? above : undefined)
