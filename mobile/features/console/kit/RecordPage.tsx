@@ -36,7 +36,7 @@ export function RecordPage({ title, subtitle, badge, actions, side, footer, chil
           <WayBack />
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
             <View className="max-w-full gap-0.5">
-              <View className="min-h-9 flex-row flex-wrap items-center gap-x-3">
+              <View className="min-h-9 flex-row flex-wrap items-center gap-x-3 gap-y-1">
                 <Heading level={2} size="title" className="shrink">
                   {title}
                 </Heading>
