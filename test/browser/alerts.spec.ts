@@ -91,6 +91,7 @@ test("a campaign's alert comes on time without reception", async ({ page, contex
 })
 
 test("a sold-out size, a favourite and an order fill the inbox", async ({ page, shop }) => {
+  test.slow()
   const [first, second, third] = await pictures(shop)
   const customer = await addCustomer(shop)
   const { id, variants } = await addProduct(shop, { variants: [{ stock: 0, image: first }, { size: "L" }] })

@@ -57,7 +57,7 @@ function AlertCard({ alert: { title, body, image, target, at, unread } }: { aler
   return (
     <Tappable
       role="link"
-      label={[unread && t("new"), title, body, time].filter(Boolean).join(", ")}
+      label={[time, unread && t("new"), title, body].filter(Boolean).join(", ")}
       onPress={() => openTarget(target)}
     >
       <Card padding="tight" className="flex-row gap-3">
