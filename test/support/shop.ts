@@ -7,12 +7,13 @@ import { createScratchDatabase } from "../../dev/server/scratchDatabase"
 import { createTestCard } from "../../dev/server/testCard"
 import { clientFor } from "./client"
 
-/** Runs with the real time until a test moves it. */
-function movableClock() {
-  let offset = 0
+/** Runs on from `startsAt` until a test moves it. */
+function movableClock(startsAt) {
+  const unmoved = startsAt ? Date.parse(startsAt) - Date.now() : 0
+  let offset = unmoved
   const now = () => new Date(Date.now() + offset)
   const set = (instant) => void (offset = new Date(instant).getTime() - Date.now())
-  return { now, set, advance: (duration) => set(later(now(), duration)), reset: () => void (offset = 0) }
+  return { now, set, advance: (duration) => set(later(now(), duration)), reset: () => void (offset = unmoved) }
 }
 
 function memoryMailbox() {
@@ -37,9 +38,9 @@ function memoryMailbox() {
 export const codeIn = (mail) => /^\d{6}$/m.exec(mail.text)?.[0]
 
 /** The real server and its worker on a database of their own. `parts` replaces what the entry point hands in. */
-export async function startShop({ environment = {}, copyOf = undefined, ...parts } = {}) {
+export async function startShop({ environment = {}, copyOf = undefined, startsAt = undefined, ...parts } = {}) {
   const database = await createScratchDatabase(copyOf)
-  const clock = movableClock()
+  const clock = movableClock(startsAt)
   const mailbox = memoryMailbox()
   const card = createTestCard()
   const paymentMethods = [...bankMethods, card]

@@ -1,5 +1,5 @@
-import { berlinToday } from "@zwirn/contract/typedDate"
 import { randomUUID } from "node:crypto"
+import { FIRST_DAY } from "../../support/shopPerFile"
 
 // A field gets the first of these that its schema accepts.
 const samples = () => [
@@ -14,7 +14,7 @@ const samples = () => [
   "https://zwirn.example/probe",
   "0a".repeat(32),
   "10:00",
-  berlinToday(),
+  FIRST_DAY,
   "2027-01-04T10:00:00.000Z",
   1,
   0,

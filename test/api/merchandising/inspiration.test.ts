@@ -6,11 +6,12 @@ import { announceCampaigns } from "@zwirn/server/modules/alerts/campaigns"
 import sharp from "sharp"
 import { describe, expect, it } from "vitest"
 import { addProduct, addVariant } from "../../support/goods"
+import { FIRST_INSTANT } from "../../support/shopPerFile"
 import { LINK, merchandisersDesk } from "./desk"
 
 const { shop, desk, tiles } = merchandisersDesk()
 
-const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString()
+const inHours = (hours) => new Date(Date.parse(FIRST_INSTANT) + hours * 3_600_000).toISOString()
 const poster = (title) => ({ title, titleEn: "", image: LINK })
 const campaign = (title, more = {}) => ({
   ...poster(title),

@@ -1,15 +1,16 @@
 import { alertRoutes } from "@zwirn/contract/alerts/routes"
 import { staffCampaignRoutes } from "@zwirn/contract/inspiration/staffRoutes"
-import { addDays, berlinToday } from "@zwirn/contract/typedDate"
+import { addDays } from "@zwirn/contract/typedDate"
 import { announceCampaigns } from "@zwirn/server/modules/alerts/campaigns"
 import { randomUUID } from "node:crypto"
 import { expect, it } from "vitest"
 import { addCustomer } from "../../support/people"
+import { FIRST_DAY } from "../../support/shopPerFile"
 import { LINK, merchandisersDesk } from "./desk"
 
 const { shop, desk } = merchandisersDesk()
 
-const at = (time) => `${addDays(berlinToday(), 3)}T${time}:00.000Z`
+const at = (time) => `${addDays(FIRST_DAY, 3)}T${time}:00.000Z`
 const publish = (campaign) =>
   desk.save(staffCampaignRoutes, {
     title: "Sale",
