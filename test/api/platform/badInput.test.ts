@@ -64,7 +64,7 @@ beforeAll(async () => {
   // What no sample of single fields arrives at.
   fitted = {
     "POST /orders": { addressId: undefined, address: ADDRESS, payment: byDebit() },
-    "PUT /staff/stores/:recordId": { openingHours: rows.stores[0].opening_hours },
+    "PUT /staff/stores/:recordId": { openingHours: Array(7).fill("10-19") },
   }
 }, 180_000)
 
