@@ -1,14 +1,10 @@
 import { z } from "zod"
-import { saying } from "../fieldMessages"
-import { lineOrEmpty } from "../fields"
+import { line } from "../fields"
 
 /** Either a path on this server, `/pictures/<hash>`, or an `https` link from a feed. */
 export const picture = z.string()
 
-export const chosenPicture = lineOrEmpty(10_000).refine(
-  (source) => source !== "",
-  saying({ de: "Bitte wählen Sie ein Bild.", en: "Please choose a picture." }),
-)
+export const chosenPicture = line(10_000)
 
 const MAX_MEGABYTES = 20
 export const MAX_MEGAPIXELS = 50

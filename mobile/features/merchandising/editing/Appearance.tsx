@@ -30,7 +30,11 @@ export function Appearance({
     <FormCard title={t("appearance")}>
       <Input {...bound(title)} label={nameOf("title")} />
       <Input {...bound(titleEn)} label={nameOf("titleEn")} hint={t("englishHint")} />
-      <Labelled label={nameOf("image")} error={image.error} hint={pictureHint}>
+      <Labelled
+        label={nameOf("image")}
+        error={image.error && (image.value ? image.error : t("choosePicture"))}
+        hint={pictureHint}
+      >
         <View className="flex-row items-center gap-3">
           <Picture source={image.value} width={56} height={56} contentFit="contain" className="rounded-tile" />
           <View className="flex-1">

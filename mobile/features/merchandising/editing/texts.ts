@@ -13,6 +13,7 @@ export const useEditingTexts = defineTexts("editing", {
   products_other: { de: "{{count, number}} Produkte", en: "{{count, number}} products" },
   narrowDown: { de: "Weitere finden Sie über die Suche.", en: "Search to find more." },
 
+  choosePicture: { de: "Bitte wählen Sie ein Bild.", en: "Please choose a picture." },
   fromPhotos: { de: "Aus Fotos", en: "From photos" },
   fromFile: { de: "Aus Datei", en: "From a file" },
   notAPhoto: { de: "Dieses Bild lässt sich nicht lesen.", en: "This picture can't be read." },

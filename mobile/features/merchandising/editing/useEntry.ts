@@ -19,7 +19,8 @@ export interface Entries<Value> extends Entry<Value> {
   errors: unknown
 }
 
-export const errorsAt = (errors: unknown, path: string): unknown => get(errors, path)
+// Wrapped, since `get` finds nothing in an array that it is given directly.
+export const errorsAt = (errors: unknown, path: string): unknown => get({ errors }, `errors.${path}`)
 
 /** The first message in the errors of a field, or of the fields within it. */
 export function messageIn(errors: unknown): string | undefined {
@@ -33,7 +34,6 @@ export function useEntry<Typed extends FieldValues, Checked, Name extends FieldP
   name: Name,
 ): Entries<FieldPathValue<Typed, Name>> {
   const { field } = useController({ control: form.fields.control, name })
-  // The field's own state misses an error that is set on a field within it.
   const errors = errorsAt(form.fields.formState.errors, name)
   return { value: field.value, onChange: field.onChange, error: messageIn(errors), errors }
 }
