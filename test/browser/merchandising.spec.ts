@@ -25,6 +25,13 @@ async function save(page, label = "Speichern") {
   await expect(button(page, "Speichern")).toBeDisabled()
 }
 
+async function inspectOnBoth(page, name) {
+  await page.setViewportSize(PHONE)
+  await inspect(page, `${name}-phone`)
+  await page.setViewportSize(TABLET)
+  await inspect(page, name)
+}
+
 test.use({ viewport: TABLET })
 
 test("a merchandiser publishes a campaign and an outfit and changes a price, and a shopper sees them", async ({
@@ -57,7 +64,7 @@ test("a merchandiser publishes a campaign and an outfit and changes a price, and
   await button(page, "Filter").click()
   await checkbox(page, /^Grau/).click()
   await button(page, /Artikel (an)?zeigen/).click()
-  await inspect(page, "campaign-new")
+  await inspectOnBoth(page, "campaign-new")
   await save(page, "Veröffentlichen")
 
   await button(page, /^Neue Kleider/).click()
@@ -77,7 +84,7 @@ test("a merchandiser publishes a campaign and an outfit and changes a price, and
   await button(page, /^Fertig/).click()
   await checkbox(page, /^Im Shop zeigen/).click()
   await save(page)
-  await inspect(page, "outfit-new")
+  await inspectOnBoth(page, "outfit-new")
 
   await button(page, /^Konto von/).click()
   await button(page, "Abmelden").click()

@@ -24,24 +24,23 @@ const cell = cva("min-h-11 w-full rounded-tile border bg-surface px-2 font-regul
   variants: { invalid: { true: "border-danger", false: "border-outline" } },
 })
 
-export function ColumnHeads() {
+function Head({ name, className }: { name: (typeof COLUMNS)[number] | "size"; className?: string }) {
   const nameOf = useFieldNames()
-  const { hasSideColumn: isWide } = useConsole()
   return (
-    <View aria-hidden className="flex-row gap-1.5">
-      {isWide && (
-        <Text size="caption" tone="secondary" className="w-44">
-          {nameOf("size")}
-        </Text>
-      )}
-      {COLUMNS.map((name) => (
-        <Text key={name} size="caption" tone="secondary" numberOfLines={1} className="flex-1">
-          {nameOf(name)}
-        </Text>
-      ))}
-    </View>
+    <Text aria-hidden size="caption" tone="secondary" className={className}>
+      {nameOf(name)}
+    </Text>
   )
 }
+
+export const ColumnHeads = () => (
+  <View className="flex-row gap-1.5">
+    <Head name="size" className="w-44" />
+    {COLUMNS.map((name) => (
+      <Head key={name} name={name} className="flex-1" />
+    ))}
+  </View>
+)
 
 /** What the shop makes of a saved variant, where its fields don't tell. */
 function Consequences({ variant: { price, salePrice, referencePrice, reserved } }: { variant: StaffVariant }) {
@@ -100,10 +99,10 @@ export function VariantRow({ value: variant, onChange, errors, saved, onRemove }
           </View>
           <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={16} colour="secondary" />
         </Tappable>
-        {!isWide && <ColumnHeads />}
-        <View className={isWide ? "flex-1 flex-row gap-1.5" : "flex-row gap-1.5"}>
+        <View className={isWide ? "flex-1 flex-row gap-1.5" : "flex-row flex-wrap gap-1.5"}>
           {COLUMNS.map((name) => (
-            <View key={name} className="flex-1">
+            <View key={name} className={isWide ? "flex-1" : "grow basis-[120px] gap-1"}>
+              {!isWide && <Head name={name} />}
               <TextInput
                 {...bound(name)}
                 aria-label={t("cell", { field: nameOf(name), size })}
