@@ -125,6 +125,6 @@ test("a declined card keeps the cart, and a late answer is waited for", async ({
   await radio(page, "Antwort kommt spät").click()
   await placeOrderButton(page).click()
   await expect(heading(page, "Wir warten auf Ihre Zahlung")).toBeVisible()
-  shop.card.answer((await shop.db.one("SELECT id FROM orders WHERE status = 'pending_payment'")).id, "succeed")
+  shop.card.answer((await shop.db.one("SELECT id FROM orders ORDER BY serial DESC LIMIT 1")).id, "succeed")
   await expect(heading(page, "Vielen Dank für Ihre Bestellung")).toBeVisible()
 })
