@@ -10,7 +10,7 @@ import { orderReturn, returnStatuses } from "../returns/return"
 
 export const RETURN_DAYS = 30
 
-export const orderStatuses = ["pending_payment", "paid", "shipped", "delivered", "cancelled"] as const
+const orderStatuses = ["pending_payment", "paid", "shipped", "delivered", "cancelled"] as const
 export type OrderStatus = (typeof orderStatuses)[number]
 
 export const orderItem = article
@@ -52,7 +52,6 @@ export const orderEvent = z.object({
   amount: cents.nullable(),
   returnId: id.nullable(),
 })
-export type OrderEvent = z.infer<typeof orderEvent>
 
 export const deliveryDays = z.object({ min: z.int(), max: z.int() })
 

@@ -1,12 +1,8 @@
-import { locales, type Language } from "@zwirn/contract/language"
+import type { Language } from "@zwirn/contract/language"
 import { formatMoney } from "@zwirn/contract/money"
 import { formatIban } from "@zwirn/contract/payments/iban"
 import type { HowToPay } from "@zwirn/contract/payments/payment"
-import { DateTime } from "luxon"
-
-/** `2027-03-01` as "1. März 2027". */
-export const spellDay = (day: string, language: Language) =>
-  DateTime.fromISO(day, { zone: "utc", locale: locales[language] }).toLocaleString(DateTime.DATE_FULL)
+import { spellDay } from "@zwirn/contract/spellDay"
 
 const wording = (amount: string, day: string | null) => ({
   de: {

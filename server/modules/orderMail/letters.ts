@@ -1,7 +1,7 @@
 import { formatMoney } from "@zwirn/contract/money"
 import type { OrderEventKind } from "@zwirn/contract/orders/order"
+import { spellDay } from "@zwirn/contract/spellDay"
 import { berlinClock } from "@zwirn/contract/stores/berlinCalendar"
-import { spellDay } from "#modules/finance/paymentAdvice"
 import { returnIn } from "#modules/orders/reading"
 import { returnedGoods } from "#modules/returns/returnedGoods"
 import type { Block } from "#platform/mail/letter"

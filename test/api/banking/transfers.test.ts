@@ -1,6 +1,6 @@
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
 import { beforeAll, describe, expect, it } from "vitest"
-import { deliveredOrder, IBAN, readOrder, sendBack } from "../../support/orders"
+import { byDebit, deliveredOrder, IBAN, readOrder, sendBack } from "../../support/orders"
 import { addCustomer } from "../../support/people"
 import { shopPerFile } from "../../support/shopPerFile"
 import { bankClerk, statementOf } from "./bank"
@@ -57,6 +57,37 @@ describe("a transfer", () => {
   })
 })
 
+describe("a transfer that the bank reverses", () => {
+  const reversal = (amount, text, more = {}) => ({ amount: -amount, text, isReturn: true, ...more })
+
+  it("leaves its order open again, and is never refunded", async () => {
+    const order = await hundredEuros()
+    await bank.book({ amount: 10_000, text: order.number })
+    expect(await bank.book(reversal(10_000, order.number))).toMatchObject({ booked: 1 })
+    expect(await paymentOf(order)).toMatchObject({ state: "open", open: 10_000, received: 0 })
+
+    expect((await sendBack(shop, mara, order)).payment).toMatchObject({ open: 4000, refundDue: 0 })
+    expect(await bank.exportFor("refunds", order)).toEqual([])
+    expect(await bank.book(reversal(10_000, order.number))).toMatchObject({ booked: 0 })
+  })
+
+  it("is told from an equal one by its account, so that a refund goes to the other", async () => {
+    const order = await hundredEuros()
+    await bank.book({ amount: 10_000, text: order.number }, { amount: 10_000, text: order.number, iban: OTHER_IBAN })
+    await bank.book(reversal(10_000, order.number))
+    await sendBack(shop, mara, order)
+    expect(await bank.exportFor("refunds", order)).toMatchObject([{ amount: 6000, iban: OTHER_IBAN }])
+  })
+
+  it("without a reference is taken off by an agent", async () => {
+    const order = await hundredEuros()
+    await bank.book({ amount: 10_000, text: order.number })
+    const { unmatched } = await bank.book(reversal(10_000, "Storno"))
+    await shop.call(bankingRoutes.assign, { entryId: unmatched[0].id, orderId: order.id }, bank.agent)
+    expect(await paymentOf(order)).toMatchObject({ open: 10_000, received: 0 })
+  })
+})
+
 describe("a return", () => {
   it("on an unpaid invoice lowers what is owed, and pays nothing out", async () => {
     const order = await sendBack(shop, mara, await hundredEuros(), [0, 1])
@@ -105,6 +136,16 @@ describe("a statement", () => {
     await bank.book(first)
     await bank.book(first, { amount: 500, text: order.number }, { amount: 70, text: order.number, status: "PDNG" })
     expect((await paymentOf(order)).received).toBe(1500)
+  })
+
+  it("lists the money of a debit whose return the bank has reversed, for an agent to assign", async () => {
+    const order = await deliveredOrder(shop, mara, { payment: byDebit() })
+    const [{ amount, endToEndId }] = await bank.exportFor("debits", order)
+    await bank.book({ amount, endToEndId }, { amount: -amount, endToEndId, isReturn: true })
+    const { unmatched } = await bank.book({ amount, endToEndId, isReturn: true })
+    expect(unmatched).toMatchObject([{ amount }])
+    await shop.call(bankingRoutes.assign, { entryId: unmatched[0].id, orderId: order.id }, bank.agent)
+    expect(await paymentOf(order)).toMatchObject({ state: "settled", received: amount })
   })
 
   it("of another account is refused", async () => {

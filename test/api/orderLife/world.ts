@@ -47,7 +47,7 @@ export async function createWorld(shop) {
     await addCode(shop, { value: 17, maxUses: CODE_USES }),
     await addCode(shop, { kind: "amount", value: 1000, maxUses: CODE_USES }),
   ]
-  const [deals, parcels, debits, statements] = [[], [], [], []]
+  const [deals, parcels, debits, transfers, statements] = [[], [], [], [], []]
 
   const dealOf = ({ number }) => deals.find(({ order }) => order.number === number)
   async function granted(sending) {
@@ -100,9 +100,17 @@ export async function createWorld(shop) {
         back[order.items.findIndex(({ id }) => id === orderItemId)] += qty
     }),
     reject: on(parcels, (parcel) => granted(tellWarehouse(shop, "return.rejected", parcel))),
-    transfer: on(deals, (deal, die) =>
-      book(deal, { amount: pick([100, deal.order.total || 1, deal.order.total + 1000], die), text: deal.order.number }),
-    ),
+    transfer: on(deals, (deal, die) => {
+      const { total, number } = deal.order
+      transfers.push({ number, amount: pick([100, total || 1, total + 1000], die), text: number })
+      return book(deal, transfers.at(-1))
+    }),
+    reverseTransfer: on(transfers, async (transfer) => {
+      // Before any refund, so that an order that is wholly undone must still net to 0.
+      if (transfer.isReturn || dealOf(transfer).order.payment.refunded > 0) return
+      transfer.isReturn = true
+      await book(dealOf(transfer), { ...transfer, amount: -transfer.amount })
+    }),
     collect: async () => debits.push(...(await bank.exportFile("debits")).items.filter(dealOf)),
     creditDebit: on(debits, async (debit) => {
       if (debit.isCredited) return

@@ -1,6 +1,7 @@
 import { MAX_CENTS } from "@zwirn/contract/money"
 import { bookPayment, lockAccount } from "#modules/finance/accounts"
 import { reverseDebit, settleDebit } from "#modules/finance/debits"
+import { reverseTransfer, standingTransfers } from "#modules/finance/transfers"
 import { recordEvent } from "#modules/orders/history"
 import { closeRefundedReturns } from "#modules/returns/refunding"
 import type { Context } from "#platform/context"
@@ -20,6 +21,24 @@ export async function bookTransfer(
   const source = { payer: name ?? "", sealedIban: iban && context.secrets.seal(iban) }
   await bookPayment(tx, orderId, { kind: "transfer", amount, ...source }, context.clock.now())
   await recordEvent(context, tx, orderId, { kind: "payment_received", amount })
+  return true
+}
+
+/** Takes back the transfer of that amount and, if the bank names one, from that account. */
+export async function bookReversedTransfer(
+  context: Context,
+  tx: Transaction,
+  orderId: string,
+  { amount, iban }: Pick<Movement, "amount" | "iban">,
+) {
+  await lockAccount(tx, orderId)
+  const transfers = await standingTransfers(tx, orderId, -amount)
+  const transfer = transfers.find(
+    ({ sealedIban }) => !iban || (sealedIban && context.secrets.unseal(sealedIban) === iban),
+  )
+  if (!transfer) return false
+  await reverseTransfer(tx, transfer.id)
+  await closeRefundedReturns(context, tx, orderId)
   return true
 }
 

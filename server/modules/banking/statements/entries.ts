@@ -8,7 +8,7 @@ import { prepared, type Queryable, type Transaction } from "#platform/database/d
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { notFound, Refusal } from "#platform/http/refusal"
 import { inBankTransaction } from "../bankWork"
-import { bookReturnedDebit, bookTransfer } from "./booking"
+import { bookReturnedDebit, bookReversedTransfer, bookTransfer } from "./booking"
 import type { Movement } from "./camt"
 
 const ENTRY = `id, booked_on AS "bookedOn", amount, currency, sealed_details AS sealed, unmatched_cause AS cause`
@@ -61,7 +61,7 @@ export async function listUnmatched(context: Context, cursor = 0) {
 export async function getEntry(context: Context, entryId: number): Promise<BankEntry> {
   const row = await context.db.first<EntryRow>(
     `SELECT ${ENTRY} FROM finance_statement_entries entry
-     WHERE id = $1 AND (unmatched_cause IS NOT NULL OR EXISTS (
+     WHERE id = $1 AND sealed_details IS NOT NULL AND (unmatched_cause IS NOT NULL OR EXISTS (
        SELECT FROM audit_trail WHERE subject_id = entry.id::text AND subject_kind = 'bank_entry'))`,
     [entryId],
   )
@@ -80,8 +80,8 @@ const doesNotFit = () =>
     422,
     "entry_does_not_fit",
     {
-      de: "Einer Bestellung lässt sich nur ein Eingang in Euro oder die Rückgabe ihrer Lastschrift zuordnen.",
-      en: "An order can only be assigned a payment in euros, or the return of its own debit.",
+      de: "Einer Bestellung lässt sich nur ein Eingang in Euro oder die Rückbuchung einer ihrer Zahlungen zuordnen.",
+      en: "An order can only be assigned a payment in euros, or the reversal of one of its own payments.",
     },
     { field: "orderId" },
   )
@@ -99,9 +99,11 @@ export const assignEntry = (context: Context, actorId: string, entryId: number, 
     if (order) {
       const { id } = order
       if (row.currency !== "EUR") throw doesNotFit()
-      const fitted = await (amount < 0
-        ? bookReturnedDebit(context, tx, id, -amount)
-        : bookTransfer(context, tx, id, unseal(context, row)))
+      const entry = unseal(context, row)
+      const fitted =
+        amount < 0
+          ? (await bookReturnedDebit(context, tx, id, -amount)) || (await bookReversedTransfer(context, tx, id, entry))
+          : await bookTransfer(context, tx, id, entry)
       if (!fitted) throw doesNotFit()
       await audit({ kind: "order", id }, "bank_entry_assigned", { entryId, amount })
     }

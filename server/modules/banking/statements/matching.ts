@@ -2,7 +2,7 @@ import type { UnmatchedCause } from "@zwirn/contract/banking/banking"
 import type { Context } from "#platform/context"
 import { prepared, type Transaction } from "#platform/database/database"
 import { isRefundId, messageOfBatch, numbersIn, orderOfDebit } from "../references"
-import { bookCollectedDebit, bookReturnedDebit, bookTransfer } from "./booking"
+import { bookCollectedDebit, bookReturnedDebit, bookReversedTransfer, bookTransfer } from "./booking"
 import type { Movement } from "./camt"
 
 /** Null for a movement that has been booked. */
@@ -18,9 +18,13 @@ const NAMED_ORDERS = prepared(`
   UNION
   SELECT order_id, balance FROM finance_documents JOIN finance_accounts USING (order_id) WHERE number = ANY ($2)`)
 
+function ordersNamedBy(tx: Transaction, { text, endToEndId }: Movement) {
+  const { orders, invoices } = numbersIn(`${text} ; ${endToEndId}`)
+  return tx.all<Claim>(NAMED_ORDERS, [orders, invoices])
+}
+
 async function matchTransfer(context: Context, tx: Transaction, movement: Movement): Verdict {
-  const { orders, invoices } = numbersIn(`${movement.text} ; ${movement.endToEndId}`)
-  const named = await tx.all<Claim>(NAMED_ORDERS, [orders, invoices])
+  const named = await ordersNamedBy(tx, movement)
   const [only, second] = named
   if (!only) return "no_order"
   if (!second) return (await bookTransfer(context, tx, only.orderId, movement)) ? null : "unexpected_amount"
@@ -30,6 +34,12 @@ async function matchTransfer(context: Context, tx: Transaction, movement: Moveme
   if (open.reduce((sum, { amount }) => sum + amount, 0) !== movement.amount) return "several_orders"
   for (const { orderId, amount } of open) await bookTransfer(context, tx, orderId, { ...movement, amount })
   return null
+}
+
+/** Money that the bank took back, and that is no debit of the shop's as far as can be told. */
+async function matchReversal(context: Context, tx: Transaction, movement: Movement): Verdict {
+  const [only, second] = movement.mandateReference ? [] : await ordersNamedBy(tx, movement)
+  return only && !second && (await bookReversedTransfer(context, tx, only.orderId, movement)) ? null : "returned_debit"
 }
 
 const DEBITS = `SELECT order_id AS "orderId", debit_amount AS amount FROM finance_accounts`
@@ -64,6 +74,8 @@ export async function matchMovement(context: Context, tx: Transaction, movement:
   if (isRefundId(movement.endToEndId)) return amount < 0 ? null : "returned_refund"
 
   const debit = await findDebit(tx, movement)
+  // The bank has undone a debit's return, so this is new money and not the collection told again.
+  if (debit && amount > 0 && isReturn) return "unexpected_amount"
   if (debit) {
     const book = amount > 0 ? bookCollectedDebit : bookReturnedDebit
     return (await book(context, tx, debit.orderId, Math.abs(amount))) ? null : "unexpected_amount"
@@ -78,6 +90,6 @@ export async function matchMovement(context: Context, tx: Transaction, movement:
     return null
   }
 
-  if (amount < 0) return isReturn ? "returned_debit" : "outgoing"
+  if (amount < 0) return isReturn ? matchReversal(context, tx, movement) : "outgoing"
   return isReturn ? "returned_refund" : matchTransfer(context, tx, movement)
 }
