@@ -72,6 +72,7 @@ function ColumnRow({ kind, column: { header, field, sample }, onPress }: ColumnP
   const t = useImportTexts()
   const nameOf = useFieldName(kind)
   const meaning = field ? nameOf(field) : t("unused")
+  const value = sample || t("empty")
   const content = (
     <>
       <View className="flex-1">
@@ -79,7 +80,7 @@ function ColumnRow({ kind, column: { header, field, sample }, onPress }: ColumnP
           {header}
         </Text>
         <Text size="caption" tone="muted" numberOfLines={1}>
-          {sample || t("empty")}
+          {value}
         </Text>
       </View>
       <Text size="small" tone={field ? "ink" : "muted"} className="max-w-[50%] text-right">
@@ -90,7 +91,7 @@ function ColumnRow({ kind, column: { header, field, sample }, onPress }: ColumnP
   if (!onPress) return <View className={ROW}>{content}</View>
 
   return (
-    <Tappable label={`${t("column", { header })}: ${meaning}`} onPress={onPress} className={ROW}>
+    <Tappable label={[header, value, meaning].join(", ")} onPress={onPress} className={ROW}>
       {content}
       <Icon name="chevron-down" size={16} colour="secondary" />
     </Tappable>

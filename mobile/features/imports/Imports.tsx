@@ -40,9 +40,7 @@ function ImportList() {
     <RecordList
       title={t("title")}
       query={useRoutePages(useImportRoutes().list, { fromSystems }, live)}
-      action={
-        <Button size="small" icon="plus" label={t("new")} spokenLabel={t("newImport")} onPress={() => open("new")} />
-      }
+      action={<Button size="small" icon="plus" label={t("new")} onPress={() => open("new")} />}
       filters={
         hasFeeds && (
           <ChoiceChips

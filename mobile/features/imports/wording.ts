@@ -14,11 +14,12 @@ const LOOKS: Partial<Record<ImportSummary["status"], BadgeLook>> = {
 }
 
 /** How an import is named, in the list and above its page. */
-export function useImportHeadings({ status, source, fileName }: ImportSummary) {
+export function useImportHeadings({ status, source, fileName, accepted }: ImportSummary) {
   const t = useImportTexts()
+  const shown = status === "applied" && accepted === 0 ? "failed" : status
   return {
     title: [source !== "console" && t(source), fileName].filter(Boolean).join(" · "),
-    badge: { label: t(status), look: LOOKS[status] ?? "neutral" },
+    badge: { label: t(shown), look: LOOKS[shown] ?? "neutral" },
   }
 }
 
