@@ -41,6 +41,7 @@ export const orderEventKinds = [
   "return_rejected",
   "payment_received",
   "debit_returned",
+  "transfer_reversed",
   "refunded",
 ] as const
 export type OrderEventKind = (typeof orderEventKinds)[number]

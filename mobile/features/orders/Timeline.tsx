@@ -17,7 +17,14 @@ const STILL_TO_COME: Partial<Record<OrderStatus, OrderEventKind[]>> = {
   shipped: ["delivered"],
 }
 
-const SETBACKS: OrderEventKind[] = ["payment_declined", "expired", "cancelled", "return_rejected", "debit_returned"]
+const SETBACKS: OrderEventKind[] = [
+  "payment_declined",
+  "expired",
+  "cancelled",
+  "return_rejected",
+  "debit_returned",
+  "transfer_reversed",
+]
 
 const dot = cva("h-5 w-5 items-center justify-center rounded-full border-[1.5px]", {
   variants: { state: { done: "border-ink bg-ink", setback: "border-accent bg-accent", coming: "border-outline" } },

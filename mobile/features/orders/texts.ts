@@ -84,6 +84,7 @@ export const useEventTexts = defineTexts("order-events", {
   return_rejected: { de: "Retoure abgelehnt", en: "Return rejected" },
   payment_received: { de: "Zahlung eingegangen", en: "Payment received" },
   debit_returned: { de: "Lastschrift zurückgegeben", en: "Direct debit returned" },
+  transfer_reversed: { de: "Überweisung zurückgebucht", en: "Transfer reversed" },
   refunded: { de: "Erstattet", en: "Refunded" },
 })
 

@@ -109,10 +109,12 @@ const refunded: Writer = (occasion) => {
   return { ...words, opening: words.opening(amountOf(occasion)), blocks: [] }
 }
 
-const debitReturned: Writer = (occasion) => {
-  const words = occasion.words.debitReturned
-  return { ...words, opening: words.opening(amountOf(occasion)), blocks: moneyStanding(occasion) }
-}
+const moneyTakenBack =
+  (letter: "debitReturned" | "transferReversed"): Writer =>
+  (occasion) => {
+    const words = occasion.words[letter]
+    return { ...words, opening: words.opening(amountOf(occasion)), blocks: moneyStanding(occasion) }
+  }
 
 /** The events that are worth a mail. */
 export const writers: Partial<Record<OrderEventKind, Writer>> = {
@@ -126,5 +128,6 @@ export const writers: Partial<Record<OrderEventKind, Writer>> = {
   return_received: returnReceived,
   return_rejected: returnRejected,
   refunded,
-  debit_returned: debitReturned,
+  debit_returned: moneyTakenBack("debitReturned"),
+  transfer_reversed: moneyTakenBack("transferReversed"),
 }

@@ -70,6 +70,11 @@ const de = (order: string) => ({
     opening: (amount: string) =>
       `Ihre Bank hat unsere Lastschrift über ${amount} zur Bestellung ${order} zurückgegeben. Wir buchen nicht noch einmal ab.`,
   },
+  transferReversed: {
+    subject: `Ihre Überweisung zur Bestellung ${order} wurde zurückgebucht`,
+    title: "Ihre Überweisung wurde zurückgebucht",
+    opening: (amount: string) => `die Bank hat Ihre Überweisung über ${amount} zur Bestellung ${order} zurückgebucht.`,
+  },
 })
 
 const en: typeof de = (order) => ({
@@ -138,6 +143,11 @@ const en: typeof de = (order) => ({
     title: "The debit was returned",
     opening: (amount) =>
       `Your bank has returned our debit of ${amount} for order ${order}. We will not debit it again.`,
+  },
+  transferReversed: {
+    subject: `Your transfer for order ${order} was reversed`,
+    title: "Your transfer was reversed",
+    opening: (amount) => `The bank has reversed your transfer of ${amount} for order ${order}.`,
   },
 })
 

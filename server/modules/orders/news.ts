@@ -4,11 +4,11 @@ import { z } from "zod"
 import type { Transaction } from "#platform/database/database"
 import { defineJob, type JobQueue } from "#platform/jobs/queue"
 
-/** The events that can happen while the customer isn't looking. */
+/** The events that can happen while the customer isn't looking. A reversal comes from their own bank. */
 const orderNews = orderEvent.extend({
   id: z.string(),
   orderId: z.string(),
-  kind: orderEvent.shape.kind.exclude(["placed", "paid", "withdrawn", "return_requested"]),
+  kind: orderEvent.shape.kind.exclude(["placed", "paid", "withdrawn", "return_requested", "transfer_reversed"]),
 })
 export type OrderNews = z.infer<typeof orderNews>
 

@@ -60,11 +60,15 @@ describe("a transfer", () => {
 describe("a transfer that the bank reverses", () => {
   const reversal = (amount, text, more = {}) => ({ amount: -amount, text, isReturn: true, ...more })
 
-  it("leaves its order open again, and is never refunded", async () => {
+  it("leaves its order open again, is told to the customer, and is never refunded", async () => {
     const order = await hundredEuros()
     await bank.book({ amount: 10_000, text: order.number })
     expect(await bank.book(reversal(10_000, order.number))).toMatchObject({ booked: 1 })
     expect(await paymentOf(order)).toMatchObject({ state: "open", open: 10_000, received: 0 })
+    const subjects = () => shop.mailbox.unread.map(({ subject }) => subject)
+    await expect
+      .poll(subjects, { timeout: 20_000 })
+      .toContain(`Ihre Überweisung zur Bestellung ${order.number} wurde zurückgebucht`)
 
     expect((await sendBack(shop, mara, order)).payment).toMatchObject({ open: 4000, refundDue: 0 })
     expect(await bank.exportFor("refunds", order)).toEqual([])

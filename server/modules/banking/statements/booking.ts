@@ -38,6 +38,7 @@ export async function bookReversedTransfer(
   )
   if (!transfer) return false
   await reverseTransfer(tx, transfer.id)
+  await recordEvent(context, tx, orderId, { kind: "transfer_reversed", amount: -amount })
   await closeRefundedReturns(context, tx, orderId)
   return true
 }
