@@ -22,7 +22,11 @@ jest.mock("@shopify/flash-list", () => ({ FlashList: jest.requireActual("react-n
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }))
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), performAndroidHapticsAsync: jest.fn() }))
 // The presets lack the call that Android uses.
-jest.mock("expo-haptics")
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}))
 jest.mock("expo-linking", () => ({
   createURL: (path) => `zwirn://${path}`,
   openURL: jest.fn(async () => true),
