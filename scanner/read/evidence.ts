@@ -1,6 +1,6 @@
 import { positionOf, SAMPLES } from "../model/samples"
 import { doubt, type Fit, refit, sharpness } from "../model/view"
-import { variance } from "../numbers"
+import { clamp, variance } from "../numbers"
 import { CODE_MODULES, DIGIT_MODULES, spellEan } from "../symbology"
 import { bestSymbols, bestValidCodes, buildTrellis } from "./trellis"
 
@@ -8,9 +8,10 @@ import { bestSymbols, bestValidCodes, buildTrellis } from "./trellis"
 export type Evidence = { ean: string; weight: number; start: number; end: number }
 
 const MAX_MISFIT = 0.12
-const MAX_LOCAL_MISFIT = 0.45
-/** A fit that is more doubtful than this counts for less, in proportion. */
-const TRUSTED_DOUBT = 0.25
+/** Gives away a covered digit. */
+const MAX_DIGIT_MISFIT = 0.45
+/** Between these doubts about its worst stretch, a fit goes from counting in full to counting for nothing. */
+const LOCAL_DOUBT = { trusted: 0.35, worthless: 0.7 }
 /** A camera's sharpening makes small negative taps. Large ones are a fit forcing itself onto regular stripes. */
 const MAX_NEGATIVE_TAPS = 0.3
 const RIVALS = 2
@@ -30,7 +31,8 @@ export function* weighEvidence(settled: Fit): Generator<void, Evidence | null> {
   const ean = spellEan(settled.symbols)
   if (!ean) return null
   const fit = polish(settled, settled.symbols)
-  if (!isPlausible(fit)) return null
+  const trust = trustIn(fit)
+  if (trust === 0 || !isPlausible(fit)) return null
   yield
   const trellis = buildTrellis(fit)
   if (spellEan(bestSymbols(trellis)) !== ean) return null
@@ -43,7 +45,7 @@ export function* weighEvidence(settled: Fit): Generator<void, Evidence | null> {
     if (rival.ean !== ean) margin = Math.min(margin, polish(fit, rival.symbols).misfit / fit.misfit - 1)
   }
   const minMargin = Math.max(MIN_MARGIN, MIN_MARGIN_PER_BLUR / sharpness(fit))
-  const weight = (margin - minMargin) * Math.min(1, TRUSTED_DOUBT / doubt(fit))
+  const weight = (margin - minMargin) * trust
   const { positions } = fit
   return weight > 0 ? { ean, weight, start: positionOf(positions, 0), end: positionOf(positions, CODE_MODULES) } : null
 }
@@ -52,12 +54,22 @@ const polish = (fit: Fit, symbols: readonly number[]) => refit(refit(fit, symbol
 
 const isPlausible = ({ misfit, misfits, optics }: Fit) =>
   misfit <= MAX_MISFIT &&
-  worstLocalMisfit(misfits) <= MAX_LOCAL_MISFIT &&
+  worstMisfit(misfits, DIGIT_MODULES) <= MAX_DIGIT_MISFIT &&
   optics.taps.reduce((sum, tap) => sum + Math.max(0, -tap), 0) <= MAX_NEGATIVE_TAPS
 
-/** The highest mean over the width of a digit, which gives away a covered one. */
-function worstLocalMisfit(misfits: Float32Array): number {
-  const width = 2 * DIGIT_MODULES
+/**
+ * A fit can slip off the bars for a few digits and settle on wrong ones there. Its rivals start from the same slip,
+ * other bands repeat it, and the right digits hide it in the mean. But it takes two wrong digits to pass the check
+ * digit, and those match hardly better than chance.
+ */
+function trustIn(fit: Fit): number {
+  const localDoubt = doubt({ ...fit, misfit: worstMisfit(fit.misfits, 2 * DIGIT_MODULES) })
+  return clamp((LOCAL_DOUBT.worthless - localDoubt) / (LOCAL_DOUBT.worthless - LOCAL_DOUBT.trusted), 0, 1)
+}
+
+/** The highest mean over any stretch of this many modules. */
+function worstMisfit(misfits: Float32Array, modules: number): number {
+  const width = 2 * modules
   let worst = 0
   for (let i = 0, sum = 0; i < SAMPLES; i++) {
     sum += misfits[i]! - (i < width ? 0 : misfits[i - width]!)

@@ -44,6 +44,16 @@ test.each<[string, Partial<Tag>, Partial<Scene>]>([
   expect(await readTag(tag, scene)).toBe(EAN)
 })
 
+// Fat ink lets several bands slip in the same way, to the valid code 2747479434506.
+test.each([
+  { moduleSize: 2, inkSpread: 0.3, defocus: 1.3 },
+  { moduleSize: 2, inkSpread: 0.4, defocus: 1.5 },
+  { moduleSize: 1.8, inkSpread: 0.4, defocus: 1.2 },
+])("isn't misled by a fit that slips off the bars for a few digits: %o", async ({ defocus, ...tag }) => {
+  const text = "5701379434506"
+  expect(await readTag({ ...tag, text }, { defocus, width: 260, height: 140 })).toBe(text)
+})
+
 describe("of two codes, takes the one nearest the centre", () => {
   test.each<[string, Partial<Tag>, Partial<Tag>]>([
     ["side by side", { x: 90 }, { x: -170 }],
