@@ -20,7 +20,6 @@ jest.mock(
 
 jest.mock("@shopify/flash-list", () => ({ FlashList: jest.requireActual("react-native").FlatList }))
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }))
-jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), performAndroidHapticsAsync: jest.fn() }))
 // The presets lack the call that Android uses.
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
