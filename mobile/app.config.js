@@ -1,6 +1,7 @@
 const { ios: purposes } = require("./locales/en.json")
 
-const { ZWIRN_API_URL: apiUrl, ZWIRN_BUILD_NUMBER: buildNumber = "1" } = process.env
+const apiUrl = process.env.ZWIRN_API_URL
+const buildNumber = process.env.ZWIRN_BUILD_NUMBER ?? "1"
 if (apiUrl && !(apiUrl.startsWith("https://") && URL.canParse(apiUrl))) {
   throw new Error("ZWIRN_API_URL is wrong: set it to the server's https address.")
 }
