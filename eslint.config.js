@@ -62,6 +62,7 @@ export default defineConfig(
   banImports(["{contract,scanner}/**"], ["node:*", "react*", "expo*"], "This runs on the phone and on the server."),
   {
     files: ["mobile/**/*.{ts,tsx}"],
+    ignores: ["mobile/theme/**"],
     rules: {
       "no-restricted-globals": ["error", { name: "__DEV__", message: "Hand a stand-in in from the dev entry." }],
       "no-restricted-syntax": [

@@ -75,7 +75,7 @@ await runCommand(async () => {
   })
 
   // Expo takes over the keyboard, so Ctrl-C ends it first.
-  const finished = once(expo, "exit").then(backend.stop)
+  const finished = once(expo, "exit").then(() => backend.stop())
   stopOnSignal(() => {
     expo.kill()
     return finished

@@ -5,7 +5,7 @@ import { later } from "@zwirn/server/platform/berlinTime"
 import { addProduct, changeProduct, changeVariant } from "../support/goods"
 import { addCustomer } from "../support/people"
 import { expect, test } from "./support/journey"
-import { button, checkbox, heading, inspect, link, signIn, tab, text, tiles } from "./support/steps"
+import { button, checkbox, heading, inspect, signIn, tab, text, tiles } from "./support/steps"
 
 async function firstOnHome(shop, kind) {
   const { sections } = await shop.call(homeRoutes.home, { department: "women" })

@@ -1,4 +1,3 @@
-import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useGo } from "@/lib/navigation/useGo"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
@@ -8,7 +7,6 @@ import { useListingTexts } from "./texts"
 
 export function NoTiles({ choice, isSearch, onReset }: { choice: Choice; isSearch: boolean; onReset: () => void }) {
   const t = useListingTexts()
-  const common = useCommonTexts()
   const go = useGo()
 
   if (Object.values(choice).some((value) => value !== undefined)) {

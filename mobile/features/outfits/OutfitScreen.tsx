@@ -3,7 +3,6 @@ import { inspirationRoutes, type OutfitPiece } from "@zwirn/contract/inspiration
 import { useState } from "react"
 import { View } from "react-native"
 import { SizeSheet } from "@/features/cart/SizeSheet"
-import { useCartTexts } from "@/features/cart/texts"
 import { useRouteQuery } from "@/lib/api/queries"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
@@ -40,7 +39,6 @@ export function OutfitScreen({ route: { params } }: ScreenProps<"Outfit">) {
 
 function PieceCard({ piece: { productId, colourway, ...piece } }: { piece: OutfitPiece }) {
   const t = useOutfitTexts()
-  const cart = useCartTexts()
   const go = useGo()
   const [isChoosing, setChoosing] = useState(false)
   const { colour, images, variants } = colourway

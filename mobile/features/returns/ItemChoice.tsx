@@ -5,7 +5,6 @@ import { Card } from "@/ui/layout/Card"
 import { ToggleChip } from "@/ui/primitives/Chip"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
 import { Stepper } from "@/ui/primitives/Stepper"
-import { Text } from "@/ui/primitives/Text"
 import { ArticleRow } from "@/ui/product/ArticleRow"
 import { useReturnTexts } from "./texts"
 
