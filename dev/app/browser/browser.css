@@ -3,3 +3,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* expo-camera mirrors a webcam's preview, but here it stands for a phone's back camera. */
+video {
+  transform: none !important;
+}

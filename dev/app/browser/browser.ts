@@ -8,6 +8,7 @@ import { markedBrightness } from "./brightness"
 import { browserFilePicker } from "./filePicker"
 import { downloadingFileSharer } from "./fileSharer"
 import { browserPhotoStorage } from "./photoStorage"
+import { pressControlsByKey } from "./keyboard"
 import { browserPrinter } from "./printer"
 import { bannerPushChannel, noBackgroundTask } from "./pushChannel"
 import { browserTokenStore } from "./tokenStore"
@@ -26,9 +27,8 @@ function pointToSettings() {
 export function browser(apiUrl: string): AppParts {
   const markLanguage = () => (document.documentElement.lang = i18n.language)
   markLanguage()
+  pressControlsByKey()
   i18n.on("languageChanged", markLanguage)
-  // expo-camera mirrors a webcam's preview, but here it stands for a phone's back camera.
-  document.head.insertAdjacentHTML("beforeend", "<style>video { transform: none !important }</style>")
 
   return {
     // The journeys share one build among several servers.
