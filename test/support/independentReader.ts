@@ -1,3 +1,7 @@
+// PDF.js needs these, and Node 20 lacks them.
+import "core-js/stable/iterator/index.js"
+import "core-js/stable/array-buffer/transfer-to-fixed-length.js"
+import "core-js/stable/promise/with-resolvers.js"
 import { readFileSync } from "node:fs"
 import { createRequire } from "node:module"
 import { renderPageAsImage } from "unpdf"
