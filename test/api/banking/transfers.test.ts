@@ -152,6 +152,12 @@ describe("a statement", () => {
     expect(await paymentOf(order)).toMatchObject({ state: "settled", received: amount })
   })
 
+  it("lists a refund whose return the bank has reversed, so that nobody pays it a second time", async () => {
+    const endToEndId = `RF-${(await hundredEuros()).number}-1`
+    const { unmatched } = await bank.book({ amount: -1000, endToEndId, isReturn: true })
+    expect(unmatched).toMatchObject([{ amount: -1000, cause: "unexpected_amount" }])
+  })
+
   it("of another account is refused", async () => {
     const { status, body } = await bank.upload(statementOf([], OTHER_IBAN))
     expect([status, body.message]).toEqual([422, expect.stringContaining("2051")])

@@ -71,7 +71,11 @@ const findFile = async (tx: Transaction, { batchId, amount, isReturn }: Movement
 export async function matchMovement(context: Context, tx: Transaction, movement: Movement): Verdict {
   const { amount, isReturn } = movement
   if (movement.currency !== "EUR") return "other_currency"
-  if (isRefundId(movement.endToEndId)) return amount < 0 ? null : "returned_refund"
+  if (isRefundId(movement.endToEndId)) {
+    if (amount >= 0) return "returned_refund"
+    // The bank has undone a refund's return, which an agent may be about to pay again.
+    return isReturn ? "unexpected_amount" : null
+  }
 
   const debit = await findDebit(tx, movement)
   // The bank has undone a debit's return, so this is new money and not the collection told again.
