@@ -1,4 +1,3 @@
-import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Badge, type BadgeLook } from "./Badge"
 import { Icon, type IconName } from "./Icon"
@@ -11,13 +10,11 @@ interface Props {
   detailTone?: Tone
   icon?: IconName
   badge?: { label: string; look: BadgeLook } | false
-  /** Shown before the arrow. */
-  aside?: ReactNode
   onPress: () => void
 }
 
 /** A row that leads to another screen. */
-export function LinkRow({ label, detail, detailTone = "secondary", icon, badge, aside, onPress }: Props) {
+export function LinkRow({ label, detail, detailTone = "secondary", icon, badge, onPress }: Props) {
   return (
     <Tappable
       label={[label, detail, badge && badge.label].filter(Boolean).join(", ")}
@@ -34,7 +31,6 @@ export function LinkRow({ label, detail, detailTone = "secondary", icon, badge, 
         ) : null}
       </View>
       {badge && <Badge {...badge} />}
-      {aside}
       <Icon name="chevron-right" size={18} colour="secondary" />
     </Tappable>
   )
