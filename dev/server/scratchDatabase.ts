@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto"
+import { withDatabase } from "@zwirn/server/platform/database/database"
 import {
   administer,
   createDatabaseIfMissing,
@@ -8,7 +9,16 @@ import {
 } from "@zwirn/server/platform/database/setup"
 import { devDatabaseUrl } from "./devSettings"
 
-export const dropDatabase = (url: string) => administer(url, (name) => `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`)
+const END_OWN_CONNECTIONS =
+  "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = (parse_ident($1))[1] AND usename = current_user"
+
+/** WITH (FORCE) would fail whenever autovacuum is at work there, which a plain role may not end. */
+export async function dropDatabase(url: string) {
+  await withDatabase(siblingDatabaseUrl(url, "postgres"), (db) =>
+    db.run(END_OWN_CONNECTIONS, [quotedDatabaseName(url)]),
+  )
+  await administer(url, (name) => `DROP DATABASE IF EXISTS ${name}`)
+}
 
 /** The address of a database that doesn't exist yet, at the server of DATABASE_URL. */
 export const scratchDatabaseUrl = () =>
