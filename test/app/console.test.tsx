@@ -136,6 +136,12 @@ it("an editor keeps its version through a refresh, and then lays its changes ove
     { version: 1, tier: "premium", birthDate: "1988-12-04" },
     { version: 2, tier: "standard", birthDate: "1988-12-04" },
   ])
+  await waitFor(() => expect(screen.getByLabelText("Date of birth")).toHaveDisplayValue("04.12.1988"))
+
+  // A read from before the save arrives late.
+  standIn.answer(cardRoutes.record, current)
+  await act(refreshConsole)
+  await act(() => new Promise((resolve) => setTimeout(resolve)))
   expect(screen.getByLabelText("Date of birth")).toHaveDisplayValue("04.12.1988")
 })
 

@@ -38,6 +38,8 @@ export function useEditor<Saved extends { version: number }, Typed extends Field
   useUnsavedChanges(isDirty)
 
   const lastRead = useRef(record)
+  // A read that set out before a save can still bring the version that the save replaced.
+  const replacedVersion = useRef<number>(undefined)
 
   /** Makes `newer` the version being edited, and keeps what has been changed since `before`. */
   function rebase(newer: Saved, before: Typed) {
@@ -52,7 +54,7 @@ export function useEditor<Saved extends { version: number }, Typed extends Field
   // A refresh must not raise the version under unsaved changes, or saving them would undo a colleague's unnoticed.
   const follow = useEffectEvent((newer: Saved) => rebase(newer, fields.getValues()))
   useEffect(() => {
-    if (record && !isDirty && record !== lastRead.current) follow(record)
+    if (record && !isDirty && record !== lastRead.current && record.version !== replacedVersion.current) follow(record)
   }, [record, isDirty])
 
   function takeOn(newer: Saved) {
@@ -68,7 +70,9 @@ export function useEditor<Saved extends { version: number }, Typed extends Field
     const sent = fields.getValues()
     setOvertaken(false)
     try {
-      const saved = await save(entries, base.current?.version ?? 0)
+      const version = base.current?.version ?? 0
+      const saved = await save(entries, version)
+      if (saved.version !== version) replacedVersion.current = version
       rebase(saved, sent)
       showToast(t("saved"))
       onSaved?.(saved)
