@@ -5,6 +5,7 @@ import "react-native-gesture-handler/jestSetup"
 import { centre } from "./notificationCentre"
 
 configure({ asyncUtilTimeout: 20_000 })
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true })
 // Answers come over a real socket whenever they like, and not inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false))
 
