@@ -6,9 +6,12 @@ import { cents, count, id, instant } from "../fields"
 export const returnReasons = ["size", "style", "quality", "other"] as const
 export type ReturnReason = (typeof returnReasons)[number]
 
-/** The label is issued with the request, so no return waits for one. */
-export const returnStatuses = ["label_issued", "received", "refunded", "rejected"] as const
+/** The label is issued with the request. A return stays `requested` only while the carrier's numbers are used up. */
+export const returnStatuses = ["requested", "label_issued", "received", "refunded", "rejected"] as const
 export type ReturnStatus = (typeof returnStatuses)[number]
+
+/** Whether the warehouse has yet to decide on the parcel. */
+export const isAwaited = (status: ReturnStatus) => status === "requested" || status === "label_issued"
 
 export const returnItem = z.object({
   orderItemId: id,
@@ -17,7 +20,7 @@ export const returnItem = z.object({
 })
 export type ReturnItem = z.infer<typeof returnItem>
 
-export const returnLabel = z.object({
+const returnLabel = z.object({
   carrier: z.string(),
   /** Digits, for the label's Code 128 barcode. */
   parcelNumber: z.string(),
@@ -28,7 +31,7 @@ export const returnLabel = z.object({
 })
 export type ReturnLabel = z.infer<typeof returnLabel>
 
-export const refund = z.object({ goods: cents, shipping: cents, total: cents })
+const refund = z.object({ goods: cents, shipping: cents, total: cents })
 export type Refund = z.infer<typeof refund>
 
 export const orderReturn = z.object({
@@ -42,8 +45,10 @@ export const orderReturn = z.object({
   items: z.array(returnItem.extend({ acceptedQty: count.nullable() })),
   /** Expected while the parcel is awaited, and final afterwards. On an unpaid order it lowers what is owed. */
   refund,
-  /** Set while the parcel is awaited. */
+  /** Set while the status is `label_issued`. With it, a phone draws the label offline. */
   label: returnLabel.nullable(),
+  /** The path on this server of that label as a PDF. */
+  labelUrl: z.string(),
   /** What the warehouse says of pieces that it didn't take back. */
   note: z.string().nullable(),
   createdAt: instant,

@@ -3,7 +3,7 @@ import { MAX_LINES } from "../cart/cart"
 import { saying } from "../fieldMessages"
 import { id } from "../fields"
 import { order } from "../orders/order"
-import { defineRoute } from "../route"
+import { defineRoute, file } from "../route"
 import { orderReturn, returnItem } from "./return"
 
 export const returnRoutes = {
@@ -26,6 +26,14 @@ export const returnRoutes = {
     }),
     output: orderReturn,
     status: 201,
+  }),
+  // A return's `labelUrl`: the PDF while its status is `label_issued`, and otherwise 409.
+  label: defineRoute({
+    method: "GET",
+    path: "/returns/:returnId/label",
+    access: "customer",
+    input: z.object({ returnId: id }),
+    output: file,
   }),
   // BGB §356a. It cancels an order that has not shipped, and otherwise opens a return for all that is left.
   withdraw: defineRoute({

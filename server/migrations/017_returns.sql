@@ -3,20 +3,22 @@ CREATE TABLE returns (
   order_id uuid NOT NULL REFERENCES orders,
   position integer NOT NULL,
   code text COLLATE "C" NOT NULL UNIQUE,
-  status text NOT NULL CHECK (status IN ('label_issued', 'received', 'refunded', 'rejected')),
-  carrier text NOT NULL,
+  status text NOT NULL CHECK (status IN ('requested', 'label_issued', 'received', 'refunded', 'rejected')),
+  carrier text,
   -- The number from the carrier's range, and what the label shows: with leading zeros and check digit.
-  parcel_serial numeric(30) NOT NULL UNIQUE,
-  parcel_number text COLLATE "C" NOT NULL UNIQUE,
+  parcel_serial numeric(30) UNIQUE,
+  parcel_number text COLLATE "C" UNIQUE,
   -- The order's shipping fee, on the return that brings back its last piece.
   shipping_refund cents NOT NULL DEFAULT 0,
   note text,
   created_at timestamptz NOT NULL,
   refunded_at timestamptz,
   UNIQUE (order_id, position),
+  CHECK (status <> 'label_issued' OR (carrier, parcel_serial, parcel_number) IS NOT NULL),
   CHECK ((status = 'refunded') = (refunded_at IS NOT NULL))
 );
-CREATE INDEX ON returns (order_id) WHERE status = 'label_issued';
+CREATE INDEX ON returns (order_id) WHERE status IN ('requested', 'label_issued');
+CREATE INDEX ON returns (created_at) WHERE status = 'requested';
 
 -- A row for each single piece. `unit` is its place in the order item's unit_discounts.
 CREATE TABLE return_pieces (

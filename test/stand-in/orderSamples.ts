@@ -65,6 +65,7 @@ export const orderReturn = {
     sender: { ...postalAddress, name: "Şahin <b>Łukasiewicz-Groß</b>" },
     recipient: { name: "Zwirn Retouren", street: "Garnweg 12", postcode: "20095", city: "Hamburg" },
   },
+  labelUrl: `/returns/${sampleId(8)}/label`,
   note: null,
   createdAt: "2027-01-08T09:00:00.000Z",
   refundedAt: null,

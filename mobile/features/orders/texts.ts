@@ -62,6 +62,7 @@ export const useStatusTexts = defineTexts("order-statuses", {
   shipped: { de: "Unterwegs", en: "On its way" },
   delivered: { de: "Zugestellt", en: "Delivered" },
   cancelled: { de: "Storniert", en: "Cancelled" },
+  requested: { de: "Angemeldet", en: "Requested" },
   label_issued: { de: "Etikett erstellt", en: "Label issued" },
   received: { de: "Eingegangen", en: "Received" },
   refunded: { de: "Erstattet", en: "Refunded" },

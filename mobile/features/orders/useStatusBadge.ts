@@ -9,6 +9,7 @@ const LOOKS: Record<OrderStatus | ReturnStatus, BadgeLook> = {
   shipped: "warning",
   delivered: "success",
   cancelled: "danger",
+  requested: "neutral",
   label_issued: "warning",
   received: "success",
   refunded: "success",

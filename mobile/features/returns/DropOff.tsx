@@ -1,6 +1,7 @@
-import type { OrderReturn, ReturnLabel } from "@zwirn/contract/returns/return"
+import { labelSheet, type LabelledReturn } from "@zwirn/contract/returns/labelSheet"
 import { parts } from "@/lib/device/device"
 import { useAction } from "@/lib/forms/useAction"
+import { useLanguage } from "@/lib/i18n/language"
 import { FailureNotice } from "@/ui/feedback/Notice"
 import { Card } from "@/ui/layout/Card"
 import { QrCode } from "@/ui/media/QrCode"
@@ -9,23 +10,19 @@ import { Text } from "@/ui/primitives/Text"
 import { labelPage } from "./labelPage"
 import { useReturnTexts } from "./texts"
 
-interface Props extends Pick<OrderReturn, "code" | "orderNumber"> {
-  label: ReturnLabel
-}
-
 /** The two ways to hand a parcel in. Both are made on the phone, so neither needs a connection. */
-export function DropOff({ label, code, orderNumber }: Props) {
+export function DropOff(labelled: LabelledReturn) {
   const t = useReturnTexts()
   const { run, isRunning, failure } = useAction()
+  const language = useLanguage()
+  const { label } = labelled
   const { carrier } = label
 
   function shareLabel() {
-    const wording = {
-      title: t("labelTitle"),
-      reference: t("labelReference", { code, orderNumber }),
-      steps: t("labelSteps", { carrier }),
-    }
-    run(() => parts().printer.sharePdf(`Zwirn-${code}.pdf`, labelPage(label, wording)))
+    run(() => {
+      const sheet = labelSheet(labelled, language)
+      return parts().printer.sharePdf(sheet.fileName, labelPage(sheet))
+    })
   }
 
   return (

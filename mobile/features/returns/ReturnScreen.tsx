@@ -1,5 +1,5 @@
 import type { Order } from "@zwirn/contract/orders/order"
-import type { OrderReturn } from "@zwirn/contract/returns/return"
+import { isAwaited, type OrderReturn } from "@zwirn/contract/returns/return"
 import { useOrder } from "@/features/orders/api"
 import { useStatusTexts } from "@/features/orders/texts"
 import { useStatusBadge } from "@/features/orders/useStatusBadge"
@@ -35,6 +35,7 @@ function ReturnDetail({ orderReturn, order }: { orderReturn: OrderReturn; order?
   return (
     <Page title={statuses("return", { code })} aside={<Badge {...badgeOf(status)} />}>
       {note ? <Notice kind="warning" message={note} /> : null}
+      {status === "requested" && <Notice kind="info" message={t("labelFollows")} />}
       {label && <DropOff label={label} code={code} orderNumber={orderNumber} />}
       <Card title={order && t("contents")} className="gap-3">
         {orderReturn.items.map(({ orderItemId, qty, reason, acceptedQty }) => {
@@ -50,7 +51,7 @@ function ReturnDetail({ orderReturn, order }: { orderReturn: OrderReturn; order?
             )
           )
         })}
-        <RefundSummary refund={refund} openAmount={label ? order?.payment.open : undefined} />
+        <RefundSummary refund={refund} openAmount={isAwaited(status) ? order?.payment.open : undefined} />
       </Card>
     </Page>
   )

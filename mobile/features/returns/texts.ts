@@ -42,14 +42,8 @@ export const useReturnTexts = defineTexts("returns", {
   contents: { de: "In dieser Retoure", en: "In this return" },
   pieces: { de: "{{qty}} Stück", en: "Quantity {{qty}}" },
   accepted: { de: "{{accepted}} von {{qty}} angenommen", en: "{{accepted}} of {{qty}} accepted" },
-
-  labelTitle: { de: "Retourenetikett", en: "Return label" },
-  labelSteps: {
-    de: "Schneiden Sie das Etikett aus und kleben Sie es über das alte. Legen Sie den Rest dieser Seite ins Paket und geben Sie es bei {{carrier}} ab. Bitte heben Sie den Beleg auf.",
-    en: "Cut out the label and stick it over the old one. Put the rest of this page into the parcel and hand it in at {{carrier}}. Please keep the receipt.",
-  },
-  labelReference: {
-    de: "Retoure {{code}} zur Bestellung {{orderNumber}}",
-    en: "Return {{code}} for order {{orderNumber}}",
+  labelFollows: {
+    de: "Ihre Rückgabe ist rechtzeitig angemeldet. Das Etikett folgt per E-Mail und erscheint dann auch hier.",
+    en: "Your return is registered in time. The label will follow by e-mail, and then appear here too.",
   },
 })

@@ -2,11 +2,11 @@ import type { BankFile, BankFileKind } from "@zwirn/contract/banking/banking"
 import { recordAudit } from "#modules/audit/auditTrail"
 import { lockCollectable, markExported } from "#modules/finance/debits"
 import { ordersWithBankRefund, planPayouts } from "#modules/finance/refunds"
-import { isoTime } from "#modules/orders/reading"
 import { bookPayout } from "#modules/returns/refunding"
 import { inBerlin } from "#platform/berlinTime"
 import type { Context } from "#platform/context"
 import type { Queryable, Transaction } from "#platform/database/database"
+import { asInstant } from "#platform/database/instants"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { notFound } from "#platform/http/refusal"
 import { inBankTransaction } from "./bankWork"
@@ -16,7 +16,7 @@ import { debitsXml, refundsXml } from "./pain"
 const MAX_DEBITS = 5000
 const MAX_REFUNDS = 2000
 
-const FILE = `id, kind, message_id AS "messageId", count, total, ${isoTime("created_at")} AS "createdAt"`
+const FILE = `id, kind, message_id AS "messageId", count, total, ${asInstant("created_at")} AS "createdAt"`
 
 async function storeFile<Item extends { amount: number }>(
   context: Context,

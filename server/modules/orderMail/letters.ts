@@ -1,5 +1,6 @@
 import { formatMoney } from "@zwirn/contract/money"
 import type { OrderEventKind } from "@zwirn/contract/orders/order"
+import { isAwaited } from "@zwirn/contract/returns/return"
 import { spellDay } from "@zwirn/contract/spellDay"
 import { berlinClock } from "@zwirn/contract/stores/berlinCalendar"
 import { returnIn } from "#modules/orders/reading"
@@ -7,14 +8,14 @@ import { returnedGoods } from "#modules/returns/returnedGoods"
 import type { Block } from "#platform/mail/letter"
 import { goodsTable, moneyStanding, orderTable, section, type Occasion } from "./blocks"
 
-interface Draft {
+export interface Draft {
   subject: string
   title: string
   /** Follows the greeting. */
   opening: string
   blocks: Block[]
   /** `document` is the invoice or, for a return, its credit note. */
-  attach?: "document" | "terms"
+  attach?: "document" | "terms" | "label"
 }
 
 type Writer = (occasion: Occasion) => Draft | undefined
@@ -70,15 +71,17 @@ const withdrawn: Writer = (occasion) => {
 const returnRequested: Writer = (occasion) => {
   const { order, change, words } = occasion
   const requested = returnIn(order, change.returnId)
+  const { code, label, status } = requested
   // The warehouse was quicker than the mail.
-  if (!requested.label) return undefined
+  if (!isAwaited(status)) return undefined
   return {
     ...words.returnRequested,
-    opening: words.returnRequested.opening(requested.code),
+    opening: words.returnRequested[label ? "opening" : "labelFollows"](code),
     blocks: [
       goodsTable(occasion, returnedGoods(order, requested), words.returnRequested.total),
-      ...section(words.tracking, `${requested.label.carrier} ${requested.label.parcelNumber}`),
+      ...section(words.tracking, label && `${label.carrier} ${label.parcelNumber}`),
     ],
+    attach: label ? "label" : undefined,
   }
 }
 

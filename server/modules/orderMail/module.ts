@@ -3,15 +3,24 @@ import { documentFile } from "#modules/finance/documents/files"
 import { contractFiles } from "#modules/legal/pages"
 import { writeOrderMail, type OrderChange } from "#modules/orders/history"
 import { presentOrder } from "#modules/orders/present"
-import { getOrder, hasCustomer } from "#modules/orders/reading"
+import { getOrder, hasCustomer, returnIn, type StoredOrder } from "#modules/orders/reading"
 import type { PaymentMethod } from "#modules/payments/paymentMethod"
+import { labelFile } from "#modules/returns/labels"
 import type { Context } from "#platform/context"
 import { work } from "#platform/jobs/worker"
-import type { Letter } from "#platform/mail/letter"
 import { queueMail } from "#platform/mail/outbox"
 import type { ServerModule } from "#platform/module"
-import { writers } from "./letters"
+import type { Occasion } from "./blocks"
+import { writers, type Draft } from "./letters"
 import { wording } from "./wording"
+
+async function attachments(context: Context, { attach }: Draft, stored: StoredOrder, occasion: Occasion) {
+  const { order, change, language } = occasion
+  if (attach === "terms") return contractFiles(context.settings, language)
+  if (attach === "label") return [await labelFile(context, returnIn(order, change.returnId), language)]
+  const document = attach && stored.documents.find(({ returnId }) => returnId === change.returnId)
+  return document ? [await documentFile(context.db, document.number)] : []
+}
 
 async function tellCustomer(context: Context, methods: PaymentMethod[], change: OrderChange) {
   const { db } = context
@@ -23,17 +32,15 @@ async function tellCustomer(context: Context, methods: PaymentMethod[], change: 
   const customer = await getUser(db, order.customerId)
   const { language, firstName, lastName } = customer
   const words = wording[language](order.number)
-  const draft = write({ order: presentOrder(context, methods, order, language), change, language, words })
+  const occasion = { order: presentOrder(context, methods, order, language), change, language, words }
+  const draft = write(occasion)
   if (!draft) return
 
-  const files: Letter["files"] = draft.attach === "terms" ? contractFiles(context.settings, language) : []
-  const document = order.documents.find(({ returnId }) => returnId === change.returnId)
-  if (document && draft.attach === "document") files.push(await documentFile(db, document.number))
   const letter = {
     subject: draft.subject,
     title: draft.title,
     blocks: [{ paragraph: `${words.greeting(`${firstName} ${lastName}`)}\n${draft.opening}` }, ...draft.blocks],
-    files,
+    files: await attachments(context, draft, order, occasion),
   }
   await db.transaction((tx) => queueMail(context, tx, customer, letter))
 }

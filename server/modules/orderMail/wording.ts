@@ -41,7 +41,9 @@ const de = (order: string) => ({
     subject: `Ihre Rücksendung zur Bestellung ${order}`,
     title: "Ihre Rücksendung ist angemeldet",
     opening: (code: string) =>
-      `Ihre Rücksendung ${code} ist angemeldet. Das kostenlose Etikett und den QR-Code für die Abgabe finden Sie in der App bei Ihrer Bestellung.`,
+      `Ihre Rücksendung ${code} ist angemeldet. Das kostenlose Etikett finden Sie im Anhang, den QR-Code für die Abgabe ohne Drucker in der App bei Ihrer Bestellung.`,
+    labelFollows: (code: string) =>
+      `Ihre Rücksendung ${code} ist rechtzeitig angemeldet. Das kostenlose Etikett können wir gerade nicht erstellen. Wir senden es Ihnen so bald wie möglich per E-Mail.`,
     total: "Gutschrift nach Eingang",
   },
   returnReceived: {
@@ -116,7 +118,9 @@ const en: typeof de = (order) => ({
     subject: `Your return for order ${order}`,
     title: "Your return is registered",
     opening: (code) =>
-      `Your return ${code} is registered. The free label and the QR code for the drop-off are with your order in the app.`,
+      `Your return ${code} is registered. The free label is attached, and the QR code for a drop-off without a printer is with your order in the app.`,
+    labelFollows: (code) =>
+      `Your return ${code} is registered in time. We can't issue its free label right now, and will e-mail it to you as soon as we can.`,
     total: "Credit on arrival",
   },
   returnReceived: {

@@ -3,15 +3,16 @@ import type { StaffOrder, staffOrderRoutes } from "@zwirn/contract/orders/staffR
 import type { CheckedInput } from "@zwirn/contract/route"
 import { ACCOUNT, standingOf, type Account } from "#modules/finance/standing"
 import { prepared, type Queryable } from "#platform/database/database"
+import { asInstant } from "#platform/database/instants"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { readLookup } from "./lookup"
-import { isoTime } from "./reading"
+import { IS_AWAITED } from "./reading"
 
 type SummaryRow = Omit<OrderSummary, "paymentState" | "open"> & { account: Account }
 type WithCustomer = Pick<StaffOrder, "customer">
 
 const SUMMARY = `
-  o.serial AS cursor, o.id, o.number, o.status, o.total, ${isoTime("o.placed_at")} AS "placedAt",
+  o.serial AS cursor, o.id, o.number, o.status, o.total, ${asInstant("o.placed_at")} AS "placedAt",
   (SELECT ${ACCOUNT} FROM finance_accounts a WHERE a.order_id = o.id),
   (SELECT sum(quantity) FROM order_items WHERE order_id = o.id) AS pieces,
   ARRAY(SELECT image FROM order_items WHERE order_id = o.id ORDER BY position LIMIT 4) AS images,
@@ -48,7 +49,7 @@ export async function eansOf(db: Queryable, items: { variantId: string }[]) {
 
 const AWAITING = {
   shipment: "o.status = 'paid'",
-  return: "o.id = ANY (ARRAY(SELECT order_id FROM returns WHERE status = 'label_issued'))",
+  return: `o.id = ANY (ARRAY(SELECT order_id FROM returns WHERE ${IS_AWAITED}))`,
 }
 
 export async function lookUpOrders(

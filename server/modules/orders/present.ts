@@ -1,7 +1,9 @@
 import type { Language } from "@zwirn/contract/language"
 import type { Order } from "@zwirn/contract/orders/order"
 import type { OrderPayment } from "@zwirn/contract/payments/payment"
+import { toHttpRequest } from "@zwirn/contract/request"
 import type { OrderReturn } from "@zwirn/contract/returns/return"
+import { returnRoutes } from "@zwirn/contract/returns/routes"
 import { howToPay } from "#modules/finance/howToPay"
 import { standingOf } from "#modules/finance/standing"
 import { nameMethod, type PaymentMethod } from "#modules/payments/paymentMethod"
@@ -18,10 +20,11 @@ export function presentReturn({ settings }: Context, order: StoredOrder, stored:
     city: settings.RETURN_CITY,
   }
   const label =
-    stored.status === "label_issued" && order.address
+    stored.status === "label_issued" && carrier && parcelNumber && order.address
       ? { carrier, parcelNumber, dropOffCode: `${parcelNumber}/${stored.code}`, sender: order.address, recipient }
       : null
-  return { ...shown, orderId: order.id, orderNumber: order.number, label }
+  const labelUrl = toHttpRequest(returnRoutes.label, { returnId: stored.id }).target
+  return { ...shown, orderId: order.id, orderNumber: order.number, label, labelUrl }
 }
 
 function presentPayment(

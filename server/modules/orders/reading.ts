@@ -7,12 +7,17 @@ import type { OrderReturn } from "@zwirn/contract/returns/return"
 import { PAYMENT_TERMS, type PaymentTerms } from "#modules/finance/howToPay"
 import { ACCOUNT, type Account } from "#modules/finance/standing"
 import { prepared, type Queryable, type Transaction } from "#platform/database/database"
+import { asInstant } from "#platform/database/instants"
 import { notFound } from "#platform/http/refusal"
 
-export interface StoredReturn extends Omit<OrderReturn, "orderId" | "orderNumber" | "label"> {
-  carrier: string
-  parcelNumber: string
+export interface StoredReturn extends Omit<OrderReturn, "orderId" | "orderNumber" | "label" | "labelUrl"> {
+  /** Null, like the number, until the label is issued. */
+  carrier: string | null
+  parcelNumber: string | null
 }
+
+/** The contract's `isAwaited`, as a condition on `returns`. */
+export const IS_AWAITED = "status IN ('requested', 'label_issued')"
 
 type AsInContract = "id" | "number" | "status" | "placedAt" | "discountCode" | "items" | "timeline" | "tracking"
 
@@ -30,9 +35,6 @@ export interface StoredOrder extends Pick<Order, AsInContract>, Totals, PaymentT
 
 export type CustomersOrder = StoredOrder & { customerId: string; address: PostalAddress }
 
-/** A time as `Date.toISOString` writes it, whatever the connection's time zone. */
-export const isoTime = (column: string) => `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-
 const ITEMS = `
   SELECT json_agg(json_build_object(
            'id', i.id, 'variantId', i.variant_id, 'productId', i.product_id, 'name', i.name, 'brand', i.brand,
@@ -45,7 +47,7 @@ const ITEMS = `
   WHERE i.order_id = o.id`
 
 const TIMELINE = `
-  SELECT json_agg(json_build_object('kind', kind, 'at', ${isoTime("at")}, 'amount', amount, 'returnId', return_id)
+  SELECT json_agg(json_build_object('kind', kind, 'at', ${asInstant("at")}, 'amount', amount, 'returnId', return_id)
                   ORDER BY at, id)
   FROM order_events WHERE order_id = o.id`
 
@@ -53,7 +55,7 @@ const RETURNS = `
   SELECT coalesce(json_agg(json_build_object(
            'id', r.id, 'code', r.code, 'status', r.status, 'note', r.note, 'carrier', r.carrier,
            'parcelNumber', r.parcel_number, 'items', content.items,
-           'createdAt', ${isoTime("r.created_at")}, 'refundedAt', ${isoTime("r.refunded_at")},
+           'createdAt', ${asInstant("r.created_at")}, 'refundedAt', ${asInstant("r.refunded_at")},
            'refund', json_build_object('goods', content.goods, 'shipping', r.shipping_refund,
                                        'total', content.goods + r.shipping_refund)) ORDER BY r.position), '[]')
   FROM returns r, LATERAL (
@@ -68,14 +70,14 @@ const RETURNS = `
 
 const DOCUMENTS = `
   SELECT coalesce(json_agg(json_build_object(
-           'kind', content->'kind', 'number', number, 'total', content->'total', 'issuedAt', ${isoTime("issued_at")},
+           'kind', content->'kind', 'number', number, 'total', content->'total', 'issuedAt', ${asInstant("issued_at")},
            'returnId', return_id) ORDER BY issued_at, number), '[]')
   FROM finance_documents WHERE order_id = o.id AND o.user_id IS NOT NULL`
 
 const ORDER = prepared(`
   SELECT o.id, o.number, o.status, o.user_id AS "customerId", o.idempotency_key IS NOT NULL AS "isListed",
          o.subtotal, o.shipping, o.discount, o.total, o.discount_code AS "discountCode", o.address, o.tracking,
-         o.payment_failure AS "paymentFailure", ${isoTime("o.placed_at")} AS "placedAt", ${ACCOUNT}, ${PAYMENT_TERMS},
+         o.payment_failure AS "paymentFailure", ${asInstant("o.placed_at")} AS "placedAt", ${ACCOUNT}, ${PAYMENT_TERMS},
          (${ITEMS}) AS items, (${TIMELINE}) AS timeline, (${RETURNS}) AS returns, (${DOCUMENTS}) AS documents
   FROM orders o JOIN finance_accounts a ON a.order_id = o.id
   WHERE o.id = $1`)

@@ -1,3 +1,4 @@
+import { isAwaited } from "@zwirn/contract/returns/return"
 import type { EventOutcome } from "@zwirn/contract/warehouse/events"
 import { reverseAllSavings, reverseSavings } from "#modules/cards/savings"
 import { restock } from "#modules/catalogue/stock"
@@ -73,7 +74,7 @@ export async function receiveReturn(
 ): Promise<EventOutcome> {
   const awaited = returnIn(order, returnId)
   if (awaited.status === "rejected") throw decidedOtherwise(awaited.code)
-  if (awaited.status !== "label_issued") return "repeated"
+  if (!isAwaited(awaited.status)) return "repeated"
 
   const [orderId, at] = [order.id, context.clock.now()]
   const accepted = await acceptedPieces(tx, awaited, receipt.items)
@@ -99,7 +100,7 @@ export async function rejectReturn(
 ): Promise<EventOutcome> {
   const { status, code } = returnIn(order, returnId)
   if (status === "rejected") return "repeated"
-  if (status !== "label_issued") throw decidedOtherwise(code)
+  if (!isAwaited(status)) throw decidedOtherwise(code)
   await decide(tx, order, returnId, [], note)
   await recordEvent(context, tx, order.id, { kind: "return_rejected", returnId })
   return "applied"

@@ -1,4 +1,5 @@
 import { RETURN_DAYS } from "@zwirn/contract/orders/order"
+import type { ReturnStatus } from "@zwirn/contract/returns/return"
 import { Refusal } from "#platform/http/refusal"
 
 export const notDelivered = () =>
@@ -25,11 +26,17 @@ export const nothingToWithdraw = () =>
     en: "This order has already been cancelled or returned in full.",
   })
 
-export const noParcelNumber = () =>
-  new Refusal(503, "no_parcel_number", {
-    de: "Wir können gerade kein Rücksendeetikett erstellen. Bitte wenden Sie sich an den Kundenservice.",
-    en: "We can't issue a return label right now. Please contact customer service.",
-  })
+const labelFollows = {
+  de: "Das Etikett ist noch nicht fertig. Wir senden es Ihnen per E-Mail.",
+  en: "The label is not ready yet. We will send it to you by e-mail.",
+}
+const labelSpent = {
+  de: "Diese Rücksendung ist abgeschlossen. Ihr Etikett gilt nicht mehr.",
+  en: "This return is finished. Its label is no longer valid.",
+}
+
+export const noLabel = (status: ReturnStatus) =>
+  new Refusal(409, "no_label", status === "requested" ? labelFollows : labelSpent)
 
 export const decidedOtherwise = (code: string) =>
   new Refusal(409, "return_decided", {

@@ -4,13 +4,12 @@ import type { returnRoutes } from "@zwirn/contract/returns/routes"
 import type { CheckedInput } from "@zwirn/contract/route"
 import { cancelOrder } from "#modules/orders/cancelling"
 import { recordEvent } from "#modules/orders/history"
-import { presentReturn } from "#modules/orders/present"
-import { getOrder, lockOrder, ownedBy, returnIn, timeOf, type StoredOrder } from "#modules/orders/reading"
+import { lockOrder, ownedBy, timeOf, type StoredOrder } from "#modules/orders/reading"
 import { rightsOn } from "#modules/orders/rights"
 import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
-import { nextParcelNumber } from "./parcelNumbers"
-import { noParcelNumber, notDelivered, nothingToWithdraw, notReturnable, windowClosed } from "./refusals"
+import { issueLabel } from "./labels"
+import { notDelivered, nothingToWithdraw, notReturnable, windowClosed } from "./refusals"
 import { expectShippingRefund } from "./shippingRefund"
 
 const TAKE_PIECES = `
@@ -20,7 +19,7 @@ const TAKE_PIECES = `
        LATERAL (SELECT unit, paid FROM ordered_pieces WHERE order_item_id = item."orderItemId" AND state IS NULL
                 ORDER BY unit LIMIT item.qty) piece`
 
-/** Tells whether the return could be opened, which takes a parcel number. */
+/** The return stands, and keeps the customer's deadline, even if no label can be issued yet. */
 async function openReturn(
   context: Context,
   tx: Transaction,
@@ -28,24 +27,12 @@ async function openReturn(
   returnId: string,
   items: ReturnItem[],
 ) {
-  const parcel = await nextParcelNumber(context, tx)
-  if (!parcel) return false
-
   const position = order.returns.length + 1
   const code = `${order.number.replace("Z", "R")}-${position}`
   const opened = await tx.run(
-    `INSERT INTO returns (id, order_id, position, code, status, carrier, parcel_serial, parcel_number, created_at)
-     VALUES ($1, $2, $3, $4, 'label_issued', $5, $6, $7, $8) ON CONFLICT (id) DO NOTHING`,
-    [
-      returnId,
-      order.id,
-      position,
-      code,
-      context.settings.RETURN_CARRIER,
-      parcel.serial,
-      parcel.number,
-      context.clock.now(),
-    ],
+    `INSERT INTO returns (id, order_id, position, code, status, created_at)
+     VALUES ($1, $2, $3, $4, 'requested', $5) ON CONFLICT (id) DO NOTHING`,
+    [returnId, order.id, position, code, context.clock.now()],
   )
   // The caller has named a return of another order.
   if (opened === 0) throw notReturnable()
@@ -53,7 +40,8 @@ async function openReturn(
   await tx.run(TAKE_PIECES, [returnId, JSON.stringify(items)])
   await expectShippingRefund(tx, order)
   await recordEvent(context, tx, order.id, { kind: "return_requested", returnId })
-  return true
+  // Last, since all returns take turns at the parcel numbers until they commit.
+  await issueLabel(context, tx, returnId)
 }
 
 function checkRequest(order: StoredOrder, items: ReturnItem[], now: Date) {
@@ -64,6 +52,7 @@ function checkRequest(order: StoredOrder, items: ReturnItem[], now: Date) {
   if (items.some(({ orderItemId, qty }) => qty > (free.get(orderItemId) ?? 0))) throw notReturnable()
 }
 
+/** Gives the return's id. */
 export const requestReturn = (
   context: Context,
   customerId: string,
@@ -74,9 +63,9 @@ export const requestReturn = (
     const order = ownedBy(customerId, await lockOrder(tx, orderId))
     if (!order.returns.some(({ id }) => id === returnId)) {
       checkRequest(order, items, context.clock.now())
-      if (!(await openReturn(context, tx, order, returnId, items))) throw noParcelNumber()
+      await openReturn(context, tx, order, returnId, items)
     }
-    return presentReturn(context, order, returnIn(await getOrder(tx, orderId), returnId))
+    return returnId
   })
 
 export const withdraw = (context: Context, customerId: string, orderId: string) =>
@@ -91,6 +80,5 @@ export const withdraw = (context: Context, customerId: string, orderId: string) 
       .map(({ id, returnable }): ReturnItem => ({ orderItemId: id, qty: returnable.length, reason: "other" }))
       .filter(({ qty }) => qty > 0)
     if (canCancel) await cancelOrder(context, tx, order)
-    // The withdrawal stands even if no label can be issued.
     else if (rest.length > 0) await openReturn(context, tx, order, randomUUID(), rest)
   })

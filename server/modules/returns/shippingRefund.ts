@@ -1,3 +1,4 @@
+import { IS_AWAITED } from "#modules/orders/reading"
 import type { Transaction } from "#platform/database/database"
 
 /**
@@ -8,8 +9,8 @@ export const expectShippingRefund = (tx: Transaction, order: { id: string; shipp
   tx.run(
     `UPDATE returns
      SET shipping_refund = CASE
-       WHEN position = (SELECT max(position) FROM returns WHERE order_id = $1 AND status = 'label_issued')
+       WHEN position = (SELECT max(position) FROM returns WHERE order_id = $1 AND ${IS_AWAITED})
         AND NOT EXISTS (SELECT FROM ordered_pieces WHERE order_id = $1 AND state IS NULL) THEN $2 ELSE 0 END
-     WHERE order_id = $1 AND status = 'label_issued'`,
+     WHERE order_id = $1 AND ${IS_AWAITED}`,
     [order.id, order.shipping],
   )

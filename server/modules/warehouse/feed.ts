@@ -1,6 +1,6 @@
 import type { AnnouncedReturn, OrderToShip } from "@zwirn/contract/warehouse/routes"
-import { isoTime } from "#modules/orders/reading"
 import type { Queryable } from "#platform/database/database"
+import { asInstant } from "#platform/database/instants"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { notFound } from "#platform/http/refusal"
 
@@ -8,7 +8,7 @@ const ARTICLE = "v.ean, v.sku, i.brand, i.name, i.colour, i.size"
 
 export async function listOrdersToShip(db: Queryable, cursor = 0) {
   const rows = await db.all<OrderToShip & { cursor: number }>(
-    `SELECT o.serial AS cursor, o.number AS "orderNumber", ${isoTime("o.placed_at")} AS "placedAt", o.address,
+    `SELECT o.serial AS cursor, o.number AS "orderNumber", ${asInstant("o.placed_at")} AS "placedAt", o.address,
             (SELECT json_agg(item) FROM (
                SELECT ${ARTICLE}, i.quantity FROM order_items i JOIN variants v ON v.id = i.variant_id
                WHERE i.order_id = o.id ORDER BY i.position) item) AS items

@@ -1,5 +1,5 @@
 import type { StaffOrder } from "@zwirn/contract/orders/staffRoutes"
-import type { OrderReturn } from "@zwirn/contract/returns/return"
+import { isAwaited, type OrderReturn } from "@zwirn/contract/returns/return"
 import { useState } from "react"
 import { View } from "react-native"
 import { useStatusTexts } from "@/features/orders/texts"
@@ -22,8 +22,7 @@ export function ReturnCard({ sentBack, items }: { sentBack: OrderReturn; items: 
   const { money } = useFormats()
   const [chosen, choose] = useState<"receive" | "reject">()
   const { code, status, note, refund } = sentBack
-  const isAwaited = status === "label_issued"
-  const verdict = isAwaited ? chosen : undefined
+  const verdict = isAwaited(status) ? chosen : undefined
   const lines = sentBack.items.flatMap((line) =>
     items.filter(({ id }) => id === line.orderItemId).map((item) => ({ ...line, item })),
   )
@@ -39,9 +38,9 @@ export function ReturnCard({ sentBack, items }: { sentBack: OrderReturn; items: 
       {verdict === "reject" && <RejectionForm returnCode={code} onCancel={cancel} />}
       {note ? <Notice kind="info" icon="message-circle" message={note} /> : null}
       {!verdict && status !== "rejected" && (
-        <FactRow label={isAwaited ? t("expectedRefund") : returnText("refund")} value={money(refund.total)} />
+        <FactRow label={isAwaited(status) ? t("expectedRefund") : returnText("refund")} value={money(refund.total)} />
       )}
-      {isAwaited && !verdict && (
+      {isAwaited(status) && !verdict && (
         <View className="flex-row flex-wrap gap-2">
           <Button
             variant="outline"

@@ -1,10 +1,5 @@
-import { readFileSync } from "node:fs"
-import { createRequire } from "node:module"
-import { buffer } from "node:stream/consumers"
-import anyAscii from "any-ascii"
-import { create as openFont, type Font } from "fontkit"
-import PdfDocument from "pdfkit"
 import { create as encodeQr } from "qrcode"
+import { closePdf, openPdf, printable, type AboutPdf, type FontName } from "./pdf"
 
 // In points, on A4. The left margin and the address suit a window envelope.
 export const LEFT = 70
@@ -14,44 +9,20 @@ const BOTTOM = 735
 
 const COLOURS = { ink: "#0B0B0B", muted: "#525252", rule: "#D4D4D4", accent: "#8E1A26" }
 
-function geist(cut: string) {
-  const path = createRequire(import.meta.url).resolve(`@expo-google-fonts/geist/${cut}/Geist_${cut}.ttf`)
-  return openFont(readFileSync(path)) as Font
-}
-
-// Opened once, since reading their tables takes longer than drawing a document.
-const FONTS = { regular: geist("400Regular"), bold: geist("700Bold") }
-
-/** Geist has the Latin and Cyrillic alphabets. Other scripts are transliterated, which beats empty boxes. */
-const printable = (text: string) =>
-  text
-    .normalize()
-    .replace(/[^\n -~]/gu, (letter) =>
-      FONTS.regular.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0) ? letter : anyAscii(letter),
-    )
-
 export interface Cell {
   text: string
   from?: number
   to?: number
   align?: "left" | "center" | "right"
   size?: number
-  font?: keyof typeof FONTS
+  font?: FontName
   colour?: keyof typeof COLOURS
   spacing?: number
 }
 
 /** Pages that are written from top to bottom. */
-export function openSheet(about: { title: string; author: string; language: string }) {
-  const pdf = new PdfDocument({
-    size: "A4",
-    margin: 0,
-    bufferPages: true,
-    lang: about.language,
-    info: { Title: about.title, Author: about.author },
-  })
-  // @ts-expect-error -- pdfkit takes an opened font, which its types, a few releases older, don't say.
-  for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font)
+export function openSheet(about: AboutPdf) {
+  const pdf = openPdf(about)
   let y = TOP
 
   function style({ from = LEFT, to = RIGHT, align, size = 9.5, font = "regular", colour = "ink", spacing }: Cell) {
@@ -109,8 +80,7 @@ export function openSheet(about: { title: string; author: string; language: stri
         y = BOTTOM + 10
         drawFooter(page, pages)
       }
-      pdf.end()
-      return buffer(pdf)
+      return closePdf(pdf)
     },
   }
 }
