@@ -1,9 +1,7 @@
 import { z } from "zod"
-import { endsTooEarly } from "../editing"
+import { endsTooEarly, recordRoutes, saving, searchedList, versioned } from "../editing"
 import { saying } from "../fieldMessages"
 import { count, id, instant } from "../fields"
-import { pageOf, serialCursor } from "../paging"
-import { defineRoute } from "../route"
 import { discountTerms, typedCode } from "./discount"
 
 const limit = z.int32().min(1).nullable()
@@ -24,41 +22,24 @@ export const codeSettings = discountTerms.extend({
   membersOnly: z.boolean(),
   active: z.boolean(),
 })
+export type CodeSettings = z.output<typeof codeSettings>
 
-export const discountCode = codeSettings.extend({ id, version: z.int(), uses: count })
-export type DiscountCode = z.infer<typeof discountCode>
+const codeRow = codeSettings.extend({ id, uses: count })
+export type CodeRow = z.output<typeof codeRow>
 
-/** The 409 for a save that someone else's has overtaken. */
-export const newerCodeRefusal = z.object({ code: z.literal("changed_meanwhile"), current: discountCode })
+const discountCode = codeRow.extend(versioned)
+export type DiscountCode = z.output<typeof discountCode>
 
-export const staffDiscountRoutes = {
-  // Newest first. `q` is the start of a code.
-  list: defineRoute({
-    method: "GET",
-    path: "/staff/discount-codes",
-    access: "merchandiser",
-    input: z.object({ q: typedCode.optional(), cursor: serialCursor }),
-    output: pageOf(discountCode),
-  }),
-  code: defineRoute({
-    method: "GET",
-    path: "/staff/discount-codes/:codeId",
-    access: "merchandiser",
-    input: z.object({ codeId: id }),
-    output: discountCode,
-  }),
-  // The caller names a new code, and saves it with version 0.
-  save: defineRoute({
-    method: "PUT",
-    path: "/staff/discount-codes/:codeId",
-    access: "merchandiser",
-    input: codeSettings
-      .extend({ codeId: id, version: z.int32().min(0) })
-      .refine(({ kind, value }) => kind === "amount" || value <= 100, {
-        path: ["value"],
-        ...saying({ de: "Bitte höchstens 100 %.", en: "The maximum is 100%." }),
-      })
-      .refine(({ startsAt, endsAt }) => endsAt === null || Date.parse(endsAt) > Date.parse(startsAt), endsTooEarly),
-    output: discountCode,
-  }),
-}
+// Newest first. `q` is the start of a code.
+export const staffDiscountRoutes = recordRoutes("/staff/discount-codes", {
+  search: searchedList.extend({ q: typedCode.optional() }),
+  row: codeRow,
+  save: codeSettings
+    .extend(saving)
+    .refine(({ kind, value }) => kind === "amount" || value <= 100, {
+      path: ["value"],
+      ...saying({ de: "Bitte höchstens 100 %.", en: "The maximum is 100%." }),
+    })
+    .refine(({ startsAt, endsAt }) => endsAt === null || Date.parse(endsAt) > Date.parse(startsAt), endsTooEarly),
+  record: discountCode,
+})

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { findUserByEmail } from "@zwirn/server/modules/accounts/users"
 import { createBankFile } from "@zwirn/server/modules/banking/bankFiles"
 import { bookCollectedDebit, bookReturnedDebit } from "@zwirn/server/modules/banking/statements/booking"
-import { saveCode } from "@zwirn/server/modules/discounts/editing"
+import { writeCode } from "@zwirn/server/modules/discounts/editing"
 import { later } from "@zwirn/server/platform/berlinTime"
 import type { Context } from "@zwirn/server/platform/context"
 import { daysEarlier, DEMO_IBAN, pastOrder, type Purchase } from "./fillOrdersSteps"
@@ -17,8 +17,7 @@ const CODES = [
 async function fillCodes(context: Context) {
   const startsAt = later(context.clock.now(), { years: -1 }).toISOString()
   const open = { startsAt, endsAt: null, minSubtotal: 0, maxUses: null, maxUsesPerCustomer: null, membersOnly: false }
-  for (const code of CODES)
-    await saveCode(context, null, { ...open, ...code, active: true, codeId: randomUUID(), version: 0 })
+  for (const code of CODES) await writeCode(context.db, randomUUID(), { ...open, ...code, active: true })
 }
 
 // One well-stocked variant of each product, shuffled the same way every time.

@@ -12,8 +12,7 @@ CREATE TABLE discount_codes (
   max_uses_per_customer integer,
   members_only boolean NOT NULL,
   active boolean NOT NULL,
-  uses integer NOT NULL DEFAULT 0 CHECK (uses >= 0),
-  version integer NOT NULL DEFAULT 1
+  uses integer NOT NULL DEFAULT 0 CHECK (uses >= 0)
 );
 
 CREATE TABLE discount_uses (

@@ -3,7 +3,7 @@ import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { toHttpRequest } from "@zwirn/contract/request"
 import { returnRoutes } from "@zwirn/contract/returns/routes"
 import { warehouseRoutes } from "@zwirn/contract/warehouse/routes"
-import { saveCode } from "@zwirn/server/modules/discounts/editing"
+import { writeCode } from "@zwirn/server/modules/discounts/editing"
 import { followOpenCharges } from "@zwirn/server/modules/orders/pendingPayment"
 import { randomUUID } from "node:crypto"
 import { Webhook } from "standardwebhooks"
@@ -24,7 +24,7 @@ export const byDebit = (holder = "Mara Vogel", iban = IBAN) => ({
 
 /** The input that saves a new code, by default for 10 % and without limits. */
 export const newCode = (terms = {}) => ({
-  codeId: randomUUID(),
+  recordId: randomUUID(),
   version: 0,
   code: randomUUID().toUpperCase(),
   kind: "percent",
@@ -40,7 +40,11 @@ export const newCode = (terms = {}) => ({
 })
 
 /** Gives the code's text. */
-export const addCode = async (shop, terms = {}) => (await saveCode(shop.context, null, newCode(terms))).code
+export async function addCode({ context: { db } }, terms = {}) {
+  const draft = newCode(terms)
+  await writeCode(db, draft.recordId, draft)
+  return draft.code
+}
 
 export const enterCode = (shop, person, code) =>
   shop.send(cartRoutes.setCode, { deviceId: person.deviceId, code }, person)

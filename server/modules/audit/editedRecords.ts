@@ -8,7 +8,7 @@ import { hasSqlState, LOCK_NOT_AVAILABLE } from "#platform/database/faults"
 import { notFound, Refusal } from "#platform/http/refusal"
 import { recordAudit } from "./auditTrail"
 
-export interface Fact extends Pick<Change, "field" | "part"> {
+interface Fact extends Pick<Change, "field" | "part"> {
   value: unknown
   /** It changes all day, as stock does, so it doesn't count for the version. */
   isRestless?: boolean
