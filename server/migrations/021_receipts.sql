@@ -25,4 +25,7 @@ CREATE INDEX ON receipt_claims (user_id, serial);
 CREATE INDEX ON receipt_claims (status, serial);
 CREATE INDEX ON receipt_claims (card_id);
 
+-- A keyed hash of each claim's store and number. It tells of no person, so it outlasts an erasure.
+CREATE TABLE entered_receipts (fingerprint text COLLATE "C" PRIMARY KEY);
+
 CREATE SEQUENCE receipt_feed_positions;

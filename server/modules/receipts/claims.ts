@@ -22,7 +22,7 @@ export const CLAIM = `
   r.agent_note AS "agentNote", to_json(r.created_at) AS "createdAt"`
 
 export async function submitClaim(context: Context, userId: string, entry: CheckedInput<typeof receiptRoutes.submit>) {
-  const { db, clock } = context
+  const { db, clock, secrets } = context
   const { storeId, purchaseDate, receiptNumber, amount } = entry
   const card = await findCardOf(db, userId)
   if (card?.status !== "active") throw card ? cardBlocked() : cardRequired()
@@ -34,12 +34,15 @@ export async function submitClaim(context: Context, userId: string, entry: Check
 
   await countAttempt(context, claimsPerAccount, userId)
   const photo = entry.photo === undefined ? null : await cleanPhoto(entry.photo)
+  const key = receiptKey(receiptNumber)
+  const fingerprint = secrets.fingerprint(`${storeId} ${key}`)
   const claim = await db.first<Claim>(
-    `INSERT INTO receipt_claims AS r (user_id, card_id, store_id, purchase_date, receipt_number, receipt_key, amount,
+    `WITH entered AS (INSERT INTO entered_receipts VALUES ($10) ON CONFLICT DO NOTHING RETURNING fingerprint)
+     INSERT INTO receipt_claims AS r (user_id, card_id, store_id, purchase_date, receipt_number, receipt_key, amount,
                                       photo, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+     SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9 FROM entered
      ON CONFLICT (receipt_key, store_id) DO NOTHING RETURNING ${CLAIM}`,
-    [userId, card.id, storeId, purchaseDate, receiptNumber, receiptKey(receiptNumber), amount, photo, clock.now()],
+    [userId, card.id, storeId, purchaseDate, receiptNumber, key, amount, photo, clock.now(), fingerprint],
   )
   if (!claim) throw duplicateReceipt()
   return claim

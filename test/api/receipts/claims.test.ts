@@ -32,6 +32,13 @@ test("`ab-0012 34` duplicates `AB001234` in the same store, whoever sends it", a
   expect((await submit(jonas, { receiptNumber: "AB001234" })).status).toBe(201)
 })
 
+test("a receipt stays entered when its claim goes with an erased account", async () => {
+  const [mara, entry] = [await addHolder(), await receipt(shop)]
+  await submit(mara, entry)
+  await shop.db.transaction((tx) => receiptData.erase(shop.context, tx, mara.id))
+  expect((await submit(await addHolder(), entry)).body.code).toBe("duplicate_receipt")
+})
+
 test("one of several sendings at once counts", async () => {
   const [mara, entry] = [await addHolder(), await receipt(shop)]
   const answers = await Promise.all([1, 2, 3, 4].map(() => submit(mara, entry)))
