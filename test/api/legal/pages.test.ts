@@ -17,6 +17,7 @@ const shop = shopPerFile({
   environment: {
     ...retailer,
     RETAILER_PRIVACY_OFFICER: "dsb@faden.example",
+    RETURN_CITY: "Pirna",
     SHIPPING_FEE: "3,50",
     DELIVERY_DAYS: "1-3",
   },
@@ -42,4 +43,12 @@ it("the imprint has all of the retailer's details", async () => {
 it("the terms have the shop's shipping fee and delivery time, and the privacy page its officer", async () => {
   expect(await read("terms")).toMatch(/3,50\s€.*1 bis 3 Werktagen/)
   expect(await read("privacy")).toContain("dsb@faden.example")
+})
+
+it("the withdrawal notice says where statement and goods go, and its form has every field", async () => {
+  const { sections } = await shop.call(legalRoutes.page, { page: "withdrawal" })
+  const [, how, consequences, form] = sections.map(({ paragraphs }) => paragraphs.join("\n"))
+  expect(how).toMatch(/„Vertrag widerrufen“.*Inhalt.*Tag und Uhrzeit.*Spulengasse 3.*0800 123 45 67/s)
+  expect(consequences).toMatch(/Lieferkosten.*Kosten der Rücksendung.*Zwirn Retouren.*Wertverlust/s)
+  expect(form).toMatch(/An:\nFaden.*Ich.*Wir.*Waren.*Bestellung.*Name.*Anschrift.*Unterschrift.*Datum.*streichen/s)
 })
