@@ -1,7 +1,8 @@
 import { eanCheckDigit } from "@zwirn/contract/ean"
+import { CODE_MODULES, MIRRORED, STRIPES } from "@zwirn/contract/eanBars"
 
 /** The layout of an EAN-13, in modules: the width of its narrowest bar. */
-export const CODE_MODULES = 95
+export { CODE_MODULES }
 export const DIGIT_MODULES = 7
 export const CODE_EDGES = 60
 
@@ -11,18 +12,6 @@ export const HALF_SLOTS = 6
 export const slotStart = (slot: number) => (slot < HALF_SLOTS ? 3 : 8) + slot * DIGIT_MODULES
 export const GUARD_BARS = [0, 2, 46, 48, 92, 94]
 
-const ODD_PATTERNS = [
-  "0001101",
-  "0011001",
-  "0010011",
-  "0111101",
-  "0100011",
-  "0110001",
-  "0101111",
-  "0111011",
-  "0110111",
-  "0001011",
-]
 const DIGIT_MASK = (1 << DIGIT_MODULES) - 1
 
 /**
@@ -30,26 +19,16 @@ const DIGIT_MASK = (1 << DIGIT_MODULES) - 1
  * bars and spaces swapped. Allowing all twenty in every slot covers a code that is upside down too.
  */
 export const SYMBOLS = 20
+
+// In the left half, a digit starts with a space.
+const asBits = (widths: string[]) => parseInt(widths.map((width, place) => `${place % 2}`.repeat(+width)).join(""), 2)
 const LEFT_PATTERNS = Uint8Array.from([
-  ...ODD_PATTERNS.map((pattern) => parseInt(pattern, 2)),
-  ...ODD_PATTERNS.map((pattern) => parseInt([...pattern].reverse().join(""), 2) ^ DIGIT_MASK),
+  ...STRIPES.map((widths) => asBits([...widths])),
+  ...STRIPES.map((widths) => asBits([...widths].reverse())),
 ])
 
 /** A symbol's seven modules as bits, the leftmost highest, with 1 for a bar. */
 export const patternOf = (slot: number, symbol: number) => LEFT_PATTERNS[symbol]! ^ (slot < HALF_SLOTS ? 0 : DIGIT_MASK)
-
-const FIRST_DIGIT_PARITIES = [
-  "oooooo",
-  "ooeoee",
-  "ooeeoe",
-  "ooeeeo",
-  "oeooee",
-  "oeeooe",
-  "oeeeoo",
-  "oeoeoe",
-  "oeoeeo",
-  "oeeoeo",
-]
 
 /** Parities are kept as bits behind a leading 1, so that a prefix also tells its length. */
 export const NO_PARITIES = 1
@@ -57,9 +36,7 @@ export const withParity = (parities: number, symbol: number) => 2 * parities + (
 
 const turnAround = (symbols: readonly number[]) => symbols.map((symbol) => (symbol + 10) % SYMBOLS).reverse()
 const paritiesOf = (symbols: readonly number[]) => symbols.reduce(withParity, NO_PARITIES)
-const UPRIGHT_ZEROS = FIRST_DIGIT_PARITIES.map((left) =>
-  [...left.padEnd(SLOTS, "o")].map((parity) => (parity === "o" ? 0 : 10)),
-)
+const UPRIGHT_ZEROS = MIRRORED.map((left) => [...left.padEnd(SLOTS, "0")].map((isMirrored) => 10 * Number(isMirrored)))
 const UPRIGHT_PARITIES = UPRIGHT_ZEROS.map(paritiesOf)
 
 /** 1 for each run of parities with which a code can begin, in either direction. */

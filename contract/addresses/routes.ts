@@ -18,7 +18,7 @@ export const postalAddress = z.object({
 })
 export type PostalAddress = z.infer<typeof postalAddress>
 
-export const savedAddress = postalAddress.extend({ id, isDefault: z.boolean() })
+const savedAddress = postalAddress.extend({ id, isDefault: z.boolean() })
 export type SavedAddress = z.infer<typeof savedAddress>
 
 // The default address comes first.

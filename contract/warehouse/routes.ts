@@ -16,7 +16,7 @@ const piece = z.object({
   quantity: count,
 })
 
-export const orderToShip = z.object({
+const orderToShip = z.object({
   orderNumber: z.string(),
   placedAt: instant,
   address: postalAddress,
@@ -24,7 +24,7 @@ export const orderToShip = z.object({
 })
 export type OrderToShip = z.infer<typeof orderToShip>
 
-export const announcedReturn = z.object({
+const announcedReturn = z.object({
   returnCode: z.string(),
   orderNumber: z.string(),
   status: z.enum(returnStatuses),

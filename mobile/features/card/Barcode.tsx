@@ -1,4 +1,4 @@
-import { barsOf, CODE_MODULES, QUIET_MODULES } from "@zwirn/contract/cards/bars"
+import { barsOf, CODE_MODULES, QUIET_MODULES } from "@zwirn/contract/eanBars"
 import { PixelRatio } from "react-native"
 import Svg, { Path } from "react-native-svg"
 import { colours } from "@/theme/tokens"

@@ -12,7 +12,7 @@ export const noise = createNoise2D(seededRandom(1).fraction)
 export const clamp = (value: number, low = 0, high = 1) => Math.min(high, Math.max(low, value))
 export const mix = (from: number, to: number, share: number) => from + (to - from) * share
 export const bell = (distance: number) => Math.exp(-distance * distance)
-export const radians = (degrees: number) => (degrees * Math.PI) / 180
+const radians = (degrees: number) => (degrees * Math.PI) / 180
 
 /** Evenly spaced values, both ends included. */
 export const spread = (from: number, to: number, count: number) =>

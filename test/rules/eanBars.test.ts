@@ -1,4 +1,4 @@
-import { barsOf } from "@zwirn/contract/cards/bars"
+import { barsOf } from "@zwirn/contract/eanBars"
 import { withCheckDigit } from "@zwirn/contract/ean"
 import bwip from "bwip-js"
 import * as fc from "fast-check"

@@ -3,9 +3,12 @@ export const CODE_MODULES = 95
 /** A till needs 11 empty modules on the left and 7 on the right. */
 export const QUIET_MODULES = 11
 
-// The widths of each digit's four stripes. The first digit isn't drawn: it says which of the next six are mirrored.
-const STRIPES = ["3211", "2221", "2122", "1411", "1132", "1231", "1114", "1312", "1213", "3112"]
-const MIRRORED = ["000000", "001011", "001101", "001110", "010011", "011001", "011100", "010101", "010110", "011010"]
+/** The widths of each digit's four stripes. */
+export const STRIPES = ["3211", "2221", "2122", "1411", "1132", "1231", "1114", "1312", "1213", "3112"]
+
+/** The first digit isn't drawn: it says which of the next six are mirrored. */
+export const MIRRORED = "000000 001011 001101 001110 010011 011001 011100 010101 010110 011010".split(" ")
+
 const [EDGE_GUARD, CENTRE_GUARD] = ["111", "11111"]
 
 /** The black bars of an EAN-13, in modules. */
