@@ -1,7 +1,8 @@
 import { z } from "zod"
 import { count, instant } from "../fields"
 
-export const MAX_STATEMENT_BYTES = 20 * 2 ** 20
+/** Banks write 1 to 3 KB for an entry. */
+export const MAX_STATEMENT_BYTES = 64 * 2 ** 20
 
 /** All imported statements share one audit trail. */
 export const STATEMENT_TRAIL = { kind: "bank_statement", id: "all" } as const
@@ -11,6 +12,9 @@ export type BankFileKind = (typeof bankFileKinds)[number]
 
 /** A number of orders or payments, and their sum in cents. */
 const tally = z.object({ count, total: count })
+
+const orderMention = z.object({ id: z.string(), number: z.string() })
+export type OrderMention = z.infer<typeof orderMention>
 
 export const bankFile = tally.extend({
   id: z.int(),
@@ -26,7 +30,7 @@ export const waitingBankWork = z.object({
   refunds: tally,
   unmatched: count,
   /** Orders with a refund due for money that came without an IBAN, such as a cash deposit. */
-  refundsWithoutAccount: z.array(z.string()),
+  refundsWithoutAccount: z.array(orderMention),
 })
 export type WaitingBankWork = z.infer<typeof waitingBankWork>
 
@@ -54,8 +58,11 @@ export const unmatchedEntry = z.object({
 })
 export type UnmatchedEntry = z.infer<typeof unmatchedEntry>
 
-/** It has no cause once it has been dealt with. */
-export const bankEntry = unmatchedEntry.extend({ cause: unmatchedEntry.shape.cause.nullable() })
+/** It has no cause once it has been dealt with, and an order if it was assigned to one. */
+export const bankEntry = unmatchedEntry.extend({
+  cause: unmatchedEntry.shape.cause.nullable(),
+  order: orderMention.nullable(),
+})
 export type BankEntry = z.infer<typeof bankEntry>
 
 export const statementReport = z.object({

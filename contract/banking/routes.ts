@@ -1,7 +1,7 @@
 import { z } from "zod"
-import { id, queryInteger } from "../fields"
+import { id, queryFlag, queryInteger } from "../fields"
 import { pageOf, serialCursor } from "../paging"
-import { defineRoute, file, nothing } from "../route"
+import { defineRoute, file, nothing, sentFile } from "../route"
 import {
   bankEntry,
   bankFile,
@@ -57,8 +57,11 @@ export const bankingRoutes = {
     method: "POST",
     path: "/staff/bank/statements",
     access: "agent",
-    maxBodyBytes: Math.ceil(MAX_STATEMENT_BYTES * 1.34),
-    input: z.object({ content: z.base64(), dryRun: z.boolean().optional() }),
+    // Strict, so that a misspelt `dryRun` doesn't book the file.
+    input: z.strictObject({ file: sentFile, dryRun: queryFlag.default(false) }),
+    fileField: "file",
+    maxBodyBytes: MAX_STATEMENT_BYTES,
+    timeoutMilliseconds: 120_000,
     output: statementReport,
   }),
   // Oldest first.

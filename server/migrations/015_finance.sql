@@ -30,6 +30,8 @@ CREATE TABLE finance_bank_files (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON finance_bank_files (created_at);
+-- Sealed text does not compress.
+ALTER TABLE finance_bank_files ALTER sealed_xml SET STORAGE EXTERNAL;
 
 -- What is owed for one order.
 CREATE TABLE finance_accounts (
@@ -118,7 +120,10 @@ CREATE TABLE finance_statement_entries (
   -- The other party's name, IBAN and text, for the legal term.
   sealed_details text,
   -- Set while the entry waits for an agent.
-  unmatched_cause text
+  unmatched_cause text,
+  -- An agent has assigned it to an order, or set it aside.
+  dealt_with boolean NOT NULL DEFAULT false,
+  assigned_to uuid REFERENCES finance_accounts
 );
 CREATE INDEX ON finance_statement_entries (id) WHERE unmatched_cause IS NOT NULL;
 CREATE INDEX ON finance_statement_entries (booked_on) WHERE sealed_details IS NOT NULL;

@@ -1,4 +1,5 @@
-import { readFile, stat, writeFile } from "node:fs/promises"
+import { createReadStream } from "node:fs"
+import { stat, writeFile } from "node:fs/promises"
 import { join } from "node:path"
 import {
   bankFileKinds,
@@ -52,14 +53,15 @@ async function saveFile(context: Context, fileId: number, folder: string) {
 async function printWaiting({ db }: Context) {
   const { debits, refunds, unmatched, refundsWithoutAccount } = await waitingBankWork(db)
   console.error(`Waiting: debits ${tally(debits)}, refunds ${tally(refunds)}, unmatched entries ${unmatched}.`)
-  if (refundsWithoutAccount.length > 0) console.error(`No IBAN to refund to: ${refundsWithoutAccount.join(", ")}.`)
+  const numbers = refundsWithoutAccount.map(({ number }) => number).sort()
+  if (numbers.length > 0) console.error(`No IBAN to refund to: ${numbers.join(", ")}.`)
 }
 
-async function readStatementFile(path: string) {
+async function openStatementFile(path: string) {
   const found = await stat(path).catch(() => undefined)
   if (!found?.isFile()) throw new SetupError(`There is no file ${path}.`)
   if (found.size > MAX_STATEMENT_BYTES) throw statementTooLarge()
-  return readFile(path)
+  return createReadStream(path)
 }
 
 const describeReport = ({ booked, repeated, unmatched }: StatementReport, dryRun = false) =>
@@ -118,7 +120,7 @@ bankCommand
   .option("--json", "print the report as JSON")
   .action((file: string, { dryRun, json }: { dryRun?: boolean; json?: boolean }) =>
     withShop(async (context) => {
-      const report = await importStatement(context, null, await readStatementFile(fromCaller(file)), dryRun)
+      const report = await importStatement(context, null, await openStatementFile(fromCaller(file)), dryRun)
       console.log(json ? JSON.stringify(report) : describeReport(report, dryRun))
     }),
   )

@@ -44,8 +44,8 @@ export async function makePurchase(fleet, { customer, agent }, { wanted, fate, p
   if (fate === "cancelled") await fleet.call(orderRoutes.cancel, { orderId: order.id }, customer)
   if (isShipped) await report(fleet, "order.shipped", { orderNumber, ...pretendParcel() })
   if (isPaid) {
-    const content = btoa(statementOf([{ amount: order.total, text: orderNumber }]))
-    await fleet.call(bankingRoutes.importStatement, { content }, agent)
+    const file = Buffer.from(statementOf([{ amount: order.total, text: orderNumber }]))
+    await fleet.call(bankingRoutes.importStatement, { file }, agent)
   }
   if (fate === "returned") {
     await report(fleet, "order.delivered", { orderNumber })

@@ -2,19 +2,18 @@ import type { BankFile, BankFileKind } from "@zwirn/contract/banking/banking"
 import { recordAudit } from "#modules/audit/auditTrail"
 import { lockCollectable, markExported } from "#modules/finance/debits"
 import { ordersWithBankRefund, planPayouts } from "#modules/finance/refunds"
-import { bookPayout } from "#modules/returns/refunding"
+import { bookPayouts } from "#modules/returns/refunding"
 import { inBerlin } from "#platform/berlinTime"
 import type { Context } from "#platform/context"
 import type { Queryable, Transaction } from "#platform/database/database"
 import { asInstant } from "#platform/database/instants"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { notFound } from "#platform/http/refusal"
-import { inBankTransaction } from "./bankWork"
+import { inBankTransaction, inSlices } from "./bankWork"
 import { debitsXml, refundsXml } from "./pain"
 
 // Orders to a file, so that one is made within seconds. The others go into the next.
-const MAX_DEBITS = 5000
-const MAX_REFUNDS = 2000
+const MAX_ORDERS = 20_000
 
 const FILE = `id, kind, message_id AS "messageId", count, total, ${asInstant("created_at")} AS "createdAt"`
 
@@ -37,7 +36,7 @@ async function storeFile<Item extends { amount: number }>(
 }
 
 async function exportDebits(context: Context, tx: Transaction) {
-  const debits = await lockCollectable(tx, MAX_DEBITS)
+  const debits = await lockCollectable(tx, MAX_ORDERS)
   if (debits.length === 0) return null
   const file = await storeFile(context, tx, "debits", debits, debitsXml)
   await markExported(tx, debits, file.id)
@@ -45,11 +44,11 @@ async function exportDebits(context: Context, tx: Transaction) {
 }
 
 async function exportRefunds(context: Context, tx: Transaction) {
-  const orderIds = (await ordersWithBankRefund(tx, MAX_REFUNDS)).map(({ orderId }) => orderId)
+  const orderIds = (await ordersWithBankRefund(tx, MAX_ORDERS)).map(({ orderId }) => orderId)
   const payouts = await planPayouts(tx, orderIds, "bank")
   if (payouts.length === 0) return null
   const file = await storeFile(context, tx, "refunds", payouts, refundsXml)
-  for (const payout of payouts) await bookPayout(context, tx, payout, file.id)
+  for (const slice of inSlices(payouts)) await bookPayouts(context, tx, slice, file.id)
   return file
 }
 

@@ -2,7 +2,8 @@ import { bankingRoutes } from "@zwirn/contract/banking/routes"
 import { handle } from "#platform/http/endpoint"
 import type { ServerModule } from "#platform/module"
 import { createBankFile, getBankFile, listBankFiles, readBankFile } from "./bankFiles"
-import { assignEntry, getEntry, listUnmatched } from "./statements/entries"
+import { assignEntry } from "./statements/assignEntry"
+import { getEntry, listUnmatched } from "./statements/entries"
 import { importStatement } from "./statements/importStatement"
 import { waitingBankWork } from "./waiting"
 
@@ -16,7 +17,7 @@ export const bankingModule: ServerModule = {
     handle(bankingRoutes.fileSummary, ({ db }, { input }) => getBankFile(db, input.fileId)),
     handle(bankingRoutes.file, (context, { viewer, input }) => readBankFile(context, viewer.id, input.fileId)),
     handle(bankingRoutes.importStatement, (context, { viewer, input }) =>
-      importStatement(context, viewer.id, Buffer.from(input.content, "base64"), input.dryRun),
+      importStatement(context, viewer.id, input.file, input.dryRun),
     ),
     handle(bankingRoutes.unmatched, (context, { input }) => listUnmatched(context, input.cursor)),
     handle(bankingRoutes.entry, (context, { input }) => getEntry(context, input.entryId)),

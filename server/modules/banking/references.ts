@@ -14,8 +14,8 @@ export function numbersIn(text: string) {
   const spellings = `${text} ; ${text.replace(/(?<=\d)\s+(?=\d)/g, "")}`.toUpperCase()
   const orders = spellings.matchAll(/(?<!\p{L})Z[\s\p{Pd}]*(\d{6,})/gu)
   const invoices = spellings.matchAll(/(?<!\p{L})RE[\s\p{Pd}]*(\d{4})[\s\p{Pd}]*(\d{6,})/gu)
-  return {
-    orders: [...orders].map(([, serial]) => `Z-${serial}`),
-    invoices: [...invoices].map(([, year, serial]) => `RE-${year}-${serial}`),
-  }
+  return [
+    ...Array.from(orders, ([, serial]) => `Z-${serial}`),
+    ...Array.from(invoices, ([, year, serial]) => `RE-${year}-${serial}`),
+  ]
 }

@@ -19,14 +19,16 @@ const OPEN = prepared(`
 export const openAccount = (tx: Transaction, { order, customer, addressee, method, mandateId }: NewAccount) =>
   tx.run(OPEN, [order.id, order.number, order.total, customer.id, customer.language, addressee, method, mandateId])
 
-const LOCK = prepared(`SELECT ${ACCOUNT} FROM finance_accounts a WHERE order_id = $1 FOR NO KEY UPDATE`)
+const lockWhere = (condition: string) =>
+  `SELECT ${ACCOUNT} FROM finance_accounts a WHERE ${condition} FOR NO KEY UPDATE`
+const LOCK = prepared(lockWhere("order_id = $1"))
 
 /** All that happens to an order's money takes turns here. */
 export const lockAccount = async (tx: Transaction, orderId: string) =>
   (await tx.one<{ account: Account }>(LOCK, [orderId])).account
 
-export const lockAccounts = (tx: Transaction, orderIds: string[]) =>
-  tx.run("SELECT FROM finance_accounts WHERE order_id = ANY ($1) FOR NO KEY UPDATE", [orderIds])
+export const lockAccounts = async (tx: Transaction, orderIds: string[]) =>
+  (await tx.all<{ account: Account }>(lockWhere("order_id = ANY ($1)"), [orderIds])).map(({ account }) => account)
 
 /** Lowers what the customer has to pay for the order. */
 export const creditAccount = (tx: Transaction, orderId: string, amount: number) =>
@@ -37,28 +39,37 @@ export const cancelAccount = (tx: Transaction, orderId: string) =>
   tx.run("UPDATE finance_accounts SET credited = total, addressee = NULL WHERE order_id = $1", [orderId])
 
 export interface Payment {
+  orderId: string
   kind: "provider" | "transfer" | "debit"
   amount: number
   providerReference?: string
   payer?: string | null
   sealedIban?: string | null
+  takenBack?: boolean
 }
 
-const BOOK = prepared(`
-  WITH account AS (UPDATE finance_accounts SET received = received + $3 WHERE order_id = $1 RETURNING order_id)
-  INSERT INTO finance_payments (order_id, kind, amount, provider_reference, payer, sealed_iban, received_at)
-  SELECT order_id, $2, $3, $4, $5, $6, $7 FROM account`)
+const BOOK = `
+  WITH booked AS (
+    INSERT INTO finance_payments (order_id, kind, amount, provider_reference, payer, sealed_iban, taken_back, received_at)
+    SELECT "orderId", kind, amount, "providerReference", payer, "sealedIban", "takenBack" IS TRUE, $2
+    FROM json_to_recordset($1) AS payment ("orderId" uuid, kind text, amount integer, "providerReference" text,
+                                           payer text, "sealedIban" text, "takenBack" boolean)
+    RETURNING order_id, amount, taken_back)
+  UPDATE finance_accounts a SET received = received + came.amount
+  FROM (SELECT order_id, sum(amount) AS amount FROM booked WHERE NOT taken_back GROUP BY order_id) came
+  WHERE a.order_id = came.order_id`
 
-export const bookPayment = (tx: Transaction, orderId: string, payment: Payment, at: Date) =>
-  tx.run(BOOK, [
-    orderId,
-    payment.kind,
-    payment.amount,
-    payment.providerReference,
-    payment.payer,
-    payment.sealedIban,
-    at,
-  ])
+export const bookPayments = (tx: Transaction, payments: Payment[], at: Date) =>
+  tx.run(BOOK, [JSON.stringify(payments), at])
+
+/** Takes the money of the payments that meet a condition back out. Their accounts are locked. */
+export const takeBackPayments = (tx: Transaction, condition: string, values: unknown[]) =>
+  tx.run(
+    `WITH lost AS (UPDATE finance_payments SET taken_back = true WHERE ${condition} RETURNING order_id, amount)
+     UPDATE finance_accounts a SET received = received - gone.amount
+     FROM (SELECT order_id, sum(amount) AS amount FROM lost GROUP BY order_id) gone WHERE a.order_id = gone.order_id`,
+    values,
+  )
 
 const DEBTS = prepared(`
   SELECT coalesce(sum(balance) FILTER (WHERE method = $2), 0) AS "withMethod",

@@ -1,6 +1,6 @@
 import { berlinDay, later } from "#platform/berlinTime"
-import { prepared, type Queryable, type Transaction } from "#platform/database/database"
-import { bookPayment, type Payment } from "./accounts"
+import type { Queryable, Transaction } from "#platform/database/database"
+import { bookPayments, takeBackPayments, type Payment } from "./accounts"
 import { INVOICE_DAYS } from "./howToPay"
 
 export interface Debit {
@@ -37,23 +37,21 @@ export const markExported = (tx: Transaction, debits: Debit[], fileId: number) =
     [debits.map(({ orderId }) => orderId), fileId],
   )
 
-const SETTLE = prepared(`
+const SETTLE = `
   UPDATE finance_accounts a SET debit_state = 'settled' FROM finance_mandates m
-  WHERE a.order_id = $1 AND m.id = a.mandate_id
-  RETURNING 'debit' AS kind, a.debit_amount AS amount, m.holder AS payer, m.sealed_iban AS "sealedIban"`)
+  WHERE a.order_id = ANY ($1) AND m.id = a.mandate_id
+  RETURNING a.order_id AS "orderId", 'debit' AS kind, a.debit_amount AS amount, m.holder AS payer,
+            m.sealed_iban AS "sealedIban"`
 
-/** Books the money of an exported debit. The caller has locked the account. */
-export async function settleDebit(tx: Transaction, orderId: string, at: Date) {
-  const payment = await tx.one<Payment>(SETTLE, [orderId])
-  await bookPayment(tx, orderId, payment, at)
+/** Books the money of exported debits. The caller has locked the accounts. */
+export const settleDebits = async (tx: Transaction, orderIds: string[], at: Date) =>
+  bookPayments(tx, await tx.all<Payment>(SETTLE, [orderIds]), at)
+
+/** Takes the debits' money back out, if it has been booked, and gives time for a transfer. The accounts are locked. */
+export async function reverseDebits(tx: Transaction, orderIds: string[], at: Date) {
+  await takeBackPayments(tx, "order_id = ANY ($1) AND kind = 'debit'", [orderIds])
+  await tx.run("UPDATE finance_accounts SET debit_state = 'returned', due_on = $2 WHERE order_id = ANY ($1)", [
+    orderIds,
+    berlinDay(later(at, { days: INVOICE_DAYS })),
+  ])
 }
-
-/** Takes a debit's money back out, if it has been booked, and gives time for a transfer. The account is locked. */
-export const reverseDebit = (tx: Transaction, orderId: string, at: Date) =>
-  tx.run(
-    `WITH lost AS (
-       UPDATE finance_payments SET taken_back = true WHERE order_id = $1 AND kind = 'debit' RETURNING amount)
-     UPDATE finance_accounts SET debit_state = 'returned', received = received - coalesce((TABLE lost), 0), due_on = $2
-     WHERE order_id = $1`,
-    [orderId, berlinDay(later(at, { days: INVOICE_DAYS }))],
-  )

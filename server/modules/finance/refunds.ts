@@ -1,5 +1,6 @@
-import { prepared, type Queryable, type Transaction } from "#platform/database/database"
-import { lockAccount, lockAccounts } from "./accounts"
+import type { OrderMention } from "@zwirn/contract/banking/banking"
+import type { Queryable, Transaction } from "#platform/database/database"
+import { lockAccounts } from "./accounts"
 
 /** The way on which a payment came, and so the only one on which it goes back. */
 export type Channel = "provider" | "bank"
@@ -23,10 +24,11 @@ const SHARES = `
 const DUE_SHARES = `finance_accounts a, LATERAL (${SHARES}) share WHERE a.balance < 0`
 
 export const tallyRefunds = (db: Queryable) =>
-  db.one<{ count: number; total: number; withoutAccount: string[] }>(`
+  db.one<{ count: number; total: number; withoutAccount: OrderMention[] }>(`
     SELECT count(*) FILTER (WHERE channel = 'bank'),
            coalesce(sum(share.amount) FILTER (WHERE channel = 'bank'), 0)::bigint AS total,
-           coalesce(array_agg(DISTINCT a.order_number) FILTER (WHERE channel IS NULL), '{}') AS "withoutAccount"
+           coalesce(jsonb_agg(DISTINCT jsonb_build_object('id', a.order_id, 'number', a.order_number))
+                    FILTER (WHERE channel IS NULL), '[]') AS "withoutAccount"
     FROM ${DUE_SHARES}`)
 
 export const ordersWithBankRefund = (db: Queryable, limit: number) =>
@@ -70,12 +72,18 @@ export async function planPayouts<On extends Channel>(tx: Transaction, orderIds:
   return tx.all<Payout<On>>(UNSENT, [orderIds, channel])
 }
 
-const MARK_SENT = prepared(`
-  WITH sent AS (UPDATE finance_refunds SET sent_at = $3, file_id = $4 WHERE id = $2 AND sent_at IS NULL RETURNING amount)
-  UPDATE finance_accounts SET refunded = refunded + sent.amount FROM sent WHERE order_id = $1`)
+const MARK_SENT = `
+  WITH sent AS (
+    UPDATE finance_refunds r SET sent_at = $2, file_id = $3 WHERE id = ANY ($1) AND sent_at IS NULL
+    RETURNING id, (SELECT order_id FROM finance_payments WHERE id = r.payment_id), amount),
+  booked AS (
+    UPDATE finance_accounts a SET refunded = refunded + went.amount
+    FROM (SELECT order_id, sum(amount) AS amount FROM sent GROUP BY order_id) went WHERE a.order_id = went.order_id)
+  SELECT order_id AS "orderId", amount FROM sent ORDER BY id`
 
-/** Tells whether this was news. */
-export async function markSent(tx: Transaction, { id, orderId }: Payout, at: Date, fileId?: number) {
-  await lockAccount(tx, orderId)
-  return (await tx.run(MARK_SENT, [orderId, id, at, fileId])) > 0
+/** Gives those for which this was news. */
+export async function markSent(tx: Transaction, payouts: Payout[], at: Date, fileId?: number) {
+  const [ids, orderIds] = [payouts.map(({ id }) => id), payouts.map(({ orderId }) => orderId)]
+  await lockAccounts(tx, orderIds)
+  return tx.all<Pick<Payout, "orderId" | "amount">>(MARK_SENT, [ids, at, fileId])
 }

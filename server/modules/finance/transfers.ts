@@ -1,17 +1,13 @@
 import type { Transaction } from "#platform/database/database"
+import { takeBackPayments } from "./accounts"
 
-/** An order's transfers of this amount that still stand, newest first. */
-export const standingTransfers = (tx: Transaction, orderId: string, amount: number) =>
-  tx.all<{ id: number; sealedIban: string | null }>(
-    `SELECT id, sealed_iban AS "sealedIban" FROM finance_payments
-     WHERE order_id = $1 AND kind = 'transfer' AND amount = $2::bigint AND NOT taken_back ORDER BY id DESC`,
-    [orderId, amount],
+/** The transfers for these orders that still stand, oldest first. */
+export const standingTransfers = (tx: Transaction, orderIds: string[]) =>
+  tx.all<{ id: number; orderId: string; amount: number; sealedIban: string | null }>(
+    `SELECT id, order_id AS "orderId", amount, sealed_iban AS "sealedIban" FROM finance_payments
+     WHERE order_id = ANY ($1) AND kind = 'transfer' AND NOT taken_back ORDER BY id`,
+    [orderIds],
   )
 
-/** Takes a transfer's money back out. The account is locked. */
-export const reverseTransfer = (tx: Transaction, paymentId: number) =>
-  tx.run(
-    `WITH lost AS (UPDATE finance_payments SET taken_back = true WHERE id = $1 RETURNING order_id, amount)
-     UPDATE finance_accounts a SET received = received - lost.amount FROM lost WHERE a.order_id = lost.order_id`,
-    [paymentId],
-  )
+export const reverseTransfers = (tx: Transaction, paymentIds: number[]) =>
+  takeBackPayments(tx, "id = ANY ($1)", [paymentIds])

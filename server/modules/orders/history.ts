@@ -3,7 +3,7 @@ import { z } from "zod"
 import type { Context } from "#platform/context"
 import { prepared, type Transaction } from "#platform/database/database"
 import { defineJob } from "#platform/jobs/queue"
-import { queueAlertIfNews } from "./news"
+import { queueAlertsOfNews } from "./news"
 
 /** The order's life: in each status, the events that move it on, and where to. Other events leave the status alone. */
 const TRANSITIONS: Record<OrderStatus, Partial<Record<OrderEventKind, OrderStatus>>> = {
@@ -30,16 +30,29 @@ interface Happening {
   returnId?: string
 }
 
-const RECORD = prepared("INSERT INTO order_events (order_id, kind, amount, return_id, at) VALUES ($1, $2, $3, $4, $5)")
+export type OrderHappening = Happening & { orderId: string }
+
+const RECORD = prepared(`
+  INSERT INTO order_events (order_id, kind, amount, return_id, at)
+  SELECT * FROM json_to_recordset($1) AS event ("orderId" uuid, kind text, amount integer, "returnId" uuid, at timestamptz)`)
 
 /** Every change that a customer can see on a placed order or its returns passes here. */
-export async function recordEvent({ jobs, clock }: Context, tx: Transaction, orderId: string, event: Happening) {
-  const change = { orderId, kind: event.kind, amount: event.amount ?? null, returnId: event.returnId ?? null }
-  const at = event.at ?? clock.now()
-  await tx.run(RECORD, [orderId, change.kind, change.amount, change.returnId, at])
-  if (!NOT_MAILED.includes(change.kind)) await jobs.enqueue(tx, writeOrderMail, change)
-  await queueAlertIfNews(jobs, tx, change, at)
+export async function recordEvents({ jobs, clock }: Context, tx: Transaction, happenings: OrderHappening[]) {
+  const events = happenings.map(({ orderId, kind, amount = null, returnId = null, at = clock.now() }) => ({
+    orderId,
+    kind,
+    amount,
+    returnId,
+    at: at.toISOString(),
+  }))
+  const mailed = events.filter(({ kind }) => !NOT_MAILED.includes(kind))
+  await tx.run(RECORD, [JSON.stringify(events)])
+  await jobs.enqueue(tx, writeOrderMail, mailed)
+  await queueAlertsOfNews(jobs, tx, events)
 }
+
+export const recordEvent = (context: Context, tx: Transaction, orderId: string, event: Happening) =>
+  recordEvents(context, tx, [{ ...event, orderId }])
 
 /** Moves a locked order on, and gives it with its new status. */
 export async function moveOrder<Locked extends { id: string; status: OrderStatus }>(

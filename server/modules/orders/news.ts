@@ -14,7 +14,7 @@ export type OrderNews = z.infer<typeof orderNews>
 
 export const writeOrderAlert = defineJob("write-order-alert", orderNews)
 
-export async function queueAlertIfNews(jobs: JobQueue, tx: Transaction, change: { orderId: string }, at: Date) {
-  const news = orderNews.safeParse({ ...change, id: randomUUID(), at: at.toISOString() }).data
-  if (news) await jobs.enqueue(tx, writeOrderAlert, news)
+export function queueAlertsOfNews(jobs: JobQueue, tx: Transaction, events: { orderId: string; at: string }[]) {
+  const news = events.flatMap((event) => orderNews.safeParse({ ...event, id: randomUUID() }).data ?? [])
+  return jobs.enqueue(tx, writeOrderAlert, news)
 }

@@ -1,7 +1,7 @@
 import type { Text } from "@zwirn/contract/language"
 import pMap from "p-map"
 import { lockCart, refillCart } from "#modules/cart/queries"
-import { bookPayment } from "#modules/finance/accounts"
+import { bookPayments } from "#modules/finance/accounts"
 import { askProvider, closeCharge, findOpenCharge, listOpenCharges, type OpenCharge } from "#modules/payments/charges"
 import type { PaymentMethod } from "#modules/payments/paymentMethod"
 import { berlinDay, later } from "#platform/berlinTime"
@@ -53,7 +53,7 @@ const bookCharge = (context: Context, { orderId, amount }: OpenCharge, providerR
   context.db.transaction(async (tx) => {
     const order = await lockOrder(tx, orderId)
     if (!(await closeCharge(tx, orderId))) return
-    await bookPayment(tx, orderId, { kind: "provider", amount, providerReference }, context.clock.now())
+    await bookPayments(tx, [{ orderId, kind: "provider", amount, providerReference }], context.clock.now())
 
     if (allows(order.status, "paid")) await moveOrder(context, tx, order, { kind: "paid", amount })
     else await recordEvent(context, tx, orderId, { kind: "payment_received", amount })

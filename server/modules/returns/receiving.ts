@@ -87,7 +87,7 @@ export async function receiveReturn(
   await recordEvent(context, tx, orderId, { kind: "return_received", returnId, amount: goods.total })
   if (order.account.received > 0) await context.jobs.enqueue(tx, refundThroughProvider, { orderId })
   await issueCreditNote(context, tx, orderId, goods, returnId)
-  await closeRefundedReturns(context, tx, orderId)
+  await closeRefundedReturns(context, tx, [orderId])
   return "applied"
 }
 

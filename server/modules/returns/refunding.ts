@@ -1,25 +1,27 @@
-import { lockAccount } from "#modules/finance/accounts"
+import { lockAccounts } from "#modules/finance/accounts"
 import { markSent, planPayouts, type Payout } from "#modules/finance/refunds"
 import { standingOf } from "#modules/finance/standing"
-import { recordEvent } from "#modules/orders/history"
+import { recordEvents } from "#modules/orders/history"
 import { providerFor, type PaymentMethod } from "#modules/payments/paymentMethod"
 import type { Context } from "#platform/context"
-import { prepared, type Transaction } from "#platform/database/database"
+import type { Transaction } from "#platform/database/database"
 
-const CLOSE = prepared(
-  "UPDATE returns SET status = 'refunded', refunded_at = $2 WHERE order_id = $1 AND status = 'received'",
-)
+const CLOSE =
+  "UPDATE returns SET status = 'refunded', refunded_at = $2 WHERE order_id = ANY ($1) AND status = 'received'"
 
 /** A received return counts as refunded once the shop owes nothing: it was paid out, or taken off an open amount. */
-export async function closeRefundedReturns({ clock }: Context, tx: Transaction, orderId: string) {
-  if (standingOf(await lockAccount(tx, orderId)).refundDue === 0) await tx.run(CLOSE, [orderId, clock.now()])
+export async function closeRefundedReturns({ clock }: Context, tx: Transaction, orderIds: string[]) {
+  const paidOff = (await lockAccounts(tx, orderIds)).filter((account) => standingOf(account).refundDue === 0)
+  await tx.run(CLOSE, [paidOff.map(({ orderId }) => orderId), clock.now()])
 }
 
-/** Books money that has gone back to the customer, once. */
-export async function bookPayout(context: Context, tx: Transaction, payout: Payout, fileId?: number) {
-  if (!(await markSent(tx, payout, context.clock.now(), fileId))) return
-  await recordEvent(context, tx, payout.orderId, { kind: "refunded", amount: payout.amount })
-  await closeRefundedReturns(context, tx, payout.orderId)
+/** Books money that has gone back to customers, once. */
+export async function bookPayouts(context: Context, tx: Transaction, payouts: Payout[], fileId?: number) {
+  const sent = await markSent(tx, payouts, context.clock.now(), fileId)
+  const events = sent.map((payout) => ({ ...payout, kind: "refunded" as const }))
+  const orderIds = sent.map(({ orderId }) => orderId)
+  await recordEvents(context, tx, events)
+  await closeRefundedReturns(context, tx, orderIds)
 }
 
 /** A payout has its key before the provider hears of it, so a second try after a crash pays nothing twice. */
@@ -28,6 +30,6 @@ export async function payOutThroughProvider(context: Context, methods: PaymentMe
   for (const payout of await db.transaction((tx) => planPayouts(tx, [orderId], "provider"))) {
     const { id, amount, method, providerReference: reference } = payout
     await providerFor(methods, method).refund({ key: `${orderId}/${id}`, reference, amount })
-    await db.transaction((tx) => bookPayout(context, tx, payout))
+    await db.transaction((tx) => bookPayouts(context, tx, [payout]))
   }
 }

@@ -12,8 +12,11 @@ export interface Job<Data extends object = object> {
 export const defineJob = <Data extends object>(name: string, data: z.ZodType<Data>): Job<Data> => ({ name, data })
 
 export interface JobQueue {
-  /** The job exists only if the transaction commits. It may run more than once, so its work must bear repeating. */
-  enqueue<Data extends object>(tx: Transaction, job: Job<Data>, data: Data): Promise<void>
+  /**
+   * The job exists only if the transaction commits. It may run more than once, so its work must bear repeating. A list
+   * makes a job of each entry.
+   */
+  enqueue<Data extends object>(tx: Transaction, job: Job<Data>, data: NoInfer<Data | Data[]>): Promise<void>
   /** Removes the jobs whose data has these members, whether they are waiting or done. */
   discard<Data extends object>(tx: Transaction, job: Job<Data>, having: Partial<Data>): Promise<void>
 }
@@ -25,7 +28,8 @@ const within = (tx: Transaction): ConnectionOptions => ({
 
 export const createJobQueue = (boss: PgBoss): JobQueue => ({
   async enqueue(tx, job, data) {
-    await boss.send(job.name, data, within(tx))
+    const jobs = [data].flat().map((one: object) => ({ data: one }))
+    if (jobs.length > 0) await boss.insert(job.name, jobs, within(tx))
   },
 
   async discard(tx, job, having) {

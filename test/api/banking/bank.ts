@@ -53,7 +53,7 @@ export function readPain(xml) {
 export async function bankClerk(shop) {
   const agent = await addCustomer(shop, { role: "agent" })
   const upload = (file, more = {}) =>
-    shop.send(bankingRoutes.importStatement, { content: Buffer.from(file).toString("base64"), ...more }, agent)
+    shop.send(bankingRoutes.importStatement, { file: Buffer.from(file), ...more }, agent)
 
   async function exportFile(kind) {
     const { file } = await shop.call(bankingRoutes.createFile, { kind }, agent)

@@ -83,6 +83,19 @@ describe("a transfer that the bank reverses", () => {
     expect(await bank.exportFor("refunds", order)).toMatchObject([{ amount: 6000, iban: OTHER_IBAN }])
   })
 
+  it("is found in its own statement, and what follows there sees the order open again", async () => {
+    const [order, other] = [await hundredEuros(), await hundredEuros()]
+    const report = await bank.book(
+      { amount: 10_000, text: order.number },
+      reversal(10_000, order.number),
+      reversal(10_000, order.number),
+      { amount: 20_000, text: `${order.number} ${other.number}`, iban: OTHER_IBAN },
+    )
+    expect(report).toMatchObject({ booked: 3, unmatched: [{ amount: -10_000 }] })
+    expect((await sendBack(shop, mara, order)).payment).toMatchObject({ received: 10_000, refundDue: 6000 })
+    expect(await bank.exportFor("refunds", order)).toMatchObject([{ amount: 6000, iban: OTHER_IBAN }])
+  })
+
   it("without a reference is taken off by an agent", async () => {
     const order = await hundredEuros()
     await bank.book({ amount: 10_000, text: order.number })
@@ -117,7 +130,9 @@ describe("a return", () => {
     await bank.book({ amount: 10_000, text: cash.number, iban: null }, { amount: 10_000, text: other.number })
     for (const order of [cash, other]) await sendBack(shop, mara, order)
     expect((await bank.exportFile("refunds")).items).toMatchObject([{ number: other.number, amount: 6000 }])
-    expect((await shop.call(bankingRoutes.waiting, {}, bank.agent)).refundsWithoutAccount).toEqual([cash.number])
+    expect((await shop.call(bankingRoutes.waiting, {}, bank.agent)).refundsWithoutAccount).toEqual([
+      { id: cash.id, number: cash.number },
+    ])
   })
 })
 
@@ -132,6 +147,15 @@ describe("a statement", () => {
     const reports = await Promise.all([bank.upload(file), bank.upload(file)])
     expect(reports.map(({ body }) => body.repeated).sort()).toEqual([0, 2])
     expect((await paymentOf(order)).received).toBe(2000)
+  })
+
+  it("of thousands of entries books each once, and none if its last is broken", async () => {
+    const order = await hundredEuros()
+    const entries = Array.from({ length: 2100 }, (_, n) => ({ amount: 2, text: order.number, reference: `R${n}` }))
+    expect((await bank.upload(statementOf([...entries, { amount: NaN }]))).body.message).toContain("2101")
+    expect(await bank.book(...entries.slice(900, 1100))).toMatchObject({ booked: 200 })
+    expect(await bank.book(...entries)).toEqual({ booked: 1900, repeated: 200, unmatched: [] })
+    expect((await paymentOf(order)).received).toBe(4200)
   })
 
   it("that overlaps another books only what is new, and nothing that is still pending", async () => {
@@ -187,6 +211,8 @@ describe("a statement", () => {
       francs,
       bounced,
     ])
+    const orderOf = async ({ id }) => (await shop.call(bankingRoutes.entry, { entryId: id }, bank.agent)).order
+    expect([await orderOf(payment), await orderOf(fee)]).toEqual([{ id: order.id, number: order.number }, null])
     const audit = await shop.db.all("SELECT action, actor_id FROM audit_trail WHERE subject_id = $1", [order.id])
     expect(audit).toEqual([{ action: "bank_entry_assigned", actor_id: bank.agent.id }])
   })

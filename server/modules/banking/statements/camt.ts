@@ -1,8 +1,8 @@
-import { createHash } from "node:crypto"
+import { hash } from "node:crypto"
 import { iban } from "@zwirn/contract/payments/iban"
 import { z } from "zod"
 import { brokenEntry, notAStatement } from "./faults"
-import { allAt, parseXml, textAt, textsAt } from "./xml"
+import { allAt, readXml, textAt, textsAt, type XmlElement } from "./xml"
 
 /** One payment on a statement. */
 export interface Movement {
@@ -24,8 +24,9 @@ export interface Movement {
   text: string
 }
 
-function centsAt(node: unknown, ...paths: string[]) {
-  const [, whole, fraction = ""] = /^\+?(?=.*\d)(\d{0,13})(?:\.(\d{0,2})0*)?$/.exec(textAt(node, ...paths) ?? "") ?? []
+function centsAt(element: XmlElement, ...paths: string[]) {
+  const text = textAt(element, ...paths) ?? ""
+  const [, whole, fraction = ""] = /^\+?(?=.*\d)(\d{0,13})(?:\.(\d{0,2})0*)?$/.exec(text) ?? []
   return whole === undefined ? undefined : Number(whole + fraction.padEnd(2, "0"))
 }
 
@@ -33,70 +34,110 @@ const SIGNS = new Map([
   ["CRDT", 1],
   ["DBIT", -1],
 ])
-const signAt = (node: unknown) => SIGNS.get(textAt(node, "CdtDbtInd") ?? "")
+const signAt = (element: XmlElement) => SIGNS.get(textAt(element, "CdtDbtInd") ?? "")
+
+const partyAt = (details: XmlElement, role: string) => ({
+  name: textAt(details, `${role}/Pty/Nm`, `${role}/Nm`),
+  iban: textAt(details, `${role}Acct/Id/IBAN`),
+})
+
+const readDetails = (details: XmlElement) => ({
+  cents: centsAt(details, "Amt", "AmtDtls/TxAmt/Amt", "AmtDtls/InstdAmt/Amt"),
+  sign: signAt(details),
+  isReturn: allAt(details, "RtrInf").length > 0,
+  instructedAmount: centsAt(details, "AmtDtls/InstdAmt/Amt"),
+  endToEndId: textAt(details, "Refs/EndToEndId"),
+  mandateReference: textAt(details, "Refs/MndtId"),
+  batchId: textAt(details, "Refs/PmtInfId", "Refs/MsgId"),
+  debtor: partyAt(details, "RltdPties/Dbtr"),
+  creditor: partyAt(details, "RltdPties/Cdtr"),
+  text:
+    [...textsAt(details, "RmtInf/Ustrd"), ...textsAt(details, "RmtInf/Strd/CdtrRefInf/Ref")].join(" ") ||
+    textAt(details, "AddtlTxInf"),
+})
+type Details = Partial<ReturnType<typeof readDetails>>
 
 /** A batch is taken apart only if its parts add up to what was booked. */
-function partsOf(entry: unknown, amount: number, sign: number): { details?: unknown; amount: number }[] {
-  const all = allAt(entry, "NtryDtls/TxDtls")
-  if (all.length < 2) return [{ details: all[0], amount }]
-  const parts = all.map((details) => ({
-    details,
-    amount: (centsAt(details, "Amt", "AmtDtls/TxAmt/Amt", "AmtDtls/InstdAmt/Amt") ?? NaN) * (signAt(details) ?? sign),
-  }))
+function partsOf(all: Details[], amount: number, sign: number): (Details & { amount: number })[] {
+  if (all.length < 2) return [{ ...all[0], amount }]
+  const parts = all.map((details) => ({ ...details, amount: (details.cents ?? NaN) * (details.sign ?? sign) }))
   return parts.reduce((sum, part) => sum + part.amount, 0) === amount ? parts : [{ amount }]
-}
-
-function describe(entry: unknown, details: unknown, amount: number) {
-  const isReturn = allAt(details, "RtrInf").length > 0 || /^(true|1)$/.test(textAt(entry, "RvslInd") ?? "")
-  // A return names the parties in the roles that they had in the payment itself.
-  const party = amount > 0 !== isReturn ? "RltdPties/Dbtr" : "RltdPties/Cdtr"
-  const remittance = [...textsAt(details, "RmtInf/Ustrd"), ...textsAt(details, "RmtInf/Strd/CdtrRefInf/Ref")]
-  return {
-    isReturn,
-    instructedAmount: centsAt(details, "AmtDtls/InstdAmt/Amt"),
-    endToEndId: textAt(details, "Refs/EndToEndId") ?? "",
-    mandateReference: textAt(details, "Refs/MndtId"),
-    batchId:
-      textAt(entry, "NtryDtls/Btch/PmtInfId", "NtryDtls/Btch/MsgId") ?? textAt(details, "Refs/PmtInfId", "Refs/MsgId"),
-    name: textAt(details, `${party}/Pty/Nm`, `${party}/Nm`) ?? null,
-    iban: iban.safeParse(textAt(details, `${party}Acct/Id/IBAN`)).data ?? null,
-    text: remittance.join(" ") || (textAt(details, "AddtlTxInf") ?? textAt(entry, "AddtlNtryInf") ?? ""),
-  }
 }
 
 const day = z.iso.date().regex(/^[12]/)
 
-function readMovements(statement: unknown): Movement[] {
-  const page = [textAt(statement, "Id"), textAt(statement, "StmtPgntn/PgNb")]
-  const seen = new Map<string, number>()
+function readEntry(entry: XmlElement, details: Details[], position: number): Omit<Movement, "identity">[] {
+  if ((textAt(entry, "Sts/Cd", "Sts") ?? "BOOK") !== "BOOK") return []
+  const [cents, currency, sign] = [centsAt(entry, "Amt"), allAt(entry, "Amt")[0]?.attributes.Ccy, signAt(entry)]
+  const date = textAt(entry, "BookgDt/Dt", "BookgDt/DtTm", "ValDt/Dt", "ValDt/DtTm")
+  const bookedOn = day.safeParse(date?.slice(0, 10)).data
+  if (cents === undefined || !currency || !sign || !bookedOn) throw brokenEntry(position)
 
-  return allAt(statement, "Ntry").flatMap((entry, index) => {
-    if ((textAt(entry, "Sts/Cd", "Sts") ?? "BOOK") !== "BOOK") return []
-    const [cents, currency, sign] = [centsAt(entry, "Amt"), textAt(entry, "Amt/@_Ccy"), signAt(entry)]
-    const bookedOn = day.safeParse(
-      textAt(entry, "BookgDt/Dt", "BookgDt/DtTm", "ValDt/Dt", "ValDt/DtTm")?.slice(0, 10),
-    ).data
-    if (cents === undefined || !currency || !sign || !bookedOn) throw brokenEntry(index + 1)
+  const isReversal = /^(true|1)$/.test(textAt(entry, "RvslInd") ?? "")
+  const batchId = textAt(entry, "NtryDtls/Btch/PmtInfId", "NtryDtls/Btch/MsgId")
+  const text = textAt(entry, "AddtlNtryInf") ?? ""
 
-    // The bank's own reference tells an entry in any file. Without one, only its statement does.
-    const origin = textAt(entry, "AcctSvcrRef")?.replace(/^(NONREF|NOTPROVIDED)$/, "") || page
-    return partsOf(entry, cents * sign, sign).map(({ details, amount }) => {
-      const movement = { bookedOn, amount, currency, ...describe(entry, details, amount) }
-      const marks = JSON.stringify([origin, bookedOn, amount, movement.iban, movement.endToEndId])
-      const twins = seen.get(marks) ?? 0
-      seen.set(marks, twins + 1)
-      return { ...movement, identity: createHash("sha256").update(`${marks}${twins}`).digest("base64url") }
-    })
+  return partsOf(details, cents * sign, sign).map((part) => {
+    const isReturn = isReversal || part.isReturn === true
+    // A return names the parties in the roles that they had in the payment itself.
+    const party = part.amount > 0 !== isReturn ? part.debtor : part.creditor
+    return {
+      bookedOn,
+      amount: part.amount,
+      currency,
+      isReturn,
+      instructedAmount: part.instructedAmount,
+      endToEndId: part.endToEndId ?? "",
+      mandateReference: part.mandateReference,
+      batchId: batchId ?? part.batchId,
+      name: party?.name ?? null,
+      iban: (party?.iban && iban.safeParse(party.iban).data) ?? null,
+      text: part.text ?? text,
+    }
   })
 }
 
+/** The bank's own reference tells an entry in any file. Without one, only its statement does. */
+const originOf = (entry: XmlElement, statement: XmlElement) =>
+  textAt(entry, "AcctSvcrRef")?.replace(/^(NONREF|NOTPROVIDED)$/, "") || [
+    textAt(statement, "Id"),
+    textAt(statement, "StmtPgntn/PgNb"),
+  ]
+
 /** Reads the booked entries of a camt.053 file, of version 2 or later. */
-export function readStatements(bytes: Buffer) {
-  const statements = allAt(parseXml(bytes), "Document/BkToCstmrStmt/Stmt")
+export async function readStatements(file: AsyncIterable<Uint8Array>) {
+  const statements: { id: string; account: string; movements: Movement[] }[] = []
+  const movements: Movement[] = []
+  const details: Details[] = []
+  const seen = new Map<string, number>()
+  let position = 0
+
+  function takeEntry(entry: XmlElement, statement: XmlElement) {
+    const origin = originOf(entry, statement)
+    for (const movement of readEntry(entry, details.splice(0), ++position)) {
+      const marks = JSON.stringify([origin, movement.bookedOn, movement.amount, movement.iban, movement.endToEndId])
+      const twins = seen.get(marks) ?? 0
+      seen.set(marks, twins + 1)
+      // Without a copy, each text would keep its whole piece of the file in memory.
+      movements.push(structuredClone({ ...movement, identity: hash("sha256", `${marks}${twins}`, "base64url") }))
+    }
+  }
+
+  function takeStatement(statement: XmlElement) {
+    const account = textAt(statement, "Acct/Id/IBAN", "Acct/Id/Othr/Id") ?? ""
+    statements.push({ id: textAt(statement, "Id") ?? "", account, movements: movements.splice(0) })
+    seen.clear()
+  }
+
+  await readXml(
+    file,
+    ["Document", "BkToCstmrStmt"],
+    new Map([
+      ["Stmt", takeStatement],
+      ["Ntry", takeEntry],
+      ["TxDtls", (element) => void details.push(readDetails(element))],
+    ]),
+  )
   if (statements.length === 0) throw notAStatement()
-  return statements.map((statement) => ({
-    id: textAt(statement, "Id") ?? "",
-    account: textAt(statement, "Acct/Id/IBAN", "Acct/Id/Othr/Id") ?? "",
-    movements: readMovements(statement),
-  }))
+  return statements
 }

@@ -1,14 +1,10 @@
 import type { BankEntry, UnmatchedCause, UnmatchedEntry } from "@zwirn/contract/banking/banking"
 import { maskIban } from "@zwirn/contract/payments/iban"
 import { z } from "zod"
-import { recordAudit, type AuditEntry } from "#modules/audit/auditTrail"
-import { getOrder } from "#modules/orders/reading"
 import type { Context } from "#platform/context"
-import { prepared, type Queryable, type Transaction } from "#platform/database/database"
+import type { Queryable, Transaction } from "#platform/database/database"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
-import { notFound, Refusal } from "#platform/http/refusal"
-import { inBankTransaction } from "../bankWork"
-import { bookReturnedDebit, bookReversedTransfer, bookTransfer } from "./booking"
+import { notFound } from "#platform/http/refusal"
 import type { Movement } from "./camt"
 
 const ENTRY = `id, booked_on AS "bookedOn", amount, currency, sealed_details AS sealed, unmatched_cause AS cause`
@@ -23,27 +19,40 @@ const unseal = ({ secrets }: Context, { sealed, ...row }: EntryRow) => ({
   ...details.parse(JSON.parse(secrets.unseal(sealed))),
 })
 
-export function presentEntry(context: Context, row: EntryRow): UnmatchedEntry {
+function presentEntry(context: Context, row: EntryRow): UnmatchedEntry {
   const { iban, ...entry } = unseal(context, row)
   return { ...entry, maskedIban: iban && maskIban(iban) }
 }
 
-export async function knownIdentities(db: Queryable, movements: Movement[]) {
+/** Those that neither an earlier file held, nor an earlier statement of this one. */
+export async function unknownMovements(db: Queryable, movements: Movement[]) {
   const rows = await db.all<{ identity: string }>(
     "SELECT identity FROM finance_statement_entries WHERE identity = ANY ($1)",
     [movements.map(({ identity }) => identity)],
   )
-  return new Set(rows.map(({ identity }) => identity))
+  const known = new Set(rows.map(({ identity }) => identity))
+  return movements.filter(({ identity }) => !known.has(identity) && known.add(identity))
 }
 
-const STORE = prepared(`
-  INSERT INTO finance_statement_entries (identity, booked_on, amount, currency, sealed_details, unmatched_cause)
-  VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${ENTRY}`)
+const STORE = `
+  WITH stored AS (
+    INSERT INTO finance_statement_entries (identity, booked_on, amount, currency, sealed_details, unmatched_cause)
+    SELECT * FROM json_to_recordset($1)
+      AS entry (identity text, "bookedOn" date, amount bigint, currency text, sealed text, cause text)
+    RETURNING ${ENTRY})
+  SELECT * FROM stored WHERE cause IS NOT NULL ORDER BY id`
 
-export function storeEntry({ secrets }: Context, tx: Transaction, movement: Movement, cause: UnmatchedCause | null) {
-  const { identity, bookedOn, amount, currency, name, iban, text } = movement
-  const sealed = secrets.seal(JSON.stringify({ name, iban, text }))
-  return tx.one<EntryRow>(STORE, [identity, bookedOn, amount, currency, sealed, cause])
+/** Gives those that have a cause, and so wait for an agent. */
+export async function storeEntries(
+  context: Context,
+  tx: Transaction,
+  movements: (Movement & { cause: UnmatchedCause | null })[],
+) {
+  const entries = movements.map(({ identity, bookedOn, amount, currency, cause, name, iban, text }) => {
+    const sealed = context.secrets.seal(JSON.stringify({ name, iban, text }))
+    return { identity, bookedOn, amount, currency, cause, sealed }
+  })
+  return (await tx.all<EntryRow>(STORE, [JSON.stringify(entries)])).map((row) => presentEntry(context, row))
 }
 
 export const countUnmatched = async (db: Queryable) =>
@@ -59,56 +68,24 @@ export async function listUnmatched(context: Context, cursor = 0) {
 
 /** An entry that waits, or that an agent has dealt with. The others are in the archive only. */
 export async function getEntry(context: Context, entryId: number): Promise<BankEntry> {
-  const row = await context.db.first<EntryRow>(
-    `SELECT ${ENTRY} FROM finance_statement_entries entry
-     WHERE id = $1 AND sealed_details IS NOT NULL AND (unmatched_cause IS NOT NULL OR EXISTS (
-       SELECT FROM audit_trail WHERE subject_id = entry.id::text AND subject_kind = 'bank_entry'))`,
+  const row = await context.db.first<EntryRow & Pick<BankEntry, "order">>(
+    `SELECT ${ENTRY}, (SELECT json_build_object('id', order_id, 'number', order_number) FROM finance_accounts
+                       WHERE order_id = assigned_to) AS "order"
+     FROM finance_statement_entries
+     WHERE id = $1 AND sealed_details IS NOT NULL AND (unmatched_cause IS NOT NULL OR dealt_with)`,
     [entryId],
   )
   if (!row) throw notFound()
-  return presentEntry(context, row)
+  return { ...presentEntry(context, row), order: row.order }
 }
 
-const alreadyDealtWith = () =>
-  new Refusal(409, "entry_dealt_with", {
-    de: "Diese Buchung wartet nicht mehr auf eine Zuordnung.",
-    en: "This entry is no longer waiting to be assigned.",
-  })
+export async function findUnmatched(context: Context, tx: Transaction, entryId: number) {
+  const row = await tx.first<EntryRow>(`SELECT ${ENTRY} FROM ${UNMATCHED} AND id = $1`, [entryId])
+  return row && unseal(context, row)
+}
 
-const doesNotFit = () =>
-  new Refusal(
-    422,
-    "entry_does_not_fit",
-    {
-      de: "Einer Bestellung lässt sich nur ein Eingang in Euro oder die Rückbuchung einer ihrer Zahlungen zuordnen.",
-      en: "An order can only be assigned a payment in euros, or the reversal of one of its own payments.",
-    },
-    { field: "orderId" },
+export const markDealtWith = (tx: Transaction, entryId: number, orderId: string | null) =>
+  tx.run(
+    "UPDATE finance_statement_entries SET unmatched_cause = NULL, dealt_with = true, assigned_to = $2 WHERE id = $1",
+    [entryId, orderId],
   )
-
-/** Books an unmatched entry to an order or, without one, sets it aside. */
-export const assignEntry = (context: Context, actorId: string, entryId: number, orderId: string | null) =>
-  inBankTransaction(context.db, async (tx) => {
-    const row = await tx.first<EntryRow>(`SELECT ${ENTRY} FROM ${UNMATCHED} AND id = $1`, [entryId])
-    if (!row) throw alreadyDealtWith()
-    const { amount } = row
-    const audit = (subject: AuditEntry["subject"], action: string, details?: object) =>
-      recordAudit(tx, { actorId, subject, action, details, at: context.clock.now() })
-    const order = orderId ? await getOrder(tx, orderId) : undefined
-
-    if (order) {
-      const { id } = order
-      if (row.currency !== "EUR") throw doesNotFit()
-      const entry = unseal(context, row)
-      const fitted =
-        amount < 0
-          ? (await bookReturnedDebit(context, tx, id, -amount)) || (await bookReversedTransfer(context, tx, id, entry))
-          : await bookTransfer(context, tx, id, entry)
-      if (!fitted) throw doesNotFit()
-      await audit({ kind: "order", id }, "bank_entry_assigned", { entryId, amount })
-    }
-    await tx.run("UPDATE finance_statement_entries SET unmatched_cause = NULL WHERE id = $1", [entryId])
-    await audit({ kind: "bank_entry", id: String(entryId) }, order ? "assigned" : "set_aside", {
-      number: order?.number,
-    })
-  })

@@ -2,8 +2,7 @@ import { MAX_STATEMENT_BYTES } from "@zwirn/contract/banking/banking"
 import { maskIban } from "@zwirn/contract/payments/iban"
 import { Refusal } from "#platform/http/refusal"
 
-const unreadable = (de: string, en: string) =>
-  new Refusal(422, "unreadable_statement", { de, en }, { field: "content" })
+const unreadable = (de: string, en: string) => new Refusal(422, "unreadable_statement", { de, en }, { field: "file" })
 
 const MEGABYTES = MAX_STATEMENT_BYTES / 2 ** 20
 

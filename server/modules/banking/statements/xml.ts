@@ -1,51 +1,98 @@
-import { MAX_STATEMENT_BYTES } from "@zwirn/contract/banking/banking"
-import { decodeXML } from "entities"
-import { XMLParser } from "fast-xml-parser"
-import { notXml, statementTooLarge, stillZipped, wronglyEncoded } from "./faults"
+import { SaxesParser } from "saxes"
+import { notAStatement, notXml, stillZipped, wronglyEncoded } from "./faults"
 
-// Entities are left to `decodeXML`, which knows only XML's own, so a file can't define any.
-const parser = new XMLParser({
-  ignoreAttributes: false,
-  removeNSPrefix: true,
-  parseTagValue: false,
-  processEntities: false,
-})
+/** Its name has no namespace prefix. */
+export interface XmlElement {
+  name: string
+  attributes: Record<string, string | undefined>
+  text: string
+  children: XmlElement[]
+}
 
-function decode(bytes: Buffer) {
-  const declared = /^<\?xml[^>]*encoding=["']([\w-]+)/.exec(bytes.toString("latin1", 0, 100))?.[1]
+function strictly<Result>(decode: () => Result) {
   try {
-    return new TextDecoder(declared, { fatal: true }).decode(bytes)
+    return decode()
   } catch {
     throw wronglyEncoded()
   }
 }
 
-export function parseXml(bytes: Buffer): unknown {
-  if (bytes.length > MAX_STATEMENT_BYTES) throw statementTooLarge()
-  if (bytes.toString("latin1", 0, 2) === "PK") throw stillZipped()
-  const text = decode(bytes).trim()
-  try {
-    return parser.parse(text, true)
-  } catch {
-    throw notXml()
+function decoderFor(firstBytes: Uint8Array) {
+  const head = Buffer.from(firstBytes.subarray(0, 100)).toString("latin1")
+  if (head.startsWith("PK")) throw stillZipped()
+  return strictly(() => new TextDecoder(/^\s*<\?xml[^>]*encoding=["']([\w-]+)/.exec(head)?.[1], { fatal: true }))
+}
+
+async function* decoded(file: AsyncIterable<Uint8Array>) {
+  let decoder: ReturnType<typeof decoderFor> | undefined
+  for await (const bytes of file) {
+    const isStart = !decoder
+    const chosen = (decoder ??= decoderFor(bytes))
+    const text = strictly(() => chosen.decode(bytes, { stream: true }))
+    yield isStart ? text.trimStart() : text
   }
 }
 
-const isElement = (node: unknown): node is Record<string, unknown> => typeof node === "object" && node !== null
+/**
+ * Reads a document as it arrives. `outermost` are the names that its first levels must have. An element that has a
+ * taker goes to it once it is complete, and is not kept among its parent's children.
+ */
+export async function readXml(
+  file: AsyncIterable<Uint8Array>,
+  outermost: string[],
+  takers: Map<string, (element: XmlElement, parent: XmlElement) => unknown>,
+) {
+  const open: XmlElement[] = []
+  function addText(text: string) {
+    const element = open.at(-1)
+    if (element?.children.length === 0) element.text += text
+  }
 
-/** All elements at a path such as `NtryDtls/TxDtls`. An attribute is `@_name`. */
-export const allAt = (node: unknown, path: string) =>
-  path
-    .split("/")
-    .reduce((nodes: unknown[], name) => nodes.filter(isElement).flatMap((parent) => parent[name] ?? []), [node])
+  // It knows only XML's own entities, so a file can't define any.
+  const parser = new SaxesParser({ position: false })
+  parser.on("error", () => {
+    throw notXml()
+  })
+  parser.on("opentag", ({ name: fullName, attributes }) => {
+    const name = fullName.slice(fullName.indexOf(":") + 1)
+    if (name !== (outermost[open.length] ?? name)) throw notAStatement()
+    open.push({ name, attributes, text: "", children: [] })
+  })
+  parser.on("text", addText)
+  parser.on("cdata", addText)
+  parser.on("closetag", () => {
+    const [element, parent] = [open.pop(), open.at(-1)]
+    if (!element || !parent) return
+    const take = takers.get(element.name)
+    if (take) take(element, parent)
+    else parent.children.push(element)
+  })
 
-export const textsAt = (node: unknown, path: string) =>
-  allAt(node, path)
-    .map((found) => (isElement(found) ? found["#text"] : found))
-    .filter((text) => typeof text === "string")
-    .map((text) => decodeXML(text).replace(/\p{Cc}+/gu, " "))
+  for await (const text of decoded(file)) parser.write(text)
+  parser.close()
+}
+
+/** All elements at a path such as `RmtInf/Ustrd`. */
+export function allAt(element: XmlElement, path: string) {
+  let found = [element]
+  for (const name of path.split("/")) {
+    const parents = found
+    found = []
+    for (const { children } of parents) for (const child of children) if (child.name === name) found.push(child)
+  }
+  return found
+}
+
+export const textsAt = (element: XmlElement, path: string) =>
+  allAt(element, path)
+    .map(({ text }) => text.trim().replace(/\p{Cc}+/gu, " "))
     .filter(Boolean)
 
 /** The first text at any of these paths. */
-export const textAt = (node: unknown, ...paths: string[]): string | undefined =>
-  paths.flatMap((path) => textsAt(node, path))[0]
+export function textAt(element: XmlElement, ...paths: string[]) {
+  for (const path of paths) {
+    const [text] = textsAt(element, path)
+    if (text) return text
+  }
+  return undefined
+}

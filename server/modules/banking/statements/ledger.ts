@@ -1,0 +1,110 @@
+import { MAX_CENTS } from "@zwirn/contract/money"
+import { bookPayments, lockAccounts, type Payment } from "#modules/finance/accounts"
+import { reverseDebits, settleDebits } from "#modules/finance/debits"
+import type { Account } from "#modules/finance/standing"
+import { reverseTransfers, standingTransfers } from "#modules/finance/transfers"
+import { recordEvents, type OrderHappening } from "#modules/orders/history"
+import { closeRefundedReturns } from "#modules/returns/refunding"
+import type { Context } from "#platform/context"
+import type { Transaction } from "#platform/database/database"
+import type { Movement } from "./camt"
+
+/** One that has not been saved yet has no id. */
+type Transfer = Pick<Payment, "amount" | "sealedIban" | "takenBack"> & { id?: number }
+
+export interface OpenAccount extends Account {
+  /** Oldest first. */
+  transfers: Transfer[]
+}
+
+/**
+ * Locked accounts, on which money is booked in memory, entry after entry, and then saved in a few statements. Each
+ * booking tells whether the money fitted the account, and changes nothing if it did not.
+ */
+export class Ledger {
+  private readonly newTransfers: Payment[] = []
+  private readonly reversedTransferIds: number[] = []
+  private readonly collectedOrderIds: string[] = []
+  private readonly events: OrderHappening[] = []
+
+  private constructor(
+    private readonly context: Context,
+    private readonly tx: Transaction,
+    private readonly accounts: Map<string, OpenAccount>,
+  ) {}
+
+  static async open(context: Context, tx: Transaction, orderIds: string[]) {
+    const locked = await lockAccounts(tx, orderIds)
+    const accounts = new Map<string, OpenAccount>(locked.map((one) => [one.orderId, { ...one, transfers: [] }]))
+    for (const transfer of await standingTransfers(tx, orderIds)) {
+      accounts.get(transfer.orderId)?.transfers.push(transfer)
+    }
+    return new Ledger(context, tx, accounts)
+  }
+
+  /** As they stand after what has been booked so far. */
+  accountsOf(orderIds: string[]) {
+    return [...new Set(orderIds)].flatMap((orderId) => this.accounts.get(orderId) ?? [])
+  }
+
+  bookTransfer(account: OpenAccount, { amount, name, iban }: Pick<Movement, "amount" | "name" | "iban">) {
+    if (amount <= 0 || account.received + amount > MAX_CENTS) return false
+    const source = { payer: name ?? "", sealedIban: iban && this.context.secrets.seal(iban) }
+    const transfer: Payment = { orderId: account.orderId, kind: "transfer", amount, ...source }
+    this.newTransfers.push(transfer)
+    account.transfers.push(transfer)
+    return this.note(account, amount, { kind: "payment_received", amount })
+  }
+
+  /** Takes back the newest transfer of that amount and, if the bank names one, from that account. */
+  bookReversedTransfer(account: OpenAccount, { amount, iban }: Pick<Movement, "amount" | "iban">) {
+    const isFromThere = ({ sealedIban }: Transfer) => sealedIban && this.context.secrets.unseal(sealedIban) === iban
+    const transfer = account.transfers.findLast(
+      (one) => !one.takenBack && one.amount === -amount && (!iban || isFromThere(one)),
+    )
+    if (!transfer) return false
+    transfer.takenBack = true
+    if (transfer.id) this.reversedTransferIds.push(transfer.id)
+    return this.note(account, amount, { kind: "transfer_reversed", amount: -amount })
+  }
+
+  bookCollectedDebit(account: OpenAccount, amount: number) {
+    if (amount !== account.debitAmount) return false
+    // The statement with its return was imported first.
+    if (account.debitState === "returned") return true
+    if (account.debitState !== "exported") return false
+    account.debitState = "settled"
+    this.collectedOrderIds.push(account.orderId)
+    return this.note(account, amount, { kind: "payment_received", amount })
+  }
+
+  /** `amount` may hold the banks' fees, which the shop bears. */
+  bookReturnedDebit(account: OpenAccount, amount: number) {
+    const { debitState, debitAmount } = account
+    if (amount < debitAmount || (debitState !== "exported" && debitState !== "settled")) return false
+    account.debitState = "returned"
+    const change = debitState === "settled" ? -debitAmount : 0
+    return this.note(account, change, { kind: "debit_returned", amount: debitAmount })
+  }
+
+  async save() {
+    const { context, tx, events } = this
+    const now = context.clock.now()
+    const ordersWith = (wanted: OrderHappening["kind"]) =>
+      events.filter(({ kind }) => kind === wanted).map(({ orderId }) => orderId)
+
+    await settleDebits(tx, this.collectedOrderIds, now)
+    await reverseDebits(tx, ordersWith("debit_returned"), now)
+    await reverseTransfers(tx, this.reversedTransferIds)
+    await bookPayments(tx, this.newTransfers, now)
+    await recordEvents(context, tx, events)
+    await closeRefundedReturns(context, tx, [...ordersWith("debit_returned"), ...ordersWith("transfer_reversed")])
+  }
+
+  private note(account: OpenAccount, received: number, event: Omit<OrderHappening, "orderId">) {
+    account.received += received
+    account.balance -= received
+    this.events.push({ ...event, orderId: account.orderId })
+    return true
+  }
+}
