@@ -1,4 +1,4 @@
-import { storeEntry } from "@zwirn/server/modules/banking/statements/entries"
+import { storeEntries } from "@zwirn/server/modules/banking/statements/entries"
 import { openTicket } from "@zwirn/server/modules/support/customerTickets"
 import { berlinDay } from "@zwirn/server/platform/berlinTime"
 import type { Context } from "@zwirn/server/platform/context"
@@ -30,8 +30,10 @@ export async function fillDesk(context: Context) {
     text: "Rechnung Zwirn",
   }
   const fee = { identity: "fee", amount: -1290, name: null, iban: null, text: "Entgelt Kontoführung" }
-  await context.db.transaction(async (tx) => {
-    await storeEntry(context, tx, { ...entry, ...payment }, "no_order")
-    await storeEntry(context, tx, { ...entry, ...fee }, "outgoing")
-  })
+  await context.db.transaction((tx) =>
+    storeEntries(context, tx, [
+      { ...entry, ...payment, cause: "no_order" },
+      { ...entry, ...fee, cause: "outgoing" },
+    ]),
+  )
 }

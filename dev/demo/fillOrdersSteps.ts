@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import type { User } from "@zwirn/contract/accounts/user"
 import type { PaymentChoice } from "@zwirn/contract/payments/payment"
-import { bookTransfer } from "@zwirn/server/modules/banking/statements/booking"
+import { Ledger } from "@zwirn/server/modules/banking/statements/ledger"
 import { setCode } from "@zwirn/server/modules/cart/setCode"
 import { syncCart } from "@zwirn/server/modules/cart/sync"
 import { cancelOrder } from "@zwirn/server/modules/orders/cancelling"
@@ -9,6 +9,7 @@ import { writeOrderAlert } from "@zwirn/server/modules/orders/news"
 import { placeOrder } from "@zwirn/server/modules/orders/placeOrder"
 import { lockOrder } from "@zwirn/server/modules/orders/reading"
 import { bankMethods } from "@zwirn/server/modules/payments/bankMethods"
+import { getOwnReturn } from "@zwirn/server/modules/returns/ownReturn"
 import { payOutThroughProvider } from "@zwirn/server/modules/returns/refunding"
 import { requestReturn } from "@zwirn/server/modules/returns/requesting"
 import { applyWarehouseEvent } from "@zwirn/server/modules/warehouse/events"
@@ -77,12 +78,17 @@ export async function pastOrder(context: Context, customer: User, purchase: Purc
     cancel: (days: number) => db.transaction(async (tx) => cancelOrder(ago(days), tx, await lockOrder(tx, orderId))),
     transfer(days: number) {
       const transfer = { amount, name: order.address.name, iban: DEMO_IBAN }
-      return db.transaction((tx) => bookTransfer(ago(days), tx, orderId, transfer))
+      return db.transaction(async (tx) => {
+        const ledger = await Ledger.open(ago(days), tx, [orderId])
+        for (const account of ledger.accountsOf([orderId])) ledger.bookTransfer(account, transfer)
+        await ledger.save()
+      })
     },
 
     async sendBack(days: number) {
       const items = order.items.slice(0, 1).map(({ id }) => ({ orderItemId: id, qty: 1, reason: "size" as const }))
-      const { code: returnCode } = await requestReturn(ago(days), customer.id, { orderId, items })
+      const returnId = await requestReturn(ago(days), customer.id, { orderId, items })
+      const { code: returnCode } = await getOwnReturn(context, customer.id, returnId)
       return {
         async receive(days: number) {
           await applyWarehouseEvent(ago(days), { type: "return.received", ...stamp(days), data: { returnCode } })
