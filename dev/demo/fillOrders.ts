@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { findUserByEmail } from "@zwirn/server/modules/accounts/users"
 import { createBankFile } from "@zwirn/server/modules/banking/bankFiles"
-import { bookCollectedDebit, bookReturnedDebit } from "@zwirn/server/modules/banking/statements/booking"
 import { writeCode } from "@zwirn/server/modules/discounts/editing"
 import { later } from "@zwirn/server/platform/berlinTime"
 import type { Context } from "@zwirn/server/platform/context"
@@ -59,11 +58,9 @@ export async function fillOrders(context: Context) {
   const debitReturned = await buy(49, 1, debit(regular))
   await debitReturned.shipAndDeliver(46)
   await createBankFile(daysEarlier(context, 46), null, "debits")
-  await context.db.transaction(async (tx) => {
-    for (const { id, total } of [collected, debitReturned])
-      await bookCollectedDebit(daysEarlier(context, 43), tx, id, total)
-    await bookReturnedDebit(daysEarlier(context, 41), tx, debitReturned.id, debitReturned.total)
-  })
+  await collected.collectDebit(43)
+  await debitReturned.collectDebit(43)
+  await debitReturned.returnDebit(41)
 
   const tooLateToReturn = await buy(34, 2)
   await tooLateToReturn.shipAndDeliver(31)

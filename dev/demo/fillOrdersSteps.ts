@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import type { User } from "@zwirn/contract/accounts/user"
 import type { PaymentChoice } from "@zwirn/contract/payments/payment"
-import { Ledger } from "@zwirn/server/modules/banking/statements/ledger"
+import { Ledger, type OpenAccount } from "@zwirn/server/modules/banking/statements/ledger"
 import { setCode } from "@zwirn/server/modules/cart/setCode"
 import { syncCart } from "@zwirn/server/modules/cart/sync"
 import { cancelOrder } from "@zwirn/server/modules/orders/cancelling"
@@ -68,6 +68,13 @@ export async function pastOrder(context: Context, customer: User, purchase: Purc
   const ship = (days: number) =>
     applyWarehouseEvent(ago(days), { type: "order.shipped", ...stamp(days), data: { orderNumber, ...pretendParcel() } })
 
+  const booking = (book: (ledger: Ledger, account: OpenAccount) => boolean) => (days: number) =>
+    db.transaction(async (tx) => {
+      const ledger = await Ledger.open(ago(days), tx, [orderId])
+      for (const account of ledger.accountsOf([orderId])) book(ledger, account)
+      await ledger.save()
+    })
+
   return {
     ...order,
     ship,
@@ -76,14 +83,11 @@ export async function pastOrder(context: Context, customer: User, purchase: Purc
       await applyWarehouseEvent(ago(days), { type: "order.delivered", ...stamp(days), data: { orderNumber } })
     },
     cancel: (days: number) => db.transaction(async (tx) => cancelOrder(ago(days), tx, await lockOrder(tx, orderId))),
-    transfer(days: number) {
-      const transfer = { amount, name: order.address.name, iban: DEMO_IBAN }
-      return db.transaction(async (tx) => {
-        const ledger = await Ledger.open(ago(days), tx, [orderId])
-        for (const account of ledger.accountsOf([orderId])) ledger.bookTransfer(account, transfer)
-        await ledger.save()
-      })
-    },
+    transfer: booking((ledger, account) =>
+      ledger.bookTransfer(account, { amount, name: order.address.name, iban: DEMO_IBAN }),
+    ),
+    collectDebit: booking((ledger, account) => ledger.bookCollectedDebit(account, amount)),
+    returnDebit: booking((ledger, account) => ledger.bookReturnedDebit(account, amount)),
 
     async sendBack(days: number) {
       const items = order.items.slice(0, 1).map(({ id }) => ({ orderItemId: id, qty: 1, reason: "size" as const }))
