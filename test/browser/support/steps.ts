@@ -53,8 +53,11 @@ export async function putInCart(page, { productId, id }) {
   await button(page, /^Warenkorb, \d+ Artikel/).click()
 }
 
-async function violationsOn(page) {
+export async function violationsOn(page) {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, for whose sake axe would open a second page each time.
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
     .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"])
     .analyze()
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`))

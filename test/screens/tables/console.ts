@@ -1,0 +1,1 @@
+export const consoleScreens = [{ name: "console/tickets", as: "agent", path: "/console/tickets" }]
