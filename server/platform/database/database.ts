@@ -73,6 +73,10 @@ async function transact<Result>(pool: pg.Pool, work: (tx: Transaction) => Promis
 const SESSION_SETTINGS = [
   // Compiling a query takes longer than any of ours runs.
   "jit=off",
+  // The defaults are for spinning disks and small machines: lists would be sorted in place of read from their index,
+  // and a department's counts would go through files.
+  "random_page_cost=1.1",
+  "work_mem=16MB",
   // A machine that dies in a transaction would otherwise keep its locks for two hours.
   "tcp_keepalives_idle=15",
   "tcp_keepalives_interval=5",
