@@ -5,6 +5,7 @@ import { randomUUID } from "node:crypto"
 import { demoLogins } from "../../../dev/demo/logins"
 import { addCustomer } from "../../support/people"
 import { rigPage } from "./rig"
+import { VIEWS } from "./variants"
 
 // Longer than the pause after which a search sets out.
 const QUIET_MILLISECONDS = 350
@@ -25,8 +26,8 @@ function storageOf({ token, deviceId, ...user }, language, stored) {
   return { ...Object.fromEntries(entries), ...(token && { "dev.token": token }) }
 }
 
-/** Brings a new page to a screen in one of its states. */
-export async function arrive(page, shop, screen, state, language) {
+/** Starts the app anew, and brings it to a screen in one of its states. */
+export async function arrive(page, shop, { screen, state, language }) {
   const { as, path, stored, permissions, steps, calls = [] } = { ...screen, ...(state === "empty" && screen.empty) }
   const person = await personFor(shop, as)
   const visit = { page, shop, person, state, say: (de, en) => ({ de, en })[language] }
@@ -34,15 +35,17 @@ export async function arrive(page, shop, screen, state, language) {
   const settle = () => page.evaluate((quiet) => window.tour.settle(quiet), QUIET_MILLISECONDS)
 
   const address = await resolved(path)
-  if (permissions) await page.context().grantPermissions(permissions)
-  await page.addInitScript(rigPage, {
+  await page.context().clearPermissions()
+  await page.context().grantPermissions(permissions ?? [])
+  await page.setViewportSize(VIEWS.phone)
+  const rigging = await page.addInitScript(rigPage, {
     storage: storageOf(person, language, await resolved(stored)),
     apiUrl: shop.url,
     calls: calls.map((route) => `^${route.method} ${route.path.replaceAll(/:\w+/g, "[^/]+")}$`),
     state,
     fault: { code: serverFault().code, message: serverFault().text[language] },
   })
-  await page.goto(address)
+  await page.goto(address).finally(() => rigging.dispose())
   await settle()
   if (!steps) return
   await steps(visit)

@@ -1,6 +1,5 @@
-import { createHash } from "node:crypto"
 import { existsSync } from "node:fs"
-import { mkdir, readdir, readFile } from "node:fs/promises"
+import { mkdir, readdir } from "node:fs/promises"
 import { join } from "node:path"
 import sharp from "sharp"
 import { VIEWS } from "./variants"
@@ -8,27 +7,19 @@ import { VIEWS } from "./variants"
 const GRIDS = { phone: [7, 2], small: [7, 3], tablet: [3, 3], wide: [3, 3], large: [8, 3] }
 const GAP = 12
 
-/** Many screens load and fail alike, and what is the same to the byte is shown once. */
-async function distinctPictures(folder) {
+async function picturesIn(folder) {
   const files = (await readdir(folder, { recursive: true })).filter((file) => file.endsWith(".jpg")).sort()
-  const byContent = new Map()
-  for (const file of files) {
-    const input = await readFile(join(folder, file))
-    const hash = createHash("sha256").update(input).digest("hex")
-    if (byContent.has(hash)) byContent.get(hash).alike++
-    else byContent.set(hash, { input, name: file.replace(/( 1)?\.jpg$/, ""), alike: 0 })
-  }
-  return [...byContent.values()]
+  return files.map((file) => ({ input: join(folder, file), name: file.replace(/( 1)?\.jpg$/, "") }))
 }
 
 function drawSheet(pictures, { width, height }, columns) {
   const labelHeight = Math.round(Math.sqrt(width) * 1.5)
   const cell = { width: width + GAP, height: height + labelHeight + GAP }
-  const layers = pictures.flatMap(({ input, name, alike }, index) => {
+  const layers = pictures.flatMap(({ input, name }, index) => {
     const left = (index % columns) * cell.width + GAP / 2
     const top = Math.floor(index / columns) * cell.height
     const label = `<svg width="${width}" height="${labelHeight}"><text y="75%" font-family="sans-serif"
-      font-size="${labelHeight * 0.62}" fill="white">${name}${alike > 0 ? ` +${alike}` : ""}</text></svg>`
+      font-size="${labelHeight * 0.62}" fill="white">${name}</text></svg>`
     return [
       { input: Buffer.from(label), left, top },
       { input, left, top: top + labelHeight },
@@ -47,7 +38,7 @@ export async function makeContactSheets(picturesFolder, sheetsFolder) {
   const paths = []
   for (const view of Object.keys(VIEWS).filter((name) => existsSync(join(picturesFolder, name)))) {
     const [columns, rows] = GRIDS[view]
-    const pictures = await distinctPictures(join(picturesFolder, view))
+    const pictures = await picturesIn(join(picturesFolder, view))
     for (let number = 1; pictures.length > 0; number++) {
       const path = join(sheetsFolder, `${view}-${number}.jpg`)
       await drawSheet(pictures.splice(0, columns * rows), VIEWS[view], columns).toFile(path)

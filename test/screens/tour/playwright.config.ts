@@ -10,7 +10,9 @@ export default defineConfig({
   use: {
     ...journeys.use,
     baseURL: process.env.JOURNEY_APP_URL,
+    screenshot: "off",
+    geolocation: { latitude: 53.55, longitude: 9.99 },
     contextOptions: { reducedMotion: "reduce" },
-    launchOptions: { ...journeys.use.launchOptions, args: ["--use-fake-device-for-media-stream"] },
+    launchOptions: { ...journeys.use.launchOptions, args: ["--disable-gpu", "--use-fake-device-for-media-stream"] },
   },
 })

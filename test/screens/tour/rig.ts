@@ -1,6 +1,7 @@
 /** Runs in the page before the app: it fills the storage, spoils the screen's calls and offers `window.tour`. */
 export function rigPage({ storage, apiUrl, calls, state, fault }) {
-  for (const [key, value] of Object.entries(storage)) localStorage[key] ??= value
+  localStorage.clear()
+  Object.assign(localStorage, storage, { "dev.apiUrl": apiUrl })
 
   let underWay = 0
   let changedAt = 0
