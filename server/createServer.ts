@@ -16,12 +16,10 @@ import type { Mailer } from "#platform/mail/mailer"
 import { mailWorker } from "#platform/mail/outbox"
 import { offerMetrics } from "#platform/metrics"
 import { createSecrets } from "#platform/secrets"
-import type { Settings } from "#platform/settings"
 import { shopModules, type ModuleParts } from "./shopModules"
 
 /** What an entry point hands in: the real things in production, and stand-ins in development and tests. */
 export interface ServerParts extends ModuleParts {
-  settings: Settings
   mailer: Mailer
   clock: Clock
   log?: Log
@@ -42,7 +40,7 @@ export async function createServer({
   const boss = new PgBoss({ connectionString: settings.DATABASE_URL, max: 3, useListenNotify: true, ...SUPERVISION })
   boss.on("error", (error) => log.error({ err: error }, "The job queue failed"))
 
-  const modules = shopModules(parts)
+  const modules = shopModules({ settings, ...parts })
   const endpoints = [healthEndpoint, ...modules.flatMap((module) => module.endpoints ?? [])]
   const workers = [mailWorker(mailer), counterSweeper, ...modules.flatMap((module) => module.workers ?? [])]
 

@@ -13,6 +13,7 @@ import { homeModule } from "#modules/home/module"
 import { importsModule } from "#modules/imports/module"
 import { inspirationModule } from "#modules/inspiration/module"
 import { legalModule } from "#modules/legal/module"
+import { createMenus } from "#modules/listing/menus/menus"
 import { listingModule } from "#modules/listing/module"
 import { mediaModule } from "#modules/media/module"
 import { orderMailModule } from "#modules/orderMail/module"
@@ -27,12 +28,14 @@ import { storesModule } from "#modules/stores/module"
 import { supportModule } from "#modules/support/module"
 import { warehouseModule } from "#modules/warehouse/module"
 import type { ServerModule } from "#platform/module"
+import type { Settings } from "#platform/settings"
 
 export interface ModuleParts {
+  settings: Settings
   paymentMethods: PaymentMethod[]
 }
 
-export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => [
+export const shopModules = ({ settings, paymentMethods }: ModuleParts, menus = createMenus()): ServerModule[] => [
   mediaModule(),
   accountsModule,
   auditModule,
@@ -41,9 +44,9 @@ export const shopModules = ({ paymentMethods }: ModuleParts): ServerModule[] => 
   catalogueModule,
   storesModule,
   selectionsModule,
-  listingModule,
+  listingModule(settings, menus),
   inspirationModule,
-  homeModule,
+  homeModule(menus),
   favouritesModule,
   discountsModule,
   cartModule,

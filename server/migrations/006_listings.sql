@@ -31,23 +31,31 @@ CREATE TABLE listings (
   PRIMARY KEY (colourway_id, department, price_level)
 );
 
--- The department comes last, so that one index serves lists with and without it.
+-- Department and colour come last, so that one index serves lists with and without them.
 CREATE INDEX ON listings (guest_pays, colourway_id, department);
 CREATE INDEX ON listings (member_pays, colourway_id, department);
-CREATE INDEX ON listings (kind, colourway_id, department);
-CREATE INDEX ON listings (kind, guest_pays, colourway_id, department);
-CREATE INDEX ON listings (kind, member_pays, colourway_id, department);
-CREATE INDEX ON listings (wide_category, colourway_id, department) WHERE wide_category IS NOT NULL;
-CREATE INDEX ON listings (wide_category, guest_pays, colourway_id, department) WHERE wide_category IS NOT NULL;
-CREATE INDEX ON listings (wide_category, member_pays, colourway_id, department) WHERE wide_category IS NOT NULL;
+CREATE INDEX ON listings (kind, colourway_id, department, colour_family);
+CREATE INDEX ON listings (kind, guest_pays, colourway_id, department, colour_family);
+CREATE INDEX ON listings (kind, member_pays, colourway_id, department, colour_family);
+CREATE INDEX ON listings (wide_category, colourway_id, department, colour_family) WHERE wide_category IS NOT NULL;
+CREATE INDEX ON listings (wide_category, guest_pays, colourway_id, department, colour_family) WHERE wide_category IS NOT NULL;
+CREATE INDEX ON listings (wide_category, member_pays, colourway_id, department, colour_family) WHERE wide_category IS NOT NULL;
+
+-- For counts. With few distinct keys these are small, and give the rows in the table's order.
+CREATE INDEX ON listings (kind, department);
+CREATE INDEX ON listings (department, wide_category);
 
 -- For filters that few rows meet, and for the menus.
 CREATE INDEX ON listings (category, department, (image IS NOT NULL), colourway_id);
 CREATE INDEX ON listings (brand_key, department);
-CREATE INDEX ON listings (colour_family, kind, department, wide_category);
+CREATE INDEX ON listings (colour_family, department);
 CREATE INDEX ON listings (fit, department) WHERE fit IS NOT NULL;
 CREATE INDEX ON listings (department, colourway_id) WHERE reference_price IS NOT NULL;
 CREATE INDEX ON listings USING gin (sizes, category_path) WITH (gin_pending_list_limit = 512);
+
+-- Tells a process whether the menus that it keeps are still current. Unlike a row, it makes no writer wait.
+CREATE SEQUENCE listing_editions;
+SELECT nextval('listing_editions');
 
 -- Counts the tiles with each value, as [{value, count}]. Each row brings its values between tabs and, if its tile has
 -- several rows, the tile's id. As a function it is planned once, and not with every filter.

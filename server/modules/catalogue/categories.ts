@@ -13,6 +13,9 @@ const spellingOf = (name: string) =>
 
 const knownBySlug = new Map(knownCategories.map((category) => [category.slug, category]))
 
+/** Whether this is the slug of one of the categories that all shops share. */
+export const isKnownCategory = (slug: string) => knownBySlug.has(slug)
+
 // Reversed, so that of two categories with one name the first has it: "Tops" alone means all tops.
 const knownBySpelling = new Map(
   knownCategories
@@ -99,7 +102,9 @@ export function resolveCategoryPath(path: string) {
 
 /** One slug for all names of a category: `Dresses`, `kleider` and `Damen > Kleider` are `dresses`. */
 export const categorySlug = (nameOrSlug: string) =>
-  resolveCategoryPath(nameOrSlug).categories.at(-1)?.slug ?? slugOf(nameOrSlug)
+  isKnownCategory(nameOrSlug)
+    ? nameOrSlug
+    : (resolveCategoryPath(nameOrSlug).categories.at(-1)?.slug ?? slugOf(nameOrSlug))
 
 /** The known category that a product's name suggests, from the top down: `Leinenkleid mit Gürtel` is a dress. */
 export const categoriesOfName = (name: string) =>

@@ -2,6 +2,7 @@ import { buildIndexEntries, saveIndexEntries, type SearchableProduct } from "#mo
 import type { Transaction } from "#platform/database/database"
 import { knownCategories } from "./categoryTree"
 import { noteChanges } from "./changes"
+import { startEdition } from "./editions"
 
 /** Those of the categories that all shops share which have others below them. */
 export const WIDE_CATEGORIES = [...new Set(knownCategories.flatMap(({ parent }) => parent ?? []))]
@@ -52,21 +53,36 @@ const CHANGED_TEXTS = `
 
 const SLICE = 5000
 
+const slicesOf = (ids: number[]) =>
+  Array.from({ length: Math.ceil(ids.length / SLICE) }, (_, slice) => ids.slice(slice * SLICE, (slice + 1) * SLICE))
+
+const deleteLevels = (tx: Transaction, ids: number[]) =>
+  tx.run(`DELETE FROM listings WHERE colourway_id = ${GIVEN}`, [ids])
+
+async function insertLevels(tx: Transaction, ids: number[]) {
+  await tx.run(INSERT_LEVELS, [ids, WIDE_CATEGORIES])
+  await noteChanges(tx, ids)
+}
+
 /**
  * Brings what lists and search know of these colourways up to date. Whatever changes a product, its brand's name, a
  * price or the stock calls this in the same transaction, and has locked the colourways before, in the order of their ids.
  */
 export async function refreshListings(tx: Transaction, colourwayIds: number[]) {
-  for (let start = 0; start < colourwayIds.length; start += SLICE) {
-    const slice = colourwayIds.slice(start, start + SLICE)
+  for (const slice of slicesOf(colourwayIds)) {
     const changed = await tx.all<SearchableProduct>(CHANGED_TEXTS, [slice])
-    await tx.run(`DELETE FROM listings WHERE colourway_id = ${GIVEN}`, [slice])
+    await deleteLevels(tx, slice)
     // The words are worked out here while the database writes.
-    const [, entries] = await Promise.all([
-      tx.run(INSERT_LEVELS, [slice, WIDE_CATEGORIES]),
-      Promise.resolve(changed).then(buildIndexEntries),
-    ])
+    const [, entries] = await Promise.all([insertLevels(tx, slice), Promise.resolve(changed).then(buildIndexEntries)])
     await saveIndexEntries(tx, entries)
-    await noteChanges(tx, slice)
+    await startEdition(tx)
+  }
+}
+
+/** Like `refreshListings`, and quicker, where nothing has changed but prices or stock. */
+export async function refreshOffers(tx: Transaction, colourwayIds: number[]) {
+  for (const slice of slicesOf(colourwayIds)) {
+    await deleteLevels(tx, slice)
+    await insertLevels(tx, slice)
   }
 }

@@ -1,7 +1,7 @@
 import { Busy } from "#platform/database/busy"
 import { prepared, type Transaction } from "#platform/database/database"
 import { hasSqlState, LOCK_NOT_AVAILABLE } from "#platform/database/faults"
-import { refreshListings } from "./listings"
+import { refreshOffers } from "./listings"
 
 export interface Pieces {
   variantId: string
@@ -59,7 +59,7 @@ async function move(tx: Transaction, pieces: Pieces[], { reserved = 0, shelf = 0
     shelf,
   ])
   const colourwayIds = moved.filter(({ changesLists }) => changesLists).map(({ colourwayId }) => colourwayId)
-  await refreshListings(tx, colourwayIds)
+  await refreshOffers(tx, colourwayIds)
 }
 
 /** Sets pieces aside for an order. The caller has locked the variants and seen that there are enough. */

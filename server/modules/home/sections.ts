@@ -1,10 +1,9 @@
 import type { homeRoutes, HomeSection } from "@zwirn/contract/home/routes"
 import type { Campaign, OutfitCard, Trend } from "@zwirn/contract/inspiration/routes"
-import type { Brand, Category } from "@zwirn/contract/listing/routes"
+import { EDITION } from "#modules/catalogue/editions"
 import { priceFor } from "#modules/catalogue/pricing"
 import { latestOutfits } from "#modules/inspiration/outfits"
-import { exclusiveBrands, fromAToZ } from "#modules/listing/brands"
-import { topCategories } from "#modules/listing/categories"
+import type { Menus } from "#modules/listing/menus/menus"
 import { newestTiles, reducedTiles, tilesOf } from "#modules/listing/rails"
 import type { TileRow } from "#modules/listing/tiles"
 import { currentCampaigns } from "#modules/selections/campaigns"
@@ -13,12 +12,12 @@ import type { Context } from "#platform/context"
 import { prepared } from "#platform/database/database"
 import type { Call } from "#platform/http/endpoint"
 
+const MAX_BRANDS = 20
+
 interface Rows extends Record<"newIn" | "sale" | "recentlyViewed", TileRow[]> {
   campaigns: Campaign[]
   outfits: OutfitCard[]
-  categories: Category[]
   trends: Trend[]
-  exclusiveBrands: Brand[]
 }
 
 /** One statement for all sections, since a round trip costs more than any of them. */
@@ -28,24 +27,29 @@ function homeStatement(isMember: boolean) {
   const parts: Record<keyof Rows, string> = {
     campaigns: currentCampaigns(visit),
     outfits: latestOutfits(visit),
-    categories: topCategories(visit),
     trends: latestTrends(visit),
     newIn: newestTiles(visit),
     sale: reducedTiles(visit),
-    exclusiveBrands: exclusiveBrands(visit),
     recentlyViewed: tilesOf(visit, "(SELECT $4::integer[])::integer[]"),
   }
   const columns = Object.entries(parts).map(
     ([name, rows]) => `(SELECT coalesce(json_agg(item), '[]') FROM (${rows}) item) AS "${name}"`,
   )
-  return prepared(`SELECT ${columns.join(", ")}`)
+  return prepared(`SELECT (${EDITION}), ${columns.join(", ")}`)
 }
 
 const HOME = { forMembers: homeStatement(true), forGuests: homeStatement(false) }
 
-export async function readHome({ db, clock }: Context, { input, audience }: Call<typeof homeRoutes.home>) {
+export async function readHome(
+  { db, clock }: Context,
+  { input, audience }: Call<typeof homeRoutes.home>,
+  menus: Menus,
+) {
   const values = [audience.language, input.department, clock.now(), input.viewed ?? []]
-  const rows = await db.one<Rows>(audience.isMember ? HOME.forMembers : HOME.forGuests, values)
+  const rows = await db.one<Rows & { edition: number }>(audience.isMember ? HOME.forMembers : HOME.forGuests, values)
+  const { categoriesIn, brandsIn } = await menus.ofEdition(db, rows.edition)
+  const topCategories = categoriesIn(input.department, audience.language).filter(({ parent }) => !parent)
+  const exclusiveBrands = brandsIn(input.department).filter(({ exclusive }) => exclusive)
   const priced = (tiles: TileRow[]) => tiles.map((tile) => priceFor(audience, tile))
   const newIn = priced(rows.newIn)
   const opensWithCampaign = rows.campaigns.some(({ phase }) => phase === "running")
@@ -54,11 +58,11 @@ export async function readHome({ db, clock }: Context, { input, audience }: Call
     { kind: "welcome", items: opensWithCampaign ? [] : newIn.filter(({ image }) => image).slice(0, 1) },
     { kind: "campaigns", items: rows.campaigns },
     { kind: "outfits", items: rows.outfits },
-    { kind: "categories", items: rows.categories },
+    { kind: "categories", items: topCategories },
     { kind: "trends", items: rows.trends },
     { kind: "newIn", items: newIn },
     { kind: "sale", items: priced(rows.sale) },
-    { kind: "exclusiveBrands", items: fromAToZ(rows.exclusiveBrands) },
+    { kind: "exclusiveBrands", items: exclusiveBrands.slice(0, MAX_BRANDS) },
     { kind: "recentlyViewed", items: priced(rows.recentlyViewed) },
   ]
   return { sections: sections.filter(({ items }) => items.length > 0) }

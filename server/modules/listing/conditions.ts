@@ -1,6 +1,6 @@
 import type { Filter } from "@zwirn/contract/listing/filter"
 import { brandKey } from "#modules/catalogue/brandKey"
-import { knownCategories } from "#modules/catalogue/categoryTree"
+import { isKnownCategory } from "#modules/catalogue/categories"
 import { WIDE_CATEGORIES } from "#modules/catalogue/listings"
 import type { PaysColumn } from "#modules/catalogue/pricing"
 
@@ -32,9 +32,7 @@ function oneOf(column: string, values: string[] | undefined, bind: Bind) {
 
 function inCategory(slug: string, bind: Bind) {
   if (WIDE_CATEGORIES.includes(slug)) return `wide_category = ${bind(slug)}`
-  return knownCategories.some((known) => known.slug === slug)
-    ? `kind = ${bind(slug)}`
-    : `category_path @> ${bind([slug])}`
+  return isKnownCategory(slug) ? `kind = ${bind(slug)}` : `category_path @> ${bind([slug])}`
 }
 
 // As an array, the matches come from the text index in one go. A join would try document after document.
@@ -93,13 +91,15 @@ export function sizesInStore(filters: Criteria[], bind: Bind) {
   return `SELECT size FROM unnest(sizes, variant_numbers) sold (size, number) WHERE ${allOf(onShelves)}`
 }
 
+/** Whether the filters leave few rows, whatever the size. */
+export const isNarrow = (filters: Criteria[]) =>
+  filters.some((filter) => filter.terms || filter.brand?.length || (filter.category && filter.colour?.length))
+
 export function sizeCondition(filters: Criteria[], bind: Bind): Condition {
   const accepted = acceptedSizes(filters)
-  // IS TRUE rules out the index of sizes, which for a common size costs more to read than these few rows do.
-  const isNarrow = filters.some(
-    (filter) => filter.terms || filter.brand?.length || (filter.category && filter.colour?.length),
-  )
-  return accepted && `(sizes && ${bind(accepted)})${isNarrow ? " IS TRUE" : ""}`
+  const hasSize = accepted && `sizes && ${bind(accepted)}`
+  // Inside coalesce, the planner takes any size for a common one, and doesn't read the index of sizes for these few rows.
+  return hasSize && isNarrow(filters) ? `coalesce(${hasSize})` : hasSize
 }
 
 /** One and the same variant has an accepted size and is in the chosen store. */

@@ -1,11 +1,9 @@
 import { colourFamilies } from "@zwirn/contract/catalogue/colourFamilies"
 import { compareSizes } from "@zwirn/contract/catalogue/sizes"
-import type { Facets, listingRoutes } from "@zwirn/contract/listing/routes"
+import type { Facets } from "@zwirn/contract/listing/routes"
 import { paysColumn, type PaysColumn } from "#modules/catalogue/pricing"
-import type { Context } from "#platform/context"
-import type { Call } from "#platform/http/endpoint"
+import type { Queryable } from "#platform/database/database"
 import type { Audience } from "#platform/http/viewer"
-import { compareNames } from "./brands"
 import {
   acceptedSizes,
   allOf,
@@ -20,7 +18,9 @@ import {
   type Bind,
   type Criteria,
 } from "./conditions"
-import { readScope } from "./scope"
+import { compareNames } from "./names"
+import { plannedFor } from "./plans"
+import type { Scope } from "./scope"
 
 /** The rows that every count starts from, whatever the shopper ticks. In a store, each has only the sizes there. */
 function countedRows(chosen: Criteria, given: Criteria[], pays: PaysColumn, bind: Bind) {
@@ -69,12 +69,11 @@ function countsStatement(chosen: Criteria, given: Criteria[], audience: Audience
 
 type CountsRow = Omit<Facets, "price"> & ({ min: number; max: number } | { min: null; max: null })
 
-export async function countFacets(context: Context, { input, audience }: Call<typeof listingRoutes.facets>) {
-  const scope = await readScope(context, input, audience)
+export async function countFacets(db: Queryable, scope: Scope, audience: Audience): Promise<Facets> {
   const given = [...scope.given, scope.found.all]
   const { values, bind } = placeholders()
-  const { min, max, ...facets } = await context.db.one<CountsRow>(
-    countsStatement(scope.chosen, given, audience, bind),
+  const { min, max, ...facets } = await db.one<CountsRow>(
+    plannedFor([{ category: scope.chosen.category }, ...given], countsStatement(scope.chosen, given, audience, bind)),
     values,
   )
   const offered = acceptedSizes(given)

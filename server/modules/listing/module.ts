@@ -1,24 +1,23 @@
 import { listingRoutes } from "@zwirn/contract/listing/routes"
 import { handleOnReplica } from "#platform/http/endpoint"
 import type { ServerModule } from "#platform/module"
-import { listBrands } from "./brands"
-import { listCategories } from "./categories"
-import { countFacets } from "./facets"
+import type { Settings } from "#platform/settings"
+import { createCounter } from "./counter"
+import type { Menus } from "./menus/menus"
 import { listProducts } from "./pages"
-import { suggest } from "./suggestions"
 
-export const listingModule: ServerModule = {
+export const listingModule = (settings: Settings, menus: Menus): ServerModule => ({
   endpoints: [
     handleOnReplica(listingRoutes.products, listProducts),
-    handleOnReplica(listingRoutes.facets, countFacets),
+    handleOnReplica(listingRoutes.facets, createCounter(settings)),
     handleOnReplica(listingRoutes.categories, async ({ db }, { input, audience }) => ({
-      categories: await listCategories(db, input.department, audience.language),
+      categories: (await menus.current(db)).categoriesIn(input.department, audience.language),
     })),
     handleOnReplica(listingRoutes.brands, async ({ db }, { input }) => ({
-      brands: await listBrands(db, input.department),
+      brands: (await menus.current(db)).brandsIn(input.department),
     })),
-    handleOnReplica(listingRoutes.suggestions, ({ db }, { input, audience }) =>
-      suggest(db, input.q, audience.language),
+    handleOnReplica(listingRoutes.suggestions, async ({ db }, { input, audience }) =>
+      (await menus.current(db)).suggest(input.q, audience.language),
     ),
   ],
-}
+})

@@ -18,18 +18,21 @@ import {
   type Criteria,
 } from "./conditions"
 import { readCursor, writeCursor, type Position } from "./cursor"
+import { plannedFor } from "./plans"
 import { readScope } from "./scope"
 import { isCheapest, tileColumns, type TileRow } from "./tiles"
+
+// One tile more than a page tells whether another page follows.
+const PAGE_ROWS = PAGE_SIZE + 1
 
 interface Stretch {
   sort: Sort
   after: Position | undefined
-  length: number
 }
 
 const isByPrice = (sort: Sort) => sort === "price_asc" || sort === "price_desc"
 
-async function readTiles(db: Queryable, filters: Criteria[], { sort, after, length }: Stretch, audience: Audience) {
+async function readTiles(db: Queryable, filters: Criteria[], { sort, after }: Stretch, audience: Audience) {
   const { values, bind } = placeholders()
   const pays = paysColumn(audience)
   const [direction, beyond] = sort === "price_asc" ? ["ASC", ">"] : ["DESC", "<"]
@@ -52,7 +55,7 @@ async function readTiles(db: Queryable, filters: Criteria[], { sort, after, leng
   ])
   const columns = tileColumns(pays, bind(audience.language), matching)
   const rows = await db.all<TileRow>(
-    `SELECT ${columns} FROM listings l WHERE ${where} ORDER BY ${order} LIMIT ${length}`,
+    plannedFor(filters, `SELECT ${columns} FROM listings l WHERE ${where} ORDER BY ${order} LIMIT ${PAGE_ROWS}`),
     values,
   )
   return rows.map((row) => priceFor(audience, row))
@@ -69,9 +72,8 @@ export async function listProducts(context: Context, { input, audience }: Call<t
   const firstTier = sort === "relevance" ? (position?.rank ?? 0) : 0
   const ranked: { tile: Tile; rank: number }[] = []
   for (const [tier, criteria] of [...tiers.entries()].slice(firstTier)) {
-    // One tile more than a page tells whether another page follows.
-    const stretch = { sort, after: tier === firstTier ? position : undefined, length: PAGE_SIZE + 1 - ranked.length }
-    if (stretch.length === 0) break
+    if (ranked.length >= PAGE_ROWS) break
+    const stretch = { sort, after: tier === firstTier ? position : undefined }
     const tiles = await readTiles(context.db, [chosen, criteria, ...given], stretch, audience)
     ranked.push(...tiles.map((tile) => ({ tile, rank: isByPrice(sort) ? tile.price : tier })))
   }

@@ -9,3 +9,6 @@ export function initialsOf(brand: string) {
   const isTaken = lookUp(initials) || actsAsFilter(initials) || sizeKind(initials) !== "other"
   return words.length > 1 && !isTaken ? initials : undefined
 }
+
+/** `A&F` is one word, though `a` alone says nothing. */
+export const joinInitials = (text: string) => text.replace(/(?<!\S)(\p{L})\s*&\s*(\p{L})(?!\p{L})/gu, "$1$2")

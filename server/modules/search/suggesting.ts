@@ -1,8 +1,8 @@
 import { remembering } from "#modules/feeds/cells"
-import { initialsOf } from "./initials"
+import { initialsOf, joinInitials } from "./initials"
 import { isFiller, meaningOf } from "./meanings"
 import { plain, wordsOf } from "./spelling"
-import { likeliestWord, SHORTEST_TYPO } from "./typos"
+import { keysToTry, likeliestWord, SHORTEST_TYPO, typoKeys } from "./typos"
 
 function readName(name: string) {
   const words = wordsOf(name.replace(/[&+]/g, " und "))
@@ -16,17 +16,26 @@ function readName(name: string) {
     fromLaterWords: words.slice(1).flatMap((_, place) => from(place + 1)),
     initials: initialsOf(name),
     meanings: words.map(meaningOf),
-    spellings: [name, ...words].map((spelling) => ({ spelling, initial: plain(spelling)[0] })),
+    spellings: [name, ...words].map((spelling) => ({
+      spelling,
+      initial: plain(spelling)[0],
+      keys: typoKeys(spelling),
+    })),
   }
 }
 const knownName = remembering(readName)
 
-function bestFirst<Entry>(text: string, entries: Entry[], namesOf: (entry: Entry) => string[]) {
+interface Named<Entry> {
+  entry: Entry
+  names: ReturnType<typeof readName>[]
+}
+
+function bestFirst<Entry>(text: string, entries: Named<Entry>[]) {
   const { whole } = readName(text)
   const meaning = meaningOf(wordsOf(text).join(""))
   const isBegun = (form: string) => whole.some((typed) => form.startsWith(typed))
   const having = (fits: (name: ReturnType<typeof readName>) => boolean) =>
-    entries.filter((entry) => namesOf(entry).map(knownName).some(fits))
+    entries.filter(({ names }) => names.some(fits)).map(({ entry }) => entry)
 
   return [
     ...new Set([
@@ -37,17 +46,22 @@ function bestFirst<Entry>(text: string, entries: Entry[], namesOf: (entry: Entry
   ]
 }
 
-/** The entries that someone who has typed this much may mean, best first. If none fits, it may be a typing error. */
-export function suggestAmong<Entry>(text: string, entries: Entry[], namesOf: (entry: Entry) => string[]) {
-  const typed = wordsOf(text).join("")
-  const fitting = bestFirst(text, entries, namesOf)
-  if (fitting.length > 0 || typed.length < SHORTEST_TYPO) return fitting
+/**
+ * Makes the function that gives the entries which someone who has typed this much may mean, best first. If none fits,
+ * it may be a typing error.
+ */
+export function suggesterOf<Entry>(entries: Entry[], namesOf: (entry: Entry) => string[]) {
+  const named = entries.map((entry) => ({ entry, names: namesOf(entry).map(knownName) }))
+  const spellings = named.flatMap(({ names }) => names).flatMap((name) => name.spellings)
 
-  const [initial] = plain(typed)
-  const spellings = entries.flatMap(namesOf).flatMap((name) => knownName(name).spellings)
-  const meant = likeliestWord(
-    typed,
-    spellings.filter((spelling) => spelling.initial === initial),
-  )
-  return meant ? bestFirst(meant, entries, namesOf) : []
+  return (text: string) => {
+    const typed = wordsOf(text).join("")
+    const fitting = bestFirst(joinInitials(text), named)
+    if (fitting.length > 0 || typed.length < SHORTEST_TYPO) return fitting
+
+    const [[initial], keys] = [plain(typed), new Set(keysToTry(typed))]
+    const alike = spellings.filter((one) => one.initial === initial && one.keys.some((key) => keys.has(key)))
+    const meant = likeliestWord(typed, alike)
+    return meant ? bestFirst(meant, named) : []
+  }
 }

@@ -1,10 +1,11 @@
 import { colourFamilyTable } from "@zwirn/contract/catalogue/colourFamilies"
 import { sizeKind } from "@zwirn/contract/catalogue/sizes"
 import type { Filter } from "@zwirn/contract/listing/filter"
+import { joinInitials } from "./initials"
 import { TIER, type TypedWord } from "./matching"
 import { actsAsFilter, colourOf, departmentOf, isFiller } from "./meanings"
 import { wordsOf } from "./spelling"
-import { joinWaistAndLength, sizesMeantBy } from "./typedSizes"
+import { joinSizes, sizesMeantBy } from "./typedSizes"
 
 const MAX_WORDS = 12
 
@@ -20,7 +21,7 @@ const joinTones = (text: string) =>
 
 /** The words of a text that say something. */
 export function typedWords(text: string) {
-  const all = wordsOf(joinWaistAndLength(joinTones(text)))
+  const all = wordsOf(joinInitials(joinSizes(joinTones(text))))
   const telling = all.filter((word) => !isFiller(word))
   return (telling.length > 0 ? telling : all).slice(0, MAX_WORDS)
 }

@@ -86,9 +86,10 @@ const DOUBT = {
   otherInitial: 0.2,
 }
 
-function slipsBetween(typed: string, meant: string) {
-  const costs = formsOf(typed).flatMap((form, place) =>
-    [...new Set([meant, stemOf(meant)])]
+function slipsBetween(typed: string, forms: string[], meant: string) {
+  const targets = [...new Set([meant, stemOf(meant)])]
+  const costs = forms.flatMap((form, place) =>
+    targets
       .filter((target) => Math.abs(target.length - form.length) <= 2)
       .map((target) => distance(form, target))
       .filter((cost) => cost <= tolerance(form, meant))
@@ -98,9 +99,9 @@ function slipsBetween(typed: string, meant: string) {
   return Math.min(...costs, isBegun ? DOUBT.onlyBegun + meant.length / 100 : Infinity)
 }
 
-function doubt(typed: string, { spelling, mark }: Candidate) {
+function doubt(typed: string, forms: string[], { spelling, mark }: Candidate) {
   const meant = asOneWord(spelling)
-  let sum = slipsBetween(typed, meant)
+  let sum = slipsBetween(typed, forms, meant)
   if (sum === Infinity) return sum
   if (!lookUp(meant) && !actsAsFilter(meant)) sum += DOUBT.uncommon
   if (!mark) sum += DOUBT.notInCatalogue
@@ -119,8 +120,9 @@ for (const spelling of builtInWords) {
 /** The word that was most likely meant or begun, among the catalogue's and the built-in ones. */
 export function likeliestWord(typed: string, fromCatalogue: Candidate[]) {
   const builtIn = new Set(keysToTry(typed).flatMap((key) => builtInByKey.get(key) ?? []))
+  const forms = formsOf(typed)
   return [...fromCatalogue, ...builtIn]
-    .map((candidate) => ({ spelling: candidate.spelling, doubt: doubt(typed, candidate) }))
+    .map((candidate) => ({ spelling: candidate.spelling, doubt: doubt(typed, forms, candidate) }))
     .filter((candidate) => candidate.doubt < Infinity)
     .sort((a, b) => a.doubt - b.doubt || (a.spelling < b.spelling ? -1 : 1))[0]?.spelling
 }

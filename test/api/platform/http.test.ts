@@ -24,7 +24,7 @@ async function post(body, headers = {}) {
 }
 
 it("the server answers exactly the routes of the contract", () => {
-  const served = shopModules({ paymentMethods: [] }).flatMap(({ endpoints = [] }) =>
+  const served = shopModules({ settings: shop.context.settings, paymentMethods: [] }).flatMap(({ endpoints = [] }) =>
     endpoints.map(({ route }) => route),
   )
   const names = (routes) => routes.map(({ method, path }) => `${method} ${path}`).sort()

@@ -27,6 +27,7 @@ const RANGE = [
   ["Chelsea-Stiefelette", "Stiefel", { brand: "Mulligan's" }],
   ["Lederhandschuhe", "Handschuhe", { brand: "Sønder Hav", exclusive: true }],
   ["Jeans Nils", "Jeans", { brand: "Dorn & Gaspar", variants: [{ size: "W30/L32" }, { size: "W31/L34" }] }],
+  ["Einlegesohle Juno", "Accessoires", { brand: "Amsel & Fink", variants: [{ size: "38,5" }] }],
   ["Jeans Piet", "Jeans", { brand: "Berg & Hof", variants: [{ size: "W30/L34" }] }],
   ["Strampler", "Bodys", { brand: "Xaver Lenz", department: "kids", variants: [{ size: "98/104" }] }],
 ]

@@ -37,6 +37,7 @@ describe("finds exactly, and without a correction,", () => {
     ["w30, jeans W30", ["Jeans Nils", "Jeans Piet"]],
     ["W30/L32, jeans w30 l32, w30l32, w31", ["Jeans Nils"]],
     ["98, strampler 104, 98/104", ["Strampler"]],
+    ["a&f, A & F juno, 38,5, juno 38.5, 38½", ["Einlegesohle Juno"]],
     ["d&g, D & G jeans, dg", ["Jeans Nils"]],
     ["w32, w31 l32, strampler 116, bh, xl", []],
     ["bluse, grünes kleid, waschmaschine, dose, 4006381333931", []],
@@ -134,6 +135,7 @@ describe("suggests", () => {
     ["jack und s", "Jack & Söhne"],
     ["jacks", "Jack & Söhne"],
     ["d&g", "Dorn & Gaspar"],
+    ["a&f", "Amsel & Fink"],
     ["hav", "Sønder Hav"],
     ["mullgians", "Mulligan's"],
   ])("for %s the brand %s", async (text, name) => {

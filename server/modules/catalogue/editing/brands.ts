@@ -5,6 +5,7 @@ import type { Queryable } from "#platform/database/database"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { defineJob } from "#platform/jobs/queue"
 import { brandKey } from "../brandKey"
+import { startEdition } from "../editions"
 import { refreshListings } from "../listings"
 import { brandExists } from "./refusals"
 import { lockColourwaysWhere, takeCatalogueTurn } from "./turn"
@@ -50,6 +51,7 @@ export const brandRecords: RecordKind<BrandRow, BrandDraft> = {
        ON CONFLICT (id) DO UPDATE SET key = $2, name = $3, exclusive = $4`,
       [id, brandKey(name), name, exclusive],
     )
+    await startEdition(tx)
     if (!before || before.name === name) return
 
     const ofBrand = "product_id IN (SELECT id FROM products WHERE brand_id = $1)"
