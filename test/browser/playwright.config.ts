@@ -1,10 +1,5 @@
 import { defineConfig } from "@playwright/test"
-import which from "which"
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ["chromium", "chromium-browser", "google-chrome"].map((name) => which.sync(name, { nothrow: true })).find(Boolean)
-if (!executablePath) throw new Error("Chromium is not on the path. Install it, or set CHROMIUM_PATH.")
+import { chromiumPath } from "../../dev/chromium"
 
 export default defineConfig({
   testMatch: "*.spec.ts",
@@ -23,6 +18,6 @@ export default defineConfig({
     timezoneId: "Europe/Berlin",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: chromiumPath() },
   },
 })

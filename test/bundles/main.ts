@@ -2,8 +2,8 @@
 import { mkdtemp, readdir, readFile, rm } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
+import { exportApp } from "../../dev/appBuild"
 import { DEMO_PASSWORD, demoLogins } from "../../dev/demo/logins"
-import { exportApp } from "../support/exportApp"
 
 const NOT_FOR_PHONES = /^\/?(dev|test|bench|server)\/|\/react-native-web\//
 const TEST_LOGINS = [DEMO_PASSWORD, ...Object.values(demoLogins).map(({ email }) => email)]

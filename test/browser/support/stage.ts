@@ -1,8 +1,6 @@
-import { listen } from "@zwirn/server/platform/http/listen"
-import express from "express"
+import { exportApp, serveBuild } from "../../../dev/appBuild"
 import { fillDemoShop } from "../../../dev/demo/fillDemoShop"
 import { dropDatabase } from "../../../dev/server/scratchDatabase"
-import { exportApp } from "../../support/exportApp"
 import { startShop } from "../../support/shop"
 
 /** A development build, so that React's and the libraries' warnings show. */
@@ -23,10 +21,7 @@ async function prepareTemplate() {
 /** Serves a build, and fills a database with the small demo shop for `openShop` to copy. Gives the way to clear up. */
 export async function setStage(build) {
   const templateUrl = await prepareTemplate()
-  const files = express()
-    .use(express.static(build))
-    .use((_request, response) => response.sendFile("index.html", { root: build }))
-  const app = await listen(files, "127.0.0.1", 0)
+  const app = await serveBuild(build)
   Object.assign(process.env, { JOURNEY_APP_URL: app.url, JOURNEY_TEMPLATE_URL: templateUrl })
 
   return async () => {
