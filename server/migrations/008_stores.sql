@@ -13,6 +13,9 @@ CREATE TABLE stores (
   -- Seven lists of {opens, closes}, from Monday. NULL while the hours aren't known.
   opening_hours jsonb,
   last_feed_at timestamptz,
+  -- The time that so many of its entries in store_stock share. A daily feed moves it, and writes only what has changed.
+  counted_at timestamptz,
+  counted_entries integer NOT NULL DEFAULT 0,
   -- Closed for good: shoppers no longer see it, but receipts may refer to it.
   closed boolean NOT NULL DEFAULT false
 );
@@ -22,7 +25,8 @@ CREATE TABLE stores (
 CREATE TABLE store_stock (
   variant_number integer NOT NULL,
   store_number integer NOT NULL,
-  updated_at timestamptz NOT NULL,
   quantity integer NOT NULL CHECK (quantity >= 0),
+  -- NULL stands for the store's counted_at.
+  updated_at timestamptz,
   PRIMARY KEY (variant_number, store_number)
-) WITH (fillfactor = 50);
+) WITH (fillfactor = 75);

@@ -1,4 +1,4 @@
-import { readEan } from "@zwirn/contract/ean"
+import { eanCheckDigit, readEan } from "@zwirn/contract/ean"
 import { parseMoney } from "@zwirn/contract/money"
 import { LRUCache } from "lru-cache"
 import * as causes from "./causes"
@@ -59,6 +59,7 @@ export function code(cell: string) {
 
 /** The EAN-13, or nothing for a number that was never meant as one. */
 export function gtin(cell: string) {
+  if (/^[1-9]\d{12}$/.test(cell) && eanCheckDigit(cell) === Number(cell[12])) return cell
   const digits = /^\d+$/.test(cell) ? cell : (code(cell) ?? "").replace(/[.,]0{1,2}$/, "").replace(/[.,'\s-]/g, "")
   if (/^0*$/.test(digits)) return undefined
   // A spreadsheet takes the leading zero off a UPC.

@@ -18,10 +18,11 @@ export type CellReader<Value> = (cell: string) => Value
 
 // What databases and spreadsheets write for nothing.
 const NOTHING = new Set(["", "-", "–", "—", "NULL", "null", "\\N", "N/A", "n/a", "#N/A", "#NV", "NaN", "nan"])
+const LONGEST_NOTHING = 4
 
 function content(cell = "") {
   const trimmed = cell.trim()
-  return NOTHING.has(trimmed) ? "" : trimmed
+  return trimmed.length <= LONGEST_NOTHING && NOTHING.has(trimmed) ? "" : trimmed
 }
 
 /** A line of a file, read by field. */

@@ -8,29 +8,31 @@ type Value = string | number | boolean | string[] | undefined
 
 export type Staged<Column extends string> = Partial<Record<Column, Value>>
 
-const SPECIAL = /[\\\t\n\r]/g
 const ESCAPES: Record<string, string> = { "\t": "\\t", "\n": "\\n", "\r": "\\r" }
+const escaped = (text: string) => text.replace(/[\\\t\n\r]/g, (mark) => ESCAPES[mark] ?? "\\\\")
 
 /** A value in the text format of COPY. */
 function copyText(value: Value): string {
   if (value === undefined) return "\\N"
-  if (typeof value === "string") return value.replace(SPECIAL, (mark) => ESCAPES[mark] ?? "\\\\")
+  if (typeof value === "string") return /[\\\t\n\r]/.test(value) ? escaped(value) : value
   if (!Array.isArray(value)) return String(value)
   return copyText(`{${value.map((entry) => `"${entry.replace(/["\\]/g, "\\$&")}"`).join(",")}}`)
 }
 
 /**
- * Streams the file into the temporary table `staged`, which has a column `row` and those of `types`. `read` makes a
- * row's values, or throws a `RowFault`.
+ * Streams the file into the table `staged`, which has a column `row` and those of `types`. `read` makes a row's values,
+ * or throws a `RowFault`. Parallel workers can't read a temporary table; an unlogged one is the caller's to drop.
  */
 export async function stage<Field extends string, Column extends string>(
   { tx, table, remarks, onProgress }: Feed<Field>,
   types: Record<Column, string>,
   read: (row: Row<Field>) => Staged<NoInfer<Column>>,
+  kind: "TEMPORARY" | "UNLOGGED" = "TEMPORARY",
 ) {
   const columns = Object.keys(types) as Column[]
   const definitions = columns.map((column) => `${column} ${types[column].replace(/^text(\[\])?/, '$& COLLATE "C"')}`)
-  await tx.run(`CREATE TEMP TABLE staged (row integer, ${definitions.join(", ")}) ON COMMIT DROP`)
+  const end = kind === "TEMPORARY" ? "ON COMMIT DROP" : ""
+  await tx.run(`CREATE ${kind} TABLE staged (row integer, ${definitions.join(", ")}) ${end}`)
 
   async function* copyLines() {
     let done = 0

@@ -9,6 +9,8 @@ import type { Line, Sheet } from "./sheet"
 
 const SEPARATORS = [",", ";", "\t", "|"]
 const HEAD_BYTES = 256 * 1024
+// The rows of a larger piece would outlive the young generation of the heap.
+const BATCH_BYTES = 16 * 1024
 
 const dialect = (delimiter: string) =>
   ({
@@ -22,7 +24,11 @@ const dialect = (delimiter: string) =>
     max_record_size: MAX_ROW_BYTES,
   }) satisfies Options
 
-const occurrences = (text: string, mark: string) => text.split(mark).length - 1
+function occurrences(text: string, mark: string) {
+  let count = 0
+  for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) count++
+  return count
+}
 
 /** A quick pass over the whole file, so that one in another encoding or past the limit is refused before any work. */
 async function survey(path: string) {
@@ -73,6 +79,15 @@ async function* quotedRecords(input: ReadStream, separator: string, first: Line)
   }
 }
 
+/** On short lines, `split` takes more than twice as long. */
+function cellsOf(line: string, separator: string) {
+  const cells: string[] = []
+  let start = 0
+  for (let end; (end = line.indexOf(separator, start)) >= 0; start = end + 1) cells.push(line.slice(start, end))
+  cells.push(line.slice(start))
+  return cells
+}
+
 /** Most stock feeds hold no quote at all, and are split in a fifth of the time that parsing takes. */
 async function* plainRecords(input: ReadStream, separator: string, first: Line) {
   let row = first.row
@@ -82,9 +97,9 @@ async function* plainRecords(input: ReadStream, separator: string, first: Line) 
     rest = lines.pop() ?? ""
     row += lines.length
     if (rest.length > MAX_ROW_BYTES) throw rowTooLong(row)
-    if (lines.length > 0) yield lines.map((line) => line.split(separator))
+    if (lines.length > 0) yield lines.map((line) => cellsOf(line, separator))
   }
-  if (rest) yield [rest.split(separator)]
+  if (rest) yield [cellsOf(rest, separator)]
 }
 
 async function* numbered(records: AsyncIterable<string[][]>, firstRow: number, endsInLineBreak: boolean) {
@@ -121,7 +136,7 @@ export async function textSheets(path: string): Promise<Sheet[]> {
       name: null,
       head,
       linesFrom(first) {
-        const input = createReadStream(path, { start: starts[first.row - 1] })
+        const input = createReadStream(path, { start: starts[first.row - 1], highWaterMark: BATCH_BYTES })
         return numbered(readRecords(input, separator, first), first.row, endsInLineBreak)
       },
     }

@@ -10,7 +10,9 @@ interface Count {
   countedAt: number | null
 }
 
-const millisecondsOf = (time: string) => `round(date_part('epoch', ${time}) * 1000)`
+// A store without an entry has none, as of its last feed.
+const TIME = "CASE WHEN quantity IS NULL THEN last_feed_at ELSE coalesce(updated_at, counted_at) END"
+const COUNTED_AT = `round(date_part('epoch', ${TIME}) * 1000) AS "countedAt"`
 
 const present = ({ quantity, countedAt }: Count, now: Date): StoreStock => ({
   status: stockStatus(quantity ?? 0),
@@ -19,7 +21,7 @@ const present = ({ quantity, countedAt }: Count, now: Date): StoreStock => ({
 })
 
 const IN_ALL_STORES = prepared(`
-  SELECT store.id AS "storeId", quantity, ${millisecondsOf("coalesce(updated_at, last_feed_at)")} AS "countedAt",
+  SELECT store.id AS "storeId", quantity, ${COUNTED_AT},
          to_json(sizes) AS sizes
   FROM stores store
   LEFT JOIN (SELECT store_number,
@@ -45,7 +47,7 @@ export async function stockInAllStores(db: Queryable, variantId: string, now: Da
 
 const inOneStore = (variants: string) =>
   prepared(`
-    SELECT v.id AS "variantId", quantity, ${millisecondsOf("coalesce(updated_at, last_feed_at)")} AS "countedAt"
+    SELECT v.id AS "variantId", quantity, ${COUNTED_AT}
     FROM stores store
     CROSS JOIN variants v
     LEFT JOIN store_stock ON variant_number = v.number AND store_number = store.number

@@ -3,15 +3,15 @@ import type { FieldOf } from "@zwirn/contract/imports/fieldNames"
 import { LEAST_PIECES } from "@zwirn/contract/stores/store"
 import { notAGtin } from "#modules/catalogue/import/causes"
 import { stockFields } from "#modules/catalogue/import/layout"
-import { emptyCell, repeatsRow } from "#modules/feeds/causes"
+import { emptyCell } from "#modules/feeds/causes"
 import { availability, code, gtin, quantity, remembering } from "#modules/feeds/cells"
 import type { Layout } from "#modules/feeds/columns"
 import { RowFault, type Row } from "#modules/feeds/row"
 import type { Feed } from "#modules/feeds/runImport"
-import { keep, stage } from "#modules/feeds/staging"
+import { stage } from "#modules/feeds/staging"
 import type { Queryable } from "#platform/database/database"
 import { Refusal } from "#platform/http/refusal"
-import { ambiguousSku, anotherStore, unknownStore, unknownVariant } from "./causes"
+import { anotherStore, unknownStore } from "./causes"
 import { STORE_CODE_HEADERS, storeCode } from "./storeCode"
 
 const WAREHOUSE = 0
@@ -73,75 +73,22 @@ function readCount(row: Row<StockField>) {
   return { pieces: LEAST_PIECES[status], isExact: status === "none" }
 }
 
-const SKUS = `
-  SELECT sku, CASE WHEN count(*) = 1 THEN min(number) END AS number
-  FROM variants WHERE $1 AND sku IN (SELECT sku FROM staged) GROUP BY sku`
-
-const withVariants = (rows: string) => `
-  (SELECT s.*, coalesce(by_ean.number, by_sku.number) AS variant_number, by_sku.sku IS NOT NULL AS has_known_sku
-   FROM ${rows} s LEFT JOIN variants by_ean USING (ean) LEFT JOIN skus by_sku ON by_sku.sku = s.sku) AS found`
-
-// In the order of store_stock's key, in which it is quickest to write.
-const COUNTS = `
-  SELECT firsts.*, s.quantity AS before
-  FROM (SELECT DISTINCT ON (variant_number, store_number) variant_number, store_number, row, quantity, is_exact
-        FROM ${withVariants("staged")} WHERE variant_number IS NOT NULL
-        ORDER BY variant_number, store_number, quantity IS NULL, row) AS firsts
-  LEFT JOIN store_stock s USING (variant_number, store_number)`
-
-export interface CountTotals {
-  accepted: number
-  added: number
-  changed: number
-  storeNumbers: number[]
-}
-
-const TOTALS = `
-  SELECT coalesce(sum(accepted), 0)::integer AS accepted, coalesce(sum(accepted - known), 0)::integer AS added,
-         coalesce(sum(changed), 0)::integer AS changed, coalesce(array_agg(store_number), '{}') AS "storeNumbers"
-  FROM (SELECT store_number, count(*) AS accepted, count(before) AS known,
-               count(*) FILTER (WHERE quantity <> before) AS changed
-        FROM counts WHERE quantity IS NOT NULL GROUP BY store_number) AS by_store`
-
-const UNCOUNTED =
-  "SELECT * FROM staged s WHERE quantity IS NOT NULL AND NOT EXISTS (SELECT FROM counts WHERE row = s.row)"
-
-const LEFT_OVER = `
-  SELECT found.*, counts.row AS first
-  FROM ${withVariants("uncounted")} LEFT JOIN counts USING (variant_number, store_number)`
-
-async function refuseLeftOver({ tx, table, remarks }: Feed<StockField>) {
-  await keep(tx, "uncounted", UNCOUNTED)
-  await keep(tx, "left_over", LEFT_OVER)
-  const field = table.placement.gtin ? "CASE WHEN ean IS NULL THEN 'sku' ELSE 'gtin' END" : "'sku'"
-  await remarks.refuseAll(`SELECT row, ${field}, first FROM left_over WHERE first IS NOT NULL`, repeatsRow)
-  await remarks.refuseAll("SELECT row, 'sku', sku FROM left_over WHERE first IS NULL AND has_known_sku", ambiguousSku)
-  await remarks.refuseAll(
-    `SELECT row, ${field}, coalesce(ean, sku) FROM left_over WHERE first IS NULL AND NOT has_known_sku`,
-    unknownVariant,
-  )
-}
+const COLUMNS = { store_number: "integer", quantity: "integer", is_exact: "boolean", ean: "text", sku: "text" }
 
 /**
- * Reads the file into `counts`: a row for each variant and store, with the quantity that the store had `before`. A
- * refused row stays, without a quantity, so that a full feed leaves its stock alone.
+ * Reads the file into the unlogged table `staged`, and gives the number of its counts. A row with a faulty count stays,
+ * without a quantity, so that a full feed leaves its stock alone.
  */
 export async function stageCounts(feed: Feed<StockField>, onlyStore?: string) {
-  const { tx, table } = feed
-  const readStore = await storeReader(tx, onlyStore)
-  const columns = { store_number: "integer", quantity: "integer", is_exact: "boolean", ean: "text", sku: "text" }
-  let readable = 0
-  await stage(feed, columns, (row) => {
+  const readStore = await storeReader(feed.tx, onlyStore)
+  let counted = 0
+  function read(row: Row<StockField>) {
     const store = readStore(row)
     const { ean, sku } = readVariant(row)
     const count = row.attempt(() => readCount(row))
-    if (count) readable++
+    if (count) counted++
     return { store_number: store, quantity: count?.pieces, is_exact: count?.isExact, ean, sku }
-  })
-
-  await keep(tx, "skus", SKUS, [table.placement.sku !== undefined])
-  await keep(tx, "counts", COUNTS)
-  const totals = await tx.one<CountTotals>(TOTALS)
-  if (totals.accepted < readable) await refuseLeftOver(feed)
-  return totals
+  }
+  await stage(feed, COLUMNS, read, "UNLOGGED")
+  return counted
 }
