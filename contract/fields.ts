@@ -5,7 +5,12 @@ import { MAX_CENTS } from "./money"
 export const id = z.guid().toLowerCase()
 export const cents = z.int().min(0).max(MAX_CENTS)
 export const count = z.int().min(0)
-export const instant = z.iso.datetime({ offset: true })
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(
+    (text) => text >= "1900" && text < "3000",
+    saying({ de: "Bitte ein Jahr von 1900 bis 2999.", en: "Please give a year from 1900 to 2999." }),
+  )
 
 const unprintable = saying({
   de: "Der Text enthält unzulässige Zeichen.",

@@ -55,6 +55,7 @@ describe("an order", () => {
     await changeVariant(shop, variant, { price: 9900 })
     await changeProduct(shop, variant.productId, { name: "Another name" })
     expect(await shop.call(orderRoutes.order, { orderId: order.id }, customer)).toEqual(order)
+    expect(order.address).toMatchObject({ postcode: "01067", city: "Dresden" })
   })
 
   it("keeps its pieces when a feed counts the shelf again", async () => {

@@ -47,7 +47,7 @@ export const kasimir = {
   birthDate: "1974-05-09",
 }
 
-const jobsDone = ({ db }) =>
+export const jobsDone = ({ db }) =>
   vi.waitUntil(
     async () => (await db.run("SELECT FROM pgboss.job WHERE state <= 'active' AND start_after <= now()")) === 0,
     60_000,
