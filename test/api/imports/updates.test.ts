@@ -57,6 +57,24 @@ describe("a file changes only what it names", () => {
   })
 })
 
+test("a sale is shown against the lowest price of the 30 days before it", async () => {
+  const struckThrough = []
+  for (const [days, salePrice] of [
+    [1, 80],
+    [1, ""],
+    [1, 70],
+    [1, 75],
+    [1, ""],
+    [31, 90],
+  ]) {
+    shop.clock.advance({ days })
+    await shop.catalogue(`sku,sale_price\nK-L,${salePrice}`)
+    await shop.catalogue(`sku,member_price,quantity\nK-L,${10 + struckThrough.length},${struckThrough.length}`)
+    struckThrough.push((await shop.variants("v.reference_price"))[0])
+  }
+  expect(struckThrough).toEqual([10_000, null, 8000, null, null, 10_000])
+})
+
 test("a dry run reports what the import then does, and writes nothing", async () => {
   const text = feed(DRESS_L.replace("100", "90"), "H,H,Hut,Brünn,,male,Grau,58,30,,1")
   const before = await shop.snapshot()

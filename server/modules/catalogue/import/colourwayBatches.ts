@@ -3,7 +3,7 @@ import type { Transaction } from "#platform/database/database"
 import { refreshListings } from "../listings"
 import { announceLongLock } from "../stock"
 
-const SLICE = 20_000
+const SLICE = 2000
 
 /** Locks the colourways whose ids a query gives, in the order in which everyone does. */
 export async function lockColourways(tx: Transaction, ids: string) {
@@ -14,11 +14,11 @@ export async function lockColourways(tx: Transaction, ids: string) {
 }
 
 /** Refreshes the listings of the colourways whose ids a query gives, however many they are. */
-export async function refreshInSlices(tx: Transaction, ids: string) {
+export async function refreshInSlices(tx: Transaction, ids: string, refresh = refreshListings) {
   const inOrder = `SELECT DISTINCT id FROM (${ids}) AS given (id) ORDER BY id`
   const allowed = await allowNestedLoops(tx, true)
   for await (const slice of inBatches<{ id: number }>(tx, inOrder, SLICE)) {
-    await refreshListings(
+    await refresh(
       tx,
       slice.map(({ id }) => id),
     )

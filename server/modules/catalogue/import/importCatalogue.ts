@@ -5,6 +5,7 @@ import { requireColumns } from "#modules/feeds/table"
 import type { Database } from "#platform/database/database"
 import { saveCategories } from "../categories"
 import { takeCatalogueTurn } from "../editing/turn"
+import { refreshOffers } from "../listings"
 import { lockColourways, refreshInSlices } from "./colourwayBatches"
 import { catalogueLayout, type CatalogueFeed } from "./layout"
 import { match } from "./match"
@@ -36,8 +37,11 @@ const TOUCHED = `
 const NEW = "SELECT id FROM planned_colourways WHERE is_new"
 const WHOLLY_NEW = `${NEW} AND origin IS NULL AND product_id IN (SELECT id FROM planned_products WHERE is_new)`
 
+// However many these are, their tiles change with the commit, so that none shows a price that is no longer asked.
+const REPRICED = "SELECT colourway_id FROM new_prices"
+
 const RELISTED = `
-  TABLE touched_colourways
+  (TABLE touched_colourways EXCEPT ${REPRICED})
   UNION SELECT id FROM colourways WHERE product_id IN (SELECT id FROM changed_products UNION ALL TABLE deserted_products)
   UNION (${NEW} EXCEPT ${WHOLLY_NEW})`
 
@@ -80,9 +84,10 @@ async function planCatalogue(feed: CatalogueFeed, department: Department | undef
       await variants.fillNewColourways()
       await refreshInSlices(tx, WHOLLY_NEW)
 
-      // No order locks a product.
+      // No order locks a product or the history of a price.
       await products.changeKnown()
       await removals.withdrawProducts()
+      await variants.retirePrices()
       const relisted = await deferIfMany(tx, RELISTED)
 
       await lockColourways(tx, `TABLE touched_colourways UNION ${relisted}`)
@@ -90,6 +95,7 @@ async function planCatalogue(feed: CatalogueFeed, department: Department | undef
       await removals.emptyShelves()
       await variants.changeLockedColourways()
       await refreshInSlices(tx, relisted)
+      await refreshInSlices(tx, `${REPRICED} EXCEPT ${relisted}`, refreshOffers)
     },
     afterCommit: refreshStaleListings,
   }

@@ -12,7 +12,8 @@ const LEFT_OUT = `
     AND NOT EXISTS (SELECT FROM refused WHERE sku = v.sku)
     AND NOT EXISTS (SELECT FROM refused WHERE group_key = p.group_key AND ean IS NULL AND sku IS NULL)`
 
-// Those that keep no variant: each is left out, or has gone to another product.
+// Those that keep no variant: each is left out, or has gone to another product. With `=`, the planner would count
+// the variants of every product, to join by that number.
 const DESERTED = `
   SELECT p.id
   FROM (SELECT product_id, count(*)
@@ -23,7 +24,7 @@ const DESERTED = `
         GROUP BY product_id) AS gone
   JOIN products p ON p.id = gone.product_id
   WHERE NOT p.withdrawn AND NOT EXISTS (SELECT FROM planned_products r WHERE r.id = p.id)
-    AND gone.count = (SELECT sum((SELECT count(*) FROM variants WHERE colourway_id = c.id))
+    AND gone.count >= (SELECT sum((SELECT count(*) FROM variants WHERE colourway_id = c.id))
                       FROM colourways c WHERE c.product_id = p.id)`
 
 /** What a full feed leaves out goes off sale. Nothing is deleted, since orders refer to it. */

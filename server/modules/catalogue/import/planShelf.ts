@@ -1,6 +1,7 @@
 import { assignments } from "#modules/feeds/assignments"
 import { countRows, keep } from "#modules/feeds/staging"
 import type { Transaction } from "#platform/database/database"
+import { refreshOffers } from "../listings"
 import { lockColourways, refreshInSlices } from "./colourwayBatches"
 import { deferIfMany, refreshStaleListings } from "./staleListings"
 
@@ -44,7 +45,7 @@ export async function planShelf(tx: Transaction, counts: string, full: boolean) 
     async apply() {
       await lockColourways(tx, "SELECT colourway_id FROM changed_shelves")
       await keep(tx, "flipped_colourways", SET_SHELF)
-      await refreshInSlices(tx, await deferIfMany(tx, "TABLE flipped_colourways"))
+      await refreshInSlices(tx, await deferIfMany(tx, "TABLE flipped_colourways"), refreshOffers)
     },
     afterCommit: refreshStaleListings,
   }

@@ -2,10 +2,12 @@ import { ONE_SIZE } from "@zwirn/contract/catalogue/sizes"
 import type { Difference } from "@zwirn/contract/imports/report"
 import { formatMoney } from "@zwirn/contract/money"
 import { assignments } from "#modules/feeds/assignments"
+import { LISTED_DIFFERENCES } from "#modules/feeds/limits"
 import { countRows, keep } from "#modules/feeds/staging"
 import { noQuantity, sameOptions } from "./causes"
 import { settleInHouseEans } from "./inHouseEans"
 import type { CatalogueFeed } from "./layout"
+import { retirePrices } from "./repricing"
 import { OFFERS } from "./sift"
 
 // A variant can't be withdrawn by itself, so an inactive row of an active product has no stock.
@@ -40,6 +42,8 @@ export async function placeVariants({ tx, remarks }: CatalogueFeed) {
 
 const WITH_COLOURWAY =
   "JOIN (SELECT id, is_new, product_id, colour_key FROM planned_colourways) pc USING (product_id, colour_key)"
+const WITH_VARIANT = "r JOIN variants v ON v.id = r.variant_id"
+const FIRST_CHANGED = `TABLE changed_variants ORDER BY row LIMIT ${LISTED_DIFFERENCES}`
 const reduced = (salePrice: string, price: string) => `CASE WHEN ${salePrice} < ${price} THEN ${salePrice} END`
 
 const INSERT = `
@@ -68,13 +72,13 @@ export async function planVariants({ tx, table, now, language }: CatalogueFeed) 
   const changed = await keep(
     tx,
     "changed_variants",
-    `SELECT r.* FROM planned_variants r ${WITH_COLOURWAY} JOIN variants v ON v.id = r.variant_id
+    `SELECT r.*, r.ean <> v.ean AS has_new_ean FROM planned_variants r ${WITH_COLOURWAY} JOIN variants v ON v.id = r.variant_id
      WHERE ${compared.differ} OR pc.id IS DISTINCT FROM r.origin`,
   )
   const inEuros = (cents: string | null) => cents && formatMoney(Number(cents), language)
   const readable = (one: Difference) =>
     one.field.endsWith("price") ? { ...one, before: inEuros(one.before), after: inEuros(one.after) } : one
-  const differences = await compared.list(tx, "changed_variants r JOIN variants v ON v.id = r.variant_id", "v.ean")
+  const differences = await compared.list(tx, `(${FIRST_CHANGED}) ${WITH_VARIANT}`, "v.ean")
 
   return {
     added: await countRows(tx, "planned_variants WHERE variant_id IS NULL"),
@@ -83,17 +87,26 @@ export async function planVariants({ tx, table, now, language }: CatalogueFeed) 
 
     fillNewColourways: () => tx.run(INSERT, [now, true]),
 
+    retirePrices: () =>
+      retirePrices(
+        tx,
+        `SELECT v.id, r.origin AS colourway_id, v.priced_at, ${price} AS price, ${shown.sale_price} AS sale_price
+         FROM changed_variants ${WITH_VARIANT} WHERE ${prices.differ}`,
+        now,
+      ),
+
     async changeLockedColourways() {
       await tx.run(
         `UPDATE variants v
          SET ${assignments("v", shown).set}, colourway_id = pc.id, size_key = coalesce(r.size_key, v.size_key),
-             priced_at = CASE WHEN ${prices.differ} THEN greatest($1, v.priced_at) ELSE v.priced_at END
-         FROM changed_variants r ${WITH_COLOURWAY} WHERE v.id = r.variant_id`,
-        [now],
+             priced_at = coalesce(repriced.priced_at, v.priced_at),
+             reference_price = CASE WHEN repriced.id IS NULL THEN v.reference_price ELSE repriced.reference_price END
+         FROM changed_variants r ${WITH_COLOURWAY} LEFT JOIN repriced ON repriced.id = r.variant_id
+         WHERE v.id = r.variant_id`,
       )
       // Apart and late, since a statement that sets the EAN makes carts wait, even where it stays the same.
       await tx.run(`UPDATE variants v SET ean = r.ean, ean_is_in_house = false
-                    FROM changed_variants r WHERE v.id = r.variant_id AND v.ean <> r.ean`)
+                    FROM changed_variants r WHERE v.id = r.variant_id AND has_new_ean`)
       await tx.run(INSERT, [now, false])
     },
   }

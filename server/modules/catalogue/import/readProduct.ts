@@ -3,8 +3,7 @@ import { fitKey } from "@zwirn/contract/catalogue/fits"
 import { foldedWords } from "@zwirn/contract/fold"
 import { line, oneOf, paragraphs, remembering, yesOrNo } from "#modules/feeds/cells"
 import { brandKey } from "../brandKey"
-import { categoriesOfName, resolveCategoryPath } from "../categories"
-import { knownCategories } from "../categoryTree"
+import { categoriesOfName, isKnownCategory, resolveCategoryPath } from "../categories"
 import { departmentsIn, isDepartmentWord } from "../departmentWords"
 import { plainText } from "./html"
 import type { CatalogueField, CatalogueRow } from "./layout"
@@ -24,7 +23,6 @@ const description = (cell: string) => paragraphs(50_000)(plainText(cell))
 const MAX_PATH_LENGTH = 500
 const pathLine = label(10_000)
 const placeOf = remembering((path) => resolveCategoryPath(pathLine(path)?.slice(0, MAX_PATH_LENGTH) ?? ""))
-const isKnown = (slug?: string) => knownCategories.some((known) => known.slug === slug)
 
 /** The merchant's own category leads, unless only Google's is one that the shop knows. */
 function readPlace(row: CatalogueRow) {
@@ -34,7 +32,7 @@ function readPlace(row: CatalogueRow) {
   ]
   const paths = places.map(({ categories }) => categories).filter((path) => path.length > 0)
   return {
-    categories: paths.find(([top]) => isKnown(top?.slug)) ?? paths[0],
+    categories: paths.find(([top]) => top && isKnownCategory(top.slug)) ?? paths[0],
     departments: places.find(({ departments }) => departments.length > 0)?.departments,
   }
 }

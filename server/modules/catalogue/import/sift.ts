@@ -32,13 +32,13 @@ const REPEATED_ROWS = `
 
 const firstFacts = Object.keys(FACTS)
   .filter((fact) => !["name", "bare_name"].includes(fact))
-  .map((fact) => `first_given(${fact} ORDER BY row) AS ${fact}`)
+  .map((fact) => `first_given(${fact}) AS ${fact}`)
 
 // Titles that differ from row to row name the variant as well.
 const GROUPS = `
   SELECT group_key, ${firstFacts.join(", ")}, bool_and(withdrawn) AS withdrawn,
-         CASE WHEN min(name) = max(name) THEN min(name) ELSE first_given(coalesce(bare_name, name) ORDER BY row) END AS name
-  FROM staged WHERE has_facts GROUP BY group_key`
+         CASE WHEN min(name) = max(name) THEN min(name) ELSE first_given(coalesce(bare_name, name)) END AS name
+  FROM (SELECT * FROM staged WHERE has_facts ORDER BY group_key, row) AS in_order GROUP BY group_key`
 
 /** Looks at the file by itself: refuses rows that repeat others, and gathers each product's facts in `groups`. */
 export async function sift({ tx, remarks }: CatalogueFeed) {

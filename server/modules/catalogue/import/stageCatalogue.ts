@@ -99,6 +99,7 @@ export async function stageCatalogue(feed: CatalogueFeed) {
 
   // Most files repeat a product's texts in each of its rows.
   function newFacts(row: CatalogueRow, groupKey: string, options: Options): StagedRow {
+    if (factColumns.length === 0) return { has_facts: true }
     if (described?.groupKey === groupKey && row.agreesWith(described.row, factColumns)) return {}
     const product = readProduct(row, options)
     for (const category of product.categories)
