@@ -29,7 +29,12 @@ export function sizeKey(label: string): string {
 export const sizeName = (label: string, language: Language) =>
   sizeKey(label) === ONE_SIZE ? oneSizeName[language] : label
 
-function measure(label: string): { kind: SizeKind; steps: number[] } {
+interface Measure {
+  kind: SizeKind
+  steps: number[]
+}
+
+function readMeasure(label: string): Measure {
   const key = sizeKey(label)
   const letters = key.split(/[/-]/).map((part) => LETTERS.indexOf(part))
   if (!letters.includes(-1)) return { kind: "letter", steps: letters }
@@ -43,7 +48,17 @@ function measure(label: string): { kind: SizeKind; steps: number[] } {
   return { kind: isHeight ? "height" : "number", steps }
 }
 
-export const sizeKind = (label: string) => measure(label).kind
+// Sorting asks for the same few sizes again and again, which took a tenth of a product's time.
+const measures = new Map<string, Measure>()
+const MAX_MEASURES = 2000
+
+function measure(label: string) {
+  const measured = measures.get(label) ?? readMeasure(label)
+  if (measures.size < MAX_MEASURES) measures.set(label, measured)
+  return measured
+}
+
+export const sizeKind = (label: string) => readMeasure(label).kind
 
 // Men's long sizes (94, 98, 102) run through the children's heights, so the two kinds sort as one.
 const KIND_ORDER: Record<SizeKind, number> = { letter: 0, number: 1, height: 1, waistLength: 2, other: 3 }
