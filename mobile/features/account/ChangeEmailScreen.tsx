@@ -8,12 +8,11 @@ import { api } from "@/lib/api/client"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { useGo } from "@/lib/navigation/useGo"
 import { updateUser, useUser } from "@/store/session"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { useAccountTexts } from "./texts"
 
 export function ChangeEmailScreen() {
@@ -51,8 +50,7 @@ export function ChangeEmailScreen() {
     <Page ground="white" title={t("changeEmail")} intro={t("changeEmailIntro", { email: user?.email ?? "" })}>
       <Field form={form} name="email" next="currentPassword" label={t("newEmail")} {...fieldKinds.email} />
       <Field form={form} name="currentPassword" next={submit} label={t("currentPassword")} {...fieldKinds.password} />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={auth("sendCode")} busy={form.isSubmitting} onPress={submit} className="mt-2" />
+      <SubmitButton form={form} label={auth("sendCode")} onPress={submit} />
     </Page>
   )
 }

@@ -6,11 +6,10 @@ import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { leaveSteps } from "@/lib/navigation/root"
 import { useGo } from "@/lib/navigation/useGo"
 import { beginSession } from "@/store/session"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { TextLink } from "@/ui/primitives/TextLink"
 import { useAccountTexts } from "./texts"
 
@@ -45,8 +44,7 @@ export function ChangePasswordScreen() {
         hint={auth("passwordHint")}
         {...fieldKinds.newPassword}
       />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={auth("savePassword")} busy={form.isSubmitting} onPress={submit} className="mt-2" />
+      <SubmitButton form={form} label={auth("savePassword")} onPress={submit} />
     </Page>
   )
 }

@@ -4,18 +4,18 @@ import { parseDate, typedDate } from "@zwirn/contract/typedDate"
 import { z } from "zod"
 import { fieldKinds } from "@/features/auth/fieldKinds"
 import { useAuthTexts } from "@/features/auth/texts"
+import { birthDateOfProfile } from "@/features/card/birthDate"
 import { api } from "@/lib/api/client"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useGo } from "@/lib/navigation/useGo"
 import { updateUser, useUser } from "@/store/session"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { DateField } from "@/ui/forms/DateField"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { useAccountTexts } from "./texts"
 
 const profileForm = z.object({
@@ -36,7 +36,7 @@ export function ProfileScreen() {
   const form = useCheckedForm(profileForm, {
     firstName: user?.firstName,
     lastName: user?.lastName,
-    birthDate: user?.birthDate?.split("-").reverse().join(".") ?? "",
+    birthDate: birthDateOfProfile(),
   })
   useLeaveGuard(form)
 
@@ -51,8 +51,7 @@ export function ProfileScreen() {
       <Field form={form} name="firstName" next="lastName" label={auth("firstName")} {...fieldKinds.firstName} />
       <Field form={form} name="lastName" next="birthDate" label={auth("lastName")} {...fieldKinds.lastName} />
       <DateField form={form} name="birthDate" next={submit} label={t("birthDate")} parse={parseDate} />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={common("save")} busy={form.isSubmitting} onPress={submit} className="mt-2" />
+      <SubmitButton form={form} label={common("save")} onPress={submit} />
     </Page>
   )
 }

@@ -9,6 +9,7 @@ import { useInFront } from "@/lib/navigation/useInFront"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Card } from "@/ui/layout/Card"
 import { PagedCards } from "@/ui/layout/PagedCards"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Picture } from "@/ui/media/Picture"
 import { Badge } from "@/ui/primitives/Badge"
 import { Button } from "@/ui/primitives/Button"
@@ -63,12 +64,12 @@ function AlertCard({ alert: { title, body, image, target, at, unread } }: { aler
       <Card padding="tight" className="flex-row gap-3">
         <Picture source={image} width={56} contentPosition="right" className="rounded-tile" />
         <View className="flex-1 gap-0.5">
-          <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
+          <SpreadRow className="min-h-6">
             <Text size="caption" tone="muted">
               {time}
             </Text>
             {unread && <Badge look="accent" label={t("new")} />}
-          </View>
+          </SpreadRow>
           <Text weight="semibold">{title}</Text>
           <Text size="small" tone="secondary">
             {body}

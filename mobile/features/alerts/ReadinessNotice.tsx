@@ -1,6 +1,6 @@
-import { parts } from "@/lib/device/device"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { Notice } from "@/ui/feedback/Notice"
+import { useSettingsAction } from "@/ui/feedback/useSettingsAction"
 import type { Readiness } from "./registration"
 import { useAlertTexts } from "./texts"
 
@@ -8,11 +8,12 @@ import { useAlertTexts } from "./texts"
 export function ReadinessNotice({ readiness, onRetry }: { readiness: Readiness; onRetry: () => void }) {
   const t = useAlertTexts()
   const common = useCommonTexts()
+  const toSettings = useSettingsAction()
   if (readiness === "ready") return null
 
   const actions = {
     unasked: { label: t("allow"), onPress: onRetry },
-    refused: { label: common("openSettings"), onPress: () => void parts().openSettings() },
+    refused: toSettings,
     failed: { label: common("retry"), onPress: onRetry },
   }
   return <Notice kind="warning" icon="bell-off" message={t(readiness)} action={actions[readiness]} />

@@ -4,14 +4,13 @@ import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
 import { useEffect } from "react"
 import { api } from "@/lib/api/client"
 import { outdate, useAnswerWriter, useRouteQuery } from "@/lib/api/queries"
-import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
 import { Notice } from "@/ui/feedback/Notice"
 import { showToast, useFailureToast } from "@/ui/feedback/Toast"
 import { Card } from "@/ui/layout/Card"
 import { Button } from "@/ui/primitives/Button"
-import { IconButton } from "@/ui/primitives/IconButton"
+import { RemoveButton } from "@/ui/primitives/RemoveButton"
 import { ArticleRow } from "@/ui/product/ArticleRow"
 import { ReadinessNotice } from "./ReadinessNotice"
 import { useAlertTexts } from "./texts"
@@ -76,7 +75,6 @@ export function StockWatchButton({ variantId }: { variantId: string }) {
 
 export function StockWatchList() {
   const t = useAlertTexts()
-  const common = useCommonTexts()
   const go = useGo()
   const articles = useWatchedArticles()
   const unwatch = useWatchChange(alertRoutes.unwatch)
@@ -89,15 +87,7 @@ export function StockWatchList() {
           key={variantId}
           article={article}
           onOpen={() => go.navigate("Product", { productId, variantId })}
-          aside={
-            <IconButton
-              icon="x"
-              iconSize={18}
-              label={common("removeNamed", { name: article.name })}
-              onPress={() => unwatch.mutate(variantId)}
-              className="-mr-2 -mt-3"
-            />
-          }
+          aside={<RemoveButton name={article.name} onPress={() => unwatch.mutate(variantId)} className="-mr-2 -mt-3" />}
         />
       ))}
     </Card>

@@ -2,11 +2,10 @@ import { mailedCode } from "@zwirn/contract/accounts/user"
 import type { ComponentProps } from "react"
 import { z } from "zod"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { CodeHelp } from "./CodeHelp"
 import { fieldKinds } from "./fieldKinds"
 import { useAuthTexts } from "./texts"
@@ -28,8 +27,7 @@ export function CodeStep({ email, confirm, ...help }: Props) {
   return (
     <Page ground="white" title={t("checkMail")} intro={t("codeSent", { email })}>
       <Field form={form} name="code" next={submit} label={t("code")} {...fieldKinds.code} />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("confirm")} busy={form.isSubmitting} onPress={submit} className="mt-2" />
+      <SubmitButton form={form} label={t("confirm")} onPress={submit} />
       <CodeHelp {...help} />
     </Page>
   )

@@ -6,11 +6,10 @@ import { api } from "@/lib/api/client"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { useLanguage } from "@/lib/i18n/language"
 import type { ScreenProps } from "@/lib/navigation/routes"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { useFinishSignIn } from "./api"
 import { CodeStep } from "./CodeStep"
 import { fieldKinds } from "./fieldKinds"
@@ -56,8 +55,7 @@ export function RegisterScreen({ route: { params } }: ScreenProps<"Register">) {
         hint={t("passwordHint")}
         {...fieldKinds.newPassword}
       />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("register")} busy={form.isSubmitting} onPress={submit} className="mt-2" />
+      <SubmitButton form={form} label={t("register")} onPress={submit} />
       <RegistrationLegalLinks />
     </Page>
   )

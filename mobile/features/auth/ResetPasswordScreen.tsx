@@ -3,10 +3,9 @@ import { useState } from "react"
 import { api } from "@/lib/api/client"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import type { AfterSignIn, ScreenProps } from "@/lib/navigation/routes"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { useFinishSignIn } from "./api"
 import { CodeHelp } from "./CodeHelp"
 import { fieldKinds } from "./fieldKinds"
@@ -26,8 +25,7 @@ export function ResetPasswordScreen({ route: { params } }: ScreenProps<"ResetPas
   return (
     <Page ground="white" title={t("forgotPassword")} intro={t("forgotIntro")}>
       <Field form={form} name="email" next={submit} label={t("email")} {...fieldKinds.email} />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("sendCode")} busy={form.isSubmitting} onPress={submit} className="mt-2" />
+      <SubmitButton form={form} label={t("sendCode")} onPress={submit} />
     </Page>
   )
 }
@@ -59,8 +57,7 @@ function NewPasswordStep({
         hint={t("passwordHint")}
         {...fieldKinds.newPassword}
       />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("savePassword")} busy={form.isSubmitting} onPress={submit} className="mt-2" />
+      <SubmitButton form={form} label={t("savePassword")} onPress={submit} />
       <CodeHelp sendAgain={() => api(accountRoutes.forgotPassword, { email })} onChangeEmail={onChangeEmail} />
     </Page>
   )

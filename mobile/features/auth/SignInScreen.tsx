@@ -6,8 +6,9 @@ import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
 import { useSessionRejection } from "@/store/session"
 import { Stitch } from "@/ui/brand/Stitch"
-import { FailureNotice, Notice } from "@/ui/feedback/Notice"
+import { Notice } from "@/ui/feedback/Notice"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
 import { Heading } from "@/ui/primitives/Text"
@@ -34,8 +35,7 @@ export function SignInScreen({ route: { params } }: ScreenProps<"SignIn">) {
         onPress={() => go.navigate("ResetPassword", params)}
         className="-my-2 self-end"
       />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("signIn")} busy={form.isSubmitting} onPress={submit} />
+      <SubmitButton form={form} label={t("signIn")} onPress={submit} />
       <View className="mt-5 gap-4">
         <Stitch />
         <Heading level={2} className="mt-2">

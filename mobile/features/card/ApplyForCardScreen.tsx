@@ -2,11 +2,10 @@ import { cardRoutes } from "@zwirn/contract/cards/routes"
 import { api } from "@/lib/api/client"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { useGo } from "@/lib/navigation/useGo"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { DateField } from "@/ui/forms/DateField"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { TextLink } from "@/ui/primitives/TextLink"
 import { useWelcome } from "./api"
 import { birthDateEntry, birthDateField, birthDateOfProfile } from "./birthDate"
@@ -23,8 +22,7 @@ export function ApplyForCardScreen() {
   return (
     <Page ground="white" title={t("apply")} intro={t("applyIntro")}>
       <DateField {...birthDateField} form={form} label={t("birthDate")} hint={t("minimumAge")} next={submit} />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("applyNow")} busy={form.isSubmitting} onPress={submit} className="mt-1" />
+      <SubmitButton form={form} label={t("applyNow")} onPress={submit} />
       <TextLink
         label={t("privacy")}
         onPress={() => go.navigate("Legal", { page: "privacy" })}

@@ -2,12 +2,11 @@ import { cardNumber } from "@zwirn/contract/cards/card"
 import { cardRoutes } from "@zwirn/contract/cards/routes"
 import { api } from "@/lib/api/client"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { DateField } from "@/ui/forms/DateField"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { IconNote } from "@/ui/primitives/IconNote"
 import { useWelcome } from "./api"
 import { birthDateEntry, birthDateField, birthDateOfProfile } from "./birthDate"
@@ -34,8 +33,7 @@ export function LinkCardScreen() {
         next="birthDate"
       />
       <DateField {...birthDateField} form={form} label={t("birthDate")} hint={t("birthDateProof")} next={submit} />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("link")} busy={form.isSubmitting} onPress={submit} className="my-1" />
+      <SubmitButton form={form} label={t("link")} onPress={submit} />
       <IconNote icon="shield" text={t("lockNote")} />
     </Page>
   )

@@ -84,7 +84,7 @@ function Checkout({ paymentOptions, deliveryDays, saved }: Props) {
       {isOutcomeUnknown && <Notice kind="info" message={t("outcomeUnknown")} />}
       <DeliveryAddress {...address} />
       <PaymentMethods payment={payment} />
-      <DiscountCode code={cart.discountCode} />
+      <DiscountCode />
       <OrderedItems items={cart.lines.map((line) => ({ ...line, unitPrice: line.price }))}>
         <DeliveryTime days={deliveryDays} />
       </OrderedItems>

@@ -4,13 +4,12 @@ import { paymentRoutes } from "@zwirn/contract/payments/routes"
 import { useController } from "react-hook-form"
 import { View } from "react-native"
 import { outdate, useRouteMutation } from "@/lib/api/queries"
-import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { askFirst } from "@/ui/feedback/Confirmation"
 import { Notice } from "@/ui/feedback/Notice"
 import { useFailureToast } from "@/ui/feedback/Toast"
 import { Field } from "@/ui/forms/Field"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
-import { IconButton } from "@/ui/primitives/IconButton"
+import { RemoveButton } from "@/ui/primitives/RemoveButton"
 import { Text } from "@/ui/primitives/Text"
 import { useCheckoutTexts } from "./texts"
 import { NEW_MANDATE, type Payment } from "./usePayment"
@@ -57,7 +56,6 @@ function SavedMandate({
   onPress: () => void
 }) {
   const t = useCheckoutTexts()
-  const common = useCommonTexts()
   const removal = useRouteMutation(paymentRoutes.removeMandate, {
     onSuccess: () => outdate(orderRoutes.checkoutTerms),
     onError: useFailureToast(),
@@ -75,13 +73,7 @@ function SavedMandate({
       <View className="flex-1">
         <ChoiceRow role="radio" label={maskedIban} detail={holder} {...choice} />
       </View>
-      <IconButton
-        icon="trash-2"
-        iconSize={18}
-        colour="secondary"
-        label={common("removeNamed", { name: maskedIban })}
-        onPress={askToRemove}
-      />
+      <RemoveButton name={maskedIban} onPress={askToRemove} />
     </View>
   )
 }

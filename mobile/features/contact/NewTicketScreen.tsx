@@ -3,12 +3,11 @@ import { useState } from "react"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { useMessageSender } from "./api"
 import { OrderChoice } from "./OrderChoice"
 import { useContactTexts } from "./texts"
@@ -34,8 +33,7 @@ export function NewTicketScreen({ route: { params } }: ScreenProps<"NewTicket">)
       <OrderChoice orderId={orderId} onChoose={setOrderId} />
       <Field form={form} name="subject" next="text" label={t("subject")} />
       <Field form={form} name="text" multiline label={t("message")} />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("send")} busy={form.isSubmitting} onPress={submit} className="mt-2" />
+      <SubmitButton form={form} label={t("send")} onPress={submit} />
     </Page>
   )
 }

@@ -14,7 +14,7 @@ import { Card } from "@/ui/layout/Card"
 import { FactRow } from "@/ui/layout/FactRow"
 import { Badge } from "@/ui/primitives/Badge"
 import { Button } from "@/ui/primitives/Button"
-import { Heading, Text } from "@/ui/primitives/Text"
+import { Text } from "@/ui/primitives/Text"
 import { useContactTexts } from "./texts"
 
 const spoken = (time: string) => time.replace(/^0/, "")
@@ -35,18 +35,14 @@ export function ServiceCard() {
       })
 
   return (
-    <Card className="gap-4">
-      <View className="gap-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Heading level={2} size="body">
-            {t("service")}
-          </Heading>
-          <Badge look={state.isOpen ? "success" : "neutral"} label={t(state.isOpen ? "openNow" : "closedNow")} />
-        </View>
-        <Text size="small" tone="secondary">
-          {outlook}
-        </Text>
-      </View>
+    <Card
+      title={t("service")}
+      aside={<Badge look={state.isOpen ? "success" : "neutral"} label={t(state.isOpen ? "openNow" : "closedNow")} />}
+      className="gap-4"
+    >
+      <Text size="small" tone="secondary" className="-mt-3">
+        {outlook}
+      </Text>
       <Hotline isOpen={state.isOpen} />
       <Stitch />
       <View className="gap-1.5">

@@ -1,8 +1,8 @@
 import type { TicketStatus, TicketSummary } from "@zwirn/contract/support/ticket"
-import { View } from "react-native"
 import { useFormats } from "@/lib/i18n/formats"
 import { useGo } from "@/lib/navigation/useGo"
 import { Card } from "@/ui/layout/Card"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Badge } from "@/ui/primitives/Badge"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
@@ -28,12 +28,12 @@ export function TicketCard({ ticket }: { ticket: TicketSummary }) {
       onPress={() => go.navigate("Ticket", { ticketId: ticket.id })}
     >
       <Card className="gap-1">
-        <View className="mb-1 flex-row flex-wrap items-center justify-between gap-2">
+        <SpreadRow className="mb-1">
           <TicketBadge state={state} />
           <Text size="caption" tone="muted">
             {time}
           </Text>
-        </View>
+        </SpreadRow>
         <Text weight="semibold">{ticket.subject}</Text>
         <Text size="small" tone={ticket.unread ? "ink" : "secondary"} numberOfLines={2}>
           {ticket.preview.replace(/\s+/g, " ")}

@@ -4,13 +4,13 @@ import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
 import { Loaded } from "@/ui/feedback/Loaded"
-import { FailureNotice, Notice } from "@/ui/feedback/Notice"
+import { Notice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Card } from "@/ui/layout/Card"
 import { Page } from "@/ui/layout/Page"
-import { Button } from "@/ui/primitives/Button"
 import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Text } from "@/ui/primitives/Text"
 import { useConversation, useMessageSender } from "./api"
@@ -69,8 +69,7 @@ function ReplyForm({ ticketId }: { ticketId: string }) {
     <>
       {/* What was typed during the call would go when the field is emptied. */}
       <Field form={form} name="text" multiline label={t("message")} readOnly={form.isSubmitting} />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("send")} busy={form.isSubmitting} onPress={submit} />
+      <SubmitButton form={form} label={t("send")} onPress={submit} />
     </>
   )
 }

@@ -5,6 +5,7 @@ import type { ScreenProps } from "@/lib/navigation/routes"
 import { Stitch } from "@/ui/brand/Stitch"
 import { DeadEnd } from "@/ui/feedback/DeadEnd"
 import { Loaded } from "@/ui/feedback/Loaded"
+import { PageSkeleton } from "@/ui/feedback/Skeleton"
 import { Page } from "@/ui/layout/Page"
 import { Heading, Text } from "@/ui/primitives/Text"
 
@@ -16,7 +17,7 @@ export function LegalScreen({ route: { params } }: ScreenProps<"Legal">) {
 
 function LegalText({ page }: { page: LegalPageName }) {
   return (
-    <Loaded query={useRouteQuery(legalRoutes.page, { page })}>
+    <Loaded query={useRouteQuery(legalRoutes.page, { page })} skeleton={<PageSkeleton />}>
       {({ title, sections }) => (
         <Page ground="white" title={title}>
           <Stitch />

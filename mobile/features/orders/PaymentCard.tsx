@@ -1,14 +1,13 @@
 import type { Order } from "@zwirn/contract/orders/order"
 import { formatIban } from "@zwirn/contract/payments/iban"
 import type { HowToPay, OrderPayment, PaymentState } from "@zwirn/contract/payments/payment"
-import { View } from "react-native"
 import { useFormats } from "@/lib/i18n/formats"
 import { Notice } from "@/ui/feedback/Notice"
 import { Card } from "@/ui/layout/Card"
 import { FactRow } from "@/ui/layout/FactRow"
 import { QrCode } from "@/ui/media/QrCode"
 import { Badge, type BadgeLook } from "@/ui/primitives/Badge"
-import { Heading, Text } from "@/ui/primitives/Text"
+import { Text } from "@/ui/primitives/Text"
 import { CopyRow } from "./CopyRow"
 import { usePaymentTexts } from "./texts"
 
@@ -27,13 +26,11 @@ export function PaymentCard({ order: { payment } }: { order: Order }) {
   const { howToPay } = payment
 
   return (
-    <Card className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Heading level={2} size="body">
-          {t("title", { method: payment.name })}
-        </Heading>
-        <Badge look={PAYMENT_LOOKS[payment.state]} label={t(payment.state)} />
-      </View>
+    <Card
+      title={t("title", { method: payment.name })}
+      aside={<Badge look={PAYMENT_LOOKS[payment.state]} label={t(payment.state)} />}
+      className="gap-2"
+    >
       {payment.failure ? <Notice kind="danger" message={payment.failure} /> : null}
       <PaymentAmounts payment={payment} refundLabel={t("refundDue")} />
       {howToPay?.dueOn === null && <Notice kind="info" message={payment.description} />}

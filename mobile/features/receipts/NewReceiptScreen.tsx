@@ -12,10 +12,10 @@ import { useGo } from "@/lib/navigation/useGo"
 import { useMembership } from "@/store/card"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { feelSuccess } from "@/ui/feedback/haptics"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { DateField } from "@/ui/forms/DateField"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
@@ -95,8 +95,7 @@ function ReceiptForm() {
         enterKeyHint="done"
       />
       <PhotoField {...photoChoice} />
-      <FailureNotice error={form.failure} onRetry={submit} />
-      <Button label={t("submit")} busy={form.isSubmitting} disabled={isPicking} onPress={submit} className="mt-2" />
+      <SubmitButton form={form} label={t("submit")} disabled={isPicking} onPress={submit} />
     </Page>
   )
 }

@@ -2,11 +2,10 @@ import { PHOTO_PIXELS } from "@zwirn/contract/receipts/claim"
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-image-picker"
 import { useState } from "react"
 import { View } from "react-native"
-import { parts } from "@/lib/device/device"
 import { pickPhoto } from "@/lib/device/pickPhoto"
 import { useAction } from "@/lib/forms/useAction"
-import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { Notice } from "@/ui/feedback/Notice"
+import { useSettingsAction } from "@/ui/feedback/useSettingsAction"
 import { Card } from "@/ui/layout/Card"
 import { Button } from "@/ui/primitives/Button"
 import { IconButton } from "@/ui/primitives/IconButton"
@@ -44,8 +43,7 @@ export function usePhotoChoice() {
 
 export function PhotoField({ photo, source, problem, isPicking, pick, remove }: ReturnType<typeof usePhotoChoice>) {
   const t = useReceiptTexts()
-  const common = useCommonTexts()
-  const toSettings = { label: common("openSettings"), onPress: () => void parts().openSettings() }
+  const toSettings = useSettingsAction()
 
   return (
     <View className="gap-1.5">

@@ -8,9 +8,10 @@ import { useGo } from "@/lib/navigation/useGo"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Card } from "@/ui/layout/Card"
 import { PagedCards } from "@/ui/layout/PagedCards"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Badge } from "@/ui/primitives/Badge"
 import { Button } from "@/ui/primitives/Button"
-import { Heading, Text } from "@/ui/primitives/Text"
+import { Text } from "@/ui/primitives/Text"
 import { TextLink } from "@/ui/primitives/TextLink"
 import { PhotoSheet } from "./ReceiptPhoto"
 import { useReceiptTexts } from "./texts"
@@ -48,19 +49,19 @@ function ClaimCard({ claim, onShowPhoto }: { claim: Claim; onShowPhoto: () => vo
   const number = t("numbered", { number: claim.receiptNumber })
 
   return (
-    <Card className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Heading level={2} size="body" className="shrink">
-          {claim.storeName}
-        </Heading>
-        <Badge look={CLAIM_LOOKS[claim.status]} label={t(claim.status)} />
-      </View>
-      <View accessible className="flex-row items-end gap-3">
-        <Text size="small" tone="secondary" className="flex-1">
+    <Card
+      title={claim.storeName}
+      aside={<Badge look={CLAIM_LOOKS[claim.status]} label={t(claim.status)} />}
+      className="gap-2"
+    >
+      <SpreadRow accessible>
+        <Text size="small" tone="secondary" className="shrink">
           {`${date(claim.purchaseDate)}\n${number}`}
         </Text>
-        <Text weight="bold">{money(claim.amount)}</Text>
-      </View>
+        <Text weight="bold" className="self-end">
+          {money(claim.amount)}
+        </Text>
+      </SpreadRow>
       {claim.agentNote ? (
         <View accessible className="mt-1 gap-0.5 rounded-tile bg-base p-3">
           <Text size="caption" weight="semibold" tone="secondary">

@@ -3,6 +3,7 @@ import type { Store } from "@zwirn/contract/stores/store"
 import { useState } from "react"
 import { View } from "react-native"
 import { useStores } from "@/features/stores/api"
+import { addressOf } from "@/features/stores/useStoreWords"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { Spinner } from "@/ui/feedback/Skeleton"
 import { PickerField } from "@/ui/forms/PickerField"
@@ -47,8 +48,6 @@ export function StoreField({ storeId, onChoose, error }: Choice & { error?: stri
     </>
   )
 }
-
-const addressOf = ({ street, city }: Store) => (street ? `${street}, ${city}` : city)
 
 function StoreChoices({ stores, storeId, onChoose }: Choice & { stores: Store[] }) {
   const t = useReceiptTexts()

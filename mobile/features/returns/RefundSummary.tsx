@@ -1,6 +1,7 @@
 import type { Refund } from "@zwirn/contract/returns/return"
 import { View } from "react-native"
 import { useFormats } from "@/lib/i18n/formats"
+import { LiveValue } from "@/ui/feedback/LiveValue"
 import { Text } from "@/ui/primitives/Text"
 import { useReturnTexts } from "./texts"
 
@@ -20,12 +21,15 @@ export function RefundSummary({ refund, openAmount }: Props) {
 
   return (
     <View className="gap-1">
-      <View aria-live="polite" className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <LiveValue
+        spoken={`${t("refund")} ${money(refund.total)}`}
+        className="flex-row flex-wrap items-baseline justify-between gap-x-2"
+      >
         <Text weight="bold">{t("refund")}</Text>
         <Text size="heading" weight="bold">
           {money(refund.total)}
         </Text>
-      </View>
+      </LiveValue>
       {remarks.length > 0 && (
         <Text size="caption" tone="secondary">
           {remarks.join(" ")}

@@ -1,9 +1,9 @@
-import { View } from "react-native"
 import { useGo } from "@/lib/navigation/useGo"
 import { forgetScans, useScans } from "@/store/scans"
 import { askFirst } from "@/ui/feedback/Confirmation"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { CardList } from "@/ui/layout/CardList"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Button } from "@/ui/primitives/Button"
 import { Heading } from "@/ui/primitives/Text"
 import { TextLink } from "@/ui/primitives/TextLink"
@@ -31,10 +31,10 @@ export function RecentScansScreen() {
       onConfirm: forgetScans,
     })
   const header = (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <SpreadRow>
       <Heading className="shrink">{t("recent")}</Heading>
       <TextLink label={t("forgetAll")} onPress={askToForget} className="-my-2" />
-    </View>
+    </SpreadRow>
   )
 
   return (

@@ -8,7 +8,7 @@ import { useGo } from "@/lib/navigation/useGo"
 import { forgetScan, type Scan } from "@/store/scans"
 import { Card } from "@/ui/layout/Card"
 import { Icon, type IconName } from "@/ui/primitives/Icon"
-import { IconButton } from "@/ui/primitives/IconButton"
+import { RemoveButton } from "@/ui/primitives/RemoveButton"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
 import { ArticleRow } from "@/ui/product/ArticleRow"
@@ -62,18 +62,10 @@ function FoundCard({ ean, time, ...ids }: Label & { productId: string; variantId
 }
 
 function Removable({ ean, name, children }: { ean: string; name: string; children: ReactNode }) {
-  const common = useCommonTexts()
   return (
     <Card padding="tight" className="flex-row">
       <View className="flex-1">{children}</View>
-      <IconButton
-        icon="trash-2"
-        iconSize={18}
-        colour="secondary"
-        label={common("removeNamed", { name })}
-        onPress={() => forgetScan(ean)}
-        className="-mr-2 -mt-2"
-      />
+      <RemoveButton name={name} onPress={() => forgetScan(ean)} className="-mr-2 -mt-2" />
     </Card>
   )
 }

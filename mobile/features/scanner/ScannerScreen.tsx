@@ -1,9 +1,9 @@
 import { launchImageLibraryAsync } from "expo-image-picker"
 import { useState } from "react"
-import { parts } from "@/lib/device/device"
 import { useAction } from "@/lib/forms/useAction"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useInFront } from "@/lib/navigation/useInFront"
+import { useSettingsAction } from "@/ui/feedback/useSettingsAction"
 import { Sheet } from "@/ui/layout/Sheet"
 import { Button } from "@/ui/primitives/Button"
 import { NumberForm } from "./NumberForm"
@@ -19,6 +19,7 @@ const pickPhoto = async () => (await launchImageLibraryAsync({ mediaTypes: "imag
 export function ScannerScreen() {
   const t = useScannerTexts()
   const common = useCommonTexts()
+  const toSettings = useSettingsAction()
   const isInFront = useInFront()
   const access = useCameraAccess(isInFront)
   const scanner = useScanner()
@@ -41,7 +42,7 @@ export function ScannerScreen() {
     return (
       <WithoutCamera {...ways} cause="denied">
         {access.askAgain && <Remedy label={t("allow")} onPress={access.askAgain} />}
-        <Remedy label={common("openSettings")} onPress={() => void parts().openSettings()} />
+        <Remedy {...toSettings} />
       </WithoutCamera>
     )
   }

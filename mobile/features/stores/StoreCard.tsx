@@ -1,7 +1,7 @@
 import type { StockInStore } from "@zwirn/contract/stores/routes"
 import type { Store } from "@zwirn/contract/stores/store"
-import { View } from "react-native"
 import { Card } from "@/ui/layout/Card"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Badge } from "@/ui/primitives/Badge"
 import { Icon } from "@/ui/primitives/Icon"
 import { Tappable } from "@/ui/primitives/Tappable"
@@ -39,7 +39,7 @@ export function StoreCard({ store, stock, isMine, kilometres, now, onPress }: Pr
             {t("mine")}
           </Text>
         )}
-        <View className="mb-0.5 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <SpreadRow className="mb-0.5">
           <Text weight="semibold" className="shrink">
             {store.name}
           </Text>
@@ -48,7 +48,7 @@ export function StoreCard({ store, stock, isMine, kilometres, now, onPress }: Pr
           ) : (
             <Icon name="chevron-right" size={18} colour="secondary" />
           )}
-        </View>
+        </SpreadRow>
         <Text size="small" tone="secondary">
           {stock ? visit : `${addressOf(store)}\n${visit}`}
         </Text>

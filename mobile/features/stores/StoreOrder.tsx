@@ -1,7 +1,7 @@
 import { View } from "react-native"
-import { parts } from "@/lib/device/device"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { Notice } from "@/ui/feedback/Notice"
+import { useSettingsAction } from "@/ui/feedback/useSettingsAction"
 import { ToggleChip } from "@/ui/primitives/Chip"
 import { useStoreTexts } from "./texts"
 import type { NearestFirst } from "./useNearestFirst"
@@ -9,6 +9,7 @@ import type { NearestFirst } from "./useNearestFirst"
 export function StoreOrder({ nearest }: { nearest: NearestFirst }) {
   const t = useStoreTexts()
   const common = useCommonTexts()
+  const toSettings = useSettingsAction()
   const isOn = nearest.isLocating || nearest.position !== undefined
 
   return (
@@ -23,13 +24,7 @@ export function StoreOrder({ nearest }: { nearest: NearestFirst }) {
         />
         <ToggleChip role="radio" label={t("alphabet")} checked={!isOn} onPress={nearest.turnOff} />
       </View>
-      {nearest.isDenied && (
-        <Notice
-          kind="warning"
-          message={t("locationDenied")}
-          action={{ label: common("openSettings"), onPress: () => void parts().openSettings() }}
-        />
-      )}
+      {nearest.isDenied && <Notice kind="warning" message={t("locationDenied")} action={toSettings} />}
       {nearest.isUnknown && (
         <Notice
           kind="warning"

@@ -1,6 +1,6 @@
 import { cva } from "class-variance-authority"
 import { View } from "react-native"
-import { TimedOut, Unreachable } from "@/lib/api/errors"
+import { Refused } from "@/lib/api/errors"
 import { useErrorTexts } from "@/lib/api/errorTexts"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { Icon, type IconName } from "../primitives/Icon"
@@ -31,7 +31,7 @@ interface Props {
 export function Notice({ kind, message, icon = KINDS[kind].icon, action }: Props) {
   const { tone } = KINDS[kind]
   const isUrgent = kind === "warning" || kind === "danger"
-  useAnnouncement(isUrgent ? message : undefined)
+  useAnnouncement(kind === "info" ? undefined : message)
 
   return (
     <View className={notice({ kind })}>
@@ -46,13 +46,13 @@ export function Notice({ kind, message, icon = KINDS[kind].icon, action }: Props
   )
 }
 
-/** Says why something failed, if it did. Where no answer came, it offers another try. */
+/** Says why something failed, if it did. Unless the server has objected, it offers another try. */
 export function FailureNotice({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const t = useCommonTexts()
   const textsOf = useErrorTexts()
   if (!error) return null
 
-  const isUnanswered = error instanceof TimedOut || error instanceof Unreachable
-  const action = isUnanswered && onRetry ? { label: t("retry"), onPress: onRetry } : undefined
+  const isObjection = error instanceof Refused && error.status < 500
+  const action = !isObjection && onRetry ? { label: t("retry"), onPress: onRetry } : undefined
   return <Notice kind="danger" message={textsOf(error).message} action={action} />
 }

@@ -11,7 +11,7 @@ export function OfflineBar() {
   return (
     <View role="status" className="flex-row items-center justify-center gap-2 bg-ink px-4 py-1.5">
       <Icon name="wifi-off" size={14} colour="surface" />
-      <Text size="caption" weight="semibold" tone="surface" className="shrink">
+      <Text size="caption" weight="semibold" tone="surface" maxFontSizeMultiplier={1.3} className="shrink">
         {t("offlineBar")}
       </Text>
     </View>

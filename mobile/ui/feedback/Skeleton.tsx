@@ -4,6 +4,7 @@ import { ActivityIndicator, View, type ViewProps } from "react-native"
 import Animated, { css, useReducedMotion } from "react-native-reanimated"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { colours } from "@/theme/tokens"
+import { Card } from "../layout/Card"
 
 const styles = css.create({
   pulse: {
@@ -51,13 +52,35 @@ export function Bone({ className, style }: Pick<ViewProps, "className" | "style"
   return <View className={cx("rounded-tile bg-border", className)} style={style} />
 }
 
+/** Stands for a grey page of cards. */
 export function CardsSkeleton() {
   return (
-    <Skeleton className="w-full max-w-form gap-3 self-center p-4">
-      <Bone className="h-8 w-40" />
-      <Bone className="h-32" />
-      <Bone className="h-32" />
-      <Bone className="h-20" />
+    <View className="flex-1 overflow-hidden bg-base">
+      <Skeleton className="w-full max-w-form gap-3 self-center p-4">
+        <Bone className="h-[30px] w-40" />
+        {Array.from({ length: 3 }, (_, card) => (
+          <Card key={card} className="gap-3">
+            <Bone className="h-5 w-1/2" />
+            <Bone className="h-4 w-4/5" />
+            <Bone className="h-14" />
+          </Card>
+        ))}
+      </Skeleton>
+    </View>
+  )
+}
+
+/** Stands for a white page of text or fields. */
+export function PageSkeleton() {
+  return (
+    <Skeleton className="w-full max-w-form gap-6 self-center p-4">
+      <Bone className="h-[30px] w-48" />
+      {Array.from({ length: 3 }, (_, part) => (
+        <View key={part} className="gap-2">
+          <Bone className="h-5 w-1/3" />
+          <Bone className="h-12" />
+        </View>
+      ))}
     </Skeleton>
   )
 }

@@ -1,11 +1,11 @@
 import { cva } from "class-variance-authority"
-import { useState, type ComponentRef, type Ref } from "react"
+import { useImperativeHandle, useState, type ComponentRef, type Ref } from "react"
 import { TextInput, View, type TextInputProps } from "react-native"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { colours, MAX_FONT_SCALE } from "@/theme/tokens"
-import { useAnnouncement } from "../feedback/useAnnouncement"
 import { IconButton } from "../primitives/IconButton"
-import { Text } from "../primitives/Text"
+import { Labelled } from "./Labelled"
+import { useAutoFocus } from "./useAutoFocus"
 
 const field = cva("w-full border bg-surface pl-4 font-regular text-[16px] text-ink", {
   variants: {
@@ -23,7 +23,7 @@ export interface InputProps extends Omit<TextInputProps, "secureTextEntry"> {
   error?: string
   /** A password, with a button that shows it. */
   secret?: boolean
-  ref?: Ref<ComponentRef<typeof TextInput>>
+  ref?: Ref<Pick<ComponentRef<typeof TextInput>, "focus">>
 }
 
 export function Input({
@@ -35,22 +35,24 @@ export function Input({
   multiline = false,
   className,
   onBlur,
+  autoFocus,
+  ref,
   ...props
 }: InputProps) {
   const t = useCommonTexts()
   const [isFocused, setFocused] = useState(false)
   const [isShown, setShown] = useState(false)
-  useAnnouncement(error)
+  const [input, focusesAtOnce] = useAutoFocus(autoFocus)
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), [input])
   const restingState = isFocused ? "focused" : "rest"
 
   return (
-    <View className={className}>
-      <Text aria-hidden size="small" weight="semibold" className="mb-1.5">
-        {label}
-      </Text>
+    <Labelled label={label} hint={hint} error={error} className={className}>
       <View className="justify-center">
         <TextInput
           {...props}
+          ref={input}
+          autoFocus={focusesAtOnce}
           aria-label={spokenLabel}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
@@ -77,11 +79,6 @@ export function Input({
           />
         )}
       </View>
-      {(error ?? hint) ? (
-        <Text role={error ? "alert" : undefined} size="small" tone={error ? "danger-ink" : "muted"} className="mt-1">
-          {error ?? hint}
-        </Text>
-      ) : null}
-    </View>
+    </Labelled>
   )
 }

@@ -1,9 +1,8 @@
 import { cva } from "class-variance-authority"
-import { View } from "react-native"
-import { useAnnouncement } from "../feedback/useAnnouncement"
 import { Icon } from "../primitives/Icon"
 import { Tappable } from "../primitives/Tappable"
 import { Text } from "../primitives/Text"
+import { Labelled } from "./Labelled"
 
 const field = cva("min-h-12 flex-row items-center gap-2 rounded-pill border bg-surface px-4 py-2", {
   variants: { invalid: { true: "border-danger", false: "border-outline" } },
@@ -19,14 +18,11 @@ interface Props {
 
 /** Looks like an input, and opens a choice. */
 export function PickerField({ label, value, placeholder, error, onPress }: Props) {
-  useAnnouncement(error)
   return (
-    <View className="gap-1.5">
-      <Text size="small" weight="semibold">
-        {label}
-      </Text>
+    <Labelled label={label} error={error}>
       <Tappable
         label={`${label}: ${value ?? placeholder}`}
+        accessibilityHint={error}
         onPress={onPress}
         className={field({ invalid: Boolean(error) })}
       >
@@ -35,11 +31,6 @@ export function PickerField({ label, value, placeholder, error, onPress }: Props
         </Text>
         <Icon name="chevron-down" size={18} />
       </Tappable>
-      {error ? (
-        <Text role="alert" size="small" tone="danger-ink">
-          {error}
-        </Text>
-      ) : null}
-    </View>
+    </Labelled>
   )
 }

@@ -3,6 +3,7 @@ import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { colours, MAX_FONT_SCALE } from "@/theme/tokens"
 import { Icon } from "../primitives/Icon"
 import { IconButton } from "../primitives/IconButton"
+import { useAutoFocus } from "./useAutoFocus"
 
 interface Props extends TextInputProps {
   label: string
@@ -10,11 +11,14 @@ interface Props extends TextInputProps {
   onChangeText: (text: string) => void
 }
 
-export function SearchField({ label, ...props }: Props) {
+export function SearchField({ label, autoFocus, ...props }: Props) {
   const t = useCommonTexts()
+  const [input, focusesAtOnce] = useAutoFocus(autoFocus)
   return (
     <View className="justify-center">
       <TextInput
+        ref={input}
+        autoFocus={focusesAtOnce}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -2,15 +2,15 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Text } from "../primitives/Text"
 
-/** A label and its value on one line, as in a bill. */
+/** A label and its value on one line, as in a bill. The value moves below when they don't fit. */
 export function FactRow({ label, value, children }: { label: string; value: string; children?: ReactNode }) {
   return (
-    <View className="flex-row items-center gap-2">
-      <Text size="small" tone="secondary" className="max-w-[66%]">
+    <View accessible className="flex-row flex-wrap items-center gap-x-2">
+      <Text size="small" tone="secondary" className="shrink">
         {label}
       </Text>
       {children}
-      <Text size="small" className="flex-1 text-right">
+      <Text size="small" className="shrink grow text-right">
         {value}
       </Text>
     </View>

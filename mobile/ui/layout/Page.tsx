@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Heading, Text } from "../primitives/Text"
 import { PinnedBar } from "./PinnedBar"
+import { SpreadRow } from "./SpreadRow"
 
 // Room for a field's error and the next control above the keyboard.
 export const KEYBOARD_CLEARANCE = 96
@@ -39,10 +40,10 @@ export function Page({ title, aside, intro, ground = "grey", footer, children }:
       >
         <View className="w-full max-w-form gap-3 self-center p-4 pb-6">
           {title ? (
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <SpreadRow>
               <Heading className="shrink">{title}</Heading>
               {aside}
-            </View>
+            </SpreadRow>
           ) : null}
           {intro ? (
             <Text tone="secondary" className="mb-1">

@@ -42,7 +42,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         <Animated.View
           style={[styles.panel, { marginTop: insets.top + space.page * 2, zIndex: 1 }, !isStill && motion.rise]}
         >
-          <View onAccessibilityEscape={onClose} className="shrink rounded-t-sheet bg-surface">
+          <View className="shrink rounded-t-sheet bg-surface">
             <View className="flex-row items-center justify-between py-2 pl-4 pr-2">
               <Heading level={2} className="shrink">
                 {title}

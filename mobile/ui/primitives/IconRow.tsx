@@ -1,5 +1,6 @@
 import { View } from "react-native"
 import type { Colour } from "@/theme/tokens"
+import { useLargeText } from "../layout/useLargeText"
 import { Icon, type IconName } from "./Icon"
 import { Text } from "./Text"
 
@@ -12,9 +13,10 @@ interface Props {
 
 /** Lines up with a `LinkRow`, but leads nowhere. */
 export function IconRow({ icon, iconColour, label, detail }: Props) {
+  const needsRoom = useLargeText()
   return (
     <View accessible className="flex-row items-center gap-3 py-2">
-      <Icon name={icon} colour={iconColour} />
+      {!needsRoom && <Icon name={icon} colour={iconColour} />}
       <View className="flex-1">
         <Text weight="semibold">{label}</Text>
         <Text size="small" tone="secondary">

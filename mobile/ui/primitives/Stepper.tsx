@@ -1,6 +1,6 @@
-import { Platform, View } from "react-native"
+import { View } from "react-native"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
-import { announce } from "../feedback/useAnnouncement"
+import { LiveValue } from "../feedback/LiveValue"
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
 
@@ -18,11 +18,6 @@ export function Stepper({ name, value, min = 1, max, onChange }: Props) {
   // A phone's screen reader doesn't say a group's label, so the buttons carry it too.
   const label = t("quantityOf", { name })
 
-  function step(next: number) {
-    onChange(next)
-    if (Platform.OS === "ios") announce(String(next))
-  }
-
   return (
     <View role="group" aria-label={label} className="flex-row items-center rounded-pill border border-border">
       <IconButton
@@ -31,18 +26,20 @@ export function Stepper({ name, value, min = 1, max, onChange }: Props) {
         label={t("fewer")}
         accessibilityHint={label}
         disabled={value <= min}
-        onPress={() => step(value - 1)}
+        onPress={() => onChange(value - 1)}
       />
-      <Text aria-live="polite" size="small" weight="semibold" className="min-w-4 text-center">
-        {value}
-      </Text>
+      <LiveValue spoken={String(value)}>
+        <Text size="small" weight="semibold" className="min-w-4 text-center">
+          {value}
+        </Text>
+      </LiveValue>
       <IconButton
         icon="plus"
         iconSize={16}
         label={t("more")}
         accessibilityHint={label}
         disabled={value >= max}
-        onPress={() => step(value + 1)}
+        onPress={() => onChange(value + 1)}
       />
     </View>
   )

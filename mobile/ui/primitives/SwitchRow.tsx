@@ -1,6 +1,7 @@
 import { View } from "react-native"
 import Animated, { css, useReducedMotion } from "react-native-reanimated"
 import { durations } from "@/theme/tokens"
+import { useLargeText } from "../layout/useLargeText"
 import { Icon, type IconName } from "./Icon"
 import { Tappable } from "./Tappable"
 import { Text } from "./Text"
@@ -24,6 +25,7 @@ interface Props {
 /** The whole row is the switch, for a thumb and for a screen reader. */
 export function SwitchRow({ icon, label, detail, warning, on, onChange }: Props) {
   const isStill = useReducedMotion()
+  const needsRoom = useLargeText()
   return (
     <Tappable
       role="switch"
@@ -32,7 +34,7 @@ export function SwitchRow({ icon, label, detail, warning, on, onChange }: Props)
       onPress={() => onChange(!on)}
       className="flex-row items-center gap-3 py-3"
     >
-      <Icon name={icon} />
+      {!needsRoom && <Icon name={icon} />}
       <View className="flex-1">
         <Text weight="semibold">{label}</Text>
         <Text size="small" tone="secondary">

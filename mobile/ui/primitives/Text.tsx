@@ -30,10 +30,16 @@ const text = cva("", {
 export type TextProps = NativeTextProps & VariantProps<typeof text>
 export type Tone = NonNullable<TextProps["tone"]>
 
+/** As in the phones' own type scales, what is large already grows less, so that a long word still fits on a line. */
+const LARGE_SIZES_GROW_BY: Partial<Record<NonNullable<TextProps["size"]>, number>> = {
+  display: 1.25,
+  title: 1.45,
+  heading: 1.65,
+}
+
 export function Text({ size, weight, tone, className, ...props }: TextProps) {
-  return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} className={text({ size, weight, tone, className })} />
-  )
+  const maxScale = (size && LARGE_SIZES_GROW_BY[size]) ?? MAX_FONT_SCALE
+  return <NativeText maxFontSizeMultiplier={maxScale} {...props} className={text({ size, weight, tone, className })} />
 }
 
 const HEADING_SIZES = { 1: "title", 2: "heading", 3: "body" } as const
