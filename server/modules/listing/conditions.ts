@@ -88,12 +88,13 @@ export function sizesInStore(filters: Criteria[], bind: Bind) {
     (store) => `(SELECT quantity > 0 FROM store_stock WHERE variant_number = sold.number AND store_number = ${store})`,
   )
   if (onShelves.length === 0) return undefined
-  return `SELECT size FROM unnest(sizes, variant_numbers) sold (size, number) WHERE ${allOf(onShelves)}`
+  // In FROM, unnest would fill two temporary tables for each row.
+  return `SELECT size FROM (SELECT unnest(sizes) size, unnest(variant_numbers) number) sold WHERE ${allOf(onShelves)}`
 }
 
 /** Whether the filters leave few rows, whatever the size. */
 export const isNarrow = (filters: Criteria[]) =>
-  filters.some((filter) => filter.terms || filter.brand?.length || (filter.category && filter.colour?.length))
+  filters.some(({ terms, brand, category, colour }) => terms || brand?.length || (category && !WIDE_CATEGORIES.includes(category) && colour?.length))
 
 export function sizeCondition(filters: Criteria[], bind: Bind): Condition {
   const accepted = acceptedSizes(filters)
