@@ -15,7 +15,7 @@ const price = cents.refine(
   saying({ de: "Ein Preis muss über 0 liegen.", en: "A price must be above 0." }),
 )
 
-export const variantFacts = z.object({
+const variantFacts = z.object({
   size: lineOrEmpty(1000),
   /** Without one, a new variant gets an in-house EAN and a known one keeps its own. */
   ean: typedEan.nullable(),

@@ -7,7 +7,7 @@ import { colourFamilies } from "./colourFamilies"
 import { categoryName } from "./product"
 import { productDraft, staffProduct } from "./staffProduct"
 
-export const productStates = ["all", "without_department", "withdrawn"] as const
+const productStates = ["all", "without_department", "withdrawn"] as const
 export type ProductState = (typeof productStates)[number]
 
 const productRow = staffProduct.pick({ id: true, name: true, brand: true, departments: true, withdrawn: true }).extend({

@@ -15,7 +15,7 @@ export const store = z.object({
 })
 export type Store = z.infer<typeof store>
 
-export const stockStatuses = ["none", "few", "in_stock"] as const
+const stockStatuses = ["none", "few", "in_stock"] as const
 export type StockStatus = (typeof stockStatuses)[number]
 
 /** The fewest pieces that give each status. */

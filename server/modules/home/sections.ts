@@ -53,9 +53,11 @@ export async function readHome(
   const priced = (tiles: TileRow[]) => tiles.map((tile) => priceFor(audience, tile))
   const newIn = priced(rows.newIn)
   const opensWithCampaign = rows.campaigns.some(({ phase }) => phase === "running")
+  // The dearest new piece is more often a coat than a scarf.
+  const showpieces = newIn.filter(({ image }) => image).sort((a, b) => b.price - a.price)
 
   const sections: HomeSection[] = [
-    { kind: "welcome", items: opensWithCampaign ? [] : newIn.filter(({ image }) => image).slice(0, 1) },
+    { kind: "welcome", items: opensWithCampaign ? [] : showpieces.slice(0, 1) },
     { kind: "campaigns", items: rows.campaigns },
     { kind: "outfits", items: rows.outfits },
     { kind: "categories", items: topCategories },

@@ -3,7 +3,6 @@ import { LRUCache } from "lru-cache"
 import pLimit from "p-limit"
 import type { Context } from "#platform/context"
 import type { Call } from "#platform/http/endpoint"
-import { createGate } from "#platform/http/overload"
 import type { Settings } from "#platform/settings"
 import { countFacets } from "./facets"
 import { readScope } from "./scope"
@@ -12,11 +11,10 @@ const LONG_LIST = 1000
 const SHARED_MILLISECONDS = 3_000
 
 /**
- * Counts are the dearest reads, so they get only a part of the connections and of the calls at once, and orders get
- * through. When a sale starts everyone opens the same long list, whose counts are then made once and shared.
+ * Counts are the dearest reads, so they get only half of the connections, and orders get through. When a sale starts
+ * everyone opens the same long list, whose counts are then made once and shared.
  */
-export function createCounter({ DATABASE_POOL_SIZE, CALLS_AT_ONCE }: Settings) {
-  const gate = createGate(Math.ceil(CALLS_AT_ONCE / 4))
+export function createCounter({ DATABASE_POOL_SIZE }: Settings) {
   const inTurn = pLimit(Math.floor(DATABASE_POOL_SIZE / 2))
   const shared = new LRUCache<string, Facets>({ max: 50, ttl: SHARED_MILLISECONDS, noUpdateTTL: true })
 
@@ -28,6 +26,6 @@ export function createCounter({ DATABASE_POOL_SIZE, CALLS_AT_ONCE }: Settings) {
       if (facets.total >= LONG_LIST) shared.set(key, facets)
       return facets
     }
-    return shared.get(key) ?? gate.pass(() => inTurn(count))
+    return shared.get(key) ?? inTurn(count)
   }
 }

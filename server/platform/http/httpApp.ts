@@ -30,7 +30,8 @@ interface HttpParts {
 
 function serve(context: Context, endpoint: Endpoint, { findViewer, gate }: HttpParts): RequestHandler {
   const { route } = endpoint
-  const admit = admissionTo(route, context, (...lookup) => gate.pass(() => findViewer(...lookup)))
+  const pass = gate.openLane()
+  const admit = admissionTo(route, context, (...lookup) => pass(() => findViewer(...lookup)))
   return async (request, response) => {
     const viewer = await admit(request, response)
     const audience = { language: languageOf(request), isMember: viewer?.isMember ?? false }
@@ -38,7 +39,7 @@ function serve(context: Context, endpoint: Endpoint, { findViewer, gate }: HttpP
     const call = { input, viewer, audience, network: networkOf(request) }
     const answer = () => endpoint.answer(context, call)
     // Whatever takes a file is still reading its body.
-    await send(response, route, await (route.fileField ? answer() : gate.pass(answer)))
+    await send(response, route, await (route.fileField ? answer() : pass(answer)))
   }
 }
 

@@ -11,7 +11,7 @@ export const mail = z.object({
   html: z.string(),
   attachments: z.array(attachment).optional(),
 })
-export type Mail = z.infer<typeof mail>
+type Mail = z.infer<typeof mail>
 
 export interface Mailer {
   send(mail: Mail): Promise<void>

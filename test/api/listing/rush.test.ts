@@ -6,7 +6,7 @@ import { addProduct } from "../../support/goods"
 import { addCustomer } from "../../support/people"
 import { shopPerFile } from "../../support/shopPerFile"
 
-const shop = shopPerFile({ environment: { CALLS_AT_ONCE: "80" } })
+const shop = shopPerFile({ environment: { CALLS_AT_ONCE: "40" } })
 let variants
 
 beforeAll(async () => {
@@ -37,9 +37,9 @@ it("refuses counts past their share, and goes on answering other calls", async (
   let statuses
   await whileCountsHang(async () => {
     let refused = 0
-    statuses = Array.from({ length: 30 }, (_, cents) => ask(cents).finally(() => refused++))
+    statuses = Array.from({ length: 40 }, (_, cents) => ask(cents).finally(() => refused++))
     await expect.poll(() => refused).toBe(10)
     expect(await shop.call(catalogueRoutes.variantByEan, { ean: variants[0].ean })).toMatchObject({ price: 5000 })
   })
-  expect((await Promise.all(statuses)).sort()).toEqual([...Array(20).fill(200), ...Array(10).fill(503)])
+  expect((await Promise.all(statuses)).sort()).toEqual([...Array(30).fill(200), ...Array(10).fill(503)])
 })
