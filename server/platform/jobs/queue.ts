@@ -28,7 +28,7 @@ const within = (tx: Transaction): ConnectionOptions => ({
 
 export const createJobQueue = (boss: PgBoss): JobQueue => ({
   async enqueue(tx, job, data) {
-    const jobs = [data].flat().map((one: object) => ({ data: one }))
+    const jobs = (Array.isArray(data) ? data : [data]).map((one: object) => ({ data: one }))
     if (jobs.length > 0) await boss.insert(job.name, jobs, within(tx))
   },
 
