@@ -1,23 +1,11 @@
 import { pipeline } from "node:stream/promises"
 import { from as copyFrom } from "pg-copy-streams"
 import type { Queryable, Transaction } from "#platform/database/database"
+import { CopyText, type Value } from "./copyText"
 import { Row } from "./row"
 import type { Feed } from "./runImport"
 
-type Value = string | number | boolean | string[] | undefined
-
 export type Staged<Column extends string> = Partial<Record<Column, Value>>
-
-const ESCAPES: Record<string, string> = { "\t": "\\t", "\n": "\\n", "\r": "\\r" }
-const escaped = (text: string) => text.replace(/[\\\t\n\r]/g, (mark) => ESCAPES[mark] ?? "\\\\")
-
-/** A value in the text format of COPY. */
-function copyText(value: Value): string {
-  if (value === undefined) return "\\N"
-  if (typeof value === "string") return /[\\\t\n\r]/.test(value) ? escaped(value) : value
-  if (!Array.isArray(value)) return String(value)
-  return copyText(`{${value.map((entry) => `"${entry.replace(/["\\]/g, "\\$&")}"`).join(",")}}`)
-}
 
 /**
  * Streams the file into the table `staged`, which has a column `row` and those of `types`. `read` makes a row's values,
@@ -35,9 +23,9 @@ export async function stage<Field extends string, Column extends string>(
   await tx.run(`CREATE ${kind} TABLE staged (row integer, ${definitions.join(", ")}) ${end}`)
 
   async function* copyLines() {
+    const text = new CopyText()
     let done = 0
     for await (const batch of table.lines()) {
-      let text = ""
       for (const line of batch) {
         const misfit = table.misfit(line)
         if (misfit) {
@@ -46,13 +34,11 @@ export async function stage<Field extends string, Column extends string>(
         }
         const row = new Row(line, table.placement, remarks)
         const values = row.attempt(() => read(row))
-        if (!values) continue
-        text += line.row
-        for (const column of columns) text += `\t${copyText(values[column])}`
-        text += "\n"
+        if (values) text.addRow(line.row, columns, values)
       }
       onProgress({ step: "reading", done: (done += batch.length) })
-      if (text) yield Buffer.from(text)
+      const bytes = text.take()
+      if (bytes.length > 0) yield bytes
     }
   }
   await pipeline(copyLines, tx.client.query(copyFrom("COPY staged FROM STDIN")))

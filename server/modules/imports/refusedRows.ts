@@ -10,6 +10,7 @@ const HEADERS = {
   en: ["Refused row", "Faulty column", "Cause of refusal"],
 }
 const SEPARATORS = { de: ";", en: "," }
+const PART_ROWS = 500
 
 const UNGUARDED = new RegExp(`^(?=${SPOILED_AS_NUMBER})`)
 const asText = (cell: string) => cell.replace(UNGUARDED, "'")
@@ -28,14 +29,15 @@ export async function keepRefusedRows(importId: string, { tx, table, language }:
   }
 
   const unwritten = new Map(refused.map((remark) => [remark.row, remark]))
-  await write([[...HEADERS[language], ...table.headers]])
+  const rows: (string | number)[][] = [[...HEADERS[language], ...table.headers]]
   for await (const lines of table.lines()) {
-    const rows = lines.flatMap(({ row, cells }) => {
+    if (rows.length >= PART_ROWS) await write(rows.splice(0))
+    for (const { row, cells } of lines) {
       const remark = unwritten.get(row)
+      if (remark) rows.push([row, remark.column, remark.cause, ...cells.map(asText)])
       unwritten.delete(row)
-      return remark ? [[row, remark.column, remark.cause, ...cells.map(asText)]] : []
-    })
-    if (rows.length > 0) await write(rows)
-    if (unwritten.size === 0) return
+    }
+    if (unwritten.size === 0) break
   }
+  await write(rows)
 }

@@ -36,7 +36,7 @@ test("the warehouse counts the shelf, and gets the report", async () => {
 test("a till never counts the warehouse, nor the warehouse a store, and merchandisers see what came", async () => {
   expect((await send("till", "sku,quantity\nK,1\n")).code).toBe("missing_column")
   expect((await send("warehouse", "store,sku,quantity\nDD,K,1\n")).code).toBe("names_stores")
-  expect((await send("till", "sku,quantity\nK,1\n", { store: "XY" })).code).toBe("unknown_store")
+  expect((await send("till", "sku,quantity\nK,1\n", { store: "1e+308" })).code).toBe("unknown_store")
   await send("till", "sku,quantity\nK,2\n", { store: "dd" })
   const { refused } = await send("till", "store,sku,quantity\nHH,K,3\nDD,K,4\n", { store: "HH" })
 

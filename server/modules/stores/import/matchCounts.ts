@@ -62,9 +62,14 @@ async function refuseLeftOver({ tx, table, remarks }: Feed<StockField>) {
   )
 }
 
-// By default the planner thinks rows too dear to hand from its workers. A hash table that they shared could outgrow a
-// container's /dev/shm.
-const IN_PARALLEL = "SET LOCAL parallel_tuple_cost = 0; SET LOCAL enable_parallel_hash = off"
+const PLANNER_SETTINGS = [
+  // At the default, rows seem too dear to be matched and sorted by parallel workers.
+  "parallel_tuple_cost = 0.01",
+  // A hash table that those shared could outgrow a container's /dev/shm.
+  "enable_parallel_hash = off",
+  // Walking along store_stock's key is quicker than hashing the table.
+  "cpu_index_tuple_cost = 0",
+]
 
 /**
  * Turns `staged`, of whose rows so many are `counted`, into `counts`: a row for each variant and store, with the quantity
@@ -72,7 +77,7 @@ const IN_PARALLEL = "SET LOCAL parallel_tuple_cost = 0; SET LOCAL enable_paralle
  */
 export async function matchCounts(feed: Feed<StockField>, counted: number) {
   const { tx, table } = feed
-  await tx.run(IN_PARALLEL)
+  for (const setting of PLANNER_SETTINGS) await tx.run(`SET LOCAL ${setting}`)
   await keep(tx, "counts", counts(table.placement))
   const tallies = await tx.all<StoreTally>(TALLIES)
   if (sumOf(tallies, "accepted") < counted) await refuseLeftOver(feed)

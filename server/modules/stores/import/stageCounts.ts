@@ -33,26 +33,24 @@ export const stockLayout: Layout<StockField> = {
 /** Finds a store's number by its code or, if only one store has it, by its name. */
 async function storeFinder(db: Queryable) {
   const stores = await db.all<{ number: number; code: string; name: string }>("SELECT number, code, name FROM stores")
-  return remembering((cell) => {
-    const wanted = storeCode(cell)
+  return (wanted: string | undefined) => {
     const namesakes = stores.filter(({ name }) => name.toUpperCase() === wanted)
-    const store = stores.find((one) => one.code === wanted) ?? (namesakes.length === 1 ? namesakes[0] : undefined)
-    return store?.number
-  })
+    return (stores.find((one) => one.code === wanted) ?? (namesakes.length === 1 ? namesakes[0] : undefined))?.number
+  }
 }
 
 /** Reads whose count a row is. A file that was sent for one `store` needs no column for it, and may name no other. */
 async function storeReader(db: Queryable, store: string | undefined) {
   const find = await storeFinder(db)
-  const own = store === undefined ? WAREHOUSE : find(store)
+  const own = store === undefined ? WAREHOUSE : find(store.toUpperCase())
   if (own === undefined) throw new Refusal(422, "unknown_store", unknownStore(store ?? ""))
 
-  function readCell(cell: string) {
-    const number = find(cell)
+  const readCell = remembering((cell) => {
+    const number = find(storeCode(cell))
     if (number === undefined) throw new RowFault(unknownStore(cell))
     if (own !== WAREHOUSE && number !== own) throw new RowFault(anotherStore(cell))
     return number
-  }
+  })
   return (row: Row<StockField>) => (row.hasColumn("store_code") ? row.require("store_code", readCell) : own)
 }
 
