@@ -1,5 +1,5 @@
 import { expect, it } from "vitest"
-import { mergeEntries } from "../../mobile/features/console/kit/mergeEntries"
+import { mergeEntries } from "../../mobile/features/consoleKit/forms/mergeEntries"
 
 const before = { name: "Kleid", images: ["a"], sizes: { s: { price: "10", stock: "1" }, m: { price: "10" } } }
 const edited = (edit) => {

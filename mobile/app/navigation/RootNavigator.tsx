@@ -65,6 +65,7 @@ export function RootNavigator() {
       <Stack.Screen name="CustomerCard" component={CardScreen} />
       <Stack.Screen name="Contact" component={ContactScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
+      <Stack.Screen name="Console" component={ConsoleScreen} options={withoutHeader} />
       <Stack.Screen name="NotFound" component={DeadEnd} />
       <Stack.Group screenLayout={({ children }) => <SignedInOnly>{children}</SignedInOnly>}>
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
@@ -90,7 +91,6 @@ export function RootNavigator() {
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="NewTicket" component={NewTicketScreen} />
         <Stack.Screen name="Ticket" component={TicketScreen} />
-        <Stack.Screen name="Console" component={ConsoleScreen} options={withoutHeader} />
       </Stack.Group>
     </Stack.Navigator>
   )

@@ -1,11 +1,9 @@
 import { cardRoutes } from "@zwirn/contract/cards/routes"
-import type { ReactNode } from "react"
-import { View } from "react-native"
 import { useCardTexts } from "@/features/card/texts"
-import { useConsole } from "@/features/console/kit/place"
-import { live } from "@/features/console/kit/staffData"
+import { live } from "@/features/consoleKit/api"
+import { useConsole } from "@/features/consoleKit/place"
+import { Panel, PanelLinks } from "@/features/consoleKit/record/Panel"
 import { useRouteQuery } from "@/lib/api/queries"
-import { Card } from "@/ui/layout/Card"
 import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Text } from "@/ui/primitives/Text"
 import { useAgentTexts } from "./texts"
@@ -16,24 +14,28 @@ interface Props {
   id: string
   name: string
   email: string
-  children?: ReactNode
+  address?: string
 }
 
 /** Whose record this is, and the way to their customer card. */
-export function Customer({ id, name, email, children }: Props) {
+export function Customer({ id, name, email, address }: Props) {
   const t = useAgentTexts()
   const cardText = useCardTexts()
   const { recordId, open } = useConsole()
   const card = useRouteQuery(cardRoutes.search, { q: email }, live).data?.items.find(({ holder }) => holder?.id === id)
 
   return (
-    <Card title={name} className="gap-0.5">
-      <Text selectable size="small" tone="secondary">
+    <Panel title={name}>
+      <Text selectable size="small" tone="secondary" className="-mt-2">
         {email}
       </Text>
-      {children}
+      {address ? (
+        <Text selectable size="small" tone="secondary">
+          {address}
+        </Text>
+      ) : null}
       {card && card.id !== recordId && (
-        <View className="-mb-3 mt-3 border-t border-border">
+        <PanelLinks>
           <LinkRow
             icon="credit-card"
             label={t("card")}
@@ -41,8 +43,8 @@ export function Customer({ id, name, email, children }: Props) {
             detailTone={card.status === "active" ? "secondary" : "danger-ink"}
             onPress={() => open(card.id, "cards")}
           />
-        </View>
+        </PanelLinks>
       )}
-    </Card>
+    </Panel>
   )
 }

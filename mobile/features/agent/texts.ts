@@ -1,18 +1,14 @@
+import type { EmptyList } from "@/features/consoleKit/list/useListFilter"
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
-export const sectionTitles = {
-  tickets: { de: "Anfragen", en: "Tickets" },
-  claims: { de: "Kassenbons", en: "Receipts" },
-  orders: { de: "Bestellungen", en: "Orders" },
-  cards: { de: "Kundenkarten", en: "Cards" },
-  payments: { de: "Zahlungen", en: "Payments" },
-  bankFiles: { de: "Bankdateien", en: "Bank files" },
+export const emptyQueue: EmptyList = {
+  icon: "check",
+  title: { de: "Alles erledigt", en: "All done" },
+  hint: { de: "Neues erscheint hier von selbst.", en: "Anything new appears here by itself." },
 }
 
 export const useAgentTexts = defineTexts("agent", {
-  ...sectionTitles,
-  status: { de: "Status", en: "Status" },
-  allDone: { de: "Alles erledigt", en: "All done" },
+  recentOrders: { de: "Letzte Bestellungen", en: "Recent orders" },
   next: { de: "Nächster Vorgang", en: "Next in the queue" },
   erased: { de: "Gelöschtes Konto", en: "Deleted account" },
   card: { de: "Kundenkarte", en: "Customer card" },

@@ -1,90 +1,57 @@
-import { useWindowDimensions, View } from "react-native"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { Activity, useState } from "react"
+import { useAuthTexts } from "@/features/auth/texts"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
-import { useFullName, useUser } from "@/store/session"
+import { useSessionRejection, useUser } from "@/store/session"
 import { EmptyState } from "@/ui/feedback/EmptyState"
-import { OfflineBar } from "@/ui/feedback/OfflineBar"
 import { BackButton } from "@/ui/nav/BackButton"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
 import { TopBar } from "@/ui/nav/TopBar"
 import { Button } from "@/ui/primitives/Button"
-import { IconButton } from "@/ui/primitives/IconButton"
-import { SectionMenu } from "./frame/SectionMenu"
-import { SideRail } from "./frame/SideRail"
-import { useGuardedPlace } from "./frame/useGuardedPlace"
-import { ConsoleContext, type Place, type Whereabouts } from "./kit/place"
-import { sectionsOf } from "./sections"
+import { Frame } from "./frame/Frame"
 import { useConsoleTexts } from "./texts"
 
-// What rail, list and record need side by side, with text at its usual size.
-const SIDE_BY_SIDE_WIDTH = 800
-const SIDE_COLUMN_WIDTH = 1100
+/** Whose console it is. When the server ends their session, it stays theirs until someone signs in. */
+function useLastUser() {
+  const user = useUser()
+  const hasLapsed = useSessionRejection() !== null
+  const [last, setLast] = useState(user)
+  if (user !== last && !hasLapsed) setLast(user)
+  return last
+}
 
+/** A console whose session has ended is hidden and not closed, so that nothing typed into it is lost. */
 export function ConsoleScreen({ route: { params = {} } }: ScreenProps<"Console">) {
-  const t = useConsoleTexts()
-  const role = useUser()?.role
-  if (role && role !== "customer") return <Console key={role} role={role} linked={params} />
+  const isSignedIn = useUser() !== null
+  const { id, role = "customer" } = useLastUser() ?? {}
+  const isStaff = role !== "customer"
 
   return (
-    <EmptyState icon="lock" title={t("staffOnly")} hint={t("staffOnlyHint")}>
-      <KeepShoppingButton />
-    </EmptyState>
+    <>
+      {isStaff && (
+        <Activity key={`${id} ${role}`} mode={isSignedIn ? "visible" : "hidden"}>
+          <Frame role={role} linked={params} />
+        </Activity>
+      )}
+      {!(isStaff && isSignedIn) && <Door reason={isSignedIn ? "staffOnly" : isStaff ? "lapsed" : "guest"} />}
+    </>
   )
 }
 
-function Console({ role, linked }: { role: keyof typeof sectionsOf; linked: Place }) {
+function Door({ reason }: { reason: "guest" | "lapsed" | "staffOnly" }) {
   const t = useConsoleTexts()
-  const { top, left, right } = useSafeAreaInsets()
-  const { width, fontScale } = useWindowDimensions()
-  const room = (width - left - right) / Math.max(fontScale, 1)
-  const isStacked = room < SIDE_BY_SIDE_WIDTH
-  const { visit, moveTo, askToMove, holdUnsaved } = useGuardedPlace(linked, isStacked)
-
-  const sections = sectionsOf[role]
-  const here = { section: visit.section ?? (isStacked ? undefined : sections[0]?.name), recordId: visit.recordId }
-  const Screen = sections.find(({ name }) => name === here.section)?.Screen
-  const whereabouts: Whereabouts = {
-    ...here,
-    isStacked,
-    hasSideColumn: room >= SIDE_COLUMN_WIDTH,
-    cameFrom: sections.find(({ name }) => name === visit.origin?.section)?.title,
-    holdUnsaved,
-    moveOn: (recordId) => moveTo({ section: here.section, recordId }),
-    open: (recordId, section = here.section) =>
-      askToMove({ section, recordId, origin: recordId && section !== here.section ? here : undefined }),
-  }
-
-  return (
-    <ConsoleContext value={whereabouts}>
-      {isStacked ? <PhoneBar /> : <View className="bg-surface" style={{ height: top }} />}
-      <OfflineBar />
-      <View className="flex-1 flex-row bg-base">
-        {!isStacked && <SideRail sections={sections} />}
-        <View className="flex-1">
-          {Screen ? (
-            <Screen key={here.section} />
-          ) : here.section ? (
-            <EmptyState icon="compass" title={t("noSuchSection")} hint={t("noSuchSectionHint")}>
-              <Button label={t("toOverview")} onPress={() => moveTo({})} />
-            </EmptyState>
-          ) : (
-            <SectionMenu title={t(role)} sections={sections} />
-          )}
-        </View>
-      </View>
-    </ConsoleContext>
-  )
-}
-
-function PhoneBar() {
-  const t = useConsoleTexts()
+  const auth = useAuthTexts()
   const go = useGo()
-  const label = t("account", { name: useFullName() })
   return (
-    <TopBar
-      left={<BackButton />}
-      right={<IconButton icon="user" label={label} onPress={() => go.popTo("Account")} />}
-    />
+    <>
+      <TopBar left={<BackButton />} />
+      <EmptyState icon="lock" title={t(reason)} hint={t(`${reason}Hint`)}>
+        {reason === "staffOnly" ? (
+          <KeepShoppingButton />
+        ) : (
+          <Button label={auth("signIn")} onPress={() => go.navigate("SignIn")} />
+        )}
+      </EmptyState>
+    </>
   )
 }

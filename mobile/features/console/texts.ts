@@ -8,6 +8,16 @@ export const useConsoleTexts = defineTexts("console", {
   toShop: { de: "Zum Shop", en: "To the shop" },
   account: { de: "Konto von {{name}}", en: "Account of {{name}}" },
   waiting: { de: "{{count, number}} offen", en: "{{count, number}} waiting" },
+  guest: { de: "Konsole für Mitarbeitende", en: "Staff console" },
+  guestHint: {
+    de: "Bitte melden Sie sich mit Ihrem dienstlichen Konto an.",
+    en: "Please sign in with your staff account.",
+  },
+  lapsed: { de: "Ihre Anmeldung ist abgelaufen", en: "Your session has ended" },
+  lapsedHint: {
+    de: "Melden Sie sich wieder an, um weiterzuarbeiten. Ihre Eingaben bleiben erhalten, bis Sie diese Seite verlassen.",
+    en: "Sign in again to carry on. What you typed is kept until you leave this page.",
+  },
   staffOnly: { de: "Nur für Mitarbeitende", en: "For staff only" },
   staffOnlyHint: {
     de: "Ihr Konto hat keinen Zugang zur Konsole.",
@@ -18,27 +28,4 @@ export const useConsoleTexts = defineTexts("console", {
     de: "Der Link ist veraltet oder für eine andere Rolle bestimmt.",
     en: "The link is out of date, or meant for another role.",
   },
-  toOverview: { de: "Zur Übersicht", en: "Back to the overview" },
-  backTo: { de: "Zurück zu {{section}}", en: "Back to {{section}}" },
-  noMatches: { de: "Keine Treffer", en: "No matches" },
-  clearSearch: { de: "Suche löschen", en: "Clear the search" },
-  gone: { de: "Diesen Eintrag gibt es nicht", en: "This record doesn't exist" },
-
-  saved: { de: "Gespeichert", en: "Saved" },
-  unsaved: { de: "Nicht gespeicherte Änderungen", en: "Unsaved changes" },
-  checkFields: { de: "Bitte prüfen Sie die markierten Felder.", en: "Please check the marked fields." },
-  overtaken: {
-    de: "Nicht gespeichert: Jemand war schneller. Sie sehen jetzt den neuen Stand mit Ihren Änderungen. Bitte prüfen Sie ihn und speichern Sie erneut.",
-    en: "Not saved: someone else was quicker. You now see the newer version with your changes. Please check it and save again.",
-  },
-  changedMeanwhile: { de: "Auch das wurde inzwischen geändert.", en: "This was changed in the meantime too." },
-  changedMeanwhileTo: { de: "Inzwischen geändert zu „{{value}}“.", en: "Changed in the meantime to “{{value}}”." },
-
-  trail: { de: "Protokoll", en: "Audit trail" },
-  noTrail: { de: "Noch keine Bearbeitung durch Mitarbeitende.", en: "No member of staff has changed this yet." },
-  earlier: { de: "Frühere Einträge", en: "Earlier entries" },
-  operator: { de: "Systembetrieb", en: "Operator" },
-  formerStaff: { de: "Gelöschtes Konto", en: "Deleted account" },
-  created: { de: "Angelegt", en: "Created" },
-  changed: { de: "Geändert", en: "Changed" },
 })

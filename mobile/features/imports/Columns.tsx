@@ -3,10 +3,9 @@ import type { Choices, ImportRecord } from "@zwirn/contract/imports/import"
 import type { SampledColumn } from "@zwirn/contract/imports/report"
 import { useState } from "react"
 import { View } from "react-native"
-import { SearchField } from "@/ui/forms/SearchField"
-import { Card } from "@/ui/layout/Card"
-import { Sheet } from "@/ui/layout/Sheet"
-import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
+import { ChoiceSheet } from "@/features/consoleKit/forms/ChoiceSheet"
+import { Remark } from "@/features/consoleKit/forms/layout"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { Icon } from "@/ui/primitives/Icon"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
@@ -15,7 +14,6 @@ import { useImportTexts } from "./texts"
 import { useFieldName } from "./wording"
 
 const ROW = "min-h-12 flex-row items-center gap-2 border-t border-border py-1.5"
-const MANY_FIELDS = 12
 
 interface Props {
   record: ImportRecord
@@ -27,6 +25,7 @@ interface Props {
 /** Each column of the file with the field that it stands for. */
 export function Columns({ record: { kind, columns, report }, map, onChange }: Props) {
   const t = useImportTexts()
+  const nameOf = useFieldName(kind)
   const [chosen, setChosen] = useState<SampledColumn>()
   const [showsAll, setShowsAll] = useState(false)
   const byHand = new Map(Object.entries(map))
@@ -34,45 +33,52 @@ export function Columns({ record: { kind, columns, report }, map, onChange }: Pr
     .map((column) => ({ ...column, field: byHand.get(column.header) ?? column.field }))
     .filter(({ field, sample }) => showsAll || field !== null || sample !== "")
 
+  const options = ["", ...Object.keys(fieldNames[kind])].map((value) => ({
+    value,
+    name: value ? nameOf(value) : t("unused"),
+  }))
+  const hints = [report?.sheet && t("ofSheet", { sheet: report.sheet }), onChange && t("columnsHint")]
+
   return (
-    <Card title={t("columns")}>
-      <Text size="small" tone="secondary" className="mb-2">
-        {[report?.sheet && t("ofSheet", { sheet: report.sheet }), onChange && t("columnsHint")]
-          .filter(Boolean)
-          .join(". ")}
-      </Text>
-      {shown.map((column, index) => (
-        <ColumnRow key={index} kind={kind} column={column} onPress={onChange && (() => setChosen(column))} />
-      ))}
-      {shown.length < columns.length && (
-        <TextLink
-          label={t("emptyColumns", { value: columns.length - shown.length })}
-          onPress={() => setShowsAll(true)}
-          className="-mb-3"
-        />
-      )}
+    <Panel title={t("columns")}>
+      <Remark hint={hints.filter(Boolean).join(". ")} />
+      <View>
+        {shown.map((column, index) => (
+          <ColumnRow key={index} kind={kind} column={column} onPress={onChange && (() => setChosen(column))} />
+        ))}
+        {shown.length < columns.length && (
+          <TextLink
+            label={t("emptyColumns", { value: columns.length - shown.length })}
+            onPress={() => setShowsAll(true)}
+            className="-mb-3"
+          />
+        )}
+      </View>
       {chosen && (
-        <FieldSheet
-          kind={kind}
-          column={chosen}
-          onChoose={(field) => onChange?.({ ...map, [chosen.header]: field })}
+        <ChoiceSheet
+          title={t("column", { header: chosen.header })}
+          intro={t("sample", { sample: chosen.sample || t("blank") })}
+          options={options}
+          value={chosen.field ?? ""}
+          onChange={(field) => onChange?.({ ...map, [chosen.header]: field })}
           onClose={() => setChosen(undefined)}
         />
       )}
-    </Card>
+    </Panel>
   )
 }
 
 interface ColumnProps {
   kind: ImportKind
   column: SampledColumn
+  onPress?: () => void
 }
 
-function ColumnRow({ kind, column: { header, field, sample }, onPress }: ColumnProps & { onPress?: () => void }) {
+function ColumnRow({ kind, column: { header, field, sample }, onPress }: ColumnProps) {
   const t = useImportTexts()
   const nameOf = useFieldName(kind)
   const meaning = field ? nameOf(field) : t("unused")
-  const value = sample || t("empty")
+  const value = sample || t("blank")
   const content = (
     <>
       <View className="flex-1">
@@ -95,43 +101,5 @@ function ColumnRow({ kind, column: { header, field, sample }, onPress }: ColumnP
       {content}
       <Icon name="chevron-down" size={16} colour="secondary" />
     </Tappable>
-  )
-}
-
-function FieldSheet({
-  kind,
-  column,
-  onChoose,
-  onClose,
-}: ColumnProps & { onChoose: (field: string) => void; onClose: () => void }) {
-  const t = useImportTexts()
-  const nameOf = useFieldName(kind)
-  const [search, setSearch] = useState("")
-  const fields = Object.keys(fieldNames[kind])
-  const found = fields.filter((field) => nameOf(field).toLowerCase().includes(search.trim().toLowerCase()))
-
-  function choose(field: string) {
-    onChoose(field)
-    onClose()
-  }
-
-  return (
-    <Sheet title={t("column", { header: column.header })} onClose={onClose}>
-      <Text size="small" tone="secondary">
-        {t("sample", { sample: column.sample || t("empty") })}
-      </Text>
-      {fields.length > MANY_FIELDS && <SearchField label={t("findField")} value={search} onChangeText={setSearch} />}
-      <View role="radiogroup" aria-label={column.header}>
-        {["", ...found].map((field) => (
-          <ChoiceRow
-            key={field}
-            role="radio"
-            label={field ? nameOf(field) : t("unused")}
-            checked={field === (column.field ?? "")}
-            onPress={() => choose(field)}
-          />
-        ))}
-      </View>
-    </Sheet>
   )
 }

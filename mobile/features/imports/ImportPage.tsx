@@ -1,11 +1,9 @@
 import { isRunning, trailOf, type ImportRecord } from "@zwirn/contract/imports/import"
 import { useState } from "react"
-import { AuditTrail } from "@/features/console/kit/AuditTrail"
-import { LoadedRecord } from "@/features/console/kit/LoadedRecord"
-import { useUnsavedChanges } from "@/features/console/kit/place"
-import { RecordPage } from "@/features/console/kit/RecordPage"
+import { useUnsavedChanges } from "@/features/consoleKit/place"
+import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
+import { RecordPage } from "@/features/consoleKit/record/RecordPage"
 import { useFormats } from "@/lib/i18n/formats"
-import { useImport } from "./api"
 import { Columns } from "./Columns"
 import { Findings } from "./Findings"
 import { NextStep } from "./NextStep"
@@ -15,13 +13,7 @@ import { Summary, Verdict } from "./Summary"
 import { useImportTexts } from "./texts"
 import { useImportHeadings } from "./wording"
 
-export function ImportPage({ id }: { id: string }) {
-  return (
-    <LoadedRecord query={useImport(id)}>{(record) => <Loaded key={record.version} record={record} />}</LoadedRecord>
-  )
-}
-
-function Loaded({ record }: { record: ImportRecord }) {
+export function ImportPage({ record }: { record: ImportRecord }) {
   const t = useImportTexts()
   const { dateAndTime } = useFormats()
   const { id, kind, actor, report } = record
@@ -52,6 +44,8 @@ function Loaded({ record }: { record: ImportRecord }) {
           {report && columns}
           {record.source === "console" && (
             <AuditTrail
+              // A run leaves its entry when it ends.
+              key={record.status}
               kind={trailOf(kind)}
               id={id}
               describe={({ action }) => t(action === "applied" || action === "discarded" ? action : "uploaded")}

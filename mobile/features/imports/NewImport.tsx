@@ -1,32 +1,36 @@
 import type { ImportKind } from "@zwirn/contract/imports/fieldNames"
 import { kindsOf } from "@zwirn/contract/imports/import"
 import { catalogueExportRoute } from "@zwirn/contract/imports/routes"
+import { berlinToday } from "@zwirn/contract/typedDate"
 import { useState } from "react"
 import { View } from "react-native"
-import { useConsole, useUnsavedChanges } from "@/features/console/kit/place"
-import { RecordPage } from "@/features/console/kit/RecordPage"
+import { useConsole, useUnsavedChanges } from "@/features/consoleKit/place"
+import { ActionButton } from "@/features/consoleKit/record/actions"
+import { Panel } from "@/features/consoleKit/record/Panel"
+import { RecordPage } from "@/features/consoleKit/record/RecordPage"
+import { useKitTexts } from "@/features/consoleKit/texts"
 import { api } from "@/lib/api/client"
+import { parts } from "@/lib/device/device"
 import { FailureNotice } from "@/ui/feedback/Notice"
-import { Card } from "@/ui/layout/Card"
 import { Button } from "@/ui/primitives/Button"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
 import { IconNote } from "@/ui/primitives/IconNote"
 import { Text } from "@/ui/primitives/Text"
-import { useImportingRole, useUpload } from "./api"
-import { DownloadButton } from "./DownloadButton"
 import { Meter } from "./Meter"
 import { useImportTexts } from "./texts"
+import { useUpload } from "./useUpload"
 
 export function NewImport() {
   const t = useImportTexts()
-  const role = useImportingRole()
+  const kit = useKitTexts()
+  const { role } = useConsole()
   const [kind, setKind] = useState<ImportKind>(kindsOf[role][0])
-  const { pick, resume, progress, isBusy, failure } = useUpload(useConsole().moveOn)
+  const { pick, resume, progress, isBusy, failure } = useUpload()
   useUnsavedChanges(progress !== undefined)
 
   return (
-    <RecordPage title={t("newImport")} side={role === "merchandiser" && <CatalogueExport />}>
-      <Card title={t("kindQuestion")} className="gap-3">
+    <RecordPage title={t("add")} side={role === "merchandiser" && <CatalogueExport />}>
+      <Panel title={t("kindQuestion")}>
         <View role="radiogroup" aria-label={t("kindQuestion")}>
           {kindsOf[role].map((one) => (
             <ChoiceRow
@@ -41,22 +45,24 @@ export function NewImport() {
         </View>
         {progress && <Meter label={t("sending", { name: progress.name })} share={progress.share} />}
         <FailureNotice error={failure} onRetry={resume} />
-        <Button icon="upload" label={t("pick")} busy={isBusy} onPress={() => pick(kind)} />
+        <Button icon="upload" label={kit("pickFile")} busy={isBusy} onPress={() => pick(kind)} />
         <IconNote icon="file-text" text={t("formats")} />
         <IconNote icon="shield" text={t("safeHint")} />
-      </Card>
+      </Panel>
     </RecordPage>
   )
 }
 
 function CatalogueExport() {
   const t = useImportTexts()
+  const download = async () =>
+    parts().fileSharer.share(t("exportFile", { day: berlinToday() }), await api(catalogueExportRoute, {}))
   return (
-    <Card title={t("exportTitle")} className="gap-3">
+    <Panel title={t("exportTitle")}>
       <Text size="small" tone="secondary">
         {t("exportHint")}
       </Text>
-      <DownloadButton label={t("export")} fileName="exportFile" fetchFile={() => api(catalogueExportRoute, {})} />
-    </Card>
+      <ActionButton variant="outline" icon="download" label={t("export")} action={download} />
+    </Panel>
   )
 }

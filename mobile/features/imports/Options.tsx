@@ -1,14 +1,9 @@
-import { departmentNames, departments } from "@zwirn/contract/catalogue/department"
 import type { ImportKind } from "@zwirn/contract/imports/fieldNames"
 import type { Choices } from "@zwirn/contract/imports/import"
-import { ChoiceChips } from "@/features/console/kit/ChoiceChips"
-import { useLanguage } from "@/lib/i18n/language"
-import { Card } from "@/ui/layout/Card"
-import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
-import { Text } from "@/ui/primitives/Text"
+import { DepartmentChips } from "@/features/consoleKit/forms/ChoiceChips"
+import { Tick } from "@/features/consoleKit/forms/Tick"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useImportTexts } from "./texts"
-
-const DEPARTMENTS = ["none", ...departments] as const
 
 interface Props {
   kind: ImportKind
@@ -18,30 +13,22 @@ interface Props {
 
 export function Options({ kind, choices, onChange }: Props) {
   const t = useImportTexts()
-  const language = useLanguage()
   return (
-    <Card title={t("options")} className="gap-2">
+    <Panel title={t("options")}>
       {kind === "catalogue" && (
-        <>
-          <Text size="small" tone="secondary">
-            {t("department")}
-          </Text>
-          <ChoiceChips
-            label={t("department")}
-            options={DEPARTMENTS}
-            labelOf={(one) => (one === "none" ? t("noDepartment") : departmentNames[one][language])}
-            value={choices.department ?? "none"}
-            onChange={(one) => onChange({ ...choices, department: one === "none" ? undefined : one })}
-          />
-        </>
+        <DepartmentChips
+          label={t("department")}
+          none={t("noDepartment")}
+          value={choices.department}
+          onChange={(department) => onChange({ ...choices, department })}
+        />
       )}
-      <ChoiceRow
-        role="checkbox"
+      <Tick
         label={t("full")}
         detail={t(`${kind}Full`)}
-        checked={choices.full}
-        onPress={() => onChange({ ...choices, full: !choices.full })}
+        value={choices.full}
+        onChange={(full) => onChange({ ...choices, full })}
       />
-    </Card>
+    </Panel>
   )
 }

@@ -1,5 +1,5 @@
 import type { ImportRecord } from "@zwirn/contract/imports/import"
-import { Card } from "@/ui/layout/Card"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { IconNote } from "@/ui/primitives/IconNote"
 import { Meter } from "./Meter"
 import { useImportTexts } from "./texts"
@@ -16,12 +16,12 @@ export function RunProgress({ record: { progress, report } }: { record: ImportRe
   const read = report ? Math.min(rows / (report.accepted + report.refusedCount + 1), 1) : 0
 
   return (
-    <Card className="gap-3">
+    <Panel>
       <Meter
         label={rows > 1 ? t("rowsRead", { rows }) : `${t(step)} …`}
         share={STARTS[step] + read * STARTS.comparing}
       />
       <IconNote icon="info" text={t("keepsRunning")} />
-    </Card>
+    </Panel>
   )
 }

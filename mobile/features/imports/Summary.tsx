@@ -1,10 +1,10 @@
 import type { ImportRecord, KeptReport } from "@zwirn/contract/imports/import"
 import { tallied } from "@zwirn/contract/imports/report"
 import { View } from "react-native"
+import { Panel } from "@/features/consoleKit/record/Panel"
+import { Figures } from "@/features/consoleKit/record/reports"
 import { Notice } from "@/ui/feedback/Notice"
-import { Card } from "@/ui/layout/Card"
 import { FactRow } from "@/ui/layout/FactRow"
-import { Text, type Tone } from "@/ui/primitives/Text"
 import { useImportTexts } from "./texts"
 import { useFieldName } from "./wording"
 
@@ -37,32 +37,22 @@ export function Summary({ report: { accepted, refusedCount, warningCounts, chang
   const t = useImportTexts()
   const warnings = Object.values(warningCounts).reduce((sum, count) => sum + count, 0)
   return (
-    <Card className="gap-2">
-      <View className="mb-1 flex-row flex-wrap gap-3 border-b border-border pb-3">
-        <Figure label={t("accepted")} value={accepted} tone="ink" />
-        <Figure label={t("refused")} value={refusedCount} tone="danger-ink" />
-        <Figure label={t("warnings")} value={warnings} tone="warning-ink" />
+    <Panel>
+      <Figures
+        figures={[
+          { label: t("accepted"), value: accepted },
+          { label: t("refused"), value: refusedCount, tone: "danger-ink" },
+          { label: t("warnings"), value: warnings, tone: "warning-ink" },
+        ]}
+      />
+      <View className="gap-1">
+        {tallied.map((what) => {
+          const tally = changes[what]
+          if (!tally) return null
+          const counts = WAYS.filter((way) => tally[way] > 0).map((way) => t(way, { value: tally[way] }))
+          return <FactRow key={what} label={t(what)} value={counts.join(" · ") || t("unchanged")} />
+        })}
       </View>
-      {tallied.map((what) => {
-        const tally = changes[what]
-        if (!tally) return null
-        const counts = WAYS.filter((way) => tally[way] > 0).map((way) => t(way, { value: tally[way] }))
-        return <FactRow key={what} label={t(what)} value={counts.join(" · ") || t("unchanged")} />
-      })}
-    </Card>
-  )
-}
-
-function Figure({ label, value, tone }: { label: string; value: number; tone: Tone }) {
-  const t = useImportTexts()
-  return (
-    <View accessible className="grow">
-      <Text size="title" weight="bold" tone={value > 0 ? tone : "muted"}>
-        {t("number", { value })}
-      </Text>
-      <Text size="caption" tone="secondary">
-        {label}
-      </Text>
-    </View>
+    </Panel>
   )
 }

@@ -1,26 +1,37 @@
 import { MAX_UPLOAD_MEGABYTES } from "@zwirn/contract/imports/import"
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
-export const sectionTitle = { de: "Importe", en: "Imports" }
+export const sectionTexts = {
+  title: { de: "Importe", en: "Imports" },
+  add: { de: "Neuer Import", en: "New import" },
+  empty: { title: { de: "Noch keine Importe", en: "No imports yet" } },
+  choose: { de: "Wählen Sie einen Import", en: "Choose an import" },
+  hint: {
+    de: "Ein Import ändert viele Einträge auf einmal, aus einer CSV- oder Excel-Datei.",
+    en: "An import changes many records at once, from a CSV or Excel file.",
+  },
+}
+
+export const viewTexts = {
+  console: { label: { de: "Von Hand", en: "By hand" } },
+  systems: {
+    label: { de: "Automatisch", en: "Automatic" },
+    empty: {
+      title: { de: "Keine Meldungen", en: "No feeds" },
+      hint: {
+        de: "Hier stehen die Bestände, die Lager und Filialen in den letzten 7 Tagen gesendet haben.",
+        en: "The counts that warehouse and stores have sent in the last 7 days appear here.",
+      },
+    },
+  },
+}
 
 export const useImportTexts = defineTexts("imports", {
-  title: sectionTitle,
-  new: { de: "Neu", en: "New" },
-  newImport: { de: "Neuer Import", en: "New import" },
-  none: { de: "Noch keine Importe", en: "No imports yet" },
-  noneHint: { de: "Mit „Neu“ laden Sie eine Datei hoch.", en: "Upload a file with “New”." },
-  noFeedsHint: {
-    de: "Hier stehen die Bestände, die Lager und Filialen in den letzten 7 Tagen gesendet haben.",
-    en: "The counts that warehouse and stores have sent in the last 7 days appear here.",
-  },
-  choose: { de: "Wählen Sie einen Import", en: "Choose an import" },
+  add: sectionTexts.add,
   safeHint: {
     de: "Sie sehen zuerst einen Probelauf. Geändert wird erst, wenn Sie ihn übernehmen.",
     en: "You see a dry run first. Nothing changes until you apply it.",
   },
-  origin: { de: "Herkunft", en: "Origin" },
-  console: { de: "Von Hand", en: "By hand" },
-  systems: { de: "Automatisch", en: "Automatic" },
   warehouse: { de: "Lagersystem", en: "Warehouse system" },
   till: { de: "Filialsystem", en: "Store system" },
 
@@ -49,7 +60,6 @@ export const useImportTexts = defineTexts("imports", {
     de: `CSV, TSV oder Excel (.xlsx), bis ${MAX_UPLOAD_MEGABYTES} MB`,
     en: `CSV, TSV or Excel (.xlsx), up to ${MAX_UPLOAD_MEGABYTES} MB`,
   },
-  pick: { de: "Datei auswählen", en: "Choose a file" },
   sending: { de: "{{name}} wird hochgeladen", en: "Uploading {{name}}" },
   exportTitle: { de: "Den Katalog in einer Tabelle bearbeiten", en: "Edit the catalogue in a spreadsheet" },
   exportHint: {
@@ -102,7 +112,6 @@ export const useImportTexts = defineTexts("imports", {
     en: "You can leave this page. The import goes on.",
   },
 
-  number: { de: "{{value, number}}", en: "{{value, number}}" },
   accepted: { de: "Angenommen", en: "Accepted" },
   refused: { de: "Abgelehnt", en: "Refused" },
   warnings: { de: "Hinweise", en: "Warnings" },
@@ -122,9 +131,8 @@ export const useImportTexts = defineTexts("imports", {
   place: { de: "Zeile {{row}} · {{within}}", en: "Row {{row}} · {{within}}" },
   likewise: { de: "und {{value, number}} weitere", en: "and {{value, number}} more" },
   differences: { de: "Geänderte Werte", en: "Changed values" },
-  showMore: { de: "Weitere anzeigen", en: "Show more" },
   excerpt: { de: "Hier stehen nur die ersten Einträge.", en: "Only the first entries are shown here." },
-  empty: { de: "leer", en: "empty" },
+  blank: { de: "leer", en: "empty" },
 
   columns: { de: "Spalten", en: "Columns" },
   ofSheet: { de: "Aus dem Blatt „{{sheet}}“", en: "From the sheet “{{sheet}}”" },
@@ -133,7 +141,6 @@ export const useImportTexts = defineTexts("imports", {
   sample: { de: "Erster Wert: {{sample}}", en: "First value: {{sample}}" },
   unused: { de: "Nicht verwendet", en: "Not used" },
   emptyColumns: { de: "Leere Spalten anzeigen ({{value}})", en: "Show empty columns ({{value}})" },
-  findField: { de: "Feld suchen", en: "Find a field" },
   options: { de: "Optionen", en: "Options" },
   department: { de: "Abteilung für Produkte ohne Angabe", en: "Department for products that name none" },
   noDepartment: { de: "Keine", en: "None" },
@@ -146,6 +153,11 @@ export const useImportTexts = defineTexts("imports", {
   storesFull: { de: "Nicht genannte Filialen werden ausgeblendet.", en: "Stores that the file leaves out are hidden." },
   cardsFull: { de: "Nicht genannte Karten werden gesperrt.", en: "Cards that the file leaves out are blocked." },
 
+  discardTitle: { de: "Import verwerfen?", en: "Discard the import?" },
+  discardHint: {
+    de: "Die hochgeladene Datei wird gelöscht. Im Shop ändert sich nichts.",
+    en: "The uploaded file is deleted. Nothing changes in the shop.",
+  },
   checkAgain: { de: "Erneut prüfen", en: "Check again" },
   outdated: {
     de: "Ihre Änderungen gelten erst nach einer neuen Prüfung.",

@@ -1,31 +1,21 @@
 import type { BankFile } from "@zwirn/contract/banking/banking"
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
-import { AuditTrail } from "@/features/console/kit/AuditTrail"
-import { LoadedRecord } from "@/features/console/kit/LoadedRecord"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { live } from "@/features/console/kit/staffData"
-import { useRouteQuery } from "@/lib/api/queries"
+import { change } from "@/features/consoleKit/api"
+import { ActionButton } from "@/features/consoleKit/record/actions"
+import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
+import { Panel } from "@/features/consoleKit/record/Panel"
+import { RecordPage } from "@/features/consoleKit/record/RecordPage"
 import { parts } from "@/lib/device/device"
-import { useAction } from "@/lib/forms/useAction"
 import { useFormats } from "@/lib/i18n/formats"
-import { FailureNotice, Notice } from "@/ui/feedback/Notice"
-import { Button } from "@/ui/primitives/Button"
+import { Notice } from "@/ui/feedback/Notice"
 import { Text } from "@/ui/primitives/Text"
-import { change } from "../api"
-import { BadgedCard } from "../BadgedCard"
 import { useBankFileTexts } from "./texts"
 
-export function BankFileRecord({ fileId }: { fileId: string }) {
-  const query = useRouteQuery(bankingRoutes.fileSummary, { fileId }, live)
-  return <LoadedRecord query={query}>{(file) => <Summary {...file} />}</LoadedRecord>
-}
-
-function Summary({ id, kind, messageId, count, total, createdAt }: BankFile) {
+export function BankFileRecord({ record: { id, kind, messageId, count, total, createdAt } }: { record: BankFile }) {
   const t = useBankFileTexts()
   const { money, dateAndTime } = useFormats()
-  const { run, isRunning, failure } = useAction()
   const name = `${messageId}.xml`
-  const save = () => run(async () => parts().fileSharer.share(name, await change(bankingRoutes.file, { fileId: id })))
+  const save = async () => parts().fileSharer.share(name, await change(bankingRoutes.file, { fileId: id }))
 
   return (
     <RecordPage
@@ -39,14 +29,13 @@ function Summary({ id, kind, messageId, count, total, createdAt }: BankFile) {
         />
       }
     >
-      <BadgedCard title={name} badge={{ label: t("count", { count }), look: "neutral" }}>
+      <Panel title={name} badge={{ label: t("count", { count }), look: "neutral" }}>
         <Text size="display" weight="bold">
           {money(total)}
         </Text>
         <Notice kind="info" message={t("submitOnce")} />
-        <FailureNotice error={failure} onRetry={save} />
-        <Button icon="share" label={t("download")} busy={isRunning} onPress={save} />
-      </BadgedCard>
+        <ActionButton icon="share" label={t("download")} action={save} />
+      </Panel>
     </RecordPage>
   )
 }

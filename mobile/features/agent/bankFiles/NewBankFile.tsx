@@ -1,31 +1,38 @@
 import { bankFileKinds, type BankFileKind } from "@zwirn/contract/banking/banking"
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
-import { LoadedRecord } from "@/features/console/kit/LoadedRecord"
-import { useConsole } from "@/features/console/kit/place"
-import { RecordPage } from "@/features/console/kit/RecordPage"
+import { change, live } from "@/features/consoleKit/api"
+import { useConsole } from "@/features/consoleKit/place"
+import { ActionButton } from "@/features/consoleKit/record/actions"
+import { LoadedRecord } from "@/features/consoleKit/record/LoadedRecord"
+import { Panel, PanelLinks } from "@/features/consoleKit/record/Panel"
+import { RecordPage } from "@/features/consoleKit/record/RecordPage"
 import { useRouteQuery } from "@/lib/api/queries"
-import { useAction } from "@/lib/forms/useAction"
 import { useFormats } from "@/lib/i18n/formats"
-import { askFirst } from "@/ui/feedback/Confirmation"
-import { FailureNotice, Notice } from "@/ui/feedback/Notice"
+import { Notice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
-import { Button } from "@/ui/primitives/Button"
+import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Text } from "@/ui/primitives/Text"
-import { change, polled } from "../api"
-import { BadgedCard } from "../BadgedCard"
 import { useBankFileTexts } from "./texts"
 
 export function NewBankFile() {
   const t = useBankFileTexts()
+  const { open } = useConsole()
   return (
-    <LoadedRecord query={useRouteQuery(bankingRoutes.waiting, {}, polled)}>
-      {({ refundsWithoutAccount: numbers, ...due }) => (
-        <RecordPage title={t("new")}>
+    <LoadedRecord query={useRouteQuery(bankingRoutes.waiting, {}, live)}>
+      {({ refundsWithoutAccount, ...due }) => (
+        <RecordPage title={t("add")}>
           {bankFileKinds.map((kind) => (
             <Due key={kind} kind={kind} {...due[kind]} />
           ))}
-          {numbers.length > 0 && (
-            <Notice kind="warning" message={t("withoutAccount", { numbers: numbers.join(", ") })} />
+          {refundsWithoutAccount.length > 0 && (
+            <Panel title={t("withoutAccount")}>
+              <Notice kind="warning" message={t("withoutAccountHint")} />
+              <PanelLinks>
+                {refundsWithoutAccount.map(({ id, number }) => (
+                  <LinkRow key={id} icon="package" label={number} onPress={() => open(id, "orders")} />
+                ))}
+              </PanelLinks>
+            </Panel>
           )}
         </RecordPage>
       )}
@@ -36,24 +43,16 @@ export function NewBankFile() {
 function Due({ kind, count, total }: { kind: BankFileKind; count: number; total: number }) {
   const t = useBankFileTexts()
   const { money } = useFormats()
-  const { moveOn, isStacked } = useConsole()
-  const { run, isRunning, failure } = useAction()
+  const { moveOn } = useConsole()
 
   async function create() {
     const { file } = await change(bankingRoutes.createFile, { kind })
     if (file) moveOn(String(file.id))
     else showToast(t("nothingDue"), "info")
   }
-  const ask = () =>
-    askFirst({
-      title: `${t(kind)}: ${money(total)}`,
-      message: t("createHint"),
-      action: t("create"),
-      onConfirm: () => run(create),
-    })
 
   return (
-    <BadgedCard
+    <Panel
       title={t(kind)}
       badge={
         count > 0 ? { label: t("count", { count }), look: "warning" } : { label: t("nothingDue"), look: "neutral" }
@@ -65,16 +64,13 @@ function Due({ kind, count, total }: { kind: BankFileKind; count: number; total:
       <Text size="small" tone="secondary">
         {t(`${kind}Hint`)}
       </Text>
-      <FailureNotice error={failure} />
       {count > 0 && (
-        <Button
-          size="medium"
+        <ActionButton
           label={t("create")}
-          busy={isRunning}
-          onPress={ask}
-          className={isStacked ? "self-stretch" : "self-start"}
+          question={{ title: `${t(kind)}: ${money(total)}`, message: t("createHint") }}
+          action={create}
         />
       )}
-    </BadgedCard>
+    </Panel>
   )
 }

@@ -1,13 +1,18 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
-export const useBankFileTexts = defineTexts("agent-bank-files", {
-  none: { de: "Noch keine Bankdateien", en: "No bank files yet" },
+export const sectionTexts = {
+  title: { de: "Bankdateien", en: "Bank files" },
+  add: { de: "Neue Bankdatei", en: "New bank file" },
+  empty: { title: { de: "Noch keine Bankdateien", en: "No bank files yet" } },
   choose: { de: "Einziehen und erstatten", en: "Collect and refund" },
-  chooseHint: {
+  hint: {
     de: "Erstellen Sie eine Datei aus dem, was fällig ist, und reichen Sie sie im Online-Banking ein.",
     en: "Make a file of what is due, and submit it to your bank.",
   },
-  new: { de: "Neue Bankdatei", en: "New bank file" },
+}
+
+export const useBankFileTexts = defineTexts("agent-bank-files", {
+  add: sectionTexts.add,
   debits: { de: "Lastschriften", en: "Direct debits" },
   refunds: { de: "Erstattungen", en: "Refunds" },
   debitsHint: {
@@ -26,9 +31,10 @@ export const useBankFileTexts = defineTexts("agent-bank-files", {
     de: "Das lässt sich nicht zurücknehmen. Bitte reichen Sie die Datei noch heute bei der Bank ein.",
     en: "This can't be undone. Please submit the file to the bank today.",
   },
-  withoutAccount: {
-    de: "Zu diesen Bestellungen ist eine Erstattung fällig, aber das Geld kam ohne IBAN: {{numbers}}",
-    en: "A refund is due on these orders, but the money came without an IBAN: {{numbers}}",
+  withoutAccount: { de: "Erstattungen ohne Konto", en: "Refunds without an account" },
+  withoutAccountHint: {
+    de: "Das Geld kam ohne IBAN, deshalb stehen sie in keiner Datei. Bitte klären Sie sie mit der Buchhaltung.",
+    en: "The money came without an IBAN, so they go into no file. Please take them up with the accounts department.",
   },
   createdAt: { de: "Erstellt am {{time}}", en: "Made on {{time}}" },
   download: { de: "Datei speichern", en: "Save the file" },

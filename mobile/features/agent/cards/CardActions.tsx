@@ -1,27 +1,20 @@
 import type { CardRecord } from "@zwirn/contract/cards/card"
 import { cardRoutes } from "@zwirn/contract/cards/routes"
-import { View } from "react-native"
-import { useConsole } from "@/features/console/kit/place"
-import { useAction } from "@/lib/forms/useAction"
-import { askFirst } from "@/ui/feedback/Confirmation"
-import { FailureNotice } from "@/ui/feedback/Notice"
+import { change } from "@/features/consoleKit/api"
+import { useConsole } from "@/features/consoleKit/place"
+import { ActionButton, ButtonRow } from "@/features/consoleKit/record/actions"
 import { showToast } from "@/ui/feedback/Toast"
-import { Button } from "@/ui/primitives/Button"
-import { change } from "../api"
 import { useStaffCardTexts } from "./texts"
 
 export function CardActions({ card, disabled }: { card: CardRecord; disabled: boolean }) {
   const t = useStaffCardTexts()
   const { moveOn } = useConsole()
-  const { run, isRunning, failure } = useAction()
   const seen = { cardId: card.id, version: card.version }
-  const shared = { variant: "outline", size: "medium", className: "grow", disabled: disabled || isRunning } as const
 
-  const asking = (name: "block" | "replace" | "unlink", act: () => Promise<unknown>) => ({
-    ...shared,
+  const asking = (name: "block" | "replace" | "unlink") => ({
+    disabled,
     label: t(name),
-    onPress: () =>
-      askFirst({ title: `${t(name)}?`, message: t(`${name}Hint`), action: t(name), onConfirm: () => run(act) }),
+    question: { message: t(`${name}Hint`) },
   })
   const setStatus = (status: "active" | "blocked") => () => change(cardRoutes.change, { ...seen, status })
 
@@ -31,23 +24,16 @@ export function CardActions({ card, disabled }: { card: CardRecord; disabled: bo
   }
 
   return (
-    <>
-      <FailureNotice error={failure} />
-      <View className="flex-row flex-wrap gap-2">
-        {card.status === "active" ? (
-          <Button {...asking("block", setStatus("blocked"))} variant="danger" icon="lock" />
-        ) : (
-          <Button
-            {...shared}
-            variant="solid"
-            icon="unlock"
-            label={t("unblock")}
-            onPress={() => run(setStatus("active"))}
-          />
-        )}
-        <Button {...asking("replace", replace)} />
-        {card.holder && <Button {...asking("unlink", () => change(cardRoutes.unlink, seen))} />}
-      </View>
-    </>
+    <ButtonRow>
+      {card.status === "active" ? (
+        <ActionButton {...asking("block")} variant="danger" icon="lock" action={setStatus("blocked")} />
+      ) : (
+        <ActionButton disabled={disabled} icon="unlock" label={t("unblock")} action={setStatus("active")} />
+      )}
+      <ActionButton {...asking("replace")} variant="outline" action={replace} />
+      {card.holder && (
+        <ActionButton {...asking("unlink")} variant="outline" action={() => change(cardRoutes.unlink, seen)} />
+      )}
+    </ButtonRow>
   )
 }

@@ -4,29 +4,24 @@ import { cardTier, type CardRecord } from "@zwirn/contract/cards/card"
 import { cardRoutes } from "@zwirn/contract/cards/routes"
 import { formatEan } from "@zwirn/contract/ean"
 import { parseDate, typedDate, writeDate } from "@zwirn/contract/typedDate"
-import { useController } from "react-hook-form"
-import { View } from "react-native"
 import { z } from "zod"
 import { birthDateField } from "@/features/card/birthDate"
 import { CardBody } from "@/features/card/CardFace"
 import { useCardTexts } from "@/features/card/texts"
-import { AuditTrail } from "@/features/console/kit/AuditTrail"
-import { ChoiceChips } from "@/features/console/kit/ChoiceChips"
-import { LoadedRecord } from "@/features/console/kit/LoadedRecord"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { SaveBar } from "@/features/console/kit/SaveBar"
-import { live } from "@/features/console/kit/staffData"
-import { useEditor } from "@/features/console/kit/useEditor"
-import { api } from "@/lib/api/client"
-import { useRouteQuery } from "@/lib/api/queries"
+import { change } from "@/features/consoleKit/api"
+import { ChoiceChips } from "@/features/consoleKit/forms/ChoiceChips"
+import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
+import { useEditor } from "@/features/consoleKit/forms/useEditor"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
+import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useFormats } from "@/lib/i18n/formats"
 import { Notice } from "@/ui/feedback/Notice"
 import { DateField } from "@/ui/forms/DateField"
-import { Card } from "@/ui/layout/Card"
 import { Badge } from "@/ui/primitives/Badge"
 import { IconNote } from "@/ui/primitives/IconNote"
-import { Text } from "@/ui/primitives/Text"
 import { Customer, nameOf } from "../Customer"
+import { RecentOrders } from "../RecentOrders"
 import { CardActions } from "./CardActions"
 import { useStaffCardTexts } from "./texts"
 
@@ -34,12 +29,7 @@ export const CARD_LOOKS = { active: "success", blocked: "danger", closed: "neutr
 
 const entries = z.object({ tier: cardTier, birthDate: typedDate(parseDate).pipe(birthDate) })
 
-export function CardEditor({ cardId }: { cardId: string }) {
-  const query = useRouteQuery(cardRoutes.record, { cardId }, live)
-  return <LoadedRecord query={query}>{(card) => <Editor card={card} />}</LoadedRecord>
-}
-
-function Editor({ card }: { card: CardRecord }) {
+export function CardEditor({ record: card }: { record: CardRecord }) {
   const t = useStaffCardTexts()
   const cardText = useCardTexts()
   const { date } = useFormats()
@@ -48,22 +38,23 @@ function Editor({ card }: { card: CardRecord }) {
     record: card,
     schema: entries,
     toEntries: (saved = card) => ({ tier: saved.tier, birthDate: writeDate(saved.birthDate ?? "") }),
-    save: (typed, version) => api(cardRoutes.change, { ...typed, cardId: id, version }),
+    save: ({ recordId, ...changes }) => change(cardRoutes.change, { ...changes, cardId: recordId }),
   })
-  const { field: tier } = useController({ control: editor.fields.control, name: "tier" })
+  const tier = useEntry(editor, "tier")
 
   return (
-    <RecordPage
+    <EditorPage
+      editor={editor}
       title={formatEan(card.cardNumber)}
       subtitle={linkedAt ? t("linkedAt", { day: date(linkedAt) }) : undefined}
       badge={{ label: t(status), look: CARD_LOOKS[status] }}
       side={
         <>
           {holder && <Customer {...holder} name={nameOf(holder)} />}
+          {holder && <RecentOrders email={holder.email} />}
           <CardTrail cardId={id} />
         </>
       }
-      footer={editor.isDirty && <SaveBar editor={editor} />}
     >
       {status === "closed" ? (
         <Notice kind="info" message={t("closedHint")} />
@@ -77,24 +68,13 @@ function Editor({ card }: { card: CardRecord }) {
             />
           </CardBody>
           <CardActions card={card} disabled={editor.isDirty} />
-          <Card title={t("details")} className="gap-3">
-            <View className="gap-1.5">
-              <Text size="small" weight="semibold">
-                {t("tier")}
-              </Text>
-              <ChoiceChips
-                label={t("tier")}
-                options={cardTier.options}
-                labelOf={cardText}
-                value={tier.value}
-                onChange={tier.onChange}
-              />
-            </View>
+          <Panel title={t("details")}>
+            <ChoiceChips {...tier} label={t("tier")} options={cardTier.options} labelOf={cardText} />
             <DateField form={editor} {...birthDateField} label={cardText("birthDate")} next={editor.submit} />
-          </Card>
+          </Panel>
         </>
       )}
-    </RecordPage>
+    </EditorPage>
   )
 }
 

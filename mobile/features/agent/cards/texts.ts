@@ -1,17 +1,33 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
-export const useStaffCardTexts = defineTexts("agent-cards", {
+const searchHint = {
+  de: "Suchen Sie nach dem Anfang einer Kartennummer oder E-Mail-Adresse.",
+  en: "Search by the start of a card number or an e-mail address.",
+}
+
+export const sectionTexts = {
+  title: { de: "Kundenkarten", en: "Cards" },
   search: { de: "Kartennummer oder E-Mail", en: "Card number or e-mail" },
-  searchHint: {
-    de: "Suchen Sie nach dem Anfang einer Kartennummer oder E-Mail-Adresse.",
-    en: "Search by the start of a card number or an e-mail address.",
+  searchHint,
+  empty: {
+    title: { de: "Noch keine Karten", en: "No cards yet" },
+    hint: { de: "Das Kartenregister lesen Sie unter „Importe“ ein.", en: "Load the card registry under “Imports”." },
   },
-  all: { de: "Alle", en: "All" },
-  active: { de: "Aktiv", en: "Active" },
-  blocked: { de: "Gesperrt", en: "Blocked" },
-  closed: { de: "Geschlossen", en: "Closed" },
-  none: { de: "Keine Karten", en: "No cards" },
   choose: { de: "Wählen Sie eine Karte", en: "Choose a card" },
+  hint: searchHint,
+}
+
+export const viewTexts = {
+  blocked: {
+    label: { de: "Gesperrt", en: "Blocked" },
+    empty: { title: { de: "Keine Karte ist gesperrt", en: "No card is blocked" } },
+  },
+}
+
+export const useStaffCardTexts = defineTexts("agent-cards", {
+  active: { de: "Aktiv", en: "Active" },
+  blocked: viewTexts.blocked.label,
+  closed: { de: "Geschlossen", en: "Closed" },
   notLinked: { de: "Mit keinem Konto verknüpft", en: "Not linked to an account" },
   linkedAt: { de: "Verknüpft seit {{day}}", en: "Linked since {{day}}" },
   closedHint: {

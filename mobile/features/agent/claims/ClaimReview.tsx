@@ -1,17 +1,16 @@
 import type { ClaimRecord } from "@zwirn/contract/receipts/claim"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
 import { View } from "react-native"
-import { AuditTrail } from "@/features/console/kit/AuditTrail"
-import { LoadedRecord } from "@/features/console/kit/LoadedRecord"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { live } from "@/features/console/kit/staffData"
+import { live } from "@/features/consoleKit/api"
+import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
+import { Panel } from "@/features/consoleKit/record/Panel"
+import { RecordPage } from "@/features/consoleKit/record/RecordPage"
+import { useRoom } from "@/features/consoleKit/useRoom"
 import { CLAIM_LOOKS } from "@/features/receipts/ReceiptsScreen"
 import { useReceiptTexts } from "@/features/receipts/texts"
 import { useRoutePages } from "@/lib/api/pages"
-import { useRouteQuery } from "@/lib/api/queries"
 import { useFormats } from "@/lib/i18n/formats"
 import { Notice } from "@/ui/feedback/Notice"
-import { Card } from "@/ui/layout/Card"
 import { FactRow } from "@/ui/layout/FactRow"
 import { Text } from "@/ui/primitives/Text"
 import { Customer, nameOf } from "../Customer"
@@ -20,50 +19,52 @@ import { ClaimPhoto } from "./ClaimPhoto"
 import { Decision } from "./Decision"
 import { useClaimTexts } from "./texts"
 
-export function ClaimReview({ claimId }: { claimId: string }) {
-  const query = useRouteQuery(receiptRoutes.record, { claimId }, live)
-  return <LoadedRecord query={query}>{(claim) => <Review claim={claim} />}</LoadedRecord>
-}
-
-function Review({ claim }: { claim: ClaimRecord }) {
+export function ClaimReview({ record: claim }: { record: ClaimRecord }) {
   const t = useClaimTexts()
   const receipt = useReceiptTexts()
   const { date, dateAndTime, money } = useFormats()
   const queue = useRoutePages(receiptRoutes.search, { status: "submitted" }, live)
+  const { isWide } = useRoom()
   const { id, status, customer } = claim
   const isWaiting = status === "submitted"
 
-  const entries = (
-    <Card className="gap-3">
-      <View className="gap-1">
-        <Text size="title" weight="bold">
-          {money(claim.amount)}
-        </Text>
-        <FactRow label={receipt("store")} value={claim.storeName} />
-        <FactRow label={receipt("date")} value={date(claim.purchaseDate)} />
-        <FactRow label={receipt("number")} value={claim.receiptNumber} />
-      </View>
-      <Decision claim={claim} />
-      {!isWaiting && <NextInQueue queue={queue} />}
-    </Card>
+  const photo = claim.hasPhoto && <ClaimPhoto claimId={id} />
+  const people = (
+    <>
+      <Customer {...customer} name={nameOf(customer)} />
+      <AuditTrail kind="claim" id={id} describe={() => t(status)} />
+    </>
   )
 
+  // What was entered stays within sight of the photo: beside it, or else right above it.
   return (
     <RecordPage
       title={receipt("numbered", { number: claim.receiptNumber })}
       subtitle={t("submittedAt", { time: dateAndTime(claim.createdAt) })}
       badge={{ label: t(status), look: CLAIM_LOOKS[status] }}
-      side={
-        <>
-          {claim.hasPhoto && entries}
-          <Customer {...customer} name={nameOf(customer)} />
-          <AuditTrail kind="claim" id={id} describe={() => t(status)} />
-        </>
-      }
+      side={!photo && people}
     >
       {isWaiting && claim.cardStatus !== "active" && <Notice kind="warning" message={t("cardNotActive")} />}
-      {claim.hasPhoto ? <ClaimPhoto claimId={id} /> : <Notice kind="info" icon="camera-off" message={t("noPhoto")} />}
-      {!claim.hasPhoto && entries}
+      {isWaiting && !photo && <Notice kind="info" icon="camera-off" message={t("noPhoto")} />}
+      <View className="flex-row items-start gap-3">
+        {isWide && photo && <View className="flex-1">{photo}</View>}
+        <View className="flex-1 gap-3">
+          <Panel>
+            <View className="gap-1">
+              <Text size="title" weight="bold">
+                {money(claim.amount)}
+              </Text>
+              <FactRow label={receipt("store")} value={claim.storeName} />
+              <FactRow label={receipt("date")} value={date(claim.purchaseDate)} />
+              <FactRow label={receipt("number")} value={claim.receiptNumber} />
+            </View>
+            {!isWide && photo}
+            <Decision claim={claim} />
+            {!isWaiting && <NextInQueue queue={queue} />}
+          </Panel>
+          {photo && people}
+        </View>
+      </View>
     </RecordPage>
   )
 }

@@ -2,15 +2,15 @@ import { verdict, type ClaimRecord } from "@zwirn/contract/receipts/claim"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
 import type { RouteInput } from "@zwirn/contract/route"
 import { useWatch } from "react-hook-form"
-import { View } from "react-native"
 import { z } from "zod"
-import { useUnsavedChanges } from "@/features/console/kit/place"
+import { change } from "@/features/consoleKit/api"
+import { useUnsavedChanges } from "@/features/consoleKit/place"
+import { ButtonRow } from "@/features/consoleKit/record/actions"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { Field } from "@/ui/forms/Field"
 import { Button } from "@/ui/primitives/Button"
-import { change } from "../api"
 import { nameOf } from "../Customer"
 import { useClaimTexts } from "./texts"
 
@@ -51,10 +51,10 @@ export function Decision({ claim }: { claim: ClaimRecord }) {
       {claim.agentNote ? <Notice kind="info" icon="message-circle" message={claim.agentNote} /> : null}
       <FailureNotice error={form.failure} onRetry={submit} />
       {isWaiting && (
-        <View className="flex-row flex-wrap gap-2">
-          <Button variant="danger" size="medium" label={t("reject")} className="grow" {...deciding("rejected")} />
-          <Button size="medium" label={t("approve")} className="grow" {...deciding("approved")} />
-        </View>
+        <ButtonRow>
+          <Button variant="danger" size="medium" label={t("reject")} {...deciding("rejected")} />
+          <Button size="medium" label={t("approve")} {...deciding("approved")} />
+        </ButtonRow>
       )}
     </>
   )

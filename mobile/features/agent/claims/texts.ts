@@ -1,18 +1,25 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
-export const useClaimTexts = defineTexts("agent-claims", {
+export const sectionTexts = {
+  title: { de: "Kassenbons", en: "Receipts" },
   search: { de: "Bon, Karte oder E-Mail", en: "Receipt, card or e-mail" },
   searchHint: {
     de: "Suchen Sie nach dem Anfang einer Bonnummer, Kartennummer oder E-Mail-Adresse.",
     en: "Search by the start of a receipt number, a card number or an e-mail address.",
   },
+  empty: { title: { de: "Keine Kassenbons", en: "No receipts" } },
+  choose: { de: "Wählen Sie einen Kassenbon", en: "Choose a receipt" },
+  hint: { de: "Vergleichen Sie die Angaben mit dem Foto.", en: "Compare what was entered with the photo." },
+}
+
+export const statusNames = {
   submitted: { de: "Offen", en: "Open" },
   approved: { de: "Genehmigt", en: "Approved" },
   rejected: { de: "Abgelehnt", en: "Rejected" },
-  noneWaiting: { de: "Neue Bons erscheinen hier von selbst.", en: "New receipts appear here by themselves." },
-  none: { de: "Keine Kassenbons", en: "No receipts" },
-  choose: { de: "Wählen Sie einen Kassenbon", en: "Choose a receipt" },
-  chooseHint: { de: "Vergleichen Sie die Angaben mit dem Foto.", en: "Compare what was entered with the photo." },
+}
+
+export const useClaimTexts = defineTexts("agent-claims", {
+  ...statusNames,
 
   submittedAt: { de: "Eingereicht am {{time}}", en: "Submitted on {{time}}" },
   enlarge: { de: "Foto vergrößern", en: "Enlarge the photo" },

@@ -1,14 +1,14 @@
 import type { WarehouseEvent } from "@zwirn/contract/warehouse/events"
 import { warehouseRoutes } from "@zwirn/contract/warehouse/routes"
-import type { ReactNode } from "react"
-import { View } from "react-native"
-import { useUnsavedChanges } from "@/features/console/kit/place"
+import { use, type ReactNode } from "react"
+import { change } from "@/features/consoleKit/api"
+import { useUnsavedChanges } from "@/features/consoleKit/place"
+import { ButtonRow, ReportFailure } from "@/features/consoleKit/record/actions"
+import { Refused } from "@/lib/api/errors"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { FailureNotice } from "@/ui/feedback/Notice"
-import { showToast, useFailureToast } from "@/ui/feedback/Toast"
+import { showToast } from "@/ui/feedback/Toast"
 import { Button, type ButtonProps } from "@/ui/primitives/Button"
-import { Refused } from "@/lib/api/errors"
-import { change } from "../api"
 import { useStaffOrderTexts } from "./texts"
 
 interface Props<Entries> extends Pick<ButtonProps, "label" | "variant"> {
@@ -27,17 +27,18 @@ interface Props<Entries> extends Pick<ButtonProps, "label" | "variant"> {
 export function EventForm<Entries>({ form, toEvent, onCancel, children, ...button }: Props<Entries>) {
   const t = useStaffOrderTexts()
   const common = useCommonTexts()
-  const showFailure = useFailureToast()
+  const report = use(ReportFailure)
   useUnsavedChanges(form.isDirty)
 
   const submit = form.submitTo(async (entries) => {
+    report(undefined)
     try {
       const { outcome } = await change(warehouseRoutes.eventByHand, toEvent(entries))
       showToast(t(outcome), outcome === "applied" ? "check" : "info")
     } catch (error) {
-      // The order has moved on, and this form has gone with its old state.
-      if (error instanceof Refused && error.status === 409) showFailure(error)
-      throw error
+      // The order has moved on, and this form may have gone with its old state.
+      if (error instanceof Refused && error.status === 409) report(error)
+      else throw error
     }
   })
 
@@ -45,10 +46,10 @@ export function EventForm<Entries>({ form, toEvent, onCancel, children, ...butto
     <>
       {children}
       <FailureNotice error={form.failure} onRetry={submit} />
-      <View className="flex-row flex-wrap gap-2">
-        <Button variant="outline" size="medium" label={common("cancel")} onPress={onCancel} className="grow" />
-        <Button {...button} size="medium" busy={form.isSubmitting} onPress={submit} className="grow" />
-      </View>
+      <ButtonRow>
+        <Button variant="outline" size="medium" label={common("cancel")} onPress={onCancel} />
+        <Button {...button} size="medium" busy={form.isSubmitting} onPress={submit} />
+      </ButtonRow>
     </>
   )
 }

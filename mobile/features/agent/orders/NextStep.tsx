@@ -1,15 +1,12 @@
 import { staffOrderRoutes, type StaffOrder } from "@zwirn/contract/orders/staffRoutes"
 import { useState } from "react"
-import { View } from "react-native"
+import { change } from "@/features/consoleKit/api"
+import { ActionButton, ButtonRow } from "@/features/consoleKit/record/actions"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useOrderTexts } from "@/features/orders/texts"
-import { useAction } from "@/lib/forms/useAction"
 import { useFormats } from "@/lib/i18n/formats"
-import { askFirst } from "@/ui/feedback/Confirmation"
 import { Notice } from "@/ui/feedback/Notice"
-import { useFailureToast } from "@/ui/feedback/Toast"
-import { Card } from "@/ui/layout/Card"
 import { Button } from "@/ui/primitives/Button"
-import { change } from "../api"
 import { DeliveryForm, ShipmentForm } from "./ParcelForms"
 import { useStaffOrderTexts } from "./texts"
 
@@ -34,38 +31,24 @@ export function NextStep({ order }: { order: StaffOrder }) {
   }
   if (step && isEntering) {
     return (
-      <Card title={t(step.name)} className="gap-3">
+      <Panel title={t(step.name)}>
         <step.Form order={order} onCancel={() => setEntering(false)} />
-      </Card>
+      </Panel>
     )
   }
   if (!step && !order.canCancel) return null
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {order.canCancel && <CancelButton orderId={order.id} />}
-      {step && (
-        <Button size="medium" icon="truck" label={t(step.name)} onPress={() => setEntering(true)} className="grow" />
+    <ButtonRow>
+      {order.canCancel && (
+        <ActionButton
+          variant="outline"
+          label={orderText("cancel")}
+          question={{ title: orderText("cancelTitle"), message: t("cancelHint"), action: orderText("cancelNow") }}
+          action={() => change(staffOrderRoutes.cancel, { orderId: order.id })}
+        />
       )}
-    </View>
-  )
-}
-
-function CancelButton({ orderId }: { orderId: string }) {
-  const t = useOrderTexts()
-  const message = useStaffOrderTexts()("cancelHint")
-  const showFailure = useFailureToast()
-  const { run, isRunning } = useAction()
-  const cancel = () => run(() => change(staffOrderRoutes.cancel, { orderId }).catch(showFailure))
-
-  return (
-    <Button
-      variant="outline"
-      size="medium"
-      label={t("cancel")}
-      busy={isRunning}
-      onPress={() => askFirst({ title: t("cancelTitle"), message, action: t("cancelNow"), onConfirm: cancel })}
-      className="grow"
-    />
+      {step && <Button size="medium" icon="truck" label={t(step.name)} onPress={() => setEntering(true)} />}
+    </ButtonRow>
   )
 }

@@ -1,12 +1,12 @@
 import { staffOrderRoutes, type StaffOrder } from "@zwirn/contract/orders/staffRoutes"
 import { View } from "react-native"
+import { Panel, PanelLinks } from "@/features/consoleKit/record/Panel"
 import { DocumentRows } from "@/features/orders/OrderLinks"
 import { PAYMENT_LOOKS, PaymentAmounts } from "@/features/orders/PaymentCard"
 import { usePaymentTexts } from "@/features/orders/texts"
 import { useFormats } from "@/lib/i18n/formats"
 import { Notice } from "@/ui/feedback/Notice"
 import { FactRow } from "@/ui/layout/FactRow"
-import { BadgedCard } from "../BadgedCard"
 import { useStaffOrderTexts } from "./texts"
 
 export function OrderPayment({ order }: { order: StaffOrder }) {
@@ -16,7 +16,7 @@ export function OrderPayment({ order }: { order: StaffOrder }) {
   const { state, name, failure, howToPay } = order.payment
 
   return (
-    <BadgedCard title={t("payment")} badge={{ label: paymentText(state), look: PAYMENT_LOOKS[state] }}>
+    <Panel title={t("payment")} badge={{ label: paymentText(state), look: PAYMENT_LOOKS[state] }}>
       {failure ? <Notice kind="info" message={failure} /> : null}
       {howToPay?.kind === "transfer" && howToPay.overdue && <Notice kind="warning" message={t("overdue")} />}
       <View className="gap-1">
@@ -26,10 +26,10 @@ export function OrderPayment({ order }: { order: StaffOrder }) {
         {howToPay?.dueOn ? <FactRow label={t("dueOn")} value={date(howToPay.dueOn)} /> : null}
       </View>
       {order.documents.length > 0 && (
-        <View className="-mb-3 border-t border-border">
+        <PanelLinks>
           <DocumentRows order={order} route={staffOrderRoutes.document} />
-        </View>
+        </PanelLinks>
       )}
-    </BadgedCard>
+    </Panel>
   )
 }

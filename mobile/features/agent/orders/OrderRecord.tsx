@@ -1,21 +1,17 @@
 import type { TrailEntry } from "@zwirn/contract/audit/routes"
-import { staffOrderRoutes, type StaffOrder } from "@zwirn/contract/orders/staffRoutes"
+import type { StaffOrder } from "@zwirn/contract/orders/staffRoutes"
 import { View } from "react-native"
 import { placeOf } from "@/features/addresses/api"
 import { TotalsTable } from "@/features/cart/TotalsTable"
-import { AuditTrail } from "@/features/console/kit/AuditTrail"
-import { LoadedRecord } from "@/features/console/kit/LoadedRecord"
-import { RecordPage } from "@/features/console/kit/RecordPage"
+import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
+import { RecordPage } from "@/features/consoleKit/record/RecordPage"
 import { OrderedItems } from "@/features/orders/OrderedItems"
 import { useEventTexts } from "@/features/orders/texts"
 import { Timeline } from "@/features/orders/Timeline"
 import { useStatusBadge } from "@/features/orders/useStatusBadge"
-import { useRouteQuery } from "@/lib/api/queries"
 import { useFormats } from "@/lib/i18n/formats"
-import { FactRow } from "@/ui/layout/FactRow"
 import { Notice } from "@/ui/feedback/Notice"
-import { Text } from "@/ui/primitives/Text"
-import { polled } from "../api"
+import { FactRow } from "@/ui/layout/FactRow"
 import { Customer } from "../Customer"
 import { useAgentTexts } from "../texts"
 import { NextStep } from "./NextStep"
@@ -23,12 +19,7 @@ import { OrderPayment } from "./OrderPayment"
 import { ReturnCard } from "./ReturnCard"
 import { useStaffOrderTexts } from "./texts"
 
-export function OrderRecord({ orderId }: { orderId: string }) {
-  const query = useRouteQuery(staffOrderRoutes.order, { orderId }, polled)
-  return <LoadedRecord query={query}>{(order) => <Details order={order} />}</LoadedRecord>
-}
-
-function Details({ order }: { order: StaffOrder }) {
+export function OrderRecord({ record: order }: { record: StaffOrder }) {
   const t = useStaffOrderTexts()
   const agent = useAgentTexts()
   const event = useEventTexts()
@@ -54,13 +45,7 @@ function Details({ order }: { order: StaffOrder }) {
       side={
         <>
           {customer ? (
-            <Customer {...customer}>
-              {address && (
-                <Text selectable size="small" tone="secondary" className="mt-2">
-                  {`${address.name}\n${placeOf(address)}`}
-                </Text>
-              )}
-            </Customer>
+            <Customer {...customer} address={address ? `${address.name}\n${placeOf(address)}` : undefined} />
           ) : (
             <Notice kind="info" icon="user-x" message={agent("erased")} />
           )}

@@ -1,7 +1,8 @@
 import type { StaffOrder } from "@zwirn/contract/orders/staffRoutes"
 import { isAwaited, type OrderReturn } from "@zwirn/contract/returns/return"
 import { useState } from "react"
-import { View } from "react-native"
+import { ButtonRow } from "@/features/consoleKit/record/actions"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useStatusTexts } from "@/features/orders/texts"
 import { useStatusBadge } from "@/features/orders/useStatusBadge"
 import { useReturnTexts } from "@/features/returns/texts"
@@ -9,9 +10,8 @@ import { useFormats } from "@/lib/i18n/formats"
 import { Notice } from "@/ui/feedback/Notice"
 import { FactRow } from "@/ui/layout/FactRow"
 import { Button } from "@/ui/primitives/Button"
-import { BadgedCard } from "../BadgedCard"
-import { ReceiptForm, RejectionForm } from "./ReturnForms"
 import { ReturnedLine } from "./ReturnedLine"
+import { ReceiptForm, RejectionForm } from "./ReturnForms"
 import { useStaffOrderTexts } from "./texts"
 
 export function ReturnCard({ sentBack, items }: { sentBack: OrderReturn; items: StaffOrder["items"] }) {
@@ -29,7 +29,7 @@ export function ReturnCard({ sentBack, items }: { sentBack: OrderReturn; items: 
   const cancel = () => choose(undefined)
 
   return (
-    <BadgedCard title={statusText("return", { code })} badge={badgeOf(status)}>
+    <Panel title={statusText("return", { code })} badge={badgeOf(status)}>
       {verdict === "receive" ? (
         <ReceiptForm returnCode={code} lines={lines} onCancel={cancel} />
       ) : (
@@ -41,17 +41,11 @@ export function ReturnCard({ sentBack, items }: { sentBack: OrderReturn; items: 
         <FactRow label={isAwaited(status) ? t("expectedRefund") : returnText("refund")} value={money(refund.total)} />
       )}
       {isAwaited(status) && !verdict && (
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant="outline"
-            size="medium"
-            label={t("reject")}
-            onPress={() => choose("reject")}
-            className="grow"
-          />
-          <Button size="medium" label={t("receive")} onPress={() => choose("receive")} className="grow" />
-        </View>
+        <ButtonRow>
+          <Button variant="outline" size="medium" label={t("reject")} onPress={() => choose("reject")} />
+          <Button size="medium" label={t("receive")} onPress={() => choose("receive")} />
+        </ButtonRow>
       )}
-    </BadgedCard>
+    </Panel>
   )
 }

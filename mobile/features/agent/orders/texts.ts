@@ -1,19 +1,33 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
-export const useStaffOrderTexts = defineTexts("agent-orders", {
-  search: { de: "Nummer, Name, E-Mail", en: "Number, name or e-mail" },
-  searchHint: {
-    de: "Suchen Sie nach ganzen Namen, einer E-Mail-Adresse, einem Retourencode oder der Nummer einer Bestellung, einer Rechnung oder eines Retourenpakets.",
-    en: "Search by whole names, an e-mail address, a return code, or the number of an order, an invoice or a return parcel.",
-  },
-  all: { de: "Alle", en: "All" },
-  shipment: { de: "Zu versenden", en: "To ship" },
-  return: { de: "Retouren", en: "Returns" },
-  none_all: { de: "Noch keine Bestellungen", en: "No orders yet" },
-  none_shipment: { de: "Alles ist versendet", en: "Everything has shipped" },
-  none_return: { de: "Keine Retoure wird erwartet", en: "No return is awaited" },
-  choose: { de: "Wählen Sie eine Bestellung", en: "Choose an order" },
+const searchHint = {
+  de: "Suchen Sie nach ganzen Namen, einer E-Mail-Adresse, einem Retourencode oder der Nummer einer Bestellung, einer Rechnung oder eines Retourenpakets.",
+  en: "Search by whole names, an e-mail address, a return code, or the number of an order, an invoice or a return parcel.",
+}
 
+export const sectionTexts = {
+  title: { de: "Bestellungen", en: "Orders" },
+  search: { de: "Nummer, Name, E-Mail", en: "Number, name or e-mail" },
+  searchHint,
+  empty: { title: { de: "Noch keine Bestellungen", en: "No orders yet" } },
+  choose: { de: "Wählen Sie eine Bestellung", en: "Choose an order" },
+  hint: searchHint,
+}
+
+export const viewTexts = {
+  shipment: {
+    label: { de: "Zu versenden", en: "To ship" },
+    empty: { title: { de: "Alles ist versendet", en: "Everything has shipped" } },
+  },
+  return: {
+    label: { de: "Retouren", en: "Returns" },
+    empty: { title: { de: "Keine Retoure wird erwartet", en: "No return is awaited" } },
+  },
+}
+
+export const useStaffOrderTexts = defineTexts("agent-orders", {
+  search: sectionTexts.search,
+  searchHint,
   placedAt: { de: "Bestellt am {{time}}", en: "Ordered on {{time}}" },
   items: { de: "Artikel", en: "Items" },
   discountCode: { de: "Rabattcode", en: "Discount code" },

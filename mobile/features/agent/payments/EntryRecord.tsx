@@ -1,40 +1,31 @@
+import type { TrailEntry } from "@zwirn/contract/audit/routes"
 import type { BankEntry } from "@zwirn/contract/banking/banking"
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
-import { AuditTrail } from "@/features/console/kit/AuditTrail"
-import { LoadedRecord } from "@/features/console/kit/LoadedRecord"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { live } from "@/features/console/kit/staffData"
-import { useRouteQuery } from "@/lib/api/queries"
-import { useAction } from "@/lib/forms/useAction"
-import { askFirst } from "@/ui/feedback/Confirmation"
-import { FailureNotice, Notice } from "@/ui/feedback/Notice"
-import { Card } from "@/ui/layout/Card"
-import { Button } from "@/ui/primitives/Button"
+import { change, live } from "@/features/consoleKit/api"
+import { useConsole } from "@/features/consoleKit/place"
+import { ActionButton } from "@/features/consoleKit/record/actions"
+import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
+import { Panel, PanelLinks } from "@/features/consoleKit/record/Panel"
+import { RecordPage } from "@/features/consoleKit/record/RecordPage"
+import { useRoutePages } from "@/lib/api/pages"
+import { Notice } from "@/ui/feedback/Notice"
+import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Text } from "@/ui/primitives/Text"
-import { change } from "../api"
+import { NextInQueue } from "../NextInQueue"
 import { OrderChoice } from "./OrderChoice"
 import { useStatementTexts } from "./texts"
 import { useEntryWords } from "./useEntryWords"
 
-export function EntryRecord({ entryId }: { entryId: string }) {
-  const query = useRouteQuery(bankingRoutes.entry, { entryId }, live)
-  return <LoadedRecord query={query}>{(entry) => <Entry entry={entry} />}</LoadedRecord>
-}
-
-function Entry({ entry }: { entry: BankEntry }) {
+export function EntryRecord({ record: entry }: { record: BankEntry }) {
   const t = useStatementTexts()
+  const { open } = useConsole()
   const { payer, amount, day, text } = useEntryWords()(entry)
-  const { run, isRunning, failure } = useAction()
-  const { id, cause, maskedIban } = entry
+  const queue = useRoutePages(bankingRoutes.unmatched, {}, live)
+  const { id, cause, maskedIban, order } = entry
 
-  const assignTo = (orderId: string | null) => run(() => change(bankingRoutes.assign, { entryId: id, orderId }))
-  const setAside = () =>
-    askFirst({
-      title: `${t("setAside")}?`,
-      message: t("setAsideHint"),
-      action: t("setAside"),
-      onConfirm: () => assignTo(null),
-    })
+  const assignTo = (orderId: string | null) => change(bankingRoutes.assign, { entryId: id, orderId })
+  const describe = ({ details: { number } }: TrailEntry) =>
+    typeof number === "string" ? t("assigned", { number }) : t("wasSetAside")
 
   return (
     <RecordPage
@@ -42,26 +33,31 @@ function Entry({ entry }: { entry: BankEntry }) {
       subtitle={t("bookedOn", { day })}
       badge={cause ? { label: t("waiting"), look: "warning" } : { label: t("dealtWith"), look: "success" }}
       actions={
-        cause && <Button variant="outline" size="small" label={t("setAside")} disabled={isRunning} onPress={setAside} />
+        cause && (
+          <ActionButton
+            variant="outline"
+            size="small"
+            label={t("setAside")}
+            question={{ message: t("setAsideHint") }}
+            action={() => assignTo(null)}
+          />
+        )
       }
-      side={
-        <AuditTrail
-          kind="bank_entry"
-          id={id}
-          describe={({ details: { number } }) =>
-            typeof number === "string" ? t("assigned", { number }) : t("wasSetAside")
-          }
-        />
-      }
+      side={<AuditTrail kind="bank_entry" id={id} describe={describe} />}
     >
-      <Card title={payer} className="gap-2">
-        <Text selectable size="small" tone="secondary">
+      <Panel title={payer}>
+        <Text selectable size="small" tone="secondary" className="-mt-2">
           {maskedIban ? `${maskedIban}\n${text}` : text}
         </Text>
         {cause && <Notice kind="info" message={t(cause)} />}
-      </Card>
-      {cause && entry.currency === "EUR" && <OrderChoice entry={entry} busy={isRunning} onAssign={assignTo} />}
-      <FailureNotice error={failure} />
+        {order && (
+          <PanelLinks>
+            <LinkRow icon="package" label={t("order", order)} onPress={() => open(order.id, "orders")} />
+          </PanelLinks>
+        )}
+      </Panel>
+      {cause && entry.currency === "EUR" && <OrderChoice entry={entry} onAssign={assignTo} />}
+      {!cause && <NextInQueue queue={queue} />}
     </RecordPage>
   )
 }

@@ -2,7 +2,12 @@ import type { BankEntry } from "@zwirn/contract/banking/banking"
 import { staffOrderRoutes } from "@zwirn/contract/orders/staffRoutes"
 import { useState } from "react"
 import { View } from "react-native"
-import { live } from "@/features/console/kit/staffData"
+import { live } from "@/features/consoleKit/api"
+import { Remark } from "@/features/consoleKit/forms/layout"
+import { MAX_SEARCH_LENGTH } from "@/features/consoleKit/list/RecordList"
+import { ActionButton } from "@/features/consoleKit/record/actions"
+import { Panel } from "@/features/consoleKit/record/Panel"
+import { useKitTexts } from "@/features/consoleKit/texts"
 import { useOrderTexts } from "@/features/orders/texts"
 import { useRouteQuery } from "@/lib/api/queries"
 import { useFormats } from "@/lib/i18n/formats"
@@ -10,8 +15,6 @@ import { useSettled } from "@/lib/useSettled"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
 import { Spinner } from "@/ui/feedback/Skeleton"
 import { SearchField } from "@/ui/forms/SearchField"
-import { Card } from "@/ui/layout/Card"
-import { Button } from "@/ui/primitives/Button"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
 import { useStaffOrderTexts } from "../orders/texts"
 import { useAgentTexts } from "../texts"
@@ -21,14 +24,14 @@ const SHOWN_ORDERS = 4
 
 interface Props {
   entry: BankEntry
-  busy: boolean
-  onAssign: (orderId: string) => void
+  onAssign: (orderId: string) => Promise<unknown>
 }
 
 /** Starts with the payer's orders. Those on which about this amount is open come first. */
-export function OrderChoice({ entry, busy, onAssign }: Props) {
+export function OrderChoice({ entry, onAssign }: Props) {
   const t = useStatementTexts()
   const [agent, lookup, orderText] = [useAgentTexts(), useStaffOrderTexts(), useOrderTexts()]
+  const kit = useKitTexts()
   const { money, day } = useFormats()
   const [typed, setTyped] = useState(entry.name ?? "")
   const [chosenId, setChosenId] = useState<string>()
@@ -47,31 +50,33 @@ export function OrderChoice({ entry, busy, onAssign }: Props) {
   }
 
   return (
-    <Card title={t("findOrder")} className="gap-3">
-      <SearchField label={lookup("search")} value={typed} onChangeText={setTyped} />
+    <Panel title={t("findOrder")}>
+      <SearchField label={lookup("search")} value={typed} maxLength={MAX_SEARCH_LENGTH} onChangeText={setTyped} />
       {found.isLoading && <Spinner />}
       <FailureNotice error={found.error} onRetry={() => void found.refetch()} />
-      {found.data?.items.length === 0 && <Notice kind="info" icon="search" message={lookup("searchHint")} />}
+      {found.data?.items.length === 0 && <Notice kind="info" icon="search" message={kit("noMatches")} />}
+      {orders.length === 0 && <Remark hint={lookup("searchHint")} />}
       {orders.length > 0 && (
-        <View role="radiogroup" aria-label={agent("orders")}>
-          {orders.map(({ id, number, customer, placedAt, open }) => (
+        <View role="radiogroup" aria-label={t("findOrder")}>
+          {orders.map(({ id, number, customer, placedAt, total, open }) => (
             <ChoiceRow
               key={id}
               role="radio"
               label={`${number} · ${open > 0 ? orderText("openAmount", { amount: money(open) }) : t("nothingOpen")}`}
-              detail={`${customer?.name ?? agent("erased")} · ${day(placedAt)}`}
+              detail={`${customer?.name ?? agent("erased")} · ${t("placed", { total: money(total), day: day(placedAt) })}`}
               checked={id === chosenId}
               onPress={() => setChosenId(id)}
             />
           ))}
         </View>
       )}
+      {found.data && found.data.items.length > SHOWN_ORDERS && <Remark hint={kit("narrowDown")} />}
       {chosen && (
         <>
           <Notice kind={chosen.open === entry.amount ? "success" : "warning"} message={outcome(chosen.open)} />
-          <Button label={t("assign", { number: chosen.number })} busy={busy} onPress={() => onAssign(chosen.id)} />
+          <ActionButton label={t("assign", { number: chosen.number })} action={() => onAssign(chosen.id)} />
         </>
       )}
-    </Card>
+    </Panel>
   )
 }

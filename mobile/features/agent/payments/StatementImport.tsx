@@ -1,106 +1,98 @@
-import { MAX_STATEMENT_BYTES, STATEMENT_TRAIL, type StatementReport } from "@zwirn/contract/banking/banking"
+import type { TrailEntry } from "@zwirn/contract/audit/routes"
+import {
+  MAX_STATEMENT_BYTES,
+  STATEMENT_TRAIL,
+  type StatementReport,
+  type UnmatchedEntry,
+} from "@zwirn/contract/banking/banking"
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
 import { useState } from "react"
-import { z } from "zod"
-import { AuditTrail } from "@/features/console/kit/AuditTrail"
-import { useUnsavedChanges } from "@/features/console/kit/place"
-import { RecordPage } from "@/features/console/kit/RecordPage"
+import { change } from "@/features/consoleKit/api"
+import { pickWholeFile } from "@/features/consoleKit/pickWholeFile"
+import { useUnsavedChanges } from "@/features/consoleKit/place"
+import { ActionButton } from "@/features/consoleKit/record/actions"
+import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
+import { Panel } from "@/features/consoleKit/record/Panel"
+import { RecordPage } from "@/features/consoleKit/record/RecordPage"
+import { Figures, ReportLines } from "@/features/consoleKit/record/reports"
+import { useKitTexts } from "@/features/consoleKit/texts"
 import { api } from "@/lib/api/client"
-import { parts } from "@/lib/device/device"
-import { useAction } from "@/lib/forms/useAction"
-import { FailureNotice, Notice } from "@/ui/feedback/Notice"
-import { Card } from "@/ui/layout/Card"
-import { Button } from "@/ui/primitives/Button"
+import { Notice } from "@/ui/feedback/Notice"
+import { IconNote } from "@/ui/primitives/IconNote"
 import { Text } from "@/ui/primitives/Text"
-import { change } from "../api"
-import { BadgedCard } from "../BadgedCard"
-import { Report } from "./Report"
-import { useStatementTexts } from "./texts"
+import { statementTooLarge, useStatementTexts } from "./texts"
+import { useEntryWords } from "./useEntryWords"
 
 interface Statement {
   name: string
   report: StatementReport
-  /** The file in base64, for as long as it has not been booked. */
-  content?: string
+  /** Kept for as long as it has not been booked. */
+  file?: Uint8Array
 }
-
-const hasNews = ({ booked, unmatched }: StatementReport) => booked + unmatched.length > 0
 
 export function StatementImport() {
   const t = useStatementTexts()
+  const kit = useKitTexts()
   const [statement, setStatement] = useState<Statement>()
-  const [isTooLarge, setTooLarge] = useState(false)
-  const picking = useAction()
 
   async function pick() {
-    const file = await parts().pickFile()
-    if (!file) return
+    const picked = await pickWholeFile(MAX_STATEMENT_BYTES, statementTooLarge)
+    if (!picked) return
+    const { name, bytes: file } = picked
     setStatement(undefined)
-    setTooLarge(file.size > MAX_STATEMENT_BYTES)
-    if (file.size > MAX_STATEMENT_BYTES) return file.discard()
-
-    const content = z.util.uint8ArrayToBase64(await file.read(0, file.size).finally(() => file.discard()))
-    setStatement({
-      name: file.name,
-      content,
-      report: await api(bankingRoutes.importStatement, { content, dryRun: true }),
-    })
+    setStatement({ name, file, report: await api(bankingRoutes.importStatement, { file, dryRun: true }) })
   }
 
+  const describe = ({ details: { name, booked, unmatched } }: TrailEntry) =>
+    t("didImport", { name: String(name), booked: Number(booked), unmatched: Number(unmatched) })
+
   return (
-    <RecordPage
-      title={t("import")}
-      side={
-        <AuditTrail
-          {...STATEMENT_TRAIL}
-          describe={({ details: { name, booked, unmatched } }) =>
-            t("didImport", { name: String(name), booked: Number(booked), unmatched: Number(unmatched) })
-          }
-        />
-      }
-    >
+    <RecordPage title={t("add")} side={<AuditTrail {...STATEMENT_TRAIL} describe={describe} />}>
       {statement ? (
-        <Booking statement={statement} onBooked={(report) => setStatement({ name: statement.name, report })} />
+        <>
+          <Booking {...statement} onBooked={(report) => setStatement({ name: statement.name, report })} />
+          <ActionButton variant="outline" icon="upload" label={t("pickAnother")} action={pick} />
+        </>
       ) : (
-        <Card>
+        <Panel>
           <Text tone="secondary">{t("importHint")}</Text>
-        </Card>
+          <ActionButton size="large" icon="upload" label={kit("pickFile")} action={pick} />
+          <IconNote icon="shield" text={t("safeHint")} />
+        </Panel>
       )}
-      {isTooLarge && <Notice kind="danger" message={t("tooLarge")} />}
-      <FailureNotice error={picking.failure} />
-      <Button
-        variant={statement ? "outline" : "solid"}
-        icon="file"
-        label={t(statement ? "pickAnother" : "pick")}
-        busy={picking.isRunning}
-        onPress={() => picking.run(pick)}
-      />
     </RecordPage>
   )
 }
 
-function Booking({ statement, onBooked }: { statement: Statement; onBooked: (report: StatementReport) => void }) {
+function Booking({ name, report, file, onBooked }: Statement & { onBooked: (report: StatementReport) => void }) {
   const t = useStatementTexts()
-  const { run, isRunning, failure } = useAction()
-  const { name, report, content } = statement
-  const awaitsBooking = content !== undefined && hasNews(report)
-  useUnsavedChanges(awaitsBooking)
+  const wordsOf = useEntryWords()
+  const { booked, unmatched, repeated } = report
+  const hasNews = booked + unmatched.length > 0
+  useUnsavedChanges(file !== undefined && hasNews)
+
+  function wordsFor(entry: UnmatchedEntry) {
+    const { amount, payer } = wordsOf(entry)
+    return { about: `${amount} · ${payer}`, text: t(entry.cause) }
+  }
 
   return (
-    <BadgedCard
+    <Panel
       title={name}
-      badge={content ? { label: t("dryRun"), look: "warning" } : { label: t("imported"), look: "success" }}
+      badge={file ? { label: t("dryRun"), look: "warning" } : { label: t("imported"), look: "success" }}
     >
-      <Report report={report} />
-      {!hasNews(report) && <Notice kind="info" message={t("nothingNew")} />}
-      <FailureNotice error={failure} />
-      {awaitsBooking && (
-        <Button
-          label={t("book")}
-          busy={isRunning}
-          onPress={() => run(() => change(bankingRoutes.importStatement, { content }).then(onBooked))}
-        />
+      <Figures
+        figures={[
+          { label: t("booked"), value: booked },
+          { label: t("waiting"), value: unmatched.length, tone: "warning-ink" },
+          { label: t("repeated"), value: repeated },
+        ]}
+      />
+      <ReportLines items={unmatched} wordsFor={wordsFor} />
+      {!hasNews && <Notice kind="info" message={t("nothingNew")} />}
+      {file && hasNews && (
+        <ActionButton label={t("book")} action={() => change(bankingRoutes.importStatement, { file }).then(onBooked)} />
       )}
-    </BadgedCard>
+    </Panel>
   )
 }

@@ -1,35 +1,41 @@
 import { MAX_STATEMENT_BYTES } from "@zwirn/contract/banking/banking"
 import { defineTexts } from "@/lib/i18n/defineTexts"
+import { emptyQueue } from "../texts"
 
 const MAX_MEGABYTES = MAX_STATEMENT_BYTES / 2 ** 20
 
-export const useStatementTexts = defineTexts("agent-payments", {
-  listed: { de: "Buchungen, die zu keiner Bestellung passen", en: "Bank entries that match no order" },
-  noneWaiting: { de: "Jede Buchung ist zugeordnet.", en: "Every entry has been assigned." },
-  choose: { de: "Zahlungen buchen", en: "Book payments" },
-  chooseHint: {
-    de: "Lesen Sie einen Kontoauszug ein, oder ordnen Sie eine offene Buchung zu.",
-    en: "Import a bank statement, or assign an entry that is waiting.",
-  },
+export const statementTooLarge = {
+  de: `Die Datei ist größer als ${MAX_MEGABYTES} MB. Bitte laden Sie einen kürzeren Zeitraum herunter.`,
+  en: `The file is larger than ${MAX_MEGABYTES} MB. Please download a shorter period.`,
+}
 
-  import: { de: "Kontoauszug einlesen", en: "Import a statement" },
+export const sectionTexts = {
+  title: { de: "Zahlungen", en: "Payments" },
+  add: { de: "Kontoauszug einlesen", en: "Import a statement" },
+  empty: { ...emptyQueue, hint: { de: "Jede Buchung ist zugeordnet.", en: "Every entry has been assigned." } },
+  choose: { de: "Zahlungen buchen", en: "Book payments" },
+  hint: {
+    de: "Die Liste zeigt Buchungen, die zu keiner Bestellung passen. Ordnen Sie eine zu, oder lesen Sie einen Kontoauszug ein.",
+    en: "The list has the bank entries that match no order. Assign one, or import a statement.",
+  },
+}
+
+export const useStatementTexts = defineTexts("agent-payments", {
+  add: sectionTexts.add,
   importHint: {
-    de: "Laden Sie den Auszug im Online-Banking als camt.053 (XML) herunter. Sie sehen zuerst, was gebucht würde. Derselbe Auszug bucht nichts doppelt.",
-    en: "Download the statement from your bank as camt.053 (XML). You first see what would be booked. The same statement books nothing twice.",
+    de: "Laden Sie den Auszug im Online-Banking als camt.053 (XML) herunter.",
+    en: "Download the statement from your bank as camt.053 (XML).",
   },
-  pick: { de: "Datei wählen", en: "Choose a file" },
+  safeHint: {
+    de: "Sie sehen zuerst, was gebucht würde. Derselbe Auszug bucht nichts doppelt.",
+    en: "You first see what would be booked. The same statement books nothing twice.",
+  },
   pickAnother: { de: "Andere Datei wählen", en: "Choose another file" },
-  tooLarge: {
-    de: `Die Datei ist größer als ${MAX_MEGABYTES} MB. Bitte laden Sie einen kürzeren Zeitraum herunter.`,
-    en: `The file is larger than ${MAX_MEGABYTES} MB. Please download a shorter period.`,
-  },
   dryRun: { de: "Vorschau", en: "Preview" },
   imported: { de: "Gebucht", en: "Booked" },
-  booked: { de: "zugeordnet", en: "matched" },
-  unmatched: { de: "zu klären", en: "to look into" },
-  repeated: { de: "schon bekannt", en: "known already" },
+  booked: { de: "Zugeordnet", en: "Matched" },
+  repeated: { de: "Schon bekannt", en: "Known already" },
   nothingNew: { de: "Dieser Auszug enthält nichts Neues.", en: "This statement holds nothing new." },
-  andMore: { de: "und {{count, number}} weitere", en: "and {{count, number}} more" },
   book: { de: "Auszug buchen", en: "Book the statement" },
   didImport: {
     de: "Auszug {{name}}: {{booked}} zugeordnet, {{unmatched}} zu klären",
@@ -41,6 +47,8 @@ export const useStatementTexts = defineTexts("agent-payments", {
   bookedOn: { de: "Buchungstag {{day}}", en: "Booked on {{day}}" },
   waiting: { de: "Zu klären", en: "To look into" },
   dealtWith: { de: "Erledigt", en: "Dealt with" },
+  order: { de: "Bestellung {{number}}", en: "Order {{number}}" },
+  placed: { de: "{{total}} am {{day}}", en: "{{total}} on {{day}}" },
   findOrder: { de: "Zu welcher Bestellung gehört das?", en: "Which order is this for?" },
   nothingOpen: { de: "nichts offen", en: "nothing to pay" },
   assign: { de: "{{number}} zuordnen", en: "Assign to {{number}}" },

@@ -1,7 +1,8 @@
 import { staffSupportRoutes, type StaffTicket } from "@zwirn/contract/support/staffRoutes"
 import { newMessage } from "@zwirn/contract/support/ticket"
 import { useState } from "react"
-import { useUnsavedChanges } from "@/features/console/kit/place"
+import { change } from "@/features/consoleKit/api"
+import { useUnsavedChanges } from "@/features/consoleKit/place"
 import { useSendingOnce } from "@/features/contact/api"
 import { Refused } from "@/lib/api/errors"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
@@ -9,7 +10,6 @@ import { FailureNotice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { Field } from "@/ui/forms/Field"
 import { Button } from "@/ui/primitives/Button"
-import { change } from "../api"
 import { useTicketTexts } from "./texts"
 
 const answer = newMessage.pick({ text: true })
@@ -20,17 +20,18 @@ export function AnswerForm({ ticket }: { ticket: StaffTicket }) {
   const form = useCheckedForm(answer, { text: "" })
   useUnsavedChanges(form.isDirty)
 
-  // An answer belongs to the conversation as it was when the writing began. What came since stops it once.
-  const [version, setVersion] = useState(ticket.version)
-  if (!form.isDirty && version < ticket.version) setVersion(ticket.version)
+  // An answer belongs to the conversation as it was when the writing began. A message since then stops it once.
+  const [seen, setSeen] = useState(ticket)
+  const hasUnread = form.isDirty && ticket.messages.length > seen.messages.length
+  if (ticket.version > seen.version && !hasUnread) setSeen(ticket)
 
   const send = form.submitTo(async ({ text }) => {
     try {
       await sendOnce(text, (messageId) =>
-        change(staffSupportRoutes.answer, { ticketId: ticket.id, version, text, messageId }),
+        change(staffSupportRoutes.answer, { ticketId: ticket.id, version: seen.version, text, messageId }),
       )
     } catch (error) {
-      if (error instanceof Refused && error.body.ticket) setVersion((error.body.ticket as StaffTicket).version)
+      if (error instanceof Refused && error.body.ticket) setSeen(error.body.ticket as StaffTicket)
       throw error
     }
     form.fields.reset()

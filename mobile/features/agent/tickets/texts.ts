@@ -1,19 +1,26 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
-export const useTicketTexts = defineTexts("agent-tickets", {
+export const sectionTexts = {
+  title: { de: "Anfragen", en: "Tickets" },
   search: { de: "Name, Nummer, Stichwort", en: "Name, number or word" },
   searchHint: {
     de: "Suchen Sie nach Name, E-Mail-Adresse, Betreff oder der Nummer einer Anfrage oder Bestellung.",
     en: "Search by name, e-mail address, subject, or the number of a ticket or an order.",
   },
+  empty: { title: { de: "Keine Anfragen", en: "No tickets" } },
+  choose: { de: "Wählen Sie eine Anfrage", en: "Choose a ticket" },
+  hint: { de: "Wer am längsten wartet, steht oben.", en: "Whoever has waited longest is at the top." },
+}
+
+export const statusNames = {
   open: { de: "Offen", en: "Open" },
   answered: { de: "Beantwortet", en: "Answered" },
   closed: { de: "Erledigt", en: "Closed" },
+}
+
+export const useTicketTexts = defineTexts("agent-tickets", {
+  ...statusNames,
   reopened: { de: "Wieder geöffnet", en: "Reopened" },
-  noneWaiting: { de: "Neue Anfragen erscheinen hier von selbst.", en: "New tickets appear here by themselves." },
-  none: { de: "Keine Anfragen", en: "No tickets" },
-  choose: { de: "Wählen Sie eine Anfrage", en: "Choose a ticket" },
-  chooseHint: { de: "Wer am längsten wartet, steht oben.", en: "Whoever has waited longest is at the top." },
 
   close: { de: "Als erledigt markieren", en: "Close the ticket" },
   reopen: { de: "Wieder öffnen", en: "Reopen" },
@@ -26,5 +33,4 @@ export const useTicketTexts = defineTexts("agent-tickets", {
   send: { de: "Antwort senden", en: "Send the answer" },
   sent: { de: "Antwort gesendet", en: "Answer sent" },
   openOrder: { de: "Bestellung öffnen", en: "Open the order" },
-  recentOrders: { de: "Letzte Bestellungen", en: "Recent orders" },
 })

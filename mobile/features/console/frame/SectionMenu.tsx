@@ -1,10 +1,10 @@
+import type { ConsoleSection } from "@/features/consoleKit/defineSection"
+import { useConsole } from "@/features/consoleKit/place"
 import { goHome } from "@/lib/navigation/root"
 import { Card } from "@/ui/layout/Card"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
 import { LinkRow } from "@/ui/primitives/LinkRow"
-import { useConsole } from "../kit/place"
-import type { ConsoleSection } from "../section"
 import { useConsoleTexts } from "../texts"
 import { useSectionLabel } from "./useSectionLabel"
 

@@ -1,6 +1,9 @@
 import { cva } from "class-variance-authority"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import type { ConsoleSection } from "@/features/consoleKit/defineSection"
+import { useConsole } from "@/features/consoleKit/place"
+import { useRoom } from "@/features/consoleKit/useRoom"
 import { goHome } from "@/lib/navigation/root"
 import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
@@ -9,8 +12,6 @@ import { Wordmark } from "@/ui/brand/Wordmark"
 import { Icon, type IconName } from "@/ui/primitives/Icon"
 import { Tappable, type TappableProps } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
-import { useConsole } from "../kit/place"
-import type { ConsoleSection } from "../section"
 import { useConsoleTexts } from "../texts"
 import { useSectionLabel } from "./useSectionLabel"
 
@@ -23,9 +24,9 @@ export function SideRail({ sections }: { sections: ConsoleSection[] }) {
   const { bottom } = useSafeAreaInsets()
 
   return (
-    <View className="w-[120px] border-r border-border bg-surface">
+    <View className="border-r border-border bg-surface" style={{ width: useRoom().railWidth }}>
       <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}>
-        <View className="items-center gap-4 px-3 pb-3 pt-5">
+        <View className="items-center gap-4 px-2 pb-3 pt-5">
           <Wordmark />
           <Stitch />
         </View>
@@ -81,7 +82,7 @@ function RailItem({
         {title}
       </Text>
       {count > 0 && (
-        <View className="absolute left-[72px] top-0.5 min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
+        <View className="absolute left-1/2 top-0.5 ml-3 min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
           <Text size="caption" weight="bold" tone="surface" allowFontScaling={false}>
             {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </Text>

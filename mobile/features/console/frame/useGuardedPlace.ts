@@ -1,12 +1,12 @@
 import { usePreventRemove, useRoute } from "@react-navigation/native"
 import { useCallback, useEffect, useEffectEvent, useState } from "react"
+import type { Place } from "@/features/consoleKit/place"
 import { useGo } from "@/lib/navigation/useGo"
 import { useAskToDiscard } from "@/ui/forms/useLeaveGuard"
-import type { Place } from "../kit/place"
 
 interface Visit extends Place {
   /** The record in another section that led here, and to which "back" returns. */
-  origin?: Place
+  origin?: Visit
 }
 
 /** Where the console is. The rail, the lists, the back button and links all pass its one guard of unsaved changes. */
@@ -30,13 +30,21 @@ export function useGuardedPlace({ section, recordId }: Place, isStacked: boolean
     go.setParams({ section: next.section, recordId: next.recordId })
   }
 
+  const ownRoute = () => go.getState().routes.find((route) => route.key === key)
+
+  // An answer can arrive after its record has been left, and must not lead away from the next one.
+  function moveOn(recordId: string | undefined) {
+    if (isHere((ownRoute()?.params ?? {}) as Place))
+      moveTo({ ...visit, recordId, origin: recordId ? visit.origin : undefined })
+  }
+
   function askToMove(next: Visit) {
     if (!isHere(next)) guarded(() => moveTo(next))
   }
 
   // A link has changed the address already, so that is put back until the move is certain.
   const followLink = useEffectEvent(() => {
-    const route = go.getState().routes.find((other) => other.key === key)
+    const route = ownRoute()
     const next = (route?.params ?? {}) as Place
     if (!route || isHere(next)) return
     moveTo(visit)
@@ -53,5 +61,5 @@ export function useGuardedPlace({ section, recordId }: Place, isStacked: boolean
     else guarded(() => go.dispatch(action))
   })
 
-  return { visit, moveTo, askToMove, holdUnsaved }
+  return { visit, moveTo, moveOn, askToMove, holdUnsaved }
 }

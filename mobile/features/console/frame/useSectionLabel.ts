@@ -1,5 +1,5 @@
+import type { ConsoleSection } from "@/features/consoleKit/defineSection"
 import { useLanguage } from "@/lib/i18n/language"
-import type { ConsoleSection } from "../section"
 import { useConsoleTexts } from "../texts"
 
 export function useSectionLabel({ title, useWaiting = () => 0 }: ConsoleSection) {

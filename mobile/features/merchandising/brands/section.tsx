@@ -1,18 +1,18 @@
 import { brandDraft, staffBrandRoutes, type BrandRow } from "@zwirn/contract/catalogue/staffRoutes"
 import type { RouteOutput } from "@zwirn/contract/route"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { RecordRow } from "@/features/console/kit/RecordRow"
-import { SaveBar } from "@/features/console/kit/SaveBar"
-import { api } from "@/lib/api/client"
+import { change } from "@/features/consoleKit/api"
+import { defineSection } from "@/features/consoleKit/defineSection"
+import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
+import { Tick } from "@/features/consoleKit/forms/Tick"
+import { useEditor } from "@/features/consoleKit/forms/useEditor"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
+import { RecordRow } from "@/features/consoleKit/list/RecordRow"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { Field } from "@/ui/forms/Field"
 import { ChangeTrail } from "../editing/ChangeTrail"
-import { defineSection } from "../editing/defineSection"
 import { useFieldNames } from "../editing/fieldNames"
-import { FormCard } from "../editing/layout"
+import { ShopLink } from "../editing/ShopLink"
 import { useEditingTexts } from "../editing/texts"
-import { Tick } from "../editing/Tick"
-import { useEntry } from "../editing/useEntry"
-import { useRecordEditor } from "../editing/useRecordEditor"
 import { sectionTexts, useBrandTexts } from "./texts"
 
 function Row({ item: { id, name, exclusive, productCount } }: { item: BrandRow }) {
@@ -32,34 +32,37 @@ function Editor({ record }: { record?: RouteOutput<typeof staffBrandRoutes.read>
   const t = useBrandTexts()
   const editing = useEditingTexts()
   const nameOf = useFieldNames()
-  const editor = useRecordEditor({
+  const editor = useEditor({
     record,
     schema: brandDraft,
     toEntries: (brand) => ({ name: brand?.name ?? "", exclusive: brand?.exclusive ?? false }),
-    save: (input) => api(staffBrandRoutes.save, input),
+    save: (input) => change(staffBrandRoutes.save, input),
   })
 
   return (
-    <RecordPage
+    <EditorPage
+      editor={editor}
       title={record?.name ?? t("add")}
       subtitle={record && editing("products", { count: record.productCount })}
+      actions={
+        record && record.productCount > 0 && <ShopLink to={{ name: "Listing", params: { brand: [record.name] } }} />
+      }
       side={<ChangeTrail kind="brand" record={record} />}
-      footer={<SaveBar editor={editor} />}
     >
-      <FormCard>
+      <Panel>
         <Field form={editor} name="name" label={nameOf("name")} hint={record && t("nameHint")} next={editor.submit} />
         <Tick {...useEntry(editor, "exclusive")} label={nameOf("exclusive")} detail={t("exclusiveHint")} />
-      </FormCard>
-    </RecordPage>
+      </Panel>
+    </EditorPage>
   )
 }
 
 export const brandsSection = defineSection({
   name: "brands",
-  title: { de: "Marken", en: "Brands" },
   icon: "award",
   routes: staffBrandRoutes,
   texts: sectionTexts,
   Row,
-  Editor,
+  Page: Editor,
+  New: Editor,
 })

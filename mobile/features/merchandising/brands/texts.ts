@@ -1,8 +1,10 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const sectionTexts = {
+  title: { de: "Marken", en: "Brands" },
   add: { de: "Neue Marke", en: "New brand" },
   search: { de: "Marke suchen", en: "Search brands" },
+  empty: { title: { de: "Noch keine Marken", en: "No brands yet" } },
   choose: { de: "Wählen Sie eine Marke", en: "Choose a brand" },
   hint: {
     de: "Der Shop zeigt eine Marke, sobald es von ihr etwas zu kaufen gibt.",
@@ -11,7 +13,7 @@ export const sectionTexts = {
 }
 
 export const useBrandTexts = defineTexts("brandEditor", {
-  ...sectionTexts,
+  add: sectionTexts.add,
   nameHint: {
     de: "Ändern Sie den Namen auch in Ihren Feeds, sonst legt der nächste Import die alte Marke wieder an.",
     en: "Change the name in your feeds too, or the next import adds the old brand again.",

@@ -2,21 +2,15 @@ import type { CampaignDraft } from "@zwirn/contract/inspiration/staffRoutes"
 import { View } from "react-native"
 import { HERO_HEIGHT } from "@/features/home/sections/Hero"
 import { CampaignHero } from "@/features/home/sections/Openers"
-import { PHONE_WIDTH, Preview } from "../editing/Preview"
+import { PHONE_WIDTH } from "../editing/Appearance"
 
-/** Home's own banner as it is on a phone while the campaign runs, scaled to fit. */
-export function BannerPreview({ titleEn, ...campaign }: Omit<CampaignDraft, "filter">) {
+/** Home's own banner as it is on a phone while the campaign runs, scaled to `width`. */
+export function BannerPreview({ width, ...campaign }: Omit<CampaignDraft, "filter" | "titleEn"> & { width: number }) {
   return (
-    <Preview title={campaign.title} titleEn={titleEn}>
-      {({ title, width }) => (
-        <View className="overflow-hidden rounded-tile" style={{ width, height: (HERO_HEIGHT * width) / PHONE_WIDTH }}>
-          <View
-            style={{ width: PHONE_WIDTH, transformOrigin: "left top", transform: [{ scale: width / PHONE_WIDTH }] }}
-          >
-            <CampaignHero campaign={{ ...campaign, title, phase: "running" }} width={PHONE_WIDTH} />
-          </View>
-        </View>
-      )}
-    </Preview>
+    <View className="overflow-hidden rounded-tile" style={{ width, height: (HERO_HEIGHT * width) / PHONE_WIDTH }}>
+      <View style={{ width: PHONE_WIDTH, transformOrigin: "left top", transform: [{ scale: width / PHONE_WIDTH }] }}>
+        <CampaignHero campaign={{ ...campaign, phase: "running" }} width={PHONE_WIDTH} />
+      </View>
+    </View>
   )
 }

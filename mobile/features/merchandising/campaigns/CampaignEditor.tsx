@@ -2,9 +2,13 @@ import { campaignFacts, staffCampaignRoutes } from "@zwirn/contract/inspiration/
 import type { RouteOutput } from "@zwirn/contract/route"
 import { addDays, berlinToday, writeDate } from "@zwirn/contract/typedDate"
 import { parseInstant, typedInstant, writeInstant } from "@zwirn/contract/typedInstant"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { SaveBar } from "@/features/console/kit/SaveBar"
-import { api } from "@/lib/api/client"
+import { change } from "@/features/consoleKit/api"
+import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
+import { Tick } from "@/features/consoleKit/forms/Tick"
+import { useEditor } from "@/features/consoleKit/forms/useEditor"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
+import { ActionButton } from "@/features/consoleKit/record/actions"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useNow } from "@/lib/useNow"
 import { IconNote } from "@/ui/primitives/IconNote"
 import { Appearance, writePoster } from "../editing/Appearance"
@@ -12,12 +16,8 @@ import { ChangeTrail } from "../editing/ChangeTrail"
 import { useFieldNames } from "../editing/fieldNames"
 import { InstantField } from "../editing/InstantField"
 import { chosenFilter, ItemFilter } from "../editing/ItemFilter"
-import { FormCard } from "../editing/layout"
-import { Tick } from "../editing/Tick"
-import { useEntry } from "../editing/useEntry"
-import { useRecordEditor } from "../editing/useRecordEditor"
+import { ShopLink } from "../editing/ShopLink"
 import { BannerPreview } from "./BannerPreview"
-import { CancelButton } from "./CancelButton"
 import { Reach } from "./Reach"
 import { useCampaignTexts } from "./texts"
 import { usePhase } from "./usePhase"
@@ -41,7 +41,7 @@ export function CampaignEditor({ record }: { record?: SavedCampaign }) {
   const nameOf = useFieldNames()
   const now = useNow().toISOString()
   const { phase, badge } = usePhase(record)
-  const editor = useRecordEditor({ record, schema, toEntries, save: (input) => api(staffCampaignRoutes.save, input) })
+  const editor = useEditor({ record, schema, toEntries, save: (input) => change(staffCampaignRoutes.save, input) })
   const [title, titleEn, image] = [useEntry(editor, "title"), useEntry(editor, "titleEn"), useEntry(editor, "image")]
   const [start, end] = [useEntry(editor, "startsAt"), useEntry(editor, "endsAt")]
   const membersOnly = useEntry(editor, "membersOnly")
@@ -49,34 +49,48 @@ export function CampaignEditor({ record }: { record?: SavedCampaign }) {
 
   const side = (
     <>
-      <BannerPreview
-        {...audience}
-        title={title.value}
-        titleEn={titleEn.value}
-        image={image.value}
-        endsAt={parseInstant(end.value) ?? now}
-      />
       {phase !== "ended" && <Reach {...audience} campaignId={editor.recordId} />}
       <ChangeTrail kind="campaign" record={record} />
     </>
   )
 
   return (
-    <RecordPage
+    <EditorPage
+      editor={editor}
       title={record?.title ?? t("add")}
       badge={badge}
-      actions={record && phase !== "ended" && <CancelButton {...record} />}
+      actions={
+        record && (phase === "coming" || phase === "running") && <Actions {...record} isRunning={phase === "running"} />
+      }
       side={side}
-      footer={<SaveBar editor={editor} label={record ? undefined : t("publish")} />}
+      saveLabel={record ? undefined : t("publish")}
     >
-      <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")} />
-      <FormCard title={t("period")}>
+      <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")}>
+        {(shown) => <BannerPreview {...shown} {...audience} endsAt={parseInstant(end.value) ?? now} />}
+      </Appearance>
+      <Panel title={t("period")}>
         <InstantField {...start} label={nameOf("startsAt")} />
         <InstantField {...end} label={nameOf("endsAt")} />
         <IconNote icon="eye" text={t("teaser")} />
         <Tick {...membersOnly} label={nameOf("membersOnly")} detail={t("membersOnlyHint")} />
-      </FormCard>
+      </Panel>
       <ItemFilter {...useEntry(editor, "filter")} />
-    </RecordPage>
+    </EditorPage>
+  )
+}
+
+function Actions({ id, version, membersOnly, isRunning }: SavedCampaign & { isRunning: boolean }) {
+  const t = useCampaignTexts()
+  return (
+    <>
+      {isRunning && !membersOnly && <ShopLink to={{ name: "Listing", params: { campaign: id } }} />}
+      <ActionButton
+        variant="danger"
+        size="small"
+        label={t("cancel")}
+        question={{ title: t("cancelTitle"), message: t("cancelHint"), action: t("cancelAction") }}
+        action={() => change(staffCampaignRoutes.cancel, { recordId: id, version })}
+      />
+    </>
   )
 }

@@ -2,13 +2,14 @@ import { keepPreviousData } from "@tanstack/react-query"
 import { alertRoutes } from "@zwirn/contract/alerts/routes"
 import type { RouteInput } from "@zwirn/contract/route"
 import { View } from "react-native"
-import { live } from "@/features/console/kit/staffData"
+import { live } from "@/features/consoleKit/api"
+import { Remark } from "@/features/consoleKit/forms/layout"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useRouteQuery } from "@/lib/api/queries"
 import { useFormats } from "@/lib/i18n/formats"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
 import { Spinner } from "@/ui/feedback/Skeleton"
 import { Text } from "@/ui/primitives/Text"
-import { FormCard, Remark } from "../editing/layout"
 import { useCampaignTexts } from "./texts"
 
 export function Reach(campaign: RouteInput<typeof alertRoutes.reach>) {
@@ -18,7 +19,7 @@ export function Reach(campaign: RouteInput<typeof alertRoutes.reach>) {
   const { subscribers = 0, reached = 0, notifiedAt } = query.data ?? {}
 
   return (
-    <FormCard title={t("reach")}>
+    <Panel title={t("reach")}>
       {query.isPending && <Spinner />}
       <FailureNotice error={query.error} onRetry={() => void query.refetch()} />
       {notifiedAt ? <Remark hint={t("notified", { time: dayAndTime(notifiedAt) })} /> : null}
@@ -33,6 +34,6 @@ export function Reach(campaign: RouteInput<typeof alertRoutes.reach>) {
       {notifiedAt === null && subscribers > reached && (
         <Notice kind="warning" message={t("notReached", { people: t("people", { count: subscribers - reached }) })} />
       )}
-    </FormCard>
+    </Panel>
   )
 }

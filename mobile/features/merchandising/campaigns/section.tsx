@@ -1,15 +1,17 @@
 import { staffCampaignRoutes, type CampaignRow } from "@zwirn/contract/inspiration/staffRoutes"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { RecordRow } from "@/features/console/kit/RecordRow"
+import { defineSection } from "@/features/consoleKit/defineSection"
+import { RecordRow } from "@/features/consoleKit/list/RecordRow"
+import { RecordPage } from "@/features/consoleKit/record/RecordPage"
 import { useFormats } from "@/lib/i18n/formats"
 import { Notice } from "@/ui/feedback/Notice"
 import { ChangeTrail } from "../editing/ChangeTrail"
-import { defineSection } from "../editing/defineSection"
 import { Thumbnail } from "../editing/Thumbnail"
 import { BannerPreview } from "./BannerPreview"
 import { CampaignEditor, type SavedCampaign } from "./CampaignEditor"
 import { sectionTexts, useCampaignTexts } from "./texts"
 import { usePhase } from "./usePhase"
+
+const SMALLEST_PAGE_WIDTH = 288
 
 function Row({ item }: { item: CampaignRow }) {
   const t = useCampaignTexts()
@@ -26,25 +28,25 @@ function Row({ item }: { item: CampaignRow }) {
   )
 }
 
-function Editor({ record }: { record?: SavedCampaign }) {
+function Page({ record }: { record: SavedCampaign }) {
   const t = useCampaignTexts()
   const { dateAndTime } = useFormats()
   const { badge } = usePhase(record)
-  if (!record?.cancelled) return <CampaignEditor record={record} />
+  if (!record.cancelled) return <CampaignEditor record={record} />
   return (
     <RecordPage title={record.title} badge={badge} side={<ChangeTrail kind="campaign" record={record} />}>
       <Notice kind="info" message={t("cancelledAt", { time: dateAndTime(record.endsAt) })} />
-      <BannerPreview {...record} />
+      <BannerPreview {...record} width={SMALLEST_PAGE_WIDTH} />
     </RecordPage>
   )
 }
 
 export const campaignsSection = defineSection({
   name: "campaigns",
-  title: { de: "Aktionen", en: "Campaigns" },
   icon: "flag",
   routes: staffCampaignRoutes,
   texts: sectionTexts,
   Row,
-  Editor,
+  Page,
+  New: CampaignEditor,
 })

@@ -2,8 +2,10 @@ import { TEASER_DAYS } from "@zwirn/contract/inspiration/routes"
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const sectionTexts = {
+  title: { de: "Aktionen", en: "Campaigns" },
   add: { de: "Neue Aktion", en: "New campaign" },
   search: { de: "Titel suchen", en: "Search titles" },
+  empty: { title: { de: "Noch keine Aktionen", en: "No campaigns yet" } },
   choose: { de: "Wählen Sie eine Aktion", en: "Choose a campaign" },
   hint: {
     de: "Eine Aktion ist ein Banner auf der Startseite, das zu einer Auswahl von Artikeln führt.",
@@ -12,7 +14,7 @@ export const sectionTexts = {
 }
 
 export const useCampaignTexts = defineTexts("campaignEditor", {
-  ...sectionTexts,
+  add: sectionTexts.add,
   coming: { de: "Geplant", en: "Scheduled" },
   running: { de: "Läuft", en: "Running" },
   ended: { de: "Beendet", en: "Ended" },

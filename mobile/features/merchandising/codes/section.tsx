@@ -1,26 +1,26 @@
 import { discountTerms } from "@zwirn/contract/discounts/discount"
-import { staffDiscountRoutes, type DiscountCode } from "@zwirn/contract/discounts/routes"
+import { staffDiscountRoutes, type CodeRow, type DiscountCode } from "@zwirn/contract/discounts/routes"
 import { typedCodeSettings } from "@zwirn/contract/discounts/typedSettings"
 import type { Language } from "@zwirn/contract/language"
 import { formatAmount } from "@zwirn/contract/money"
 import { berlinToday, writeDate } from "@zwirn/contract/typedDate"
 import { writeInstant } from "@zwirn/contract/typedInstant"
 import type { z } from "zod"
-import { ChoiceChips } from "@/features/console/kit/ChoiceChips"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { RecordRow } from "@/features/console/kit/RecordRow"
-import { SaveBar } from "@/features/console/kit/SaveBar"
-import { api } from "@/lib/api/client"
+import { change } from "@/features/consoleKit/api"
+import { defineSection } from "@/features/consoleKit/defineSection"
+import { ChoiceChips } from "@/features/consoleKit/forms/ChoiceChips"
+import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
+import { FieldRow } from "@/features/consoleKit/forms/layout"
+import { Tick } from "@/features/consoleKit/forms/Tick"
+import { useEditor } from "@/features/consoleKit/forms/useEditor"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
+import { RecordRow } from "@/features/consoleKit/list/RecordRow"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useLanguage } from "@/lib/i18n/language"
 import { Field } from "@/ui/forms/Field"
 import { ChangeTrail } from "../editing/ChangeTrail"
-import { defineSection } from "../editing/defineSection"
 import { useFieldNames } from "../editing/fieldNames"
 import { InstantField } from "../editing/InstantField"
-import { FieldRow, FormCard } from "../editing/layout"
-import { Tick } from "../editing/Tick"
-import { useEntry } from "../editing/useEntry"
-import { useRecordEditor } from "../editing/useRecordEditor"
 import { sectionTexts, useCodeTexts } from "./texts"
 import { useCodeWords } from "./useCodeWords"
 
@@ -37,7 +37,7 @@ const writeCode = (code: DiscountCode | undefined, language: Language): z.input<
   active: code?.active ?? true,
 })
 
-function Row({ item }: { item: DiscountCode }) {
+function Row({ item }: { item: CodeRow }) {
   const wordsFor = useCodeWords()
   return <RecordRow {...wordsFor(item)} id={item.id} title={item.code} />
 }
@@ -47,25 +47,25 @@ function Editor({ record }: { record?: DiscountCode }) {
   const nameOf = useFieldNames()
   const language = useLanguage()
   const wordsFor = useCodeWords()
-  const editor = useRecordEditor({
+  const editor = useEditor({
     record,
     schema: typedCodeSettings,
     toEntries: (code) => writeCode(code, language),
-    save: ({ recordId, ...settings }) => api(staffDiscountRoutes.save, { ...settings, codeId: recordId }),
+    save: (input) => change(staffDiscountRoutes.save, input),
   })
   const kind = useEntry(editor, "kind")
   const words = record && wordsFor(record)
   const limit = { form: editor, inputMode: "numeric", placeholder: t("unlimited") } as const
 
   return (
-    <RecordPage
+    <EditorPage
+      editor={editor}
       title={record?.code ?? t("add")}
-      subtitle={words?.note}
+      subtitle={words && `${words.detail} · ${words.note}`}
       badge={words?.badge}
       side={<ChangeTrail kind="discount_code" record={record} />}
-      footer={<SaveBar editor={editor} />}
     >
-      <FormCard title={t("discount")}>
+      <Panel title={t("discount")}>
         {!record && (
           <Field
             form={editor}
@@ -79,33 +79,32 @@ function Editor({ record }: { record?: DiscountCode }) {
         )}
         <ChoiceChips {...kind} label={t("kind")} options={discountTerms.shape.kind.options} labelOf={t} />
         <FieldRow narrow>
-          <Field form={editor} name="value" next="minSubtotal" label={t(`${kind.value}Value`)} inputMode="decimal" />
-          <Field form={editor} name="minSubtotal" label={t("minSubtotal")} inputMode="decimal" />
+          <Field form={editor} name="value" next="minSubtotal" label={nameOf(kind.value)} inputMode="decimal" />
+          <Field form={editor} name="minSubtotal" label={nameOf("minSubtotal")} inputMode="decimal" />
         </FieldRow>
-      </FormCard>
-      <FormCard title={t("validity")}>
+      </Panel>
+      <Panel title={t("validity")}>
         <InstantField {...useEntry(editor, "startsAt")} label={nameOf("startsAt")} />
         <InstantField {...useEntry(editor, "endsAt")} label={nameOf("endsAt")} hint={t("noEnd")} />
-        <Tick {...useEntry(editor, "active")} label={t("active")} detail={t("activeHint")} />
-      </FormCard>
-      <FormCard title={t("limits")}>
+        <Tick {...useEntry(editor, "active")} label={nameOf("active")} detail={t("activeHint")} />
+      </Panel>
+      <Panel title={t("limits")}>
         <FieldRow narrow>
-          <Field {...limit} name="maxUses" next="maxUsesPerCustomer" label={t("maxUses")} />
-          <Field {...limit} name="maxUsesPerCustomer" label={t("maxUsesPerCustomer")} />
+          <Field {...limit} name="maxUses" next="maxUsesPerCustomer" label={nameOf("maxUses")} />
+          <Field {...limit} name="maxUsesPerCustomer" label={nameOf("maxUsesPerCustomer")} />
         </FieldRow>
         <Tick {...useEntry(editor, "membersOnly")} label={nameOf("membersOnly")} />
-      </FormCard>
-    </RecordPage>
+      </Panel>
+    </EditorPage>
   )
 }
 
 export const codesSection = defineSection({
   name: "codes",
-  title: { de: "Rabattcodes", en: "Codes" },
   icon: "percent",
-  routes: { list: staffDiscountRoutes.list, read: staffDiscountRoutes.code },
-  idField: "codeId",
+  routes: staffDiscountRoutes,
   texts: sectionTexts,
   Row,
-  Editor,
+  Page: Editor,
+  New: Editor,
 })

@@ -1,14 +1,16 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const sectionTexts = {
+  title: { de: "Rabattcodes", en: "Codes" },
   add: { de: "Neuer Rabattcode", en: "New discount code" },
   search: { de: "Anfang des Codes", en: "Start of the code" },
+  empty: { title: { de: "Noch keine Rabattcodes", en: "No discount codes yet" } },
   choose: { de: "Wählen Sie einen Rabattcode", en: "Choose a discount code" },
   hint: { de: "Ein Code wird im Warenkorb eingelöst.", en: "A code is redeemed in the cart." },
 }
 
 export const useCodeTexts = defineTexts("codeEditor", {
-  ...sectionTexts,
+  add: sectionTexts.add,
   discount: { de: "Rabatt", en: "Discount" },
   code: { de: "Code", en: "Code" },
   codeHint: {
@@ -18,17 +20,11 @@ export const useCodeTexts = defineTexts("codeEditor", {
   kind: { de: "Art des Rabatts", en: "Kind of discount" },
   percent: { de: "Prozent", en: "Percentage" },
   amount: { de: "Betrag", en: "Amount" },
-  percentValue: { de: "Rabatt in %", en: "Discount in %" },
-  amountValue: { de: "Rabatt in €", en: "Discount in €" },
-  minSubtotal: { de: "Mindestwert in €", en: "Minimum spend in €" },
   from: { de: "{{discount}} ab {{minimum}}", en: "{{discount}} from {{minimum}}" },
   validity: { de: "Gültigkeit", en: "Validity" },
   noEnd: { de: "Ohne Ende gilt der Code unbefristet.", en: "Without an end, the code doesn't expire." },
-  active: { de: "Einlösbar", en: "Can be redeemed" },
   activeHint: { de: "Ohne Haken ist der Code pausiert.", en: "Without the tick, the code is paused." },
   limits: { de: "Einlösungen", en: "Uses" },
-  maxUses: { de: "Höchstens insgesamt", en: "At most in all" },
-  maxUsesPerCustomer: { de: "Höchstens je Konto", en: "At most per account" },
   unlimited: { de: "Unbegrenzt", en: "Unlimited" },
   used: { de: "{{count, number}}× eingelöst", en: "Used {{count, number}}×" },
 

@@ -1,11 +1,11 @@
-import type { DiscountCode } from "@zwirn/contract/discounts/routes"
+import type { CodeRow } from "@zwirn/contract/discounts/routes"
 import { useFormats } from "@/lib/i18n/formats"
 import { useNow } from "@/lib/useNow"
 import { useCodeTexts } from "./texts"
 
 const LOOKS = { valid: "success", coming: "warning", paused: "warning", expired: "neutral", usedUp: "neutral" } as const
 
-function stateOf({ active, startsAt, endsAt, uses, maxUses }: DiscountCode, now: Date) {
+function stateOf({ active, startsAt, endsAt, uses, maxUses }: CodeRow, now: Date) {
   if (endsAt && new Date(endsAt) <= now) return "expired"
   if (!active) return "paused"
   if (maxUses !== null && uses >= maxUses) return "usedUp"
@@ -18,7 +18,7 @@ export function useCodeWords() {
   const { money, reduction } = useFormats()
   const now = useNow()
 
-  return (code: DiscountCode) => {
+  return (code: CodeRow) => {
     const discount = code.kind === "percent" ? reduction(code.value) : `−${money(code.value)}`
     const state = stateOf(code, now)
     return {

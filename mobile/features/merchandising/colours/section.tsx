@@ -7,25 +7,22 @@ import {
   type StaffColour,
 } from "@zwirn/contract/catalogue/staffRoutes"
 import { View } from "react-native"
-import { NoSuchRecord } from "@/features/console/kit/LoadedRecord"
-import { useConsole } from "@/features/console/kit/place"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { RecordRow } from "@/features/console/kit/RecordRow"
-import { SaveBar } from "@/features/console/kit/SaveBar"
-import { live } from "@/features/console/kit/staffData"
-import { api } from "@/lib/api/client"
+import { change, live } from "@/features/consoleKit/api"
+import { defineSection } from "@/features/consoleKit/defineSection"
+import { ChoiceChips } from "@/features/consoleKit/forms/ChoiceChips"
+import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
+import { useEditor } from "@/features/consoleKit/forms/useEditor"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
+import { RecordRow } from "@/features/consoleKit/list/RecordRow"
+import { useConsole } from "@/features/consoleKit/place"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useRouteQuery } from "@/lib/api/queries"
 import { useLanguage } from "@/lib/i18n/language"
 import { Poster } from "@/ui/media/Poster"
-import { ToggleChip } from "@/ui/primitives/Chip"
 import { Swatch } from "@/ui/product/Swatch"
 import { ChangeTrail } from "../editing/ChangeTrail"
-import { defineSection } from "../editing/defineSection"
 import { useFieldNames } from "../editing/fieldNames"
-import { FormCard, Remark } from "../editing/layout"
 import { useEditingTexts } from "../editing/texts"
-import { useEntry } from "../editing/useEntry"
-import { useRecordEditor } from "../editing/useRecordEditor"
 import { sectionTexts, useColourTexts } from "./texts"
 
 function Row({ item: { id, name, family, productCount } }: { item: ColourRow }) {
@@ -49,38 +46,32 @@ function ColourEditor({ record }: { record: StaffColour }) {
   const nameOf = useFieldNames()
   const language = useLanguage()
   const { open } = useConsole()
-  const editor = useRecordEditor({
+  const editor = useEditor({
     record,
     schema: colourDraft,
     toEntries: (colour) => ({ family: colour?.family ?? "other" }),
-    save: (input) => api(staffColourRoutes.save, input),
+    save: (input) => change(staffColourRoutes.save, input),
   })
-  const chosen = useEntry(editor, "family")
 
   return (
-    <RecordPage
+    <EditorPage
+      editor={editor}
       title={record.name}
       subtitle={editing("products", { count: record.productCount })}
       side={<ChangeTrail kind="colour" record={record} />}
-      footer={<SaveBar editor={editor} />}
     >
-      <FormCard title={nameOf("family")}>
-        <View role="radiogroup" aria-label={nameOf("family")} className="flex-row flex-wrap gap-2">
-          {colourFamilies.map((family) => (
-            <ToggleChip
-              key={family}
-              role="radio"
-              label={colourFamilyTable[family].name[language]}
-              lead={<Swatch family={family} />}
-              checked={family === chosen.value}
-              onPress={() => chosen.onChange(family)}
-            />
-          ))}
-        </View>
-        <Remark hint={t("familyHint")} />
-      </FormCard>
+      <Panel>
+        <ChoiceChips
+          {...useEntry(editor, "family")}
+          label={nameOf("family")}
+          hint={t("familyHint")}
+          options={colourFamilies}
+          labelOf={(family) => colourFamilyTable[family].name[language]}
+          leadOf={(family) => <Swatch family={family} />}
+        />
+      </Panel>
       {record.samples.length > 0 && (
-        <FormCard title={t("samples")}>
+        <Panel title={t("samples")}>
           <View className="flex-row flex-wrap gap-3">
             {record.samples.map(({ productId, name, image }) => (
               <Poster
@@ -92,19 +83,18 @@ function ColourEditor({ record }: { record: StaffColour }) {
               />
             ))}
           </View>
-        </FormCard>
+        </Panel>
       )}
-    </RecordPage>
+    </EditorPage>
   )
 }
 
 export const coloursSection = defineSection({
   name: "colours",
-  title: { de: "Farben", en: "Colours" },
   icon: "droplet",
   routes: staffColourRoutes,
   texts: sectionTexts,
   useWaiting: () => useRouteQuery(staffCatalogueRoutes.waiting, {}, live).data?.unknownColours,
   Row,
-  Editor: ({ record }) => (record ? <ColourEditor record={record} /> : <NoSuchRecord />),
+  Page: ColourEditor,
 })

@@ -1,7 +1,9 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const sectionTexts = {
+  title: { de: "Farben", en: "Colours" },
   search: { de: "Farbnamen suchen", en: "Search colour names" },
+  empty: { title: { de: "Der Shop kennt alle Farbnamen", en: "The shop knows all colour names" } },
   choose: { de: "Unbekannte Farbnamen", en: "Unknown colour names" },
   hint: {
     de: "Hier erscheinen Namen, die der Shop nicht kennt. Ordnen Sie sie einer Familie zu, damit der Farbfilter sie findet.",

@@ -1,11 +1,15 @@
+import { useState, type ReactNode } from "react"
 import { View } from "react-native"
+import { FieldRow, Labelled } from "@/features/consoleKit/forms/layout"
+import type { Entry } from "@/features/consoleKit/forms/useEntry"
+import { Panel } from "@/features/consoleKit/record/Panel"
+import { useLanguage } from "@/lib/i18n/language"
 import { Input } from "@/ui/forms/Input"
-import { Picture } from "@/ui/media/Picture"
 import { useFieldNames } from "./fieldNames"
-import { FormCard, Labelled } from "./layout"
 import { PictureUpload } from "./PictureUpload"
 import { useEditingTexts } from "./texts"
-import type { Entry } from "./useEntry"
+
+export const PHONE_WIDTH = 390
 
 type PosterField = "title" | "titleEn" | "image"
 
@@ -17,31 +21,40 @@ export const writePoster = ({ title = "", titleEn = "", image = "" }: Partial<Re
 
 const bound = ({ value, onChange, error }: Entry<string>) => ({ value, onChangeText: onChange, error })
 
-/** The titles and the picture of a campaign, a trend or an outfit. */
-export function Appearance({
-  title,
-  titleEn,
-  image,
-  pictureHint,
-}: Record<PosterField, Entry<string>> & { pictureHint: string }) {
+interface Props extends Record<PosterField, Entry<string>> {
+  pictureHint: string
+  /** Draws it as the shop will, at most as wide as on a phone. */
+  children: (shown: { title: string; image: string; width: number }) => ReactNode
+}
+
+/** The titles and the picture of a campaign, a trend or an outfit, beside their preview. */
+export function Appearance({ title, titleEn, image, pictureHint, children }: Props) {
   const t = useEditingTexts()
   const nameOf = useFieldNames()
+  const language = useLanguage()
+  const [room, setRoom] = useState(0)
+  const shownTitle = (language === "en" && titleEn.value.trim()) || title.value.trim() || t("sampleTitle")
+
   return (
-    <FormCard title={t("appearance")}>
-      <Input {...bound(title)} label={nameOf("title")} />
-      <Input {...bound(titleEn)} label={nameOf("titleEn")} hint={t("englishHint")} />
-      <Labelled
-        label={nameOf("image")}
-        error={image.error && (image.value ? image.error : t("choosePicture"))}
-        hint={pictureHint}
-      >
-        <View className="flex-row items-center gap-3">
-          <Picture source={image.value} width={56} height={56} contentFit="contain" className="rounded-tile" />
-          <View className="flex-1">
+    <Panel title={t("appearance")}>
+      <FieldRow>
+        <View className="gap-3">
+          <Input {...bound(title)} label={nameOf("title")} />
+          <Input {...bound(titleEn)} label={nameOf("titleEn")} hint={t("englishHint")} />
+          <Labelled
+            label={nameOf("image")}
+            error={image.error && (image.value ? image.error : t("choosePicture"))}
+            hint={pictureHint}
+          >
             <PictureUpload onUploaded={image.onChange} />
-          </View>
+          </Labelled>
         </View>
-      </Labelled>
-    </FormCard>
+        <Labelled label={t("preview")}>
+          <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)} className="overflow-hidden">
+            {room > 0 && children({ title: shownTitle, image: image.value, width: Math.min(room, PHONE_WIDTH) })}
+          </View>
+        </Labelled>
+      </FieldRow>
+    </Panel>
   )
 }

@@ -1,8 +1,8 @@
 import { staffCatalogueRoutes } from "@zwirn/contract/catalogue/staffRoutes"
+import type { Entry } from "@/features/consoleKit/forms/useEntry"
 import { fleeting, useRouteQuery } from "@/lib/api/queries"
 import { useFieldNames } from "./fieldNames"
 import { SearchedChoice } from "./SearchedChoice"
-import type { Entry } from "./useEntry"
 
 export function CategoryChoice(props: Entry<string> & { none: string; canAdd?: boolean }) {
   const nameOf = useFieldNames()

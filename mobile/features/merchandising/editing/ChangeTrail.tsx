@@ -1,13 +1,24 @@
 import type { AuditKind, TrailEntry } from "@zwirn/contract/audit/routes"
 import { change, type Change } from "@zwirn/contract/editing"
-import { AuditTrail } from "@/features/console/kit/AuditTrail"
+import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
 import { useFormats } from "@/lib/i18n/formats"
 import { isFieldName, useFieldNames } from "./fieldNames"
 import { useEditingTexts } from "./texts"
 
-const AMOUNTS = ["price", "salePrice", "memberPrice"]
+const AMOUNTS = ["price", "salePrice", "memberPrice", "amount", "minSubtotal"]
 const INSTANTS = ["startsAt", "endsAt", "publishedAt"]
-const SHORT_VALUES = ["name", "title", "brand", "colour", "size", "ean", "sku", "stock", "code"]
+/** These are too long to show, or are stored as keys that would tell a person nothing. */
+const ONLY_NAMED = [
+  "description",
+  "descriptionEn",
+  "material",
+  "makerContact",
+  "image",
+  "category",
+  "fit",
+  "family",
+  "department",
+]
 const MAX_PARTS_NAMED = 2
 
 /** Gathers the changes that are the same but for their part, such as one new price for all sizes. */
@@ -24,7 +35,7 @@ function gather(changes: Change[]) {
 export function ChangeTrail({ kind, record }: { kind: AuditKind; record: { id: string } | undefined }) {
   const t = useEditingTexts()
   const nameOf = useFieldNames()
-  const { money, dayAndTime } = useFormats()
+  const { money, dateAndTime } = useFormats()
 
   const named = (parts: string[]) =>
     parts.length > MAX_PARTS_NAMED ? t("variants", { count: parts.length }) : parts.join(", ")
@@ -32,14 +43,15 @@ export function ChangeTrail({ kind, record }: { kind: AuditKind; record: { id: s
   function show(field: string, value: unknown) {
     if (typeof value === "number") return AMOUNTS.includes(field) ? money(value) : value
     if (typeof value !== "string" || value === "") return "–"
-    return INSTANTS.includes(field) ? dayAndTime(value) : value
+    return INSTANTS.includes(field) ? dateAndTime(value) : value
   }
 
   function word({ field, parts, before, after }: Change & { parts: string[] }) {
     if (!isFieldName(field)) return []
     const name = parts.length > 0 ? `${nameOf(field)} (${named(parts)})` : nameOf(field)
     if (typeof after === "boolean") return `${name}: ${t(after ? "yes" : "no")}`
-    if (![...AMOUNTS, ...INSTANTS, ...SHORT_VALUES].includes(field)) return t("fieldChanged", { field: name })
+    const isList = [before, after].some((value) => typeof value === "object" && value !== null)
+    if (isList || ONLY_NAMED.includes(field)) return t("fieldChanged", { field: name })
     return `${name}: ${show(field, before)} → ${show(field, after)}`
   }
 

@@ -1,11 +1,11 @@
 import { parseInstant, type TypedInstant } from "@zwirn/contract/typedInstant"
 import { View } from "react-native"
+import { Remark } from "@/features/consoleKit/forms/layout"
+import type { Entry } from "@/features/consoleKit/forms/useEntry"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useFormats } from "@/lib/i18n/formats"
 import { Input } from "@/ui/forms/Input"
-import { Remark } from "./layout"
 import { useEditingTexts } from "./texts"
-import type { Entry } from "./useEntry"
 
 interface Props extends Entry<TypedInstant> {
   label: string

@@ -1,18 +1,19 @@
 import { keepPreviousData } from "@tanstack/react-query"
-import { departmentNames, departments } from "@zwirn/contract/catalogue/department"
 import { MAX_QUERY_LENGTH, type Filter } from "@zwirn/contract/listing/filter"
 import { listingRoutes } from "@zwirn/contract/listing/routes"
 import { useState } from "react"
 import { View } from "react-native"
 import { z } from "zod"
-import { ChoiceChips } from "@/features/console/kit/ChoiceChips"
+import { DepartmentChips } from "@/features/consoleKit/forms/ChoiceChips"
+import { FieldRow, Remark } from "@/features/consoleKit/forms/layout"
+import type { Entry } from "@/features/consoleKit/forms/useEntry"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useFacets } from "@/features/listing/api"
 import { FilterSheet } from "@/features/listing/filters/FilterSheet"
 import { useActiveFilters } from "@/features/listing/filters/useActiveFilters"
 import { useListingTexts } from "@/features/listing/texts"
 import { fleeting, useRouteQuery } from "@/lib/api/queries"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
-import { useLanguage } from "@/lib/i18n/language"
 import { useSettled } from "@/lib/useSettled"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
 import { Input } from "@/ui/forms/Input"
@@ -20,9 +21,7 @@ import { Picture } from "@/ui/media/Picture"
 import { Chip } from "@/ui/primitives/Chip"
 import { CategoryChoice } from "./CategoryChoice"
 import { useFieldNames } from "./fieldNames"
-import { FormCard, Remark } from "./layout"
 import { useEditingTexts } from "./texts"
-import type { Entry } from "./useEntry"
 
 const SAMPLES = 12
 
@@ -35,7 +34,6 @@ export function ItemFilter({ value: filter, onChange, error }: Entry<Filter>) {
   const common = useCommonTexts()
   const listing = useListingTexts()
   const nameOf = useFieldNames()
-  const language = useLanguage()
   const [isSheetOpen, setSheetOpen] = useState(false)
   const { department, category, q, ...choice } = filter
   const scope = { department, category, q: useSettled(q) }
@@ -46,24 +44,25 @@ export function ItemFilter({ value: filter, onChange, error }: Entry<Filter>) {
     onChange(
       Object.fromEntries(Object.entries<unknown>(next).filter(([, value]) => value !== undefined && value !== "")),
     )
-  const change = (changes: Filter) => replace({ ...filter, ...changes })
+  const narrow = (changes: Filter) => replace({ ...filter, ...changes })
 
   return (
-    <FormCard title={t("selection")}>
-      <ChoiceChips
+    <Panel title={t("selection")}>
+      <DepartmentChips
         label={nameOf("department")}
-        options={["all", ...departments] as const}
-        labelOf={(option) => (option === "all" ? common("all") : departmentNames[option][language])}
-        value={department ?? "all"}
-        onChange={(option) => change({ department: option === "all" ? undefined : option })}
+        none={common("all")}
+        value={department}
+        onChange={(chosen) => narrow({ department: chosen })}
       />
-      <CategoryChoice none={common("all")} value={category ?? ""} onChange={(slug) => change({ category: slug })} />
-      <Input
-        label={t("words")}
-        value={q ?? ""}
-        maxLength={MAX_QUERY_LENGTH}
-        onChangeText={(text) => change({ q: text })}
-      />
+      <FieldRow>
+        <CategoryChoice none={common("all")} value={category ?? ""} onChange={(slug) => narrow({ category: slug })} />
+        <Input
+          label={t("words")}
+          value={q ?? ""}
+          maxLength={MAX_QUERY_LENGTH}
+          onChangeText={(text) => narrow({ q: text })}
+        />
+      </FieldRow>
       <View className="flex-row flex-wrap gap-2">
         <Chip look="solid" icon="sliders" label={listing("filter")} onPress={() => setSheetOpen(true)} />
         {active.map(({ label, removal }) => (
@@ -73,7 +72,7 @@ export function ItemFilter({ value: filter, onChange, error }: Entry<Filter>) {
             trailingIcon="x"
             label={label}
             spokenLabel={common("removeNamed", { name: label })}
-            onPress={() => change(removal)}
+            onPress={() => narrow(removal)}
           />
         ))}
       </View>
@@ -90,7 +89,7 @@ export function ItemFilter({ value: filter, onChange, error }: Entry<Filter>) {
           }}
         />
       )}
-    </FormCard>
+    </Panel>
   )
 }
 

@@ -1,75 +1,71 @@
 import { MAX_PICTURE_BYTES, pictureLimits } from "@zwirn/contract/media/pictures"
 import { mediaRoutes } from "@zwirn/contract/media/routes"
-import { useEffect, useEffectEvent, useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import { View } from "react-native"
 import { z } from "zod"
-import { useUnsavedChanges } from "@/features/console/kit/place"
+import { objection } from "@/features/consoleKit/api"
+import { pickWholeFile } from "@/features/consoleKit/pickWholeFile"
+import { useUnsavedChanges } from "@/features/consoleKit/place"
 import { api } from "@/lib/api/client"
-import { parts } from "@/lib/device/device"
 import { pickPhoto } from "@/lib/device/pickPhoto"
 import { useAction } from "@/lib/forms/useAction"
-import { useLanguage } from "@/lib/i18n/language"
-import { FailureNotice, Notice } from "@/ui/feedback/Notice"
+import { FailureNotice } from "@/ui/feedback/Notice"
 import { Button } from "@/ui/primitives/Button"
-import { useEditingTexts } from "./texts"
+import { notAPhoto, useEditingTexts } from "./texts"
 
 // Well above the widest size that is served, so that the compression doesn't show.
 const PHOTO_PIXELS = 3200
 
+const fromPhotos = () =>
+  pickPhoto(PHOTO_PIXELS).catch(() => {
+    throw objection(422, notAPhoto)
+  })
+
+async function fromFile() {
+  const file = await pickWholeFile(MAX_PICTURE_BYTES, pictureLimits)
+  return file && z.util.uint8ArrayToBase64(file.bytes)
+}
+
+const SOURCES = [
+  { name: "fromPhotos", pick: fromPhotos },
+  { name: "fromFile", pick: fromFile },
+] as const
+
 /** Adds a picture from the device's photos, scaled down, or from a file as it is, which keeps its transparency. */
 export function PictureUpload({ onUploaded }: { onUploaded: (picture: string) => void }) {
   const t = useEditingTexts()
-  const language = useLanguage()
   const { run, isRunning, failure } = useAction()
-  const [attempt, setAttempt] = useState<{ label?: string; problem?: string; picture?: string }>({})
+  const [chosen, setChosen] = useState<string>()
   useUnsavedChanges(isRunning)
 
   // The form may have been edited during the upload, so the picture goes to the handler of that later moment.
-  const handOver = useEffectEvent(onUploaded)
-  useEffect(() => {
-    if (attempt.picture) handOver(attempt.picture)
-  }, [attempt])
+  const handOver = useRef(onUploaded)
+  useEffect(() => void (handOver.current = onUploaded))
 
-  const fromPhotos = () => pickPhoto(PHOTO_PIXELS).catch(() => setAttempt({ problem: t("notAPhoto") }))
-
-  async function fromFile() {
-    const file = await parts().pickFile()
-    try {
-      if (file && file.size > MAX_PICTURE_BYTES) return setAttempt({ problem: pictureLimits[language] })
-      return file && z.util.uint8ArrayToBase64(await file.read(0, file.size))
-    } finally {
-      file?.discard()
-    }
-  }
-
-  const upload = (label: string, pick: () => Promise<string | void>) =>
+  const upload = ({ name, pick }: (typeof SOURCES)[number]) =>
     run(async () => {
-      setAttempt({ label })
+      setChosen(name)
       const content = await pick()
-      if (content !== undefined) setAttempt(await api(mediaRoutes.upload, { content }))
+      if (content === undefined) return
+      const { picture } = await api(mediaRoutes.upload, { content })
+      handOver.current(picture)
     })
-
-  const sources = [
-    { label: t("fromPhotos"), icon: "image", pick: fromPhotos },
-    { label: t("fromFile"), icon: "folder", pick: fromFile },
-  ] as const
 
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
-        {sources.map(({ label, icon, pick }) => (
+        {SOURCES.map((source) => (
           <Button
-            key={label}
+            key={source.name}
             variant="outline"
             size="small"
-            icon={icon}
-            label={label}
-            busy={isRunning && attempt.label === label}
-            onPress={() => upload(label, pick)}
+            label={t(source.name)}
+            busy={isRunning && chosen === source.name}
+            onPress={() => upload(source)}
           />
         ))}
       </View>
-      {attempt.problem ? <Notice kind="warning" message={attempt.problem} /> : null}
+
       <FailureNotice error={failure} />
     </View>
   )

@@ -1,11 +1,11 @@
 import { writeInstant, type TypedInstant } from "@zwirn/contract/typedInstant"
+import { Tick } from "@/features/consoleKit/forms/Tick"
+import type { Entry } from "@/features/consoleKit/forms/useEntry"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useNow } from "@/lib/useNow"
 import { useFieldNames } from "./fieldNames"
 import { InstantField } from "./InstantField"
-import { FormCard } from "./layout"
 import { useEditingTexts } from "./texts"
-import { Tick } from "./Tick"
-import type { Entry } from "./useEntry"
 
 // A device's clock can be a little ahead of the server's.
 const justNow = () => new Date(Date.now() - 60_000).toISOString()
@@ -15,7 +15,7 @@ export function Publication(entry: Entry<TypedInstant>) {
   const nameOf = useFieldNames()
   const isWanted = entry.value.exact !== ""
   return (
-    <FormCard title={t("publication")}>
+    <Panel title={t("publication")}>
       <Tick
         label={t("publish")}
         detail={t("publishHint")}
@@ -23,14 +23,15 @@ export function Publication(entry: Entry<TypedInstant>) {
         onChange={(wanted) => entry.onChange(writeInstant(wanted ? justNow() : null))}
       />
       {isWanted && <InstantField {...entry} label={nameOf("publishedAt")} />}
-    </FormCard>
+    </Panel>
   )
 }
 
-export function usePublicationBadge(publishedAt: string | null | undefined) {
+const LOOKS = { draft: "neutral", scheduled: "warning", published: "success" } as const
+
+export function usePublication(publishedAt: string | null | undefined) {
   const t = useEditingTexts()
   const now = useNow()
-  if (!publishedAt) return { label: t("draft"), look: "neutral" } as const
-  if (new Date(publishedAt) > now) return { label: t("scheduled"), look: "warning" } as const
-  return { label: t("published"), look: "success" } as const
+  const state = !publishedAt ? "draft" : new Date(publishedAt) > now ? "scheduled" : "published"
+  return { isLive: state === "published", badge: { label: t(state), look: LOOKS[state] } }
 }

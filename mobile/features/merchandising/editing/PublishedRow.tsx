@@ -1,9 +1,9 @@
 import { departmentNames, type Department } from "@zwirn/contract/catalogue/department"
-import { RecordRow } from "@/features/console/kit/RecordRow"
+import { RecordRow } from "@/features/consoleKit/list/RecordRow"
 import { useFormats } from "@/lib/i18n/formats"
 import { useLanguage } from "@/lib/i18n/language"
+import { usePublication } from "./Publication"
 import { Thumbnail } from "./Thumbnail"
-import { usePublicationBadge } from "./Publication"
 
 interface Published {
   id: string
@@ -25,7 +25,7 @@ export function PublishedRow({ item }: { item: Published }) {
       title={title}
       detail={department && departmentNames[department][language]}
       note={publishedAt ? date(publishedAt) : undefined}
-      badge={usePublicationBadge(publishedAt)}
+      badge={usePublication(publishedAt).badge}
       lead={<Thumbnail source={image} />}
     />
   )

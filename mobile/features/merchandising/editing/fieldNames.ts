@@ -36,6 +36,13 @@ const fieldNames = {
   department: { de: "Abteilung", en: "Department" },
   pieces: { de: "Teile", en: "Pieces" },
 
+  percent: { de: "Rabatt in %", en: "Discount in %" },
+  amount: { de: "Rabatt in €", en: "Discount in €" },
+  minSubtotal: { de: "Mindestwert in €", en: "Minimum spend in €" },
+  active: { de: "Einlösbar", en: "Can be redeemed" },
+  maxUses: { de: "Höchstens insgesamt", en: "At most in all" },
+  maxUsesPerCustomer: { de: "Höchstens je Konto", en: "At most per account" },
+
   code: { de: "Filialnummer", en: "Store code" },
   street: { de: "Straße und Hausnummer", en: "Street and number" },
   postcode: { de: "Postleitzahl", en: "Postcode" },

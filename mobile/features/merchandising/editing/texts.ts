@@ -1,22 +1,17 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
+export const notAPhoto = { de: "Dieses Bild lässt sich nicht lesen.", en: "This picture can't be read." }
+
 export const useEditingTexts = defineTexts("editing", {
-  add: { de: "Neu", en: "New" },
-  show: { de: "Anzeigen", en: "Show" },
-  nothingHere: { de: "Keine Einträge", en: "Nothing here" },
-  search: { de: "Suchen", en: "Search" },
+  viewInShop: { de: "Im Shop ansehen", en: "View in the shop" },
   choose: { de: "Bitte wählen", en: "Please choose" },
   none: { de: "Keine", en: "None" },
-  noMatches: { de: "Keine Treffer.", en: "No matches." },
-  addNamed: { de: "„{{name}}“ neu anlegen", en: "Add “{{name}}”" },
   products_one: { de: "1 Produkt", en: "1 product" },
   products_other: { de: "{{count, number}} Produkte", en: "{{count, number}} products" },
-  narrowDown: { de: "Weitere finden Sie über die Suche.", en: "Search to find more." },
 
   choosePicture: { de: "Bitte wählen Sie ein Bild.", en: "Please choose a picture." },
   fromPhotos: { de: "Aus Fotos", en: "From photos" },
   fromFile: { de: "Aus Datei", en: "From a file" },
-  notAPhoto: { de: "Dieses Bild lässt sich nicht lesen.", en: "This picture can't be read." },
   appearance: { de: "Auftritt", en: "Appearance" },
   preview: { de: "Vorschau", en: "Preview" },
   sampleTitle: { de: "Ihr Titel", en: "Your title" },

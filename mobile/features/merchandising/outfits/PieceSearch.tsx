@@ -3,6 +3,10 @@ import { MAX_PIECES, type StaffPiece } from "@zwirn/contract/inspiration/staffRo
 import { MAX_QUERY_LENGTH } from "@zwirn/contract/listing/filter"
 import { useState } from "react"
 import { View } from "react-native"
+import { SearchResults } from "@/features/consoleKit/forms/ChoiceSheet"
+import { Remark } from "@/features/consoleKit/forms/layout"
+import type { Entry } from "@/features/consoleKit/forms/useEntry"
+import { useKitTexts } from "@/features/consoleKit/texts"
 import { useTiles } from "@/features/listing/api"
 import { useOutfitTexts } from "@/features/outfits/texts"
 import { useFormats } from "@/lib/i18n/formats"
@@ -13,10 +17,7 @@ import { SearchField } from "@/ui/forms/SearchField"
 import { Sheet } from "@/ui/layout/Sheet"
 import { Button } from "@/ui/primitives/Button"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
-import { Remark } from "../editing/layout"
 import { Thumbnail } from "../editing/Thumbnail"
-import { useEditingTexts } from "../editing/texts"
-import type { Entry } from "../editing/useEntry"
 import { useOutfitEditorTexts } from "./texts"
 
 interface Props extends Entry<StaffPiece[]> {
@@ -27,7 +28,7 @@ interface Props extends Entry<StaffPiece[]> {
 /** Ticks an outfit's pieces in the results of the shop's own search. */
 export function PieceSearch({ department, value: pieces, onChange, onClose }: Props) {
   const t = useOutfitEditorTexts()
-  const editing = useEditingTexts()
+  const kit = useKitTexts()
   const outfits = useOutfitTexts()
   const { money } = useFormats()
   const [text, setText] = useState("")
@@ -45,8 +46,7 @@ export function PieceSearch({ department, value: pieces, onChange, onClose }: Pr
   return (
     <Sheet title={t("addPieces")} footer={done} onClose={onClose}>
       <SearchField label={t("searchPieces")} value={text} maxLength={MAX_QUERY_LENGTH} onChangeText={setText} />
-      {/* As high as it can be, so that the search field stays put while results come and go. */}
-      <View className="min-h-[720px] gap-1">
+      <SearchResults>
         <FailureNotice error={tiles.error} onRetry={() => void tiles.refetch()} />
         {tiles.isPending && <Spinner />}
         {found?.map(({ colourwayId, name, brand, colour, image, price }) => (
@@ -64,8 +64,8 @@ export function PieceSearch({ department, value: pieces, onChange, onClose }: Pr
           </View>
         ))}
         {found?.length === 0 && <Remark hint={t("noPieces")} />}
-        {tiles.hasNextPage && <Remark hint={editing("narrowDown")} />}
-      </View>
+        {tiles.hasNextPage && <Remark hint={kit("narrowDown")} />}
+      </SearchResults>
     </Sheet>
   )
 }

@@ -2,17 +2,18 @@ import { departmentNames, departments, type Department } from "@zwirn/contract/c
 import { MAX_PIECES, type StaffPiece } from "@zwirn/contract/inspiration/staffRoutes"
 import { useState } from "react"
 import { View } from "react-native"
-import { ChoiceChips } from "@/features/console/kit/ChoiceChips"
+import { ChoiceChips } from "@/features/consoleKit/forms/ChoiceChips"
+import { Remark } from "@/features/consoleKit/forms/layout"
+import type { Entry } from "@/features/consoleKit/forms/useEntry"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useLanguage } from "@/lib/i18n/language"
 import { Button } from "@/ui/primitives/Button"
 import { IconButton } from "@/ui/primitives/IconButton"
 import { Text } from "@/ui/primitives/Text"
 import { useFieldNames } from "../editing/fieldNames"
-import { FormCard, Remark } from "../editing/layout"
 import { movedForward } from "../editing/movedForward"
 import { Thumbnail } from "../editing/Thumbnail"
-import type { Entry } from "../editing/useEntry"
 import { PieceSearch } from "./PieceSearch"
 import { useOutfitEditorTexts } from "./texts"
 
@@ -25,7 +26,7 @@ export function Pieces({ department, pieces }: { department: Entry<Department>; 
   const { value: chosen, onChange } = pieces
 
   return (
-    <FormCard title={nameOf("pieces")}>
+    <Panel title={nameOf("pieces")}>
       <ChoiceChips
         {...department}
         label={nameOf("department")}
@@ -72,6 +73,6 @@ export function Pieces({ department, pieces }: { department: Entry<Department>; 
       )}
       <Remark error={pieces.error} />
       {isSearching && <PieceSearch {...pieces} department={department.value} onClose={() => setSearching(false)} />}
-    </FormCard>
+    </Panel>
   )
 }

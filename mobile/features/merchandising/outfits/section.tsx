@@ -2,20 +2,19 @@ import { outfitDraft, staffOutfitRoutes, type StaffPiece } from "@zwirn/contract
 import type { RouteOutput } from "@zwirn/contract/route"
 import { typedInstantOrNone, writeInstant } from "@zwirn/contract/typedInstant"
 import { z } from "zod"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { SaveBar } from "@/features/console/kit/SaveBar"
+import { change } from "@/features/consoleKit/api"
+import { defineSection } from "@/features/consoleKit/defineSection"
+import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
+import { useEditor } from "@/features/consoleKit/forms/useEditor"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
 import { OUTFIT_RATIO } from "@/features/outfits/OutfitCarousel"
 import { useOutfitTexts } from "@/features/outfits/texts"
-import { api } from "@/lib/api/client"
 import { Poster } from "@/ui/media/Poster"
 import { Appearance, writePoster } from "../editing/Appearance"
 import { ChangeTrail } from "../editing/ChangeTrail"
-import { defineSection } from "../editing/defineSection"
-import { Preview } from "../editing/Preview"
-import { Publication, usePublicationBadge } from "../editing/Publication"
+import { Publication, usePublication } from "../editing/Publication"
 import { PublishedRow } from "../editing/PublishedRow"
-import { useEntry } from "../editing/useEntry"
-import { useRecordEditor } from "../editing/useRecordEditor"
+import { ShopLink } from "../editing/ShopLink"
 import { Pieces } from "./Pieces"
 import { sectionTexts, useOutfitEditorTexts } from "./texts"
 
@@ -39,35 +38,35 @@ const toEntries = (outfit: SavedOutfit | undefined) => ({
 function Editor({ record }: { record?: SavedOutfit }) {
   const t = useOutfitEditorTexts()
   const outfits = useOutfitTexts()
-  const badge = usePublicationBadge(record?.publishedAt)
-  const editor = useRecordEditor({ record, schema, toEntries, save: (input) => api(staffOutfitRoutes.save, input) })
+  const { badge, isLive } = usePublication(record?.publishedAt)
+  const editor = useEditor({ record, schema, toEntries, save: (input) => change(staffOutfitRoutes.save, input) })
   const [title, titleEn, image] = [useEntry(editor, "title"), useEntry(editor, "titleEn"), useEntry(editor, "image")]
   const pieces = useEntry(editor, "pieces")
   const detail = outfits("pieces", { count: pieces.value.length })
 
-  const side = (
-    <>
-      <Preview title={title.value} titleEn={titleEn.value}>
-        {(shown) => <Poster {...shown} height={shown.width / OUTFIT_RATIO} image={image.value} detail={detail} />}
-      </Preview>
-      <ChangeTrail kind="outfit" record={record} />
-    </>
-  )
   return (
-    <RecordPage title={record?.title ?? t("add")} badge={badge} side={side} footer={<SaveBar editor={editor} />}>
-      <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")} />
+    <EditorPage
+      editor={editor}
+      title={record?.title ?? t("add")}
+      badge={badge}
+      side={<ChangeTrail kind="outfit" record={record} />}
+      actions={record && isLive && <ShopLink to={{ name: "Outfit", params: { outfitId: record.id } }} />}
+    >
+      <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")}>
+        {(shown) => <Poster {...shown} height={shown.width / OUTFIT_RATIO} detail={detail} />}
+      </Appearance>
       <Pieces department={useEntry(editor, "department")} pieces={pieces} />
       <Publication {...useEntry(editor, "publishedAt")} />
-    </RecordPage>
+    </EditorPage>
   )
 }
 
 export const outfitsSection = defineSection({
   name: "outfits",
-  title: { de: "Outfits", en: "Outfits" },
   icon: "layers",
   routes: staffOutfitRoutes,
   texts: sectionTexts,
   Row: PublishedRow,
-  Editor,
+  Page: Editor,
+  New: Editor,
 })

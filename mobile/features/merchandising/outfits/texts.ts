@@ -1,8 +1,10 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const sectionTexts = {
+  title: { de: "Outfits", en: "Outfits" },
   add: { de: "Neues Outfit", en: "New outfit" },
   search: { de: "Titel suchen", en: "Search titles" },
+  empty: { title: { de: "Noch keine Outfits", en: "No outfits yet" } },
   choose: { de: "Wählen Sie ein Outfit", en: "Choose an outfit" },
   hint: {
     de: "Outfits erscheinen auf der Startseite und bei jedem ihrer Teile.",
@@ -11,7 +13,7 @@ export const sectionTexts = {
 }
 
 export const useOutfitEditorTexts = defineTexts("outfitEditor", {
-  ...sectionTexts,
+  add: sectionTexts.add,
   pictureHint: { de: "Querformat, am besten 1600 × 1200.", en: "Landscape, ideally 1600 × 1200." },
   addPieces: { de: "Teile hinzufügen", en: "Add pieces" },
   searchPieces: { de: "Name, Marke, Farbe oder EAN", en: "Name, brand, colour or EAN" },

@@ -5,7 +5,10 @@ import type { TypedColourway, TypedProduct, TypedVariant } from "@zwirn/contract
 import { randomUUID } from "expo-crypto"
 import { useState } from "react"
 import { View } from "react-native"
-import { useConsole } from "@/features/console/kit/place"
+import { FieldRow } from "@/features/consoleKit/forms/layout"
+import { errorsAt, messageIn, type Entries } from "@/features/consoleKit/forms/useEntry"
+import { useConsole } from "@/features/consoleKit/place"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useLanguage } from "@/lib/i18n/language"
 import { Notice } from "@/ui/feedback/Notice"
 import { Input } from "@/ui/forms/Input"
@@ -13,8 +16,6 @@ import { Button } from "@/ui/primitives/Button"
 import { Chip, ToggleChip } from "@/ui/primitives/Chip"
 import { Swatch } from "@/ui/product/Swatch"
 import { useFieldNames } from "../editing/fieldNames"
-import { FieldRow, FormCard } from "../editing/layout"
-import { errorsAt, messageIn, type Entries } from "../editing/useEntry"
 import { colourwayLike, mapValues, without, withPricesOf } from "./entries"
 import { Gallery } from "./Gallery"
 import { Sizes, type SizesProps } from "./Sizes"
@@ -86,7 +87,7 @@ export function Colourways({
   }
 
   return (
-    <FormCard title={t("colourways")}>
+    <Panel title={t("colourways")}>
       <View role="radiogroup" aria-label={t("colours")} className="flex-row flex-wrap gap-2">
         {entries.map(([key, colourway], index) => {
           const field = fieldOf(key, colourway)
@@ -126,6 +127,6 @@ export function Colourways({
           )}
         </View>
       ))}
-    </FormCard>
+    </Panel>
   )
 }

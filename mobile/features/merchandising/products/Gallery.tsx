@@ -1,13 +1,13 @@
 import { MAX_PICTURES } from "@zwirn/contract/catalogue/staffProduct"
 import { View } from "react-native"
+import { Labelled } from "@/features/consoleKit/forms/layout"
+import type { Entry } from "@/features/consoleKit/forms/useEntry"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { Picture } from "@/ui/media/Picture"
 import { IconButton } from "@/ui/primitives/IconButton"
 import { useFieldNames } from "../editing/fieldNames"
-import { Labelled } from "../editing/layout"
 import { movedForward } from "../editing/movedForward"
 import { PictureUpload } from "../editing/PictureUpload"
-import type { Entry } from "../editing/useEntry"
 import { useProductEditorTexts } from "./texts"
 
 /** The pictures of one colour, in their order. */

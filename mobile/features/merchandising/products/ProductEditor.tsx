@@ -1,20 +1,20 @@
 import type { StaffProduct } from "@zwirn/contract/catalogue/staffProduct"
 import { staffProductRoutes } from "@zwirn/contract/catalogue/staffRoutes"
 import { typedProduct, writeProduct } from "@zwirn/contract/catalogue/typedProduct"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { SaveBar } from "@/features/console/kit/SaveBar"
-import { api } from "@/lib/api/client"
+import { change } from "@/features/consoleKit/api"
+import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
+import { FieldRow } from "@/features/consoleKit/forms/layout"
+import { Tick } from "@/features/consoleKit/forms/Tick"
+import { useEditor } from "@/features/consoleKit/forms/useEditor"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useLanguage } from "@/lib/i18n/language"
 import { Field } from "@/ui/forms/Field"
-import { Card } from "@/ui/layout/Card"
 import { CategoryChoice } from "../editing/CategoryChoice"
 import { ChangeTrail } from "../editing/ChangeTrail"
 import { useFieldNames } from "../editing/fieldNames"
-import { FieldRow, FormCard } from "../editing/layout"
+import { ShopLink } from "../editing/ShopLink"
 import { useEditingTexts } from "../editing/texts"
-import { Tick } from "../editing/Tick"
-import { useEntry } from "../editing/useEntry"
-import { useRecordEditor } from "../editing/useRecordEditor"
 import { BrandChoice, DepartmentChoice, FitChoice } from "./choices"
 import { Colourways } from "./Colourways"
 import { NEW_PRODUCT } from "./entries"
@@ -32,29 +32,32 @@ export function ProductEditor({ record }: { record?: StaffProduct }) {
   const nameOf = useFieldNames()
   const language = useLanguage()
   const badgeOf = useProductBadge()
-  const editor = useRecordEditor({
+  const editor = useEditor({
     record,
     schema: typedProduct,
     toEntries: (product) => (product ? writeProduct(product, language) : NEW_PRODUCT),
-    save: (input) => api(staffProductRoutes.save, input),
+    save: (input) => change(staffProductRoutes.save, input),
   })
 
   return (
-    <RecordPage
+    <EditorPage
+      editor={editor}
       title={record?.name ?? t("add")}
       badge={record && (badgeOf(record, hasStock(record)) ?? { label: editing("published"), look: "success" })}
-      footer={<SaveBar editor={editor} />}
+      actions={
+        record && !badgeOf(record, true) && <ShopLink to={{ name: "Product", params: { productId: record.id } }} />
+      }
     >
-      <FormCard>
+      <Panel>
         <FieldRow>
           <Field form={editor} name="name" label={nameOf("name")} />
           <BrandChoice {...useEntry(editor, "brand")} />
           <CategoryChoice {...useEntry(editor, "category")} canAdd none={editing("none")} />
           <DepartmentChoice {...useEntry(editor, "departments")} />
         </FieldRow>
-      </FormCard>
+      </Panel>
       <Colourways {...useEntry(editor, "colourways")} saved={record?.colourways} />
-      <FormCard title={t("details")}>
+      <Panel title={t("details")}>
         <FieldRow>
           <Field form={editor} name="nameEn" label={nameOf("nameEn")} hint={editing("englishHint")} />
           <FitChoice {...useEntry(editor, "fit")} />
@@ -62,11 +65,11 @@ export function ProductEditor({ record }: { record?: StaffProduct }) {
             <Field key={name} form={editor} name={name} label={nameOf(name)} multiline />
           ))}
         </FieldRow>
-      </FormCard>
-      <Card padding="rows">
+      </Panel>
+      <Panel>
         <Tick {...useEntry(editor, "withdrawn")} label={nameOf("withdrawn")} detail={t("withdrawnHint")} />
-      </Card>
+      </Panel>
       <ChangeTrail kind="product" record={record} />
-    </RecordPage>
+    </EditorPage>
   )
 }

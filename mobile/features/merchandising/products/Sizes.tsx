@@ -3,14 +3,13 @@ import type { StaffColourway } from "@zwirn/contract/catalogue/staffProduct"
 import type { TypedColourway, TypedVariant } from "@zwirn/contract/catalogue/typedProduct"
 import { useState } from "react"
 import { View } from "react-native"
-import { useConsole, useUnsavedChanges } from "@/features/console/kit/place"
+import { Labelled, Remark } from "@/features/consoleKit/forms/layout"
+import { errorsAt, messageIn, type Entries } from "@/features/consoleKit/forms/useEntry"
+import { useRoom } from "@/features/consoleKit/useRoom"
 import { useLanguage } from "@/lib/i18n/language"
-import { Input } from "@/ui/forms/Input"
-import { Button } from "@/ui/primitives/Button"
 import { Chip } from "@/ui/primitives/Chip"
-import { Labelled, Remark } from "../editing/layout"
-import { errorsAt, messageIn, type Entries } from "../editing/useEntry"
 import { without, withPricesOf, withSizes } from "./entries"
+import { NewSizes } from "./NewSizes"
 import { useProductEditorTexts } from "./texts"
 import { ColumnHeads, VariantRow } from "./VariantRow"
 
@@ -24,16 +23,10 @@ export interface SizesProps extends Entries<TypedColourway> {
 export function Sizes({ value: colourway, onChange, errors, saved, onPriceAllColours }: SizesProps) {
   const t = useProductEditorTexts()
   const language = useLanguage()
-  const { hasSideColumn: isWide } = useConsole()
-  const [newSizes, setNewSizes] = useState("")
-  useUnsavedChanges(newSizes !== "")
+  const { isWide } = useRoom()
+  const [isAdding, setAdding] = useState(false)
   const { variants } = colourway
   const [first, second] = Object.values(variants)
-
-  function addSizes() {
-    onChange(withSizes(colourway, newSizes))
-    setNewSizes("")
-  }
 
   return (
     <>
@@ -52,6 +45,10 @@ export function Sizes({ value: colourway, onChange, errors, saved, onPriceAllCol
           ))}
         </View>
       )}
+      <View className="items-start gap-1.5">
+        <Chip icon="plus" label={t("addSizes")} onPress={() => setAdding(true)} />
+        <Remark error={messageIn(errorsAt(errors, "sizes"))} />
+      </View>
       {first && (second ?? onPriceAllColours) && (
         <Labelled label={t("copyPrices", { size: sizeName(first.size, language) })}>
           <View className="flex-row flex-wrap gap-2">
@@ -62,20 +59,9 @@ export function Sizes({ value: colourway, onChange, errors, saved, onPriceAllCol
           </View>
         </Labelled>
       )}
-      <View className="flex-row items-end gap-2">
-        <Input
-          label={t("newSizes")}
-          placeholder={t("newSizesExample")}
-          value={newSizes}
-          onChangeText={setNewSizes}
-          onSubmitEditing={addSizes}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          className="flex-1"
-        />
-        <Button variant="outline" label={t("addSizes")} disabled={newSizes.trim() === ""} onPress={addSizes} />
-      </View>
-      <Remark error={messageIn(errorsAt(errors, "sizes"))} />
+      {isAdding && (
+        <NewSizes onAdd={(sizes) => onChange(withSizes(colourway, sizes))} onClose={() => setAdding(false)} />
+      )}
     </>
   )
 }

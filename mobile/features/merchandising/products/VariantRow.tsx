@@ -4,17 +4,18 @@ import type { TypedVariant } from "@zwirn/contract/catalogue/typedProduct"
 import { cva } from "class-variance-authority"
 import { useState } from "react"
 import { TextInput, View } from "react-native"
-import { useConsole } from "@/features/console/kit/place"
+import { FieldRow, Remark } from "@/features/consoleKit/forms/layout"
+import { errorsAt, messageIn, type Entries } from "@/features/consoleKit/forms/useEntry"
+import { useRoom } from "@/features/consoleKit/useRoom"
 import { useFormats } from "@/lib/i18n/formats"
 import { useLanguage } from "@/lib/i18n/language"
+import { MAX_FONT_SCALE } from "@/theme/tokens"
 import { Input } from "@/ui/forms/Input"
 import { Button } from "@/ui/primitives/Button"
 import { Icon } from "@/ui/primitives/Icon"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
 import { useFieldNames } from "../editing/fieldNames"
-import { FieldRow, Remark } from "../editing/layout"
-import { errorsAt, messageIn, type Entries } from "../editing/useEntry"
 import { useProductEditorTexts } from "./texts"
 
 const COLUMNS = ["price", "salePrice", "memberPrice", "stock"] as const
@@ -35,7 +36,7 @@ function Head({ name, className }: { name: (typeof COLUMNS)[number] | "size"; cl
 
 export const ColumnHeads = () => (
   <View className="flex-row gap-1.5">
-    <Head name="size" className="w-44" />
+    <Head name="size" className="w-[28%]" />
     {COLUMNS.map((name) => (
       <Head key={name} name={name} className="flex-1" />
     ))}
@@ -68,7 +69,7 @@ interface Props extends Entries<TypedVariant> {
 export function VariantRow({ value: variant, onChange, errors, saved, onRemove }: Props) {
   const t = useProductEditorTexts()
   const nameOf = useFieldNames()
-  const { hasSideColumn: isWide } = useConsole()
+  const { isWide } = useRoom()
   const [isOpen, setOpen] = useState(false)
   const size = sizeName(variant.size, useLanguage())
   const ean = variant.ean || (saved?.ean ?? t("newEan"))
@@ -87,7 +88,7 @@ export function VariantRow({ value: variant, onChange, errors, saved, onRemove }
           label={t("numbersOf", { size, ean })}
           aria-expanded={isOpen}
           onPress={() => setOpen(!isOpen)}
-          className={isWide ? "min-h-11 w-44 flex-row items-center pr-3" : "min-h-11 flex-row items-center"}
+          className={isWide ? "min-h-11 w-[28%] flex-row items-center pr-1" : "min-h-11 flex-row items-center"}
         >
           <View className={isWide ? "flex-1" : "flex-1 flex-row flex-wrap items-baseline gap-x-2"}>
             <Text size="small" weight="bold">
@@ -109,6 +110,7 @@ export function VariantRow({ value: variant, onChange, errors, saved, onRemove }
                 aria-invalid={Boolean(errorOf(name))}
                 inputMode={name === "stock" ? "numeric" : "decimal"}
                 selectTextOnFocus
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 className={cell({ invalid: Boolean(errorOf(name)) })}
               />
             </View>

@@ -1,4 +1,5 @@
 import type { TypedColourway, TypedProduct, TypedVariant } from "@zwirn/contract/catalogue/typedProduct"
+import { fold } from "@zwirn/contract/fold"
 import { randomUUID } from "expo-crypto"
 
 const NO_COLOURWAY: TypedColourway = { id: null, colour: "", images: [], variants: {} }
@@ -35,11 +36,14 @@ const newVariant = (size: string, model?: TypedVariant): [string, TypedVariant] 
   { size, ean: "", sku: "", ...pricesOf(model), stock: "0", seenStock: 0 },
 ]
 
-/** Adds the sizes of a text such as `S, M, L`, at the last one's prices. The comma in `38,5` divides nothing. */
-export function withSizes(colourway: TypedColourway, text: string): TypedColourway {
-  const last = Object.values(colourway.variants).at(-1)
-  const sizes = text.split(/;|,(?!5(?!\w))/).flatMap((size) => size.trim() || [])
-  const added = Object.fromEntries(sizes.map((size) => newVariant(size, last)))
+/** Reads a text such as `S, M, L`. The comma in `38,5` divides nothing. */
+export const sizesIn = (text: string) => [...new Set(text.split(/;|,(?!5(?!\w))/).flatMap((size) => size.trim() || []))]
+
+/** Adds the sizes that it lacks, at the last one's prices. */
+export function withSizes(colourway: TypedColourway, sizes: string[]): TypedColourway {
+  const present = Object.values(colourway.variants)
+  const lacking = sizes.filter((size) => !present.some((variant) => fold(variant.size) === fold(size)))
+  const added = Object.fromEntries(lacking.map((size) => newVariant(size, present.at(-1))))
   return { ...colourway, variants: { ...colourway.variants, ...added } }
 }
 

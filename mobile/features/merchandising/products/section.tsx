@@ -1,12 +1,13 @@
 import { staffCatalogueRoutes, staffProductRoutes, type ProductRow } from "@zwirn/contract/catalogue/staffRoutes"
-import { RecordRow } from "@/features/console/kit/RecordRow"
-import { live } from "@/features/console/kit/staffData"
+import { live } from "@/features/consoleKit/api"
+import { defineSection } from "@/features/consoleKit/defineSection"
+import { RecordRow } from "@/features/consoleKit/list/RecordRow"
+import { ALL } from "@/features/consoleKit/list/useListFilter"
 import { useRouteQuery } from "@/lib/api/queries"
 import { useFormats } from "@/lib/i18n/formats"
-import { defineSection } from "../editing/defineSection"
 import { Thumbnail } from "../editing/Thumbnail"
 import { ProductEditor } from "./ProductEditor"
-import { sectionTexts, stateNames, useProductEditorTexts } from "./texts"
+import { sectionTexts, useProductEditorTexts, viewTexts } from "./texts"
 import { useProductBadge } from "./useProductBadge"
 
 function Row({ item }: { item: ProductRow }) {
@@ -17,8 +18,7 @@ function Row({ item }: { item: ProductRow }) {
     <RecordRow
       id={item.id}
       title={item.name}
-      aside={item.lowestPrice === null ? undefined : money(item.lowestPrice)}
-      detail={item.brand}
+      detail={item.lowestPrice === null ? item.brand : `${money(item.lowestPrice)} · ${item.brand}`}
       note={t("supply", { count: item.colourCount, stock: item.onlineStock })}
       badge={badgeOf(item, item.onlineStock > 0)}
       lead={<Thumbnail source={item.image} />}
@@ -26,14 +26,16 @@ function Row({ item }: { item: ProductRow }) {
   )
 }
 
+const FLAGGED = ["without_department", "withdrawn"] as const
+
 export const productsSection = defineSection({
   name: "products",
-  title: { de: "Produkte", en: "Products" },
   icon: "tag",
   routes: staffProductRoutes,
   texts: sectionTexts,
-  states: stateNames,
+  views: [ALL, ...FLAGGED.map((state) => ({ ...viewTexts[state], input: { state } }))],
   useWaiting: () => useRouteQuery(staffCatalogueRoutes.waiting, {}, live).data?.withoutDepartment,
   Row,
-  Editor: ProductEditor,
+  Page: ProductEditor,
+  New: ProductEditor,
 })

@@ -1,8 +1,10 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const sectionTexts = {
+  title: { de: "Produkte", en: "Products" },
   add: { de: "Neues Produkt", en: "New product" },
   search: { de: "Name, Marke oder EAN", en: "Name, brand or EAN" },
+  empty: { title: { de: "Noch keine Produkte", en: "No products yet" } },
   choose: { de: "Wählen Sie ein Produkt", en: "Choose a product" },
   hint: {
     de: "Hier pflegen Sie Preise, Bestand, Bilder und Texte. Viele Produkte auf einmal ändert ein Import.",
@@ -10,15 +12,21 @@ export const sectionTexts = {
   },
 }
 
-export const stateNames = {
-  all: { de: "Alle", en: "All" },
-  without_department: { de: "Ohne Abteilung", en: "No department" },
-  withdrawn: { de: "Ausgelistet", en: "Withdrawn" },
+export const viewTexts = {
+  without_department: {
+    label: { de: "Ohne Abteilung", en: "No department" },
+    empty: { title: { de: "Jedes Produkt hat eine Abteilung", en: "Every product has a department" } },
+  },
+  withdrawn: {
+    label: { de: "Ausgelistet", en: "Withdrawn" },
+    empty: { title: { de: "Nichts ist ausgelistet", en: "Nothing is withdrawn" } },
+  },
 }
 
 export const useProductEditorTexts = defineTexts("productEditor", {
-  ...sectionTexts,
-  ...stateNames,
+  add: sectionTexts.add,
+  without_department: viewTexts.without_department.label,
+  withdrawn: viewTexts.withdrawn.label,
   soldOut: { de: "Ausverkauft", en: "Sold out" },
   supply_one: { de: "1 Farbe · {{stock, number}} Stück", en: "1 colour · {{stock, number}} in stock" },
   supply_other: {
@@ -62,8 +70,10 @@ export const useProductEditorTexts = defineTexts("productEditor", {
   },
   removeSize: { de: "Größe entfernen", en: "Remove the size" },
   newSizes: { de: "Neue Größen", en: "New sizes" },
-  newSizesExample: { de: "S, M, L oder Onesize", en: "S, M, L or One size" },
-  addSizes: { de: "Hinzufügen", en: "Add" },
+  newSizesHint: { de: "Trennen Sie mehrere mit Kommas.", en: "Separate several with commas." },
+  addSizes: { de: "Größen hinzufügen", en: "Add sizes" },
+  addCounted_one: { de: "1 Größe hinzufügen", en: "Add 1 size" },
+  addCounted_other: { de: "{{count}} Größen hinzufügen", en: "Add {{count}} sizes" },
   copyPrices: { de: "Preise von Größe {{size}} übernehmen für", en: "Copy the prices of size {{size}} to" },
   thisColour: { de: "Alle Größen", en: "All sizes" },
   allColours: { de: "Alle Größen und Farben", en: "All sizes and colours" },

@@ -1,10 +1,11 @@
 import { addDays } from "@zwirn/contract/typedDate"
+import { FieldRow, Remark } from "@/features/consoleKit/forms/layout"
+import { errorsAt, messageIn, type Entries } from "@/features/consoleKit/forms/useEntry"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { useFormats } from "@/lib/i18n/formats"
 import { Input } from "@/ui/forms/Input"
 import { Button } from "@/ui/primitives/Button"
 import { useFieldNames } from "../editing/fieldNames"
-import { FieldRow, FormCard, Remark } from "../editing/layout"
-import { errorsAt, messageIn, type Entries } from "../editing/useEntry"
 import { useStoreEditorTexts } from "./texts"
 
 const SOME_MONDAY = "2024-01-01"
@@ -18,7 +19,7 @@ export function OpeningHours({ value: days, onChange, errors }: Entries<string[]
     onChange(days.map((former, day) => (isMeant(day) ? hours : former)))
 
   return (
-    <FormCard title={nameOf("openingHours")}>
+    <Panel title={nameOf("openingHours")}>
       <FieldRow narrow>
         {days.slice(0, TRADING_DAYS).map((hours, day) => (
           <Input
@@ -41,6 +42,6 @@ export function OpeningHours({ value: days, onChange, errors }: Entries<string[]
         onPress={() => set((day) => day < TRADING_DAYS, days[0])}
         className="self-start"
       />
-    </FormCard>
+    </Panel>
   )
 }

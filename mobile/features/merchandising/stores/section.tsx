@@ -2,22 +2,22 @@ import type { RouteOutput } from "@zwirn/contract/route"
 import { staffStoreRoutes, storeDraft, type StoreRow } from "@zwirn/contract/stores/staffRoutes"
 import { typedDegrees } from "@zwirn/contract/typedNumbers"
 import { View } from "react-native"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { RecordRow } from "@/features/console/kit/RecordRow"
-import { SaveBar } from "@/features/console/kit/SaveBar"
+import { change } from "@/features/consoleKit/api"
+import { defineSection } from "@/features/consoleKit/defineSection"
+import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
+import { FieldRow, Remark } from "@/features/consoleKit/forms/layout"
+import { Tick } from "@/features/consoleKit/forms/Tick"
+import { useEditor } from "@/features/consoleKit/forms/useEditor"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
+import { RecordRow } from "@/features/consoleKit/list/RecordRow"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { timesOf } from "@/features/stores/useStoreWords"
-import { api } from "@/lib/api/client"
 import { useFormats } from "@/lib/i18n/formats"
 import { Notice } from "@/ui/feedback/Notice"
 import { Field } from "@/ui/forms/Field"
 import { Text } from "@/ui/primitives/Text"
 import { ChangeTrail } from "../editing/ChangeTrail"
-import { defineSection } from "../editing/defineSection"
 import { useFieldNames } from "../editing/fieldNames"
-import { FieldRow, FormCard, Remark } from "../editing/layout"
-import { Tick } from "../editing/Tick"
-import { useEntry } from "../editing/useEntry"
-import { useRecordEditor } from "../editing/useRecordEditor"
 import { OpeningHours } from "./OpeningHours"
 import { sectionTexts, useStoreEditorTexts } from "./texts"
 import { useFeedState } from "./useFeedState"
@@ -51,29 +51,24 @@ function Editor({ record }: { record?: SavedStore }) {
   const nameOf = useFieldNames()
   const { dateAndTime } = useFormats()
   const { age, isOutdated, badge } = useFeedState(record)
-  const editor = useRecordEditor({ record, schema, toEntries, save: (input) => api(staffStoreRoutes.save, input) })
+  const editor = useEditor({ record, schema, toEntries, save: (input) => change(staffStoreRoutes.save, input) })
 
   const side = (
     <>
-      <FormCard title={t("feed")}>
+      <Panel title={t("feed")}>
         <View>
           <Text>{age}</Text>
           <Remark hint={record?.lastFeedAt ? dateAndTime(record.lastFeedAt) : undefined} />
         </View>
         {record && isOutdated && <Notice kind="warning" message={t("feedOutdated")} />}
-      </FormCard>
+      </Panel>
       <ChangeTrail kind="store" record={record} />
     </>
   )
 
   return (
-    <RecordPage
-      title={record?.name ?? t("add")}
-      badge={record && badge}
-      side={side}
-      footer={<SaveBar editor={editor} />}
-    >
-      <FormCard title={t("address")}>
+    <EditorPage editor={editor} title={record?.name ?? t("add")} badge={record && badge} side={side}>
+      <Panel title={t("address")}>
         <Field form={editor} name="name" next="code" label={nameOf("name")} />
         <Field
           form={editor}
@@ -94,18 +89,18 @@ function Editor({ record }: { record?: SavedStore }) {
           <Field form={editor} name="lng" label={nameOf("lng")} inputMode="decimal" />
         </FieldRow>
         <Tick {...useEntry(editor, "closed")} label={nameOf("closed")} detail={t("closedHint")} />
-      </FormCard>
+      </Panel>
       <OpeningHours {...useEntry(editor, "openingHours")} />
-    </RecordPage>
+    </EditorPage>
   )
 }
 
 export const storesSection = defineSection({
   name: "stores",
-  title: { de: "Filialen", en: "Stores" },
   icon: "map-pin",
   routes: staffStoreRoutes,
   texts: sectionTexts,
   Row,
-  Editor,
+  Page: Editor,
+  New: Editor,
 })

@@ -1,8 +1,10 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const sectionTexts = {
+  title: { de: "Filialen", en: "Stores" },
   add: { de: "Neue Filiale", en: "New store" },
   search: { de: "Name, Stadt oder Nummer", en: "Name, city or code" },
+  empty: { title: { de: "Noch keine Filialen", en: "No stores yet" } },
   choose: { de: "Wählen Sie eine Filiale", en: "Choose a store" },
   hint: {
     de: "Die Liste zeigt, wann jede Filiale zuletzt ihren Bestand gemeldet hat.",
@@ -11,7 +13,7 @@ export const sectionTexts = {
 }
 
 export const useStoreEditorTexts = defineTexts("storeEditor", {
-  ...sectionTexts,
+  add: sectionTexts.add,
   address: { de: "Anschrift", en: "Address" },
   codeHint: { de: "Daran erkennen Bestands-Feeds die Filiale.", en: "Stock feeds know the store by this." },
   closedHint: { de: "Der Shop zeigt die Filiale nicht mehr.", en: "The shop no longer shows the store." },

@@ -1,19 +1,18 @@
 import { staffTrendRoutes, trendDraft } from "@zwirn/contract/inspiration/staffRoutes"
 import type { RouteOutput } from "@zwirn/contract/route"
 import { typedInstantOrNone, writeInstant } from "@zwirn/contract/typedInstant"
-import { RecordPage } from "@/features/console/kit/RecordPage"
-import { SaveBar } from "@/features/console/kit/SaveBar"
-import { api } from "@/lib/api/client"
+import { change } from "@/features/consoleKit/api"
+import { defineSection } from "@/features/consoleKit/defineSection"
+import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
+import { useEditor } from "@/features/consoleKit/forms/useEditor"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
 import { Poster } from "@/ui/media/Poster"
-import { Appearance, writePoster } from "../editing/Appearance"
+import { Appearance, PHONE_WIDTH, writePoster } from "../editing/Appearance"
 import { ChangeTrail } from "../editing/ChangeTrail"
-import { defineSection } from "../editing/defineSection"
 import { chosenFilter, ItemFilter } from "../editing/ItemFilter"
-import { Preview } from "../editing/Preview"
-import { Publication, usePublicationBadge } from "../editing/Publication"
+import { Publication, usePublication } from "../editing/Publication"
 import { PublishedRow } from "../editing/PublishedRow"
-import { useEntry } from "../editing/useEntry"
-import { useRecordEditor } from "../editing/useRecordEditor"
+import { ShopLink } from "../editing/ShopLink"
 import { sectionTexts, useTrendTexts } from "./texts"
 
 type SavedTrend = RouteOutput<typeof staffTrendRoutes.read>
@@ -28,37 +27,33 @@ const toEntries = (trend: SavedTrend | undefined) => ({
 
 function Editor({ record }: { record?: SavedTrend }) {
   const t = useTrendTexts()
-  const editor = useRecordEditor({ record, schema, toEntries, save: (input) => api(staffTrendRoutes.save, input) })
+  const { badge, isLive } = usePublication(record?.publishedAt)
+  const editor = useEditor({ record, schema, toEntries, save: (input) => change(staffTrendRoutes.save, input) })
   const [title, titleEn, image] = [useEntry(editor, "title"), useEntry(editor, "titleEn"), useEntry(editor, "image")]
 
-  const side = (
-    <>
-      <Preview title={title.value} titleEn={titleEn.value}>
-        {(shown) => <Poster {...shown} image={image.value} />}
-      </Preview>
-      <ChangeTrail kind="trend" record={record} />
-    </>
-  )
   return (
-    <RecordPage
+    <EditorPage
+      editor={editor}
       title={record?.title ?? t("add")}
-      badge={usePublicationBadge(record?.publishedAt)}
-      side={side}
-      footer={<SaveBar editor={editor} />}
+      badge={badge}
+      side={<ChangeTrail kind="trend" record={record} />}
+      actions={record && isLive && <ShopLink to={{ name: "Listing", params: { trend: record.id } }} />}
     >
-      <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")} />
+      <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")}>
+        {(shown) => <Poster {...shown} width={Math.min(shown.width, PHONE_WIDTH / 2)} />}
+      </Appearance>
       <ItemFilter {...useEntry(editor, "filter")} />
       <Publication {...useEntry(editor, "publishedAt")} />
-    </RecordPage>
+    </EditorPage>
   )
 }
 
 export const trendsSection = defineSection({
   name: "trends",
-  title: { de: "Trends", en: "Trends" },
   icon: "trending-up",
   routes: staffTrendRoutes,
   texts: sectionTexts,
   Row: PublishedRow,
-  Editor,
+  Page: Editor,
+  New: Editor,
 })

@@ -1,0 +1,133 @@
+import { FlashList } from "@shopify/flash-list"
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query"
+import type { Text } from "@zwirn/contract/language"
+import type { ReactElement } from "react"
+import { ScrollView, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { loadMore } from "@/lib/api/pages"
+import { useLanguage } from "@/lib/i18n/language"
+import { EmptyState } from "@/ui/feedback/EmptyState"
+import { NextPage } from "@/ui/feedback/NextPage"
+import { RowsSkeleton } from "@/ui/feedback/Skeleton"
+import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
+import { SearchField } from "@/ui/forms/SearchField"
+import { Button } from "@/ui/primitives/Button"
+import { ToggleChip } from "@/ui/primitives/Chip"
+import type { IconName } from "@/ui/primitives/Icon"
+import { Heading } from "@/ui/primitives/Text"
+import { Failure } from "../record/LoadedRecord"
+import { useKitTexts } from "../texts"
+import type { EmptyList, ListFilter } from "./useListFilter"
+
+export const MAX_SEARCH_LENGTH = 100
+
+export interface ListTexts {
+  title: Text
+  /** Stands in the search field. Without it, the list has none. */
+  search?: Text
+  /** Says what can be searched for, when nothing matches. */
+  searchHint?: Text
+  empty: EmptyList
+  /** What "New" makes. */
+  add?: Text
+}
+
+interface Props<Item> {
+  texts: ListTexts
+  icon: IconName
+  filter: ListFilter
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>
+  onAdd?: () => void
+  children: (item: Item) => ReactElement
+}
+
+/** A section's searchable list, which comes page by page. */
+export function RecordList<Item extends { id: string | number }>(props: Props<Item>) {
+  const t = useKitTexts()
+  const language = useLanguage()
+  const { texts, filter, onAdd } = props
+  return (
+    <>
+      <View className="gap-3 border-b border-border p-4">
+        <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Heading className="shrink">{texts.title[language]}</Heading>
+          {onAdd && texts.search && <Button size="small" icon="plus" label={t("add")} onPress={onAdd} />}
+        </View>
+        {texts.search ? (
+          <SearchField
+            label={texts.search[language]}
+            value={filter.text}
+            maxLength={MAX_SEARCH_LENGTH}
+            onChangeText={filter.setText}
+          />
+        ) : (
+          onAdd && texts.add && <Button size="medium" icon="plus" label={texts.add[language]} onPress={onAdd} />
+        )}
+        {filter.views.length > 0 && !filter.isSearch && <Views {...filter} />}
+      </View>
+      {/* Another list starts at its top. */}
+      <Rows key={JSON.stringify(filter.input)} {...props} />
+    </>
+  )
+}
+
+function Views({ views, view: chosen, setView }: ListFilter) {
+  const t = useKitTexts()
+  const language = useLanguage()
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 -my-1"
+    >
+      <View role="radiogroup" aria-label={t("show")} className="flex-row gap-2 px-4 py-1">
+        {views.map((view) => (
+          <ToggleChip
+            key={view.label.en}
+            role="radio"
+            label={view.label[language]}
+            checked={view === chosen}
+            onPress={() => setView(view)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  )
+}
+
+function Rows<Item extends { id: string | number }>({ texts, icon, filter, query, children }: Props<Item>) {
+  const t = useKitTexts()
+  const language = useLanguage()
+  const { bottom } = useSafeAreaInsets()
+  const refresh = usePullToRefresh(query.refetch)
+  const items = query.data?.pages.flatMap((page) => page.items)
+
+  if (!items) return query.error ? <Failure error={query.error} onRetry={query.refetch} /> : <RowsSkeleton />
+  if (items.length === 0 && filter.isSearch) {
+    return (
+      <EmptyState icon="search" title={t("noMatches")} hint={texts.searchHint?.[language]}>
+        <Button variant="outline" label={t("clearSearch")} onPress={() => filter.setText("")} />
+      </EmptyState>
+    )
+  }
+  if (items.length === 0) {
+    const empty = filter.view?.empty ?? texts.empty
+    return <EmptyState icon={empty.icon ?? icon} title={empty.title[language]} hint={empty.hint?.[language]} />
+  }
+
+  return (
+    <FlashList
+      {...refresh}
+      data={items}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item }) => children(item)}
+      onEndReached={() => loadMore(query)}
+      ListFooterComponent={<NextPage pages={query} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: bottom }}
+    />
+  )
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from "react"
+import { isFinalRefusal, Unreachable } from "@/lib/api/errors"
+import { useErrorTexts } from "@/lib/api/errorTexts"
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { EmptyState } from "@/ui/feedback/EmptyState"
+import { CardsSkeleton } from "@/ui/feedback/Skeleton"
+import { useAnnouncement } from "@/ui/feedback/useAnnouncement"
+import { Button } from "@/ui/primitives/Button"
+import { useConsole } from "../place"
+import { useKitTexts } from "../texts"
+
+/** Unlike the shop's error state, this never leads out of the console. */
+export function Failure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const t = useCommonTexts()
+  const { title, hint, message } = useErrorTexts()(error)
+  useAnnouncement(message)
+  return (
+    <EmptyState icon={error instanceof Unreachable ? "wifi-off" : "alert-circle"} title={title} hint={hint}>
+      <Button label={t("retry")} onPress={() => void onRetry()} />
+    </EmptyState>
+  )
+}
+
+interface Props<Data> {
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown }
+  children: (data: Data) => ReactNode
+}
+
+/** Shows the chosen record, or that it is on its way, or why there is none. */
+export function LoadedRecord<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
+  // An ended session empties the cache, and the page has to outlast that with all that was typed into it.
+  const [shown, setShown] = useState(data)
+  if (data && data !== shown) setShown(data)
+
+  // A link with a garbled id is refused as invalid.
+  if (isFinalRefusal(error) && [404, 422].includes(error.status)) return <NoSuchRecord />
+  if (shown) return children(shown)
+  return error ? <Failure error={error} onRetry={refetch} /> : <CardsSkeleton />
+}
+
+function NoSuchRecord() {
+  const t = useKitTexts()
+  const common = useCommonTexts()
+  const { moveOn } = useConsole()
+  return (
+    <EmptyState icon="compass" title={t("gone")} hint={common("deadEndHint")}>
+      <Button variant="outline" label={t("toOverview")} onPress={() => moveOn(undefined)} />
+    </EmptyState>
+  )
+}
