@@ -22,11 +22,12 @@ import { createSmtpMailer } from "#platform/mail/mailer"
 import { readSettings } from "#platform/settings"
 import { SetupError } from "#platform/setupError"
 import { createServer } from "../createServer"
-import { fromCaller } from "./import"
+import { fromCaller } from "./terminal"
 
 /** Bank work needs the server's settings, and queues mail for its worker. */
 async function withShop(work: (context: Context) => Promise<void>) {
-  const settings = readSettings(process.env)
+  // The running server has the port for metrics.
+  const settings = readSettings({ ...process.env, METRICS_PORT: "", DATABASE_REPLICA_URL: "" })
   await migrate(settings.DATABASE_URL)
   const mailer = createSmtpMailer(settings)
   const server = await createServer({ settings, mailer, paymentMethods: bankMethods, clock: systemClock })

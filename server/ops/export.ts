@@ -1,11 +1,8 @@
 import { open } from "node:fs/promises"
 import { Argument, Command } from "commander"
 import { exportCatalogue } from "#modules/catalogue/import/exportCatalogue"
-import { withDatabase } from "#platform/database/database"
-import { migrate } from "#platform/database/setup"
-import { readDatabaseUrl } from "#platform/settings"
 import { SetupError } from "#platform/setupError"
-import { fromCaller } from "./import"
+import { fromCaller, withShopDatabase } from "./terminal"
 
 async function newFile(path: string) {
   const file = await open(path, "wx").catch((error: Error) => {
@@ -19,9 +16,8 @@ export const exportCommand = new Command("export")
   .addArgument(new Argument("<kind>", "what to export").choices(["catalogue"]))
   .argument("[file]", "a new file; without it, standard output")
   .action(async (_kind: string, file: string | undefined) => {
-    const url = readDatabaseUrl(process.env)
-    await migrate(url)
-    const output = file === undefined ? process.stdout : await newFile(fromCaller(file))
-    const count = await withDatabase(url, (db) => exportCatalogue(db, output))
+    const count = await withShopDatabase(async (db) =>
+      exportCatalogue(db, file === undefined ? process.stdout : await newFile(fromCaller(file))),
+    )
     console.error(`Exported ${count} variants.`)
   })

@@ -1,4 +1,3 @@
-import { resolve } from "node:path"
 import { departments, type Department } from "@zwirn/contract/catalogue/department"
 import { columnMapping, mappingHint } from "@zwirn/contract/imports/columnMapping"
 import { Argument, Command, InvalidArgumentError } from "commander"
@@ -6,12 +5,12 @@ import { departmentsIn } from "#modules/catalogue/departmentWords"
 import type { ColumnMap } from "#modules/feeds/columns"
 import { importers } from "#modules/imports/importers"
 import { systemClock } from "#platform/clock"
-import { withDatabase } from "#platform/database/database"
-import { createDatabaseIfMissing, migrate } from "#platform/database/setup"
+import { createDatabaseIfMissing } from "#platform/database/setup"
 import { Refusal } from "#platform/http/refusal"
 import { readDatabaseUrl } from "#platform/settings"
 import { SetupError } from "#platform/setupError"
 import { describeReport, progressPrinter } from "./importReport"
+import { fromCaller, withShopDatabase } from "./terminal"
 
 interface Flags {
   dryRun?: boolean
@@ -20,9 +19,6 @@ interface Flags {
   department?: Department
   map?: ColumnMap
 }
-
-/** npm runs a script in the project's root, and tells it in INIT_CWD where it was called. */
-export const fromCaller = (file: string) => resolve(process.env.INIT_CWD ?? "", file)
 
 function readDepartment(name: string) {
   const [department, second] = departmentsIn(name)
@@ -52,11 +48,8 @@ export const importCommand = new Command("import")
   .option("--map <column=field>", "say what a column means; may be repeated", addMapping)
   .option("--json", "print the report as JSON")
   .action(async (kind: keyof typeof importers, file: string, { json, ...flags }: Flags) => {
-    const url = readDatabaseUrl(process.env)
-    await createDatabaseIfMissing(url)
-    await migrate(url)
-
+    await createDatabaseIfMissing(readDatabaseUrl(process.env))
     const options = { ...flags, path: fromCaller(file), now: systemClock.now(), onProgress: progressPrinter() }
-    const report = await withDatabase(url, (db) => importers[kind](db, options)).catch(forTerminal)
+    const report = await withShopDatabase((db) => importers[kind](db, options)).catch(forTerminal)
     console.log(json ? JSON.stringify(report) : describeReport(report))
   })

@@ -6,10 +6,9 @@ import { changeRole, insertUserWithoutPassword, listStaff } from "#modules/accou
 import { findUserByEmail } from "#modules/accounts/users"
 import { recordAudit } from "#modules/audit/auditTrail"
 import { systemClock } from "#platform/clock"
-import { withDatabase, type Transaction } from "#platform/database/database"
-import { migrate } from "#platform/database/setup"
-import { readDatabaseUrl } from "#platform/settings"
+import type { Transaction } from "#platform/database/database"
 import { SetupError } from "#platform/setupError"
+import { withShopDatabase } from "./terminal"
 
 interface Names {
   firstName?: string
@@ -24,9 +23,7 @@ const checkedBy = (schema: z.ZodType<string>) => (typed: string) => {
 
 /** Prints what `work` says, once it is committed. */
 async function report(work: (tx: Transaction) => Promise<string>) {
-  const url = readDatabaseUrl(process.env)
-  await migrate(url)
-  console.log(await withDatabase(url, (db) => db.transaction(work)))
+  console.log(await withShopDatabase((db) => db.transaction(work)))
 }
 
 const auditRole = (tx: Transaction, id: string, role: Role) =>
