@@ -3,6 +3,7 @@ import { networkInterfaces } from "node:os"
 import { runCommand, SetupError } from "@zwirn/server/platform/setupError"
 import { stopOnSignal } from "@zwirn/server/platform/shutdown"
 import { Command } from "commander"
+import { toString as drawQrCode } from "qrcode"
 import { DEMO_PASSWORD, demoLogins, unlinkedDemoCard } from "./demo/logins"
 import { spawnExpo } from "./expo"
 import { startMailbox } from "./server/mailbox"
@@ -43,14 +44,11 @@ async function startBackend(host: string) {
   const apiUrl = `http://${host}:${apiPort}`
   const logins = Object.values(demoLogins).map(({ email }) => email)
   console.log(`
-  Shop      http://localhost:${appPort}  (the first load takes about a minute)
   Mailbox   ${mailbox.url}
   Tags      ${tags.url}  (swing tags to print or scan)
-  API       ${apiUrl}
   Logins    ${logins.join(", ")}
   Password  ${DEMO_PASSWORD}
-  Card      ${unlinkedDemoCard.cardNumber}, born ${unlinkedDemoCard.birthDate}  (for any account to link)
-`)
+  Card      ${unlinkedDemoCard.cardNumber}, born ${unlinkedDemoCard.birthDate}  (for any account to link)`)
   return {
     apiUrl,
     async stop() {
@@ -61,9 +59,19 @@ async function startBackend(host: string) {
   }
 }
 
+// Expo runs headless, so that it needs no network, and then shows no code for a phone.
+async function printAddresses(host: string, apiUrl: string) {
+  console.log(`  API       ${apiUrl}
+  Shop      http://localhost:${appPort}  (the first load takes about a minute)`)
+  const link = `exp://${host}:${appPort}`
+  const forPhone = `  Phone     ${link}  (for Expo Go)\n\n${await drawQrCode(link, { type: "terminal", small: true })}`
+  console.log(options.phone ? forPhone : "")
+}
+
 await runCommand(async () => {
   const host = hostName()
   const backend = options.api ? { apiUrl: options.api, stop: () => Promise.resolve() } : await startBackend(host)
+  await printAddresses(host, backend.apiUrl)
   const expo = spawnExpo(["start", "--web", options.phone ? "--lan" : "--localhost", "--port", String(appPort)], {
     project: "dev/app",
     // Without a terminal nobody is there to look at a browser.
@@ -74,7 +82,6 @@ await runCommand(async () => {
     },
   })
 
-  // Expo takes over the keyboard, so Ctrl-C ends it first.
   const finished = once(expo, "exit").then(() => backend.stop())
   stopOnSignal(() => {
     expo.kill()

@@ -3,10 +3,14 @@ import { once } from "node:events"
 import { createInterface } from "node:readline"
 import { text } from "node:stream/consumers"
 import { fileURLToPath } from "node:url"
+import { settingNames } from "@zwirn/server/platform/settings"
 import root from "../../package.json" with { type: "json" }
 import { devEnvironment } from "./devSettings"
 
 const ROOT = fileURLToPath(new URL("../..", import.meta.url))
+
+// An empty setting takes its default, so a .env beside the code, which may be a live shop's, has no say.
+const UNSET = Object.fromEntries(settingNames.map((name) => [name, ""]))
 
 /**
  * Starts what `npm start` does, with no npm in between to swallow a SIGKILL. Rejects with what the process printed if it
@@ -15,7 +19,7 @@ const ROOT = fileURLToPath(new URL("../..", import.meta.url))
 export async function startProductionProcess(environment: Record<string, string | undefined>, only?: "api" | "worker") {
   const child = spawn("sh", ["-c", `${root.scripts.start} ${only ?? ""}`], {
     cwd: ROOT,
-    env: { PATH: process.env.PATH, ...devEnvironment, LOG_LEVEL: "info", ...environment },
+    env: { PATH: process.env.PATH, ...UNSET, ...devEnvironment, LOG_LEVEL: "info", ...environment },
     stdio: ["ignore", "pipe", "pipe"],
   })
   const ended = once(child, "exit")

@@ -34,5 +34,5 @@ export function serveTags(db: Queryable, port: number) {
     const soldOut = await findTags(db, { isOnline: false, note: "This size is sold out online", count: 3 })
     response.send(tagSheet([...available, ...soldOut, STRANGER]))
   })
-  return listen(app, "127.0.0.1", port)
+  return listen(app, "127.0.0.1", port, "--port-offset")
 }
