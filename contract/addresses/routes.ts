@@ -3,7 +3,6 @@ import { saying } from "../fieldMessages"
 import { id, line } from "../fields"
 import { defineRoute, nothing } from "../route"
 
-/** The shop delivers within Germany only. */
 export const postalAddress = z.object({
   name: line(120),
   street: line(120),
@@ -18,6 +17,17 @@ export const postalAddress = z.object({
 })
 export type PostalAddress = z.infer<typeof postalAddress>
 
+/** Other countries have postcodes of five digits too, so a caller who names one must be told. */
+export const deliveryAddress = postalAddress.extend({
+  country: z
+    .string()
+    .refine(
+      (country) => country.trim().toUpperCase() === "DE",
+      saying({ de: "Wir liefern nur nach Deutschland (DE).", en: "We deliver to Germany (DE) only." }),
+    )
+    .optional(),
+})
+
 const savedAddress = postalAddress.extend({ id, isDefault: z.boolean() })
 export type SavedAddress = z.infer<typeof savedAddress>
 
@@ -31,7 +41,7 @@ export const addressRoutes = {
     method: "PUT",
     path: "/addresses/:addressId",
     access: "customer",
-    input: postalAddress.extend({ addressId: id, isDefault: z.boolean().optional() }),
+    input: deliveryAddress.extend({ addressId: id, isDefault: z.boolean().optional() }),
     output: addressBook,
   }),
   remove: defineRoute({

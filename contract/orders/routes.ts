@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { postalAddress } from "../addresses/routes"
+import { deliveryAddress } from "../addresses/routes"
 import { cart } from "../cart/cart"
 import { saying } from "../fieldMessages"
 import { cents, id, line } from "../fields"
@@ -29,13 +29,13 @@ export const orderRoutes = {
     input: z
       .object({
         idempotencyKey: line(200),
-        addressId: id.optional(),
-        address: postalAddress.optional(),
+        addressId: id.nullish(),
+        address: deliveryAddress.transform(({ country, ...address }) => address).nullish(),
         payment: paymentChoice,
         /** The total that the customer saw. */
         expectedTotal: cents,
       })
-      .refine(({ addressId, address }) => (addressId === undefined) !== (address === undefined), {
+      .refine(({ addressId, address }) => !addressId !== !address, {
         path: ["address"],
         ...saying({ de: "Bitte geben Sie genau eine Lieferadresse an.", en: "Please give exactly one address." }),
       }),

@@ -30,7 +30,7 @@ export const receiptRoutes = {
       receiptNumber,
       amount: receiptAmount,
       /** The picture's bytes in base64. */
-      photo: z.string().optional(),
+      photo: z.string().nullish(),
     }),
     output: claim,
     status: 201,

@@ -24,7 +24,7 @@ export const supportRoutes = {
     method: "POST",
     path: "/tickets",
     access: "customer",
-    input: newTicket,
+    input: newTicket.extend({ orderId: id.nullish() }),
     output: ticket,
     status: 201,
   }),

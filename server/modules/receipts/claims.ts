@@ -33,7 +33,7 @@ export async function submitClaim(context: Context, userId: string, entry: Check
   if (!(await db.run("SELECT FROM stores WHERE id = $1 AND NOT closed", [storeId]))) throw unknownStore()
 
   await countAttempt(context, claimsPerAccount, userId)
-  const photo = entry.photo === undefined ? null : await cleanPhoto(entry.photo)
+  const photo = typeof entry.photo === "string" ? await cleanPhoto(entry.photo) : null
   const key = receiptKey(receiptNumber)
   const fingerprint = secrets.fingerprint(`${storeId} ${key}`)
   const claim = await db.first<Claim>(

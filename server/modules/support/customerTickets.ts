@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto"
-import type { NewMessage, NewTicket, Ticket, TicketSummary } from "@zwirn/contract/support/ticket"
+import type { CheckedInput } from "@zwirn/contract/route"
+import type { supportRoutes } from "@zwirn/contract/support/routes"
+import type { NewMessage, Ticket, TicketSummary } from "@zwirn/contract/support/ticket"
 import { getUser } from "#modules/accounts/users"
 import type { Context } from "#platform/context"
 import type { Queryable } from "#platform/database/database"
@@ -51,7 +53,7 @@ async function ownOrderNumber(db: Queryable, userId: string, orderId: string) {
 export async function openTicket(
   context: Context,
   userId: string,
-  { subject, orderId, text, messageId = randomUUID() }: NewTicket,
+  { subject, orderId, text, messageId = randomUUID() }: CheckedInput<typeof supportRoutes.openTicket>,
 ) {
   await countAttempt(context, messagesPerAccount, userId)
   const now = context.clock.now()

@@ -101,6 +101,13 @@ describe("nothing is charged", () => {
     expect((await place(customer, orderFor(body.cart))).status).toBe(201)
   })
 
+  it("for another country than Germany", async () => {
+    const { customer, cart } = await shopper(await addVariant(shop))
+    const sendTo = (country) => place(customer, orderFor(cart, { addressId: null, address: { ...ADDRESS, country } }))
+    expect(Object.keys((await sendTo("FR")).body.fields)).toEqual(["address.country"])
+    expect((await sendTo("DE")).body.address).toEqual(ADDRESS)
+  })
+
   it("for an empty cart", async () => {
     expect((await place(await addCustomer(shop), orderFor({ total: 0 }))).status).toBe(409)
   })
