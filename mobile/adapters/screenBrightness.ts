@@ -1,13 +1,12 @@
 import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from "expo-brightness"
 import { Platform } from "react-native"
 import type { Brightness } from "@/lib/device/brightness"
+import { takingTurns } from "@/lib/takingTurns"
 
-let lastStep: Promise<unknown> = Promise.resolve()
-
-// Steps take turns, or a quick return would take full brightness for the person's own. One that fails blocks no other.
-function inTurn(step: () => Promise<void>) {
-  lastStep = Promise.allSettled([lastStep.then(step)])
-}
+// Steps take turns, or a quick return would take full brightness for the person's own.
+const queue = takingTurns()
+// The card can be scanned without the extra light, so a step may fail unnoticed.
+const inTurn = (step: () => Promise<void>) => void Promise.allSettled([queue(step)])
 
 /** Needs no permission: Android overrides only the app's window, and iOS lets any app set the screen. */
 export const screenBrightness: Brightness = {

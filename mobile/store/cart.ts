@@ -17,8 +17,8 @@ const cartState = z.object({
   confirmed: cart.nullable().catch(null),
   /** What the server has not confirmed yet, oldest first. */
   pending: z.array(pendingChange),
-  /** Kept until the customer has dismissed them. */
-  notices: z.array(cartNotice),
+  /** Kept until the customer has dismissed them. One of a kind that this app doesn't know must not cost the changes. */
+  notices: z.array(cartNotice).catch([]),
 })
 type CartState = z.infer<typeof cartState>
 
@@ -50,12 +50,15 @@ export function useCart() {
     const totals = isConfirmed
       ? confirmed
       : totalsOf(lines, shippingTerms ?? { standardFee: 0, waivedByCard: false }, discountCode)
-    return { lines, totals, shippingTerms, discountCode, notices, isConfirmed }
+    return { lines, totals, shippingTerms, notices, isConfirmed }
   }, [confirmed, pending, notices])
 }
-export type ShownCart = ReturnType<typeof useCart>
+
+export const useIsCartEmpty = () => useCartState((state) => linesOf(state).length === 0)
 
 export const usePieceCount = () => useCartState((state) => linesOf(state).reduce((sum, line) => sum + line.quantity, 0))
+
+export const hasUnsentChanges = () => useCartState.getState().pending.length > 0
 
 export type CartEdit = Omit<PendingChange, "id" | "asGuest">
 

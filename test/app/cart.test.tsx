@@ -29,6 +29,29 @@ it("the cart takes no more than is in stock, and sends each change under one id 
   ).toBe(3)
 })
 
+it("a removed line can be brought back", async () => {
+  await openApp(standIn, "cart")
+  await screen.findByText("€54.94")
+  standIn.fail()
+  await press("Remove Wrap dress")
+  await screen.findByText("Your cart is empty")
+  await press("Undo")
+  await screen.findByText("€54.94")
+  await waitFor(() => {
+    const { changes } = standIn.callsTo(cartRoutes.sync).at(-1).body
+    expect(changes.map(({ quantity, onlyIfHeld }) => [quantity, onlyIfHeld])).toEqual([
+      [0, true],
+      [1, undefined],
+    ])
+  })
+})
+
+it("an account's cart is not called empty before the server has said so", async () => {
+  standIn.fail()
+  await openApp(standIn, "cart", { signedIn: true })
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen()
+})
+
 it("an order is sent again after a time-out under the key that was stored before", async () => {
   takeOverTimers()
   standIn.slow(orderRoutes.place)

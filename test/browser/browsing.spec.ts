@@ -2,6 +2,7 @@ import { listingRoutes } from "@zwirn/contract/listing/routes"
 import { parseMoney } from "@zwirn/contract/money"
 import { addProduct } from "../support/goods"
 import { expect, test } from "./support/journey"
+import { scrollTo } from "./support/scrolling"
 import { button, checkbox, field, heading, inspect, link, radio, tab, text, tiles } from "./support/steps"
 
 const DRESSES = { department: "women", category: "dresses" }
@@ -69,12 +70,17 @@ test("the menu leads to the categories, and a list sorts by price", async ({ pag
   }
 })
 
-test("filters that leave nothing can be reset", async ({ page }) => {
+test("filters that leave nothing can be reset", async ({ page, shop }) => {
   await page.goto("/products?department=women&category=dresses&maxPrice=100")
   await expect(heading(page, "Keine Artikel passen zu diesen Filtern")).toBeVisible()
   await inspect(page, "listing-empty")
   await button(page, "Filter zurücksetzen").click()
   await expect(tiles(page).first()).toBeVisible()
+
+  await addProduct(shop, { brand: "Nordkante" })
+  await page.goto("/products?brand=Nordkante&maxPrice=100")
+  await button(page, "Filter zurücksetzen").click()
+  await expect(tiles(page)).toHaveCount(1)
 })
 
 test("a list loads further pages, and going back keeps its filters and its place", async ({ page, shop }) => {
@@ -90,17 +96,31 @@ test("a list loads further pages, and going back keeps its filters and its place
   await button(page, "Größe").click()
   await checkbox(page, "M").click()
   await button(page, /Artikel anzeigen/).click()
-  await tiles(page).first().hover()
-  await expect(async () => {
-    await page.mouse.wheel(0, 500)
-    await expect(onSecondPage).toBeInViewport({ timeout: 500 })
-  }).toPass({ intervals: [100] })
+  await expect(button(page, "Größe M entfernen")).toBeVisible()
+  await scrollTo(onSecondPage)
 
   await onSecondPage.click()
   await expect(heading(page, name)).toBeVisible()
   await button(page, "Zurück").click()
   await expect(onSecondPage).toBeInViewport()
   await expect(button(page, "Größe M entfernen")).toBeVisible()
+})
+
+test("a search narrows to a department, and a department to a category", async ({ page, shop }) => {
+  const { total } = await shop.call(listingRoutes.facets, { q: "jacke", department: "men" })
+  await page.goto("/products?q=jacke")
+  await button(page, "Abteilung").click()
+  await expect(radio(page, "Herren")).toContainText(`${total} Artikel`)
+  await radio(page, "Herren").click()
+  await expect(tiles(page)).toHaveCount(total)
+
+  await page.goto("/products?department=women")
+  await button(page, "Kategorie").click()
+  await radio(page, "Schuhe").click()
+  await expect(heading(page, "Schuhe")).toBeVisible()
+  await button(page, "Größe").click()
+  await expect(checkbox(page, "39")).toBeVisible()
+  await expect(checkbox(page, "M")).toHaveCount(0)
 })
 
 test("my sizes are saved for a department and applied with one tap", async ({ page }) => {
@@ -130,11 +150,21 @@ test("a linked size is only a start, and a sold-out one can be chosen but not bo
   await expect(text(page, "Rot · L")).toBeVisible()
 })
 
-test("a product's picture can be enlarged", async ({ page }) => {
+test("a product's pictures can be paged through and enlarged", async ({ page }) => {
   await page.goto("/products?department=women&category=dresses")
   await tiles(page).first().click()
-  await button(page, "Bild 1 vergrößern").click()
+  await button(page, /^Seite 1 von 2/).click()
+  await expect(button(page, /^Seite 2 von 2/)).toBeVisible()
+  await button(page, "Bild 2 vergrößern").click()
   const picture = page.getByRole("dialog").locator("img")
+  const first = await picture.getAttribute("src")
+  await picture.dragTo(picture, {
+    sourcePosition: { x: 300, y: 400 },
+    targetPosition: { x: 90, y: 400 },
+    steps: 8,
+    force: true,
+  })
+  await expect(picture).not.toHaveAttribute("src", first)
   await button(page, "Heranzoomen").click()
   await expect.poll(async () => (await picture.boundingBox()).width).toBe(2 * page.viewportSize().width)
   await inspect(page, "product-zoom")

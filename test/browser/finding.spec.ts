@@ -1,16 +1,12 @@
-import { homeRoutes } from "@zwirn/contract/home/routes"
 import { inspirationRoutes } from "@zwirn/contract/inspiration/routes"
 import { saveCampaign } from "@zwirn/server/modules/selections/campaigns"
 import { later } from "@zwirn/server/platform/berlinTime"
 import { addProduct, changeProduct, changeVariant } from "../support/goods"
+import { firstOnHome } from "../support/home"
 import { addCustomer } from "../support/people"
 import { expect, test } from "./support/journey"
+import { scrollTo } from "./support/scrolling"
 import { button, checkbox, heading, inspect, signIn, tab, text, tiles } from "./support/steps"
-
-async function firstOnHome(shop, kind) {
-  const { sections } = await shop.call(homeRoutes.home, { department: "women" })
-  return sections.find((section) => section.kind === kind).items[0]
-}
 
 test("a search with a typing error leads to a product, which Home then remembers", async ({ page }) => {
   await page.goto("/")
@@ -36,8 +32,8 @@ test("a search with a typing error leads to a product, which Home then remembers
   await button(page, "Eingabe löschen").click()
   await expect(button(page, "kelid")).toBeVisible()
   await button(page, "Zurück").click()
-  await heading(page, "Zuletzt angesehen").scrollIntoViewIfNeeded()
-  await expect(tiles(page).last()).toContainText(name)
+  await scrollTo(heading(page, "Zuletzt angesehen"))
+  await expect(tiles(heading(page, "Zuletzt angesehen").locator("../.."))).toContainText(name)
   await inspect(page, "home-end")
 })
 
@@ -105,6 +101,7 @@ test("a banner and a trend open their listings", async ({ page, shop }) => {
   await page.goto("/")
   for (const kind of ["campaigns", "trends"]) {
     const { title } = await firstOnHome(shop, kind)
+    await scrollTo(page.getByRole("link", { name: title }))
     await page.getByRole("link", { name: title }).click()
     await expect(heading(page, title)).toBeVisible()
     await expect(tiles(page).first()).toBeVisible()

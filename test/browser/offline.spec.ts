@@ -23,7 +23,7 @@ test("behind a Wi-Fi's sign-in page, a cold start shows all that was seen, until
   const { productId } = await addVariant(shop)
   const screens = [
     [`/products/${productId}`, "/products/:productId", () => button(page, "In den Warenkorb")],
-    ["/", "/home", () => tiles(page).first()],
+    ["/", "/home", () => heading(page, "Outfits der Woche")],
     ["/products?department=women", "/products", () => tiles(page).first()],
     ["/favourites", "/favourites", () => link(page, /Wickelkleid/).first()],
     ["/orders", "/orders", () => text(page, order.number)],

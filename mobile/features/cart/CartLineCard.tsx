@@ -1,30 +1,33 @@
-import { mostOrderable, type CartLine } from "@zwirn/contract/cart/cart"
+import { MAX_PER_LINE, mostOrderable, type CartLine } from "@zwirn/contract/cart/cart"
 import { memo } from "react"
 import { View } from "react-native"
 import { shallow } from "zustand/shallow"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useFormats } from "@/lib/i18n/formats"
 import { useGo } from "@/lib/navigation/useGo"
-import { showToast } from "@/ui/feedback/Toast"
 import { Card } from "@/ui/layout/Card"
-import { IconButton } from "@/ui/primitives/IconButton"
+import { RemoveButton } from "@/ui/primitives/RemoveButton"
 import { Stepper } from "@/ui/primitives/Stepper"
 import { Text } from "@/ui/primitives/Text"
 import { ArticleRow } from "@/ui/product/ArticleRow"
 import { setQuantity } from "./api"
 import { useCartTexts } from "./texts"
 
-function Line({ line }: { line: CartLine }) {
+interface Props {
+  line: CartLine
+  /** Must not change between renders. */
+  onRemove: (line: CartLine) => void
+}
+
+// Every sync brings new objects, so lines are compared by their content.
+const isSameLine = (before: Props, after: Props) => shallow(before.line, after.line)
+
+export const CartLineCard = memo(function CartLineCard({ line, onRemove }: Props) {
   const t = useCartTexts()
   const common = useCommonTexts()
   const go = useGo()
   const { money } = useFormats()
   const { name, productId, variantId, price, quantity } = line
-
-  const remove = () => {
-    setQuantity(line, 0)
-    showToast(t("removed", { name }), "trash-2")
-  }
 
   return (
     <Card padding="tight">
@@ -32,16 +35,7 @@ function Line({ line }: { line: CartLine }) {
         size="large"
         article={line}
         onOpen={() => go.push("Product", { productId, variantId })}
-        aside={
-          <IconButton
-            icon="trash-2"
-            iconSize={18}
-            colour="secondary"
-            label={common("removeNamed", { name })}
-            onPress={remove}
-            className="-mr-2.5 -mt-2.5"
-          />
-        }
+        corner={<RemoveButton name={name} onPress={() => onRemove(line)} />}
       >
         <View className="flex-row flex-wrap items-center justify-between gap-1">
           <Stepper
@@ -64,10 +58,12 @@ function Line({ line }: { line: CartLine }) {
             )}
           </View>
         </View>
+        {quantity >= line.onlineStock && quantity < MAX_PER_LINE && (
+          <Text size="caption" tone="warning-ink">
+            {t("noMore")}
+          </Text>
+        )}
       </ArticleRow>
     </Card>
   )
-}
-
-// Every sync brings new objects, so lines are compared by their content.
-export const CartLineCard = memo(Line, (before, after) => shallow(before.line, after.line))
+}, isSameLine)

@@ -1,14 +1,15 @@
 import { cartRoutes } from "@zwirn/contract/cart/routes"
-import { useState } from "react"
+import { useState, type ReactNode } from "react"
 import { CardWouldSave } from "@/features/card/CardWouldSave"
 import { probeServer, useOnline } from "@/lib/api/connectivity"
 import { Unreachable } from "@/lib/api/errors"
 import { useRefreshOnReturn } from "@/lib/api/queries"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useGo } from "@/lib/navigation/useGo"
-import { useCart, type ShownCart } from "@/store/cart"
+import { useCart, useCartState, useIsCartEmpty } from "@/store/cart"
 import { useUser } from "@/store/session"
 import { EmptyState } from "@/ui/feedback/EmptyState"
+import { ErrorState } from "@/ui/feedback/Loaded"
 import { FailureNotice } from "@/ui/feedback/Notice"
 import { CardsSkeleton } from "@/ui/feedback/Skeleton"
 import { Page } from "@/ui/layout/Page"
@@ -21,43 +22,55 @@ import { CartNotices } from "./CartNotices"
 import { DiscountCode } from "./DiscountCode"
 import { useCartTexts } from "./texts"
 import { TotalsTable } from "./TotalsTable"
+import { useRemoval, type Removal } from "./useRemoval"
 
 export function CartScreen() {
   const t = useCartTexts()
   const common = useCommonTexts()
-  const cart = useCart()
+  const isEmpty = useIsCartEmpty()
+  // An account's cart may have been filled on another device.
+  const isUnknown = useCartState(({ ownerId, confirmed }) => ownerId !== null && confirmed === null)
+  const removal = useRemoval()
   const sync = useCartSync()
   useRefreshOnReturn(cartRoutes.sync)
 
-  if (cart.lines.length === 0) return sync.isPending ? <CardsSkeleton /> : <EmptyCart />
+  if (isEmpty) {
+    if (sync.isLoadingError && isUnknown) return <ErrorState error={sync.error} onRetry={sync.refetch} />
+    return sync.isPending && !removal.notice ? <CardsSkeleton /> : <EmptyCart>{removal.notice}</EmptyCart>
+  }
 
   return (
-    <Page title={t("title")} footer={<CheckoutBar cart={cart} />}>
+    <Page title={t("title")} footer={<CheckoutBar />}>
       <CartNotices />
       {/* The offline bar already says it when there is no connection. */}
       {!(sync.error instanceof Unreachable) && <FailureNotice error={sync.error} onRetry={() => void sync.refetch()} />}
-      {cart.lines.map((line) => (
-        <CartLineCard key={line.variantId} line={line} />
-      ))}
-      <DiscountCode code={cart.discountCode} />
+      <Lines removal={removal} />
+      <DiscountCode />
       <CardWouldSave />
       <IconNote icon="rotate-ccw" text={common("freeReturns")} />
     </Page>
   )
 }
 
-export function EmptyCart() {
+function Lines({ removal: { remove, notice, place } }: { removal: Removal }) {
+  const cards = useCart().lines.map((line) => <CartLineCard key={line.variantId} line={line} onRemove={remove} />)
+  return [...cards.slice(0, place), notice, ...cards.slice(place)]
+}
+
+export function EmptyCart({ children }: { children?: ReactNode }) {
   const t = useCartTexts()
   return (
     <EmptyState icon="shopping-bag" title={t("empty")} hint={t("emptyHint")}>
       <CartNotices />
+      {children}
       <KeepShoppingButton />
     </EmptyState>
   )
 }
 
-function CheckoutBar({ cart: { totals, shippingTerms } }: { cart: ShownCart }) {
+function CheckoutBar() {
   const t = useCartTexts()
+  const { totals, shippingTerms } = useCart()
   const go = useGo()
   const user = useUser()
   const isOnline = useOnline()

@@ -5,11 +5,12 @@ import { z } from "zod"
 import { useAction } from "@/lib/forms/useAction"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { useCartState } from "@/store/cart"
 import { FailureNotice } from "@/ui/feedback/Notice"
 import { Field } from "@/ui/forms/Field"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { Card } from "@/ui/layout/Card"
 import { Sheet } from "@/ui/layout/Sheet"
-import { Button } from "@/ui/primitives/Button"
 import { Icon } from "@/ui/primitives/Icon"
 import { IconButton } from "@/ui/primitives/IconButton"
 import { Tappable } from "@/ui/primitives/Tappable"
@@ -17,8 +18,9 @@ import { Text } from "@/ui/primitives/Text"
 import { setDiscountCode } from "./api"
 import { useCartTexts } from "./texts"
 
-export function DiscountCode({ code }: { code: CodeInCart | null | undefined }) {
+export function DiscountCode() {
   const t = useCartTexts()
+  const code = useCartState(({ confirmed }) => confirmed?.discountCode)
   const [isEntering, setEntering] = useState(false)
 
   return (
@@ -62,8 +64,7 @@ function CodeSheet({ onClose }: { onClose: () => void }) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FailureNotice error={form.failure} />
-      <Button label={t("redeem")} busy={form.isSubmitting} onPress={submit} />
+      <SubmitButton form={form} label={t("redeem")} onPress={submit} />
     </Sheet>
   )
 }

@@ -7,6 +7,7 @@ import { useLanguage } from "@/lib/i18n/language"
 import { Sheet } from "@/ui/layout/Sheet"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
+import { ArticleRow } from "@/ui/product/ArticleRow"
 import { useCartTexts } from "./texts"
 import { useAddToCart } from "./useAddToCart"
 
@@ -27,6 +28,7 @@ export function SizeSheet({ product, colourway, onClose }: Props) {
 
   return (
     <Sheet title={t("chooseSize")} onClose={() => onClose()}>
+      <ArticleRow article={{ ...product, colour: colourway.colour, size: "", image: colourway.images[0] ?? null }} />
       <View>
         {colourway.variants.map((variant) => {
           const size = sizeName(variant.size, language)

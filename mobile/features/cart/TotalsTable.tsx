@@ -1,6 +1,7 @@
 import type { Totals } from "@zwirn/contract/cart/cart"
 import { View } from "react-native"
 import { useFormats } from "@/lib/i18n/formats"
+import { LiveValue } from "@/ui/feedback/LiveValue"
 import { FactRow } from "@/ui/layout/FactRow"
 import { Badge } from "@/ui/primitives/Badge"
 import { Text } from "@/ui/primitives/Text"
@@ -22,7 +23,10 @@ export function TotalsTable({ totals, waivedByCard, shippingUnknown }: Props) {
       <FactRow label={t("shipping")} value={shippingUnknown ? t("shippingUnknown") : money(totals.shipping)}>
         {waivedByCard && <Badge look="success" label={t("customerCard")} />}
       </FactRow>
-      <View aria-live="polite" className="flex-row flex-wrap items-baseline gap-x-1.5">
+      <LiveValue
+        spoken={`${t("total")} ${money(totals.total)}`}
+        className="flex-row flex-wrap items-baseline gap-x-1.5"
+      >
         <Text weight="bold">{t("total")}</Text>
         <Text size="caption" tone="secondary">
           {t("withVat")}
@@ -30,7 +34,7 @@ export function TotalsTable({ totals, waivedByCard, shippingUnknown }: Props) {
         <Text size="heading" weight="bold" className="grow text-right">
           {money(totals.total)}
         </Text>
-      </View>
+      </LiveValue>
     </View>
   )
 }

@@ -12,7 +12,7 @@ const RETRY_MILLISECONDS = 30_000
 
 async function sendChanges(): Promise<void> {
   const userId = currentUser()?.id ?? null
-  if (userId) handCartTo(userId)
+  if (userId && userId !== useCartState.getState().ownerId) handCartTo(userId)
   const { ownerId, pending } = useCartState.getState()
   // After a rejected session, the account's cart waits on the phone for the next sign-in.
   if (ownerId !== userId) return

@@ -20,6 +20,8 @@ export const useCartTexts = defineTexts("cart", {
     en: "All that we have is already in your cart.",
   },
   removed: { de: "{{name}} wurde entfernt.", en: "{{name}} was removed." },
+  undo: { de: "Rückgängig machen", en: "Undo" },
+  noMore: { de: "Mehr ist online nicht auf Lager.", en: "That is all we have online." },
   each: { de: "je {{price}}", en: "{{price}} each" },
   understood: { de: "Verstanden", en: "Got it" },
   code: { de: "Rabattcode", en: "Discount code" },

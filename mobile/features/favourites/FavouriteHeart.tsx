@@ -1,14 +1,14 @@
-import { Heart } from "@/ui/product/Heart"
+import { Heart, type HeartLook } from "@/ui/product/Heart"
 import { useFavourites, useSetFavourite, type FavouriteTarget } from "./api"
 import { useFavouriteTexts } from "./texts"
 
 interface Props extends FavouriteTarget {
   name: string
-  large?: boolean
+  look?: HeartLook
 }
 
 /** Without a variant it stands for the colour in any size. */
-export function FavouriteHeart({ name, large, colourwayId, variantId }: Props) {
+export function FavouriteHeart({ name, look, colourwayId, variantId }: Props) {
   const t = useFavouriteTexts()
   const change = useSetFavourite()
   const { data: saved } = useFavourites((favourites) =>
@@ -29,5 +29,5 @@ export function FavouriteHeart({ name, large, colourwayId, variantId }: Props) {
       variantId: variantId && filled ? (saved?.variantId ?? variantId) : variantId,
     })
 
-  return <Heart label={t("heart", { name })} filled={filled} large={large} onPress={toggle} />
+  return <Heart label={t("heart", { name })} filled={filled} look={look} onPress={toggle} />
 }

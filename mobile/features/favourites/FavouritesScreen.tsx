@@ -1,11 +1,13 @@
 import { favouriteRoutes } from "@zwirn/contract/favourites/routes"
 import { useRefreshOnReturn } from "@/lib/api/queries"
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
 import { CardList } from "@/ui/layout/CardList"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
-import { Heading } from "@/ui/primitives/Text"
+import { Heading, Text } from "@/ui/primitives/Text"
 import { PricesNote } from "@/ui/product/PricesNote"
 import { useFavourites } from "./api"
 import { FavouriteCard } from "./FavouriteCard"
@@ -13,6 +15,7 @@ import { useFavouriteTexts } from "./texts"
 
 export function FavouritesScreen() {
   const t = useFavouriteTexts()
+  const common = useCommonTexts()
   const query = useFavourites((favourites) => favourites)
   const pull = usePullToRefresh(query.refetch)
   useRefreshOnReturn(favouriteRoutes.list)
@@ -28,7 +31,14 @@ export function FavouritesScreen() {
           <CardList
             items={favourites}
             keyOf={({ variantId }) => variantId}
-            header={<Heading>{t("title")}</Heading>}
+            header={
+              <SpreadRow>
+                <Heading>{t("title")}</Heading>
+                <Text size="small" tone="secondary">
+                  {common("items", { count: favourites.length })}
+                </Text>
+              </SpreadRow>
+            }
             footer={<PricesNote />}
             {...pull}
           >

@@ -10,5 +10,6 @@ export const useFavouriteTexts = defineTexts("favourites", {
   },
   priceDrop: { de: "Preis gesunken", en: "Price drop" },
   cheaperBy: { de: "{{amount}} günstiger als beim Merken", en: "{{amount}} less than when you saved it" },
+  otherSizes: { de: "Größen und Filialen ansehen", en: "See sizes and stores" },
   sizeNotChosen: { de: "Größe nicht gewählt", en: "Size not chosen" },
 })

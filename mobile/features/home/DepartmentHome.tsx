@@ -1,24 +1,31 @@
 import { useScrollToTop } from "@react-navigation/native"
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list"
 import type { Department } from "@zwirn/contract/catalogue/department"
-import { homeRoutes } from "@zwirn/contract/home/routes"
-import { useRef, type ComponentRef } from "react"
-import { RefreshControl, ScrollView, View } from "react-native"
+import type { HomeSection as Section } from "@zwirn/contract/home/routes"
+import { useCallback, useRef } from "react"
+import { View } from "react-native"
 import { EmptyDepartment } from "@/features/shop/EmptyDepartment"
-import { useRefreshOnReturn } from "@/lib/api/queries"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { Bone, Skeleton } from "@/ui/feedback/Skeleton"
 import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
+import { useColumn } from "@/ui/layout/useColumn"
 import { useHome } from "./api"
 import { HomeFooter } from "./HomeFooter"
-import { HERO_HEIGHT } from "./sections/Hero"
+import { heroHeight } from "./sections/Hero"
 import { HomeSection } from "./sections/HomeSection"
+
+const kindOf = ({ kind }: Section) => kind
 
 export function DepartmentHome({ route: { name: department } }: { route: { name: Department } }) {
   const query = useHome(department)
   const pull = usePullToRefresh(query.refetch)
-  const scroll = useRef<ComponentRef<typeof ScrollView>>(null)
-  useScrollToTop(scroll)
-  useRefreshOnReturn(homeRoutes.home)
+  const { margin } = useColumn()
+  const list = useRef<FlashListRef<Section>>(null)
+  useScrollToTop(list)
+  const renderSection = useCallback<ListRenderItem<Section>>(
+    ({ item }) => <HomeSection {...item} department={department} />,
+    [department],
+  )
 
   return (
     <Loaded query={query} skeleton={<HomeSkeleton />}>
@@ -26,16 +33,17 @@ export function DepartmentHome({ route: { name: department } }: { route: { name:
         sections.length === 0 ? (
           <EmptyDepartment />
         ) : (
-          <ScrollView
-            ref={scroll}
-            refreshControl={<RefreshControl {...pull} />}
-            contentContainerClassName="w-full max-w-shop self-center"
-          >
-            {sections.map((section) => (
-              <HomeSection key={section.kind} {...section} department={department} />
-            ))}
-            <HomeFooter />
-          </ScrollView>
+          <FlashList
+            {...pull}
+            ref={list}
+            data={sections}
+            keyExtractor={kindOf}
+            getItemType={kindOf}
+            renderItem={renderSection}
+            ListFooterComponent={HomeFooter}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingHorizontal: margin }}
+          />
         )
       }
     </Loaded>
@@ -45,7 +53,7 @@ export function DepartmentHome({ route: { name: department } }: { route: { name:
 function HomeSkeleton() {
   return (
     <Skeleton className="w-full max-w-shop gap-4 self-center">
-      <View className="bg-border" style={{ height: HERO_HEIGHT }} />
+      <View className="bg-border" style={{ height: heroHeight(useColumn().width) }} />
       <Bone className="mx-4 mt-4 h-6 w-48" />
       <View className="flex-row gap-2 px-4">
         <Bone className="h-40 flex-[3]" />

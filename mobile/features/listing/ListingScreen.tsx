@@ -1,15 +1,12 @@
 import { inspirationRoutes, type Campaign } from "@zwirn/contract/inspiration/routes"
 import { listingRoutes } from "@zwirn/contract/listing/routes"
 import { useRouteQuery } from "@/lib/api/queries"
-import { useFormats } from "@/lib/i18n/formats"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { DeadEnd } from "@/ui/feedback/DeadEnd"
-import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Loaded } from "@/ui/feedback/Loaded"
-import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
-import { Listing, type Opening } from "./Listing"
-import { useListingTexts } from "./texts"
-import { TileGridSkeleton } from "./TileGrid"
+import { Listing, ListingAhead } from "./Listing"
+import { Teaser } from "./Teaser"
+import type { Opening } from "./useListing"
 
 // A link brings its parameters as text, so they are read as the server would read them.
 const openingSchema = listingRoutes.products.input.omit({ cursor: true })
@@ -35,7 +32,7 @@ function CampaignListing({ campaignId, opening }: { campaignId: string; opening:
     { staleTime: 0, refetchInterval: ({ state }) => untilStart(state.data) },
   )
   return (
-    <Loaded query={query} skeleton={<TileGridSkeleton />}>
+    <Loaded query={query} skeleton={<ListingAhead opening={opening} />}>
       {(campaign) =>
         campaign.phase === "running" ? (
           <Listing opening={opening} title={campaign.title} />
@@ -47,19 +44,9 @@ function CampaignListing({ campaignId, opening }: { campaignId: string; opening:
   )
 }
 
-function Teaser({ campaign }: { campaign: Campaign }) {
-  const t = useListingTexts()
-  const { dayAndTime } = useFormats()
-  return (
-    <EmptyState icon="clock" title={campaign.title} hint={t("startsAt", { time: dayAndTime(campaign.startsAt) })}>
-      <KeepShoppingButton />
-    </EmptyState>
-  )
-}
-
 function TrendListing({ trendId, opening }: { trendId: string; opening: Opening }) {
   return (
-    <Loaded query={useRouteQuery(inspirationRoutes.trend, { trendId })} skeleton={<TileGridSkeleton />}>
+    <Loaded query={useRouteQuery(inspirationRoutes.trend, { trendId })} skeleton={<ListingAhead opening={opening} />}>
       {(trend) => <Listing opening={opening} title={trend.title} />}
     </Loaded>
   )

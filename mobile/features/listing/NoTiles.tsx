@@ -2,14 +2,19 @@ import { useGo } from "@/lib/navigation/useGo"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
 import { Button } from "@/ui/primitives/Button"
-import type { Choice } from "./filters/choice"
 import { useListingTexts } from "./texts"
 
-export function NoTiles({ choice, isSearch, onReset }: { choice: Choice; isSearch: boolean; onReset: () => void }) {
+interface Props {
+  isFiltered: boolean
+  isSearch: boolean
+  onReset: () => void
+}
+
+export function NoTiles({ isFiltered, isSearch, onReset }: Props) {
   const t = useListingTexts()
   const go = useGo()
 
-  if (Object.values(choice).some((value) => value !== undefined)) {
+  if (isFiltered) {
     return (
       <EmptyState icon="sliders" title={t("noMatch")}>
         <Button label={t("resetFilters")} onPress={onReset} />

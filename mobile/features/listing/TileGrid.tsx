@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list"
 import type { Tile } from "@zwirn/contract/listing/tile"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { loadMore } from "@/lib/api/pages"
 import { usePreferences } from "@/store/preferences"
@@ -9,18 +9,18 @@ import { NextPage } from "@/ui/feedback/NextPage"
 import { Skeleton } from "@/ui/feedback/Skeleton"
 import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
 import { useColumn } from "@/ui/layout/useColumn"
+import { useLargeText } from "@/ui/layout/useLargeText"
 import { PricesNote } from "@/ui/product/PricesNote"
 import { TileBones } from "@/ui/product/TileCard"
 import type { useTiles } from "./api"
 import { ShopTile } from "./ShopTile"
 
 const USUAL_TILE_WIDTH = 240
-const LARGE_TEXT_SCALE = 1.6
 
 function useGrid() {
   const { width, margin } = useColumn()
   const isLarge = usePreferences((state) => state.largeTiles)
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE
+  const hasLargeText = useLargeText()
   const columns = Math.max(2, Math.floor(width / USUAL_TILE_WIDTH)) - (isLarge || hasLargeText ? 1 : 0)
   const tileWidth = (width - 2 * space.page - (columns - 1) * space.grid) / columns
   return { columns, tileWidth, margin }

@@ -24,6 +24,8 @@ export const useListingTexts = defineTexts("listing", {
   show_one: { de: "1 Artikel anzeigen", en: "Show 1 item" },
   show_other: { de: "{{count, number}} Artikel anzeigen", en: "Show {{count, number}} items" },
   apply: { de: "Artikel anzeigen", en: "Show items" },
+  department: { de: "Abteilung", en: "Department" },
+  category: { de: "Kategorie", en: "Category" },
   size: { de: "Größe", en: "Size" },
   colour: { de: "Farbe", en: "Colour" },
   price: { de: "Preis", en: "Price" },
@@ -36,6 +38,7 @@ export const useListingTexts = defineTexts("listing", {
   height: { de: "Kindergrößen", en: "Children's sizes" },
   waistLength: { de: "Weite und Länge", en: "Waist and length" },
   other: { de: "Weitere Größen", en: "Other sizes" },
+  moreSizes: { de: "Alle Größen zeigen", en: "Show all sizes" },
   mySizes: { de: "Meine Größen", en: "My sizes" },
   saveMySizes: { de: "Als meine Größen für {{department}} speichern", en: "Save as my sizes for {{department}}" },
   minPrice: { de: "Von (€)", en: "From (€)" },
@@ -49,11 +52,11 @@ export const useListingTexts = defineTexts("listing", {
   moreBrands: { de: "Weitere Marken zeigen", en: "Show more brands" },
 
   sort: { de: "Sortieren", en: "Sort" },
-  sortedBy: { de: "Sortieren: {{sort}}", en: "Sort: {{sort}}" },
   relevance: { de: "Beste Treffer", en: "Best match" },
   newest: { de: "Neueste", en: "Newest" },
   price_asc: { de: "Preis aufsteigend", en: "Price, low to high" },
   price_desc: { de: "Preis absteigend", en: "Price, high to low" },
 
-  startsAt: { de: "Die Aktion beginnt am {{time}} Uhr.", en: "This offer starts on {{time}} (Berlin time)." },
+  startsAt: { de: "Die Aktion beginnt am {{time}}\u00a0Uhr.", en: "This offer starts on {{time}} (Berlin time)." },
+  setUpAlerts: { de: "Mitteilungen einstellen", en: "Set up notifications" },
 })

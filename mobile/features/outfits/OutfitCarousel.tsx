@@ -15,7 +15,8 @@ export function OutfitCarousel({ outfits }: { outfits: OutfitCard[] }) {
   const go = useGo()
   const { width, isWide } = useColumn()
   const { fontScale } = useWindowDimensions()
-  const cardWidth = Math.round(width * (isWide ? 0.42 : 0.74))
+  const onPhone = outfits.length > 1 ? width * 0.74 : width - 2 * space.page
+  const cardWidth = Math.round(isWide ? width * 0.42 : onPhone)
   const pictureHeight = Math.round(cardWidth / OUTFIT_RATIO)
 
   return (

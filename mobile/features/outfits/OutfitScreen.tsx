@@ -1,17 +1,18 @@
 import { lowestPricing } from "@zwirn/contract/catalogue/prices"
+import { toArticle } from "@zwirn/contract/catalogue/product"
+import { ONE_SIZE, sizeKey } from "@zwirn/contract/catalogue/sizes"
 import { inspirationRoutes, type OutfitPiece } from "@zwirn/contract/inspiration/routes"
 import { useState } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { SizeSheet } from "@/features/cart/SizeSheet"
+import { useAddToCart } from "@/features/cart/useAddToCart"
 import { useRouteQuery } from "@/lib/api/queries"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
-import { space, widths } from "@/theme/tokens"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { Card } from "@/ui/layout/Card"
 import { Page } from "@/ui/layout/Page"
-import { useColumn } from "@/ui/layout/useColumn"
-import { Picture } from "@/ui/media/Picture"
+import { PagePicture } from "@/ui/media/PagePicture"
 import { Badge } from "@/ui/primitives/Badge"
 import { Button } from "@/ui/primitives/Button"
 import { ArticleRow } from "@/ui/product/ArticleRow"
@@ -20,13 +21,15 @@ import { PriceTag } from "@/ui/product/PriceTag"
 import { OUTFIT_RATIO } from "./OutfitCarousel"
 import { useOutfitTexts } from "./texts"
 
+// Room for a price, below which a struck one can stand. The buttons then line up, whatever the prices are.
+const PRICE_WIDTH = 76
+
 export function OutfitScreen({ route: { params } }: ScreenProps<"Outfit">) {
-  const width = Math.min(useColumn().width, widths.form) - 2 * space.page
   return (
     <Loaded query={useRouteQuery(inspirationRoutes.outfit, { outfitId: params.outfitId })}>
       {({ title, image, pieces }) => (
         <Page title={title}>
-          <Picture source={image} width={width} height={width / OUTFIT_RATIO} className="rounded-card" />
+          <PagePicture source={image} ratio={OUTFIT_RATIO} />
           {pieces.map((piece) => (
             <PieceCard key={piece.colourway.id} piece={piece} />
           ))}
@@ -40,10 +43,19 @@ export function OutfitScreen({ route: { params } }: ScreenProps<"Outfit">) {
 function PieceCard({ piece: { productId, colourway, ...piece } }: { piece: OutfitPiece }) {
   const t = useOutfitTexts()
   const go = useGo()
+  const addToCart = useAddToCart()
+  const { fontScale } = useWindowDimensions()
   const [isChoosing, setChoosing] = useState(false)
   const { colour, images, variants } = colourway
   const pricing = lowestPricing(variants)
   const isAvailable = variants.some(({ onlineStock }) => onlineStock > 0)
+  const product = { ...piece, id: productId }
+
+  function add() {
+    const [only, ...others] = variants
+    if (only && others.length === 0 && sizeKey(only.size) === ONE_SIZE) addToCart(toArticle(product, colourway, only))
+    else setChoosing(true)
+  }
 
   return (
     <Card padding="tight">
@@ -52,24 +64,24 @@ function PieceCard({ piece: { productId, colourway, ...piece } }: { piece: Outfi
         article={{ ...piece, colour, size: "", image: images[0] ?? null }}
         onOpen={pricing && (() => go.push("Product", { productId, colour }))}
       >
-        <View className="flex-row flex-wrap items-end justify-between gap-2">
-          {pricing && <PriceTag pricing={pricing} />}
+        <View className="flex-row flex-wrap items-end justify-end gap-2">
+          <View className="grow" style={{ flexBasis: PRICE_WIDTH * fontScale }}>
+            {pricing && <PriceTag pricing={pricing} />}
+          </View>
           {isAvailable ? (
             <Button
               size="small"
               icon="plus"
               label={t("add")}
               spokenLabel={t("addNamed", { name: piece.name })}
-              onPress={() => setChoosing(true)}
+              onPress={add}
             />
           ) : (
             <Badge look="neutral" label={t(pricing ? "soldOut" : "withdrawn")} />
           )}
         </View>
       </ArticleRow>
-      {isChoosing && (
-        <SizeSheet product={{ ...piece, id: productId }} colourway={colourway} onClose={() => setChoosing(false)} />
-      )}
+      {isChoosing && <SizeSheet product={product} colourway={colourway} onClose={() => setChoosing(false)} />}
     </Card>
   )
 }

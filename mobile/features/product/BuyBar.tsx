@@ -5,7 +5,8 @@ import { SizeSheet } from "@/features/cart/SizeSheet"
 import { useCartTexts } from "@/features/cart/texts"
 import { useAddToCart } from "@/features/cart/useAddToCart"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
-import { PinnedBar } from "@/ui/layout/PinnedBar"
+import { useColumn } from "@/ui/layout/useColumn"
+import { useLargeText } from "@/ui/layout/useLargeText"
 import { Button } from "@/ui/primitives/Button"
 import { IconNote } from "@/ui/primitives/IconNote"
 import { Text } from "@/ui/primitives/Text"
@@ -24,7 +25,9 @@ export function BuyBar({ product, colourway, variant, pricing, onChoose }: Props
   const common = useCommonTexts()
   const addToCart = useAddToCart()
   const [isAskingSize, setAskingSize] = useState(false)
-  const isSoldOut = variant?.onlineStock === 0
+  const { isNarrow } = useColumn()
+  const hasLargeText = useLargeText()
+  const isSoldOut = (variant ? [variant] : colourway.variants).every(({ onlineStock }) => onlineStock === 0)
 
   function closeSheet(variantId?: string) {
     setAskingSize(false)
@@ -32,27 +35,27 @@ export function BuyBar({ product, colourway, variant, pricing, onChoose }: Props
   }
 
   return (
-    <PinnedBar>
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="grow-[9]">
+    <>
+      <View className={hasLargeText ? "gap-2" : "flex-row items-center gap-3"}>
+        <View className={hasLargeText ? "" : "flex-1"}>
           <PriceTag size="heading" pricing={pricing} />
           <Text size="caption" tone="secondary">
             {common("priceNote")}
           </Text>
         </View>
         {isSoldOut ? (
-          <View className="min-h-12 justify-center">
+          <View className={hasLargeText ? "" : "min-h-12 max-w-[48%] justify-center"}>
             <IconNote icon="x-circle" tone="danger-ink" text={common("notOnline")} />
           </View>
         ) : (
           <Button
             label={cart("add")}
             onPress={() => (variant ? addToCart(toArticle(product, colourway, variant)) : setAskingSize(true))}
-            className="grow"
+            size={isNarrow ? "medium" : "large"}
           />
         )}
       </View>
       {isAskingSize && <SizeSheet product={product} colourway={colourway} onClose={closeSheet} />}
-    </PinnedBar>
+    </>
   )
 }

@@ -1,11 +1,17 @@
-import { useState } from "react"
+import { memo, useState } from "react"
 import { Picture } from "@/ui/media/Picture"
 import { Slides } from "@/ui/media/Slides"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { PictureViewer } from "./PictureViewer"
 import { useProductTexts } from "./texts"
 
-export function Gallery({ images, width, height }: { images: string[]; width: number; height: number }) {
+interface Props {
+  images: string[]
+  width: number
+  height: number
+}
+
+export const Gallery = memo(function Gallery({ images, width, height }: Props) {
   const t = useProductTexts()
   const [enlarged, setEnlarged] = useState<number>()
   if (images.length === 0) return <Picture source={null} width={width} height={height} />
@@ -24,4 +30,4 @@ export function Gallery({ images, width, height }: { images: string[]; width: nu
       )}
     </>
   )
-}
+})

@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar"
 import { useRef, useState } from "react"
 import { useWindowDimensions, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
@@ -25,24 +26,28 @@ export function PictureViewer({ images, startAt, onClose }: Props) {
   const insets = useSafeAreaInsets()
   const picture = useRef<ZoomHandle>(null)
   const [shown, setShown] = useState(startAt)
+  const turn = (step: number) => setShown((shown + step + images.length) % images.length)
+  const hasOthers = images.length > 1
 
   return (
     <Overlay label={t("pictures")} onClose={onClose}>
+      <StatusBar style="light" />
       {/* On Android a modal lies outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <View className="flex-1 bg-ground">
-          <ZoomedPicture key={shown} ref={picture} source={images[shown]} width={width} height={height} />
+        <View className="flex-1 bg-ink">
+          <ZoomedPicture
+            key={shown}
+            ref={picture}
+            source={images[shown]}
+            width={width}
+            height={height}
+            onSwipe={turn}
+          />
           <View className="absolute" style={{ top: insets.top + space.grid, right: insets.right + space.page }}>
             <IconButton onPicture icon="x" label={common("close")} onPress={onClose} />
           </View>
           <View className="absolute flex-row gap-3 self-center" style={{ bottom: insets.bottom + space.page }}>
-            <IconButton
-              onPicture
-              icon="chevron-left"
-              label={t("previous")}
-              disabled={shown === 0}
-              onPress={() => setShown(shown - 1)}
-            />
+            {hasOthers && <IconButton onPicture icon="chevron-left" label={t("previous")} onPress={() => turn(-1)} />}
             <IconButton
               onPicture
               icon="zoom-out"
@@ -55,13 +60,7 @@ export function PictureViewer({ images, startAt, onClose }: Props) {
               label={t("zoomIn")}
               onPress={() => picture.current?.zoomBy(ZOOM_STEP)}
             />
-            <IconButton
-              onPicture
-              icon="chevron-right"
-              label={t("next")}
-              disabled={shown === images.length - 1}
-              onPress={() => setShown(shown + 1)}
-            />
+            {hasOthers && <IconButton onPicture icon="chevron-right" label={t("next")} onPress={() => turn(1)} />}
           </View>
         </View>
       </GestureHandlerRootView>

@@ -24,7 +24,7 @@ export function ProductFrame({ heart, title, children }: Props) {
   const inset = useColumn().margin + BUTTON_INSET
   return (
     <>
-      <View className={title ? "bg-surface" : "bg-ground"} style={{ height: top }} />
+      <View style={{ height: top }} />
       <OfflineBar />
       <View className="flex-1">
         {title ? (
@@ -33,7 +33,7 @@ export function ProductFrame({ heart, title, children }: Props) {
             className="absolute inset-x-0 z-10 justify-center border-b border-border bg-surface px-28"
             style={{ height: BAR_HEIGHT }}
           >
-            <Text size="small" weight="semibold" numberOfLines={1} className="text-center">
+            <Text size="small" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.3} className="text-center">
               {title}
             </Text>
           </View>

@@ -2,6 +2,7 @@ import { lowestPricing } from "@zwirn/contract/catalogue/prices"
 import type { Product } from "@zwirn/contract/catalogue/product"
 import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
 import { homeRoutes } from "@zwirn/contract/home/routes"
+import { cva, cx } from "class-variance-authority"
 import { useEffect, useState } from "react"
 import { ScrollView, View } from "react-native"
 import { StockWatchButton } from "@/features/alerts/StockWatches"
@@ -16,6 +17,7 @@ import { noteViewed } from "@/store/habits"
 import { DeadEnd } from "@/ui/feedback/DeadEnd"
 import { ErrorState } from "@/ui/feedback/Loaded"
 import { Bone, Skeleton } from "@/ui/feedback/Skeleton"
+import { PinnedBar } from "@/ui/layout/PinnedBar"
 import { useColumn } from "@/ui/layout/useColumn"
 import { IconNote } from "@/ui/primitives/IconNote"
 import { ProductBadges } from "@/ui/product/ProductBadges"
@@ -32,6 +34,8 @@ import { useProductChoice } from "./useProductChoice"
 
 // A little lower than a tile, so that the sizes show without scrolling.
 const GALLERY_RATIO = 4 / 5
+
+const details = cva("gap-3", { variants: { isWide: { true: "flex-1 px-6 pt-16", false: "px-4 pt-3" } } })
 
 function useGallerySize() {
   const { width, isWide } = useColumn()
@@ -69,11 +73,14 @@ function ProductPage({ product, start }: { product: Product; start: Routes["Prod
 
   const pricing = variant ?? (colourway && lowestPricing(colourway.variants))
   if (!colourway || !pricing) return <DeadEnd />
+  const buyBar = (
+    <BuyBar product={product} colourway={colourway} variant={variant} pricing={pricing} onChoose={chooseVariant} />
+  )
 
   return (
     <ProductFrame
       title={hasBar ? product.brand : undefined}
-      heart={<FavouriteHeart large name={product.name} colourwayId={colourway.id} variantId={variant?.id} />}
+      heart={<FavouriteHeart look="gallery" name={product.name} colourwayId={colourway.id} variantId={variant?.id} />}
     >
       <ScrollView
         scrollEventThrottle={50}
@@ -87,13 +94,14 @@ function ProductPage({ product, start }: { product: Product; start: Routes["Prod
               <ProductBadges pricing={pricing} exclusive={product.exclusive} />
             </View>
           </View>
-          <View className={isWide ? "flex-1 gap-3 px-6 pt-16" : "gap-3 px-4 pt-3"}>
+          <View className={details({ isWide })}>
             <ProductTitle product={product} colour={colourway.colour} />
             {product.colourways.some(({ colour }) => colour) && (
               <ColourPicker colourways={product.colourways} chosen={colourway} onChoose={chooseColour} />
             )}
             <SizePicker variants={colourway.variants} chosen={variant} onChoose={({ id }) => chooseVariant(id)} />
             {variant && <Availability variant={variant} />}
+            {isWide && <View className="py-2">{buyBar}</View>}
             {variant?.onlineStock === 0 && <StockWatchButton variantId={variant.id} />}
             <CheckInStore
               productId={product.id}
@@ -110,19 +118,23 @@ function ProductPage({ product, start }: { product: Product; start: Routes["Prod
         </View>
         <Related productId={product.id} />
       </ScrollView>
-      <BuyBar product={product} colourway={colourway} variant={variant} pricing={pricing} onChoose={chooseVariant} />
+      {!isWide && <PinnedBar>{buyBar}</PinnedBar>}
     </ProductFrame>
   )
 }
 
 function ProductSkeleton() {
   const gallerySize = useGallerySize()
+  const { isWide } = useColumn()
   return (
-    <Skeleton className="w-full max-w-shop gap-3 self-center">
+    <Skeleton className={cx("w-full max-w-shop self-center", isWide && "flex-row")}>
       <View className="bg-ground" style={gallerySize} />
-      <Bone className="mx-4 h-4 w-24" />
-      <Bone className="mx-4 h-6 w-56" />
-      <Bone className="mx-4 h-11" />
+      <View className={details({ isWide })}>
+        <Bone className="h-4 w-24" />
+        <Bone className="h-6 w-56" />
+        <Bone className="h-11 w-32" />
+        <Bone className="h-11" />
+      </View>
     </Skeleton>
   )
 }

@@ -1,4 +1,5 @@
 import { inspirationRoutes } from "@zwirn/contract/inspiration/routes"
+import { memo } from "react"
 import { TileRail } from "@/features/listing/ShopTile"
 import { OutfitCarousel } from "@/features/outfits/OutfitCarousel"
 import { fleeting, useRouteQuery } from "@/lib/api/queries"
@@ -6,7 +7,7 @@ import { Section } from "@/ui/layout/Section"
 import { useProductTexts } from "./texts"
 
 /** An extra: the page is whole without it, so it has no loading or error state. */
-export function Related({ productId }: { productId: string }) {
+export const Related = memo(function Related({ productId }: { productId: string }) {
   const t = useProductTexts()
   const { outfits = [], similar = [] } = useRouteQuery(inspirationRoutes.related, { productId }, fleeting).data ?? {}
   return (
@@ -23,4 +24,4 @@ export function Related({ productId }: { productId: string }) {
       )}
     </>
   )
-}
+})

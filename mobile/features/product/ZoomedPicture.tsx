@@ -8,11 +8,13 @@ import {
   useTapGesture,
 } from "react-native-gesture-handler"
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
+import { scheduleOnRN } from "react-native-worklets"
 import { durations } from "@/theme/tokens"
 import { Picture } from "@/ui/media/Picture"
 
 const MAX_ZOOM = 4
 const TAP_ZOOM = 2.5
+const SWIPE_DISTANCE = 60
 const TIMING = { duration: durations.normal }
 
 export interface ZoomHandle {
@@ -30,11 +32,13 @@ interface Props {
   source: string | undefined
   width: number
   height: number
+  /** Gets 1 for the next picture, and -1 for the one before. */
+  onSwipe: (step: number) => void
   ref: Ref<ZoomHandle>
 }
 
 /** Zooms by pinch and by double tap, and pans while zoomed. */
-export function ZoomedPicture({ source, width, height, ref }: Props) {
+export function ZoomedPicture({ source, width, height, onSwipe, ref }: Props) {
   const zoom = useSharedValue(1)
   const x = useSharedValue(0)
   const y = useSharedValue(0)
@@ -46,6 +50,14 @@ export function ZoomedPicture({ source, width, height, ref }: Props) {
     onUpdate: ({ scaleChange }) => {
       "worklet"
       zoom.set(clamp(zoom.get() * scaleChange, 1, MAX_ZOOM))
+    },
+  })
+  const swipe = usePanGesture({
+    maxPointers: 1,
+    onDeactivate: ({ translationX, canceled }) => {
+      "worklet"
+      const isSwipe = !canceled && zoom.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE
+      if (isSwipe) scheduleOnRN(onSwipe, -Math.sign(translationX))
     },
   })
   const pan = usePanGesture({
@@ -65,7 +77,7 @@ export function ZoomedPicture({ source, width, height, ref }: Props) {
       y.set(withTiming(isZoomed ? 0 : (height / 2 - tap.y) * (TAP_ZOOM - 1), TIMING))
     },
   })
-  const gesture = useSimultaneousGestures(pinch, pan, doubleTap)
+  const gesture = useSimultaneousGestures(pinch, swipe, pan, doubleTap)
 
   const zoomed = useAnimatedStyle(() => ({
     transform: [
@@ -86,6 +98,7 @@ export function ZoomedPicture({ source, width, height, ref }: Props) {
             drawnWidth={width * MAX_ZOOM}
             contentFit="contain"
             allowDownscaling={false}
+            bare
           />
         </Animated.View>
       </View>

@@ -5,6 +5,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { useTiles } from "@/features/listing/api"
 import { TileRail } from "@/features/listing/ShopTile"
+import { useListingTexts } from "@/features/listing/texts"
 import { BrandRow } from "@/features/shop/BrandRow"
 import { fleeting, useRouteQuery } from "@/lib/api/queries"
 import { useLanguage } from "@/lib/i18n/language"
@@ -12,7 +13,8 @@ import { useGo } from "@/lib/navigation/useGo"
 import { FailureNotice } from "@/ui/feedback/Notice"
 import { Spinner } from "@/ui/feedback/Skeleton"
 import { LinkRow } from "@/ui/primitives/LinkRow"
-import { Heading } from "@/ui/primitives/Text"
+import { Heading, Text } from "@/ui/primitives/Text"
+import { PricesNote } from "@/ui/product/PricesNote"
 import { useSearchTexts } from "./texts"
 
 const PREVIEWED_TILES = 6
@@ -30,6 +32,7 @@ function Group({ title, children }: { title: string; children?: ReactNode }) {
 
 export function Suggestions({ q }: { q: string }) {
   const t = useSearchTexts()
+  const listing = useListingTexts()
   const language = useLanguage()
   const go = useGo()
   const { data } = useRouteQuery(listingRoutes.suggestions, { q }, { ...fleeting, placeholderData: keepPreviousData })
@@ -40,6 +43,13 @@ export function Suggestions({ q }: { q: string }) {
 
   return (
     <>
+      {brands.length > 0 && (
+        <Group title={t("brands")}>
+          {brands.map((brand) => (
+            <BrandRow key={brand.name} brand={brand} />
+          ))}
+        </Group>
+      )}
       {categories.length > 0 && (
         <Group title={t("categories")}>
           {categories.map(({ slug, name, department }) => (
@@ -51,13 +61,6 @@ export function Suggestions({ q }: { q: string }) {
           ))}
         </Group>
       )}
-      {brands.length > 0 && (
-        <Group title={t("brands")}>
-          {brands.map((brand) => (
-            <BrandRow key={brand.name} brand={brand} />
-          ))}
-        </Group>
-      )}
       {tiles.length > 0 && (
         <View className="gap-3">
           <Group title={t("items")} />
@@ -66,6 +69,10 @@ export function Suggestions({ q }: { q: string }) {
       )}
       {results.isPending && <Spinner />}
       <View className="p-4">
+        {results.data && tiles.length + brands.length + categories.length === 0 && (
+          <Text tone="secondary">{`${listing("nothingFound")}. ${listing("nothingFoundHint")}`}</Text>
+        )}
+        {tiles.length > 0 && <PricesNote />}
         <FailureNotice error={!results.data && results.error} onRetry={() => void results.refetch()} />
       </View>
     </>

@@ -1,7 +1,7 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const useSearchTexts = defineTexts("search", {
-  field: { de: "Marke, Artikel oder Farbe suchen", en: "Search for a brand, item or colour" },
+  field: { de: "Marke oder Artikel", en: "Brand or item" },
   recent: { de: "Zuletzt gesucht", en: "Recent searches" },
   forget: { de: "Verlauf löschen", en: "Clear history" },
   prompt: { de: "Wonach suchen Sie?", en: "What are you looking for?" },

@@ -7,11 +7,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useListingTexts } from "@/features/listing/texts"
 import { useRouteQuery } from "@/lib/api/queries"
 import { space } from "@/theme/tokens"
+import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { RowsSkeleton } from "@/ui/feedback/Skeleton"
 import { SearchField } from "@/ui/forms/SearchField"
+import { Button } from "@/ui/primitives/Button"
 import { Chip, ToggleChip } from "@/ui/primitives/Chip"
-import { Heading, Text } from "@/ui/primitives/Text"
+import { Heading } from "@/ui/primitives/Text"
 import { BrandRow } from "./BrandRow"
 import { useShopTexts } from "./texts"
 
@@ -44,6 +46,11 @@ function BrandIndex({ brands }: { brands: Brand[] }) {
   const rows = underInitials(
     brands.filter(({ name, exclusive }) => (exclusive || !exclusiveOnly) && includesLoosely(name, typed)),
   )
+
+  function showAll() {
+    setTyped("")
+    setExclusiveOnly(false)
+  }
 
   return (
     <View className="w-full max-w-form flex-1 self-center">
@@ -84,7 +91,11 @@ function BrandIndex({ brands }: { brands: Brand[] }) {
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: space.page, paddingBottom: space.page * 3 + bottom }}
-        ListEmptyComponent={<Text tone="secondary">{listing("noBrand")}</Text>}
+        ListEmptyComponent={
+          <EmptyState icon="tag" title={t("noBrand")}>
+            <Button variant="outline" label={t("allBrands")} onPress={showAll} />
+          </EmptyState>
+        }
         renderItem={({ item }) =>
           typeof item === "string" ? (
             <Heading level={2} tone="accent" className="pb-1 pt-3">

@@ -4,6 +4,8 @@ export const useShopTexts = defineTexts("shop", {
   categories: { de: "Kategorien", en: "Categories" },
   brands: { de: "Marken A–Z", en: "Brands A–Z" },
   exclusiveOnly: { de: "Exklusive Marken", en: "Exclusive brands" },
+  noBrand: { de: "Keine Marke gefunden", en: "No brand found" },
+  allBrands: { de: "Alle Marken zeigen", en: "Show all brands" },
   jumpTo: { de: "Zu {{letter}} springen", en: "Jump to {{letter}}" },
   comingSoon: { de: "Hier ist gerade nichts zu haben", en: "Nothing is on offer here right now" },
   comingSoonHint: {

@@ -6,7 +6,7 @@ import { parts } from "../device/device"
 import { currentLanguage } from "../i18n/language"
 import { Refused, TimedOut, Unreachable } from "./errors"
 
-export const TIMEOUT_MILLISECONDS = 15_000
+const TIMEOUT_MILLISECONDS = 15_000
 
 export interface Credentials {
   token(): string | null

@@ -11,7 +11,7 @@ import { homeRoutes } from "@zwirn/contract/home/routes"
 import { listingRoutes } from "@zwirn/contract/listing/routes"
 import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { takingTurns } from "../takingTurns"
-import { shortened } from "./longLists"
+import { isLongList, shortened } from "./longLists"
 import { GUEST, isStaffKey, ownerOfKey } from "./queries"
 import { KEEP_MILLISECONDS, queryClient } from "./queryClient"
 
@@ -88,7 +88,8 @@ function writeNow() {
 export function keepCacheStored() {
   const stopFollowingCache = queryClient.getQueryCache().subscribe((event) => {
     const changesAnswers = event.type === "removed" || (event.type === "updated" && event.action.type === "success")
-    if (!changesAnswers || event.query.meta?.fleeting) return
+    // The far pages of a list are not stored, so scrolling sets off no writes.
+    if (!changesAnswers || event.query.meta?.fleeting || isLongList(event.query.state.data)) return
     nextWrite ??= setTimeout(() => void writeNow(), WRITE_DELAY_MILLISECONDS)
   })
   const catchUp = () => void (nextWrite && writeNow())

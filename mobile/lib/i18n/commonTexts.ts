@@ -18,6 +18,7 @@ export const useCommonTexts = defineTexts("common", {
   items_one: { de: "1 Artikel", en: "1 item" },
   items_other: { de: "{{count, number}} Artikel", en: "{{count, number}} items" },
   slide: { de: "Seite {{number}} von {{total}}", en: "Page {{number}} of {{total}}" },
+  nextSlide: { de: "weiterblättern", en: "show the next" },
 
   offline: { de: "Sie sind offline", en: "You're offline" },
   offlineBar: { de: "Offline · Sie sehen gespeicherte Inhalte", en: "Offline · showing saved content" },

@@ -5,7 +5,7 @@ import type { listingRoutes } from "@zwirn/contract/listing/routes"
 import type { RouteInput } from "@zwirn/contract/route"
 
 /** These open inside the Home and Shop tabs, so that the tab bar stays, and above the tabs from anywhere else. */
-export type BrowseRoutes = {
+type BrowseRoutes = {
   Listing: Omit<RouteInput<typeof listingRoutes.products>, "cursor"> | undefined
   Search: undefined
   Brands: undefined

@@ -1,7 +1,11 @@
-import { Fragment, type ReactNode } from "react"
-import { ScrollView } from "react-native"
+import { FlashList } from "@shopify/flash-list"
+import type { ReactNode } from "react"
+import { View } from "react-native"
 import { space } from "@/theme/tokens"
 import { useColumn } from "./useColumn"
+import { useLargeText } from "./useLargeText"
+
+const FEWEST_VISIBLE = 1.4
 
 interface Props<Item> {
   items: Item[]
@@ -13,17 +17,21 @@ interface Props<Item> {
 
 export function Rail<Item>({ items, keyOf, visible = 2.2, children }: Props<Item>) {
   const { width, isWide } = useColumn()
-  const itemWidth = Math.round((width - space.page) / (isWide ? visible * 2 : visible) - space.grid)
+  const onPhone = useLargeText() ? Math.max(visible / 2, FEWEST_VISIBLE) : visible
+  const itemWidth = Math.round((width - space.page) / (isWide ? onPhone * 2 : onPhone) - space.grid)
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-2 px-4"
-    >
-      {items.map((item) => (
-        <Fragment key={keyOf(item)}>{children(item, itemWidth)}</Fragment>
-      ))}
-    </ScrollView>
+    <View>
+      <FlashList
+        horizontal
+        data={items}
+        keyExtractor={(item) => String(keyOf(item))}
+        renderItem={({ item }) => <View className="px-1">{children(item, itemWidth)}</View>}
+        drawDistance={itemWidth}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: space.page - space.grid / 2 }}
+      />
+    </View>
   )
 }

@@ -9,6 +9,10 @@ import { durations } from "@/theme/tokens"
 import { Icon } from "../primitives/Icon"
 
 export const PRODUCT_RATIO = 3 / 4
+export const BANNER_RATIO = 1.6
+
+// Pixels per point. A photo gains little from more, and every phone's tile then fits the served width of 480.
+const MAX_DENSITY = 2.4
 
 interface Props extends Pick<ImageProps, "contentFit" | "contentPosition" | "allowDownscaling"> {
   source: string | null | undefined
@@ -16,6 +20,8 @@ interface Props extends Pick<ImageProps, "contentFit" | "contentPosition" | "all
   height?: number
   /** How wide the whole picture is drawn, if cropping makes that more than `width`. */
   drawnWidth?: number
+  /** Leaves out the ground and the tint. */
+  bare?: boolean
   className?: string
 }
 
@@ -25,6 +31,7 @@ export function Picture({
   width,
   height = width / PRODUCT_RATIO,
   drawnWidth = width,
+  bare = false,
   className,
   ...props
 }: Props) {
@@ -37,14 +44,14 @@ export function Picture({
   return (
     <View
       aria-hidden
-      className={cx("items-center justify-center overflow-hidden bg-ground", className)}
+      className={cx("items-center justify-center overflow-hidden", !bare && "bg-ground", className)}
       style={{ width, height }}
     >
       {source && source !== brokenSource ? (
         <Image
           {...props}
           alt=""
-          source={pictureUrl(parts().apiUrl, source, PixelRatio.getPixelSizeForLayoutSize(drawnWidth))}
+          source={pictureUrl(parts().apiUrl, source, drawnWidth * Math.min(PixelRatio.get(), MAX_DENSITY))}
           recyclingKey={source}
           cachePolicy="memory-disk"
           transition={durations.quick}
@@ -56,7 +63,7 @@ export function Picture({
         <Icon name="image" size={Math.min(width / 3, 32)} colour="outline" />
       )}
       {/* A photo on white would have no edge on the white page. */}
-      <View className="pointer-events-none absolute inset-0 bg-ink/[0.03]" />
+      {!bare && <View className="pointer-events-none absolute inset-0 bg-ink/[0.03]" />}
     </View>
   )
 }

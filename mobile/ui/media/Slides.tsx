@@ -25,20 +25,23 @@ interface Props<Item> {
 export function Slides<Item>({ items, width, height, slideWidth = width, dots, children }: Props<Item>) {
   const t = useCommonTexts()
   const carousel = useRef<CarouselRef>(null)
-  const [shown, setShown] = useState(0)
+  const [lastShown, setShown] = useState(0)
+  const shown = Math.min(lastShown, items.length - 1)
+  const position = t("slide", { number: shown + 1, total: items.length })
 
   return (
     <View style={{ width, height }}>
       <Carousel
         // It keeps its first slide size, so a turned tablet needs a new one.
         key={slideWidth}
-        defaultIndex={Math.min(shown, items.length - 1)}
+        defaultIndex={shown}
         ref={carousel}
         data={items}
         loop={false}
         overscrollEnabled={false}
         scrollEnabled={items.length * slideWidth > width}
         itemSize={slideWidth}
+        renderWindowSize={Math.ceil(width / slideWidth) + 1}
         style={{ width, height }}
         onConfigurePanGesture={(gesture) => gesture.activeOffsetX(SWIPE_THRESHOLD)}
         onSnapToItem={setShown}
@@ -49,7 +52,7 @@ export function Slides<Item>({ items, width, height, slideWidth = width, dots, c
         <View
           accessible
           accessibilityRole="adjustable"
-          aria-label={t("slide", { number: shown + 1, total: items.length })}
+          aria-label={position}
           aria-valuenow={shown + 1}
           accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
           onAccessibilityAction={({ nativeEvent }) =>
@@ -58,20 +61,17 @@ export function Slides<Item>({ items, width, height, slideWidth = width, dots, c
           className="absolute inset-x-0 bottom-0 h-0.5"
         />
       )}
+      {/* A single dot is too small for a thumb, so together they are one button. */}
       {dots && items.length > 1 && (
-        <View className="absolute bottom-1 flex-row self-center">
+        <Tappable
+          label={`${position}, ${t("nextSlide")}`}
+          onPress={() => carousel.current?.scrollTo({ index: (shown + 1) % items.length })}
+          className="absolute bottom-0 h-11 flex-row items-end gap-1.5 self-center px-3 pb-3"
+        >
           {items.map((_, index) => (
-            <Tappable
-              key={index}
-              label={t("slide", { number: index + 1, total: items.length })}
-              hitSlop={{ top: 10, bottom: 10 }}
-              onPress={() => carousel.current?.scrollTo({ index })}
-              className="h-6 w-6 items-center justify-center"
-            >
-              <View className={dot({ tone: dots, active: index === shown })} />
-            </Tappable>
+            <View key={index} className={dot({ tone: dots, active: index === shown })} />
           ))}
-        </View>
+        </Tappable>
       )}
     </View>
   )

@@ -4,11 +4,14 @@ import { Icon, type IconName } from "./Icon"
 import { Tappable, type TappableProps } from "./Tappable"
 import { Text } from "./Text"
 
-const chip = cva("min-h-9 max-w-full flex-row items-center justify-center gap-1.5 rounded-pill border px-3.5 py-1", {
-  variants: {
-    look: { plain: "border-border bg-surface", marked: "border-ink bg-surface", solid: "border-ink bg-ink" },
+const chip = cva(
+  "min-h-9 min-w-9 max-w-full flex-row items-center justify-center gap-1.5 rounded-pill border px-3.5 py-1",
+  {
+    variants: {
+      look: { plain: "border-border bg-surface", marked: "border-ink bg-surface", solid: "border-ink bg-ink" },
+    },
   },
-})
+)
 
 interface Props extends Pick<TappableProps, "label" | "onPress" | "role" | "aria-checked"> {
   spokenLabel?: string

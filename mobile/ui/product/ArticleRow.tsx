@@ -2,6 +2,8 @@ import type { Article } from "@zwirn/contract/catalogue/product"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { useFormats } from "@/lib/i18n/formats"
+import { useColumn } from "../layout/useColumn"
+import { useLargeText } from "../layout/useLargeText"
 import { Picture } from "../media/Picture"
 import { Tappable } from "../primitives/Tappable"
 import { Text } from "../primitives/Text"
@@ -13,16 +15,20 @@ interface Props {
   size?: keyof typeof PICTURE_WIDTHS
   /** Makes the picture a link. */
   onOpen?: () => void
-  /** Shown beside the name, such as a price or a button. */
+  /** A round button, which takes room from the brand's line only. */
+  corner?: ReactNode
+  /** Shown beside the name, such as a price or a link. */
   aside?: ReactNode
   /** Shown below the name. */
   children?: ReactNode
 }
 
 /** One piece in a cart, an order or another list. */
-export function ArticleRow({ article, size = "small", onOpen, aside, children }: Props) {
+export function ArticleRow({ article, size = "small", onOpen, corner, aside, children }: Props) {
   const variant = useFormats().variant(article)
-  const picture = <Picture source={article.image} width={PICTURE_WIDTHS[size]} className="rounded-tile" />
+  const { isNarrow } = useColumn()
+  const width = PICTURE_WIDTHS[useLargeText() || isNarrow ? "small" : size]
+  const picture = <Picture source={article.image} width={width} className="rounded-tile" />
 
   return (
     <View className="flex-row items-start gap-3">
@@ -36,7 +42,7 @@ export function ArticleRow({ article, size = "small", onOpen, aside, children }:
       <View className="flex-1 justify-between gap-1.5 self-stretch">
         <View className="flex-row items-start gap-2">
           <View className="flex-1">
-            <Text size="small" weight="semibold">
+            <Text size="small" weight="semibold" className={corner ? "pr-8" : ""}>
               {article.brand}
             </Text>
             <Text size="small" tone="secondary">
@@ -52,6 +58,7 @@ export function ArticleRow({ article, size = "small", onOpen, aside, children }:
         </View>
         {children}
       </View>
+      {corner && <View className="absolute -right-2.5 -top-2.5">{corner}</View>}
     </View>
   )
 }

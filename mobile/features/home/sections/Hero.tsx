@@ -1,3 +1,4 @@
+import { cva } from "class-variance-authority"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Badge } from "@/ui/primitives/Badge"
@@ -11,7 +12,12 @@ export const heroHeight = (width: number) => Math.max(HERO_HEIGHT, Math.round(wi
 
 // The hero's height is fixed, so its large words can grow only so far.
 const MAX_TEXT_SCALE = 1.3
+const MAX_TITLE_SCALE = 1.1
 const SMALL_PHONE = 360
+
+const words = cva("absolute inset-y-0 w-[54%] items-start", {
+  variants: { hasGrown: { true: "left-14 justify-center gap-3", false: "left-5 justify-end gap-2 pb-11" } },
+})
 
 interface Props {
   eyebrow: string
@@ -36,7 +42,7 @@ export function Hero({ eyebrow, title, action, badge, width, onPress, children }
       style={{ width, height: heroHeight(width) }}
     >
       {children}
-      <View className="absolute bottom-9 left-5 w-[54%] items-start gap-2">
+      <View className={words({ hasGrown: heroHeight(width) > HERO_HEIGHT })}>
         {badge ? <Badge shape="tag" look="surface" label={badge} /> : null}
         <Text
           size="caption"
@@ -52,9 +58,9 @@ export function Hero({ eyebrow, title, action, badge, width, onPress, children }
           weight="bold"
           tone="surface"
           numberOfLines={4}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
         >
-          {title.replace(/ ([%€])/g, "\u00a0$1")}
+          {title.replace(/ (?=[−%€])/g, "\u00a0")}
         </Text>
         <View className="mt-1 min-h-11 justify-center rounded-pill bg-surface px-5">
           <Text size="small" weight="semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>

@@ -1,13 +1,14 @@
 import type { ComponentType } from "react"
+import { CategoryRail } from "@/features/shop/CategoryRail"
 import { Campaigns, Welcome } from "./Openers"
 import type { ItemsByKind, SectionProps } from "./props"
-import { Categories, ExclusiveBrands, NewIn, Outfits, RecentlyViewed, Sale, Trends } from "./Rails"
+import { ExclusiveBrands, NewIn, Outfits, RecentlyViewed, Sale, Trends } from "./Rails"
 
 const componentsByKind: { [Kind in keyof ItemsByKind]: ComponentType<SectionProps<Kind>> } = {
   campaigns: Campaigns,
   welcome: Welcome,
   outfits: Outfits,
-  categories: Categories,
+  categories: CategoryRail,
   trends: Trends,
   newIn: NewIn,
   sale: Sale,

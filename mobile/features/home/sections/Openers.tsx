@@ -1,18 +1,17 @@
 import { departmentNames } from "@zwirn/contract/catalogue/department"
 import type { Campaign } from "@zwirn/contract/inspiration/routes"
+import { View } from "react-native"
 import { useFormats } from "@/lib/i18n/formats"
 import { useLanguage } from "@/lib/i18n/language"
 import { useGo } from "@/lib/navigation/useGo"
 import { useColumn } from "@/ui/layout/useColumn"
-import { Picture } from "@/ui/media/Picture"
+import { BANNER_RATIO, Picture } from "@/ui/media/Picture"
 import { Scrim } from "@/ui/media/Scrim"
 import { Slides } from "@/ui/media/Slides"
 import { useHomeTexts } from "../texts"
 import { Hero, heroHeight } from "./Hero"
 import type { SectionProps } from "./props"
 import { Ticker } from "./Ticker"
-
-const BANNER_RATIO = 1.6
 
 interface CampaignHeroProps {
   campaign: Omit<Campaign, "id">
@@ -75,7 +74,7 @@ export function Welcome({ items: [newest], department }: SectionProps<"welcome">
   const go = useGo()
   const language = useLanguage()
   const { width } = useColumn()
-  const pictureWidth = Math.min(width * 0.42, heroHeight(width) * 0.8)
+  const pictureWidth = Math.min(width * 0.42, heroHeight(width) * 0.6)
 
   return (
     <>
@@ -86,13 +85,9 @@ export function Welcome({ items: [newest], department }: SectionProps<"welcome">
         width={width}
         onPress={() => go.navigate("Listing", { department, sort: "newest" })}
       >
-        <Picture
-          source={newest?.image}
-          width={pictureWidth}
-          height={heroHeight(width)}
-          drawnWidth={heroHeight(width)}
-          className="self-end"
-        />
+        <View className="flex-1 items-end justify-center pr-[5%]">
+          <Picture source={newest?.image} width={pictureWidth} className="rounded-tile" />
+        </View>
       </Hero>
       <Ticker />
     </>

@@ -3,7 +3,6 @@ import { TileRail } from "@/features/listing/ShopTile"
 import { useListingTexts } from "@/features/listing/texts"
 import { OutfitCarousel } from "@/features/outfits/OutfitCarousel"
 import { useShopTexts } from "@/features/shop/texts"
-import { useOpenCategories } from "@/features/shop/useOpenCategories"
 import { useGo } from "@/lib/navigation/useGo"
 import { Rail } from "@/ui/layout/Rail"
 import { Section } from "@/ui/layout/Section"
@@ -16,26 +15,6 @@ export function Outfits({ items }: SectionProps<"outfits">) {
   return (
     <Section title={useHomeTexts()("outfits")}>
       <OutfitCarousel outfits={items} />
-    </Section>
-  )
-}
-
-export function Categories({ items, department }: SectionProps<"categories">) {
-  const t = useShopTexts()
-  const go = useGo()
-  const openCategories = useOpenCategories()
-  return (
-    <Section title={t("categories")} onShowAll={() => openCategories(department)}>
-      <Rail items={items} keyOf={({ slug }) => slug} visible={3.3}>
-        {({ slug, name, image }, width) => (
-          <Poster
-            title={name}
-            image={image}
-            width={width}
-            onPress={() => go.navigate("Listing", { department, category: slug })}
-          />
-        )}
-      </Rail>
     </Section>
   )
 }

@@ -16,10 +16,11 @@ interface Props {
   scope: Selection
   choice: Choice
   onChoose: (choice: Choice) => void
-  sortChip: ReactNode
+  /** Further chips, which stand before the shortcuts. */
+  children: ReactNode
 }
 
-export function FilterBar({ scope, choice, onChoose, sortChip }: Props) {
+export function FilterBar({ scope, choice, onChoose, children }: Props) {
   const t = useListingTexts()
   const common = useCommonTexts()
   const [sheet, setSheet] = useState<{ only?: FilterPart }>()
@@ -68,7 +69,7 @@ export function FilterBar({ scope, choice, onChoose, sortChip }: Props) {
         {myStore && !choice.store && (
           <Chip icon="map-pin" label={t("inMyStore")} onPress={() => change({ store: myStore.id })} />
         )}
-        {sortChip}
+        {children}
         {SHORTCUTS.map((part) => (
           <Chip
             key={part.name}

@@ -7,6 +7,7 @@ import { Spinner } from "@/ui/feedback/Skeleton"
 import { Sheet } from "@/ui/layout/Sheet"
 import { Button } from "@/ui/primitives/Button"
 import { Heading } from "@/ui/primitives/Text"
+import { TextLink } from "@/ui/primitives/TextLink"
 import { useFacets } from "../api"
 import { useListingTexts } from "../texts"
 import { BrandFilter } from "./BrandFilter"
@@ -44,19 +45,13 @@ export function FilterSheet({ scope, choice, department, only, onApply, onClose 
   const offered = filterParts.filter(({ name }) => name !== "fit" || draft.fit || facets?.fits.length)
 
   const footer = (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        variant="outline"
-        label={t("reset")}
-        onPress={() => (only ? change(only.cleared) : setDraft({}))}
-        size="medium"
-        className="grow"
-      />
+    <View className="flex-row flex-wrap items-center justify-center gap-x-4">
+      <TextLink label={t("reset")} onPress={() => (only ? change(only.cleared) : setDraft({}))} />
       <Button
         label={facets ? t("show", { count: facets.total }) : t("apply")}
         onPress={() => onApply(draft)}
         size="medium"
-        className="grow-[4]"
+        className="grow"
       />
     </View>
   )
@@ -69,7 +64,7 @@ export function FilterSheet({ scope, choice, department, only, onApply, onClose 
         (only ? [only] : offered).map(({ name, Part }) => (
           <View key={name} className="gap-2.5 pb-3">
             {!only && <Heading level={3}>{t(name)}</Heading>}
-            <Part choice={draft} facets={facets} department={department} onChange={change} />
+            <Part choice={draft} facets={facets} department={department} isAlone={Boolean(only)} onChange={change} />
           </View>
         ))}
     </Sheet>

@@ -10,6 +10,8 @@ export interface FilterProps {
   facets: Facets
   /** Whose sizes "my sizes" are. Without it, they are not offered. */
   department?: Department
+  /** Whether the sheet shows no other filter. */
+  isAlone: boolean
   onChange: (changes: Choice) => void
 }
 
