@@ -77,3 +77,24 @@ it("signing out takes the person's data off the phone", async () => {
     ]),
   )
 })
+
+it("signing out asks first while a change of the cart is unsent, and sends it once that is possible", async () => {
+  await openApp(standIn, "cart", { signedIn: true })
+  await screen.findByText("€54.94")
+  standIn.fail()
+  await press("Increase quantity")
+  await press("My account")
+  await press("Sign out")
+  await screen.findByRole("button", { name: "Sign out anyway" })
+  await press("Cancel")
+  expect(await phone.tokenStore.read()).toBe(session.token)
+
+  const failed = standIn.callsTo(cartRoutes.sync).length
+  standIn.recover()
+  await press("Sign out")
+  await screen.findByText("You are signed out.")
+  expect(standIn.callsTo(cartRoutes.sync)[failed]).toMatchObject({
+    headers: { authorization: `Bearer ${session.token}` },
+    body: { changes: [{ quantity: 2 }] },
+  })
+})

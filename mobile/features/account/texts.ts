@@ -13,6 +13,12 @@ export const useAccountTexts = defineTexts("account", {
   language: { de: "Sprache", en: "Language" },
   signOut: { de: "Abmelden", en: "Sign out" },
   signedOut: { de: "Sie sind abgemeldet.", en: "You are signed out." },
+  unsentCart: { de: "Warenkorb noch nicht gespeichert", en: "Your cart isn't saved yet" },
+  unsentCartHint: {
+    de: "Ihre letzten Änderungen am Warenkorb haben uns noch nicht erreicht. Wenn Sie sich jetzt abmelden, gehen sie verloren.",
+    en: "Your latest changes to your cart haven't reached us yet. They will be lost if you sign out now.",
+  },
+  signOutAnyway: { de: "Trotzdem abmelden", en: "Sign out anyway" },
 
   profile: { de: "Persönliche Daten", en: "Personal details" },
   birthDate: { de: "Geburtsdatum (optional)", en: "Date of birth (optional)" },

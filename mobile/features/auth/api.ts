@@ -1,7 +1,6 @@
 import { accountRoutes } from "@zwirn/contract/accounts/routes"
 import type { Session } from "@zwirn/contract/accounts/user"
 import { stopAlerts } from "@/features/alerts/collecting"
-import { syncCart } from "@/features/cart/api"
 import { api } from "@/lib/api/client"
 import { GUEST } from "@/lib/api/queries"
 import { keepOnlyAnswersFor } from "@/lib/api/storedCache"
@@ -49,7 +48,6 @@ async function forgetAnyoneBut(userId: string) {
 
 /** Works without a connection too: the token is then gone from the phone, and expires on the server by itself. */
 export async function signOut() {
-  await Promise.allSettled([syncCart()])
   // The call has taken the token with it before the next line removes it.
   await Promise.all([Promise.allSettled([api(accountRoutes.logout, {})]), forgetPerson()])
 }
