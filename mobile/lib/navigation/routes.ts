@@ -46,7 +46,7 @@ export type Routes = BrowseRoutes & {
   Return: { orderId: string; returnId: string }
   SignIn: AfterSignIn
   Register: AfterSignIn
-  ResetPassword: AfterSignIn
+  ResetPassword: (AfterSignIn & { email?: string }) | undefined
   Account: undefined
   /** The Card tab's screen, opened above the tabs so that "back" leads to the cart. */
   CustomerCard: undefined
