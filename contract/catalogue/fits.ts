@@ -25,7 +25,8 @@ const keysBySpelling = new Map(
 )
 
 /** The one spelling under which a fit is stored and filtered: `Slim Fit` and `schmal` are `slim`. */
-export const fitKey = (label: string) => keysBySpelling.get(spellingOf(label)) ?? label.trim().toLowerCase()
+export const fitKey = (label: string) =>
+  keysBySpelling.get(spellingOf(label)) ?? label.replace(/,\s*/g, ", ").trim().toLowerCase()
 
 export const fitName = (key: string, language: Language) =>
   fits.find((fit) => fit.key === key)?.name[language] ?? key.replace(/^./, (initial) => initial.toUpperCase())

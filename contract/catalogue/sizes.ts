@@ -18,6 +18,7 @@ export function sizeKey(label: string): string {
     .toUpperCase()
     .replace(/\s*([/-])\s*/g, "$1")
     .replace(/(\d),(\d)/g, "$1.$2")
+    .replace(/\s*,\s*/g, "/")
     .replace(/\s*½/g, ".5")
     .replace(/^W\s*(\d+)[\s/X-]*L\s*(\d+)$/, "W$1/L$2")
     .replace(/^EXTRA[\s-]?/, "X")

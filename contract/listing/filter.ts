@@ -14,6 +14,13 @@ export const searchText = z
   .max(MAX_QUERY_LENGTH)
   .overwrite((text) => text.replace(/[\p{Cc}\p{Cs}\s]+/gu, " ").trim())
 
+// The comma of 38,5 parts nothing, nor does one with a space after it.
+const parted = (value: unknown) => (typeof value === "string" ? value.split(/,(?!5\b| )/) : value)
+
+/** A list that may also be written as `size=M,L`. */
+const commaList = <Entry extends z.ZodType<unknown, string>>(entry: Entry) =>
+  z.preprocess((value: string | string[]) => [value].flat().flatMap(parted), queryList(entry).out)
+
 /** One variant that is in stock must meet all of these together. Within a list, any value will do. */
 export const filter = z
   .object({
@@ -23,10 +30,10 @@ export const filter = z
     q: searchText,
     /** Brand names, in any letter case. */
     brand: queryList(line(200)),
-    size: queryList(line(100).overwrite(sizeKey)),
+    size: commaList(line(100).overwrite(sizeKey)),
     /** Colour families. Any other colour name stands for its family. */
-    colour: queryList(line(100).transform(colourFamily)),
-    fit: queryList(line(100).overwrite(fitKey)),
+    colour: commaList(line(100).transform(colourFamily)),
+    fit: commaList(line(100).overwrite(fitKey)),
     minPrice: queryInteger(MAX_CENTS),
     maxPrice: queryInteger(MAX_CENTS),
     sale: queryFlag,

@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { typedEan } from "../catalogue/routes"
 import { saying } from "../fieldMessages"
 import { id } from "../fields"
 import { defineRoute } from "../route"
@@ -36,12 +37,12 @@ export const storeRoutes = {
     path: "/stores/:storeId/stock",
     access: "public",
     input: z
-      .object({ storeId: id, variantId: id.optional(), productId: id.optional() })
-      .refine(({ variantId, productId }) => !variantId !== !productId, {
+      .object({ storeId: id, variantId: id.optional(), ean: typedEan.optional(), productId: id.optional() })
+      .refine(({ storeId, ...goods }) => Object.values(goods).filter(Boolean).length === 1, {
         path: ["variantId"],
         ...saying({
-          de: "Bitte nennen Sie entweder variantId oder productId.",
-          en: "Give either variantId or productId.",
+          de: "Bitte nennen Sie entweder variantId, ean oder productId.",
+          en: "Give one of variantId, ean or productId.",
         }),
       }),
     output: z.object({ variants: z.array(stockOfVariant) }),

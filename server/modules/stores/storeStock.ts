@@ -54,23 +54,23 @@ const inOneStore = (variants: string) =>
     WHERE store.id = $1 AND NOT closed AND ${variants}`)
 
 const OF_VARIANT = inOneStore("v.id = $2")
+const OF_EAN = inOneStore("v.ean = $2")
 const OF_PRODUCT = inOneStore("v.colourway_id IN (SELECT id FROM colourways WHERE product_id = $2)")
 
 interface Question {
   storeId: string
   variantId?: string
+  ean?: string
   productId?: string
 }
 
 export async function stockInOneStore(
   db: Queryable,
-  { storeId, variantId, productId }: Question,
+  { storeId, variantId, ean, productId }: Question,
   now: Date,
 ): Promise<StockOfVariant[]> {
-  const rows = await db.all<Count & { variantId: string }>(variantId ? OF_VARIANT : OF_PRODUCT, [
-    storeId,
-    variantId ?? productId,
-  ])
+  const statement = variantId ? OF_VARIANT : ean ? OF_EAN : OF_PRODUCT
+  const rows = await db.all<Count & { variantId: string }>(statement, [storeId, variantId ?? ean ?? productId])
   if (rows.length === 0) throw notFound()
   return rows.map((row) => ({ variantId: row.variantId, ...present(row, now) }))
 }

@@ -39,6 +39,7 @@ describe("a list", () => {
     ])
     expect(await list({ colour: "red", size: "M" })).toEqual([])
     expect(await list({ colour: ["red", "blue"], size: "m" })).toMatchObject([{ colour: "Blau" }])
+    expect(await list({ colour: "red,blue", size: "38,5,S,M" })).toHaveLength(2)
   })
 
   it("needs one variant to have both the size and the price, and shows the lowest that matches", async () => {

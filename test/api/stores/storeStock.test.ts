@@ -44,6 +44,8 @@ test("one store tells its stock of a variant, or of a whole product", async () =
   expect(await shop.call(storeRoutes.stock, { storeId, variantId: variants.L })).toEqual({
     variants: [{ variantId: variants.L, status: "few", updatedAt: MONDAY, outdated: true }],
   })
+  const { ean } = await shop.db.one("SELECT ean FROM variants WHERE id = $1", [variants.L])
+  expect(await shop.call(storeRoutes.stock, { storeId, ean })).toMatchObject({ variants: [{ variantId: variants.L }] })
   const all = (await shop.call(storeRoutes.stock, { storeId, productId })).variants
   const statusOf = (sku) => all.find(({ variantId }) => variantId === variants[sku]).status
   expect(["S", "M", "L", "XL", "B"].map(statusOf)).toEqual(["in_stock", "in_stock", "few", "none", "in_stock"])
