@@ -10,7 +10,7 @@ import { asInstant } from "#platform/database/instants"
 import { PAGE_ROWS, toPage } from "#platform/database/paging"
 import { notFound } from "#platform/http/refusal"
 import { inBankTransaction, inSlices } from "./bankWork"
-import { debitsXml, refundsXml } from "./pain"
+import { debitsXml, refundsXml, totalOf } from "./pain"
 
 // Orders to a file, so that one is made within seconds. The others go into the next.
 const MAX_ORDERS = 20_000
@@ -22,16 +22,16 @@ async function storeFile<Item extends { amount: number }>(
   tx: Transaction,
   kind: BankFileKind,
   items: Item[],
-  toXml: (context: Context, messageId: string, items: Item[]) => string,
+  toXml: (context: Context, messageId: string, items: Item[]) => Promise<string>,
 ) {
   const now = context.clock.now()
   const { id } = await tx.one<{ id: number }>("SELECT coalesce(max(id), 0) + 1 AS id FROM finance_bank_files")
   const messageId = `ZWIRN-${kind === "debits" ? "DD" : "RF"}-${inBerlin(now).toFormat("yyyyMMdd")}-${id}`
-  const total = items.reduce((sum, { amount }) => sum + amount, 0)
+  const sealed = context.secrets.seal(await toXml(context, messageId, items))
   return tx.one<BankFile>(
     `INSERT INTO finance_bank_files (id, kind, message_id, count, total, sealed_xml, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING ${FILE}`,
-    [id, kind, messageId, items.length, total, context.secrets.seal(toXml(context, messageId, items)), now],
+    [id, kind, messageId, items.length, totalOf(items), sealed, now],
   )
 }
 
@@ -45,7 +45,8 @@ async function exportDebits(context: Context, tx: Transaction) {
 
 async function exportRefunds(context: Context, tx: Transaction) {
   const orderIds = (await ordersWithBankRefund(tx, MAX_ORDERS)).map(({ orderId }) => orderId)
-  const payouts = await planPayouts(tx, orderIds, "bank")
+  const payouts = []
+  for (const slice of inSlices(orderIds)) payouts.push(...(await planPayouts(tx, slice, "bank")))
   if (payouts.length === 0) return null
   const file = await storeFile(context, tx, "refunds", payouts, refundsXml)
   for (const slice of inSlices(payouts)) await bookPayouts(context, tx, slice, file.id)

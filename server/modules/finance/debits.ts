@@ -38,10 +38,11 @@ export const markExported = (tx: Transaction, debits: Debit[], fileId: number) =
   )
 
 const SETTLE = `
-  UPDATE finance_accounts a SET debit_state = 'settled' FROM finance_mandates m
-  WHERE a.order_id = ANY ($1) AND m.id = a.mandate_id
-  RETURNING a.order_id AS "orderId", 'debit' AS kind, a.debit_amount AS amount, m.holder AS payer,
-            m.sealed_iban AS "sealedIban"`
+  WITH settled AS (
+    UPDATE finance_accounts SET debit_state = 'settled' WHERE order_id = ANY ($1)
+    RETURNING order_id, debit_amount, mandate_id)
+  SELECT order_id AS "orderId", 'debit' AS kind, debit_amount AS amount, holder AS payer, sealed_iban AS "sealedIban"
+  FROM settled JOIN finance_mandates m ON m.id = mandate_id`
 
 /** Books the money of exported debits. The caller has locked the accounts. */
 export const settleDebits = async (tx: Transaction, orderIds: string[], at: Date) =>

@@ -57,13 +57,14 @@ const PLAN = `
     RETURNING payment_id, amount)
   UPDATE finance_payments p SET refunded = p.refunded + planned.amount FROM planned WHERE p.id = planned.payment_id`
 
+// OFFSET keeps the planner from starting with the refunds, of which it expects none to be unsent.
 const UNSENT = `
   SELECT r.id, r.amount, a.order_id AS "orderId", a.order_number AS "orderNumber", a.method,
          p.provider_reference AS "providerReference", p.payer, p.sealed_iban AS "sealedIban"
   FROM finance_accounts a
-  JOIN finance_payments p USING (order_id)
-  JOIN finance_refunds r ON r.payment_id = p.id
-  WHERE a.order_id = ANY ($1) AND r.sent_at IS NULL AND ${CHANNEL} = $2 ORDER BY a.order_number, r.id`
+  JOIN finance_payments p USING (order_id),
+  LATERAL (SELECT id, amount FROM finance_refunds WHERE payment_id = p.id AND sent_at IS NULL OFFSET 0) r
+  WHERE a.order_id = ANY ($1) AND ${CHANNEL} = $2 ORDER BY a.order_number, r.id`
 
 /** Writes down what is to be paid back on this channel, and gives all of it that has not been sent. */
 export async function planPayouts<On extends Channel>(tx: Transaction, orderIds: string[], channel: On) {

@@ -12,7 +12,7 @@ const CLOSE =
 /** A received return counts as refunded once the shop owes nothing: it was paid out, or taken off an open amount. */
 export async function closeRefundedReturns({ clock }: Context, tx: Transaction, orderIds: string[]) {
   const paidOff = (await lockAccounts(tx, orderIds)).filter((account) => standingOf(account).refundDue === 0)
-  await tx.run(CLOSE, [paidOff.map(({ orderId }) => orderId), clock.now()])
+  if (paidOff.length > 0) await tx.run(CLOSE, [paidOff.map(({ orderId }) => orderId), clock.now()])
 }
 
 /** Books money that has gone back to customers, once. */

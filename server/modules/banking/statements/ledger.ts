@@ -17,6 +17,10 @@ export interface OpenAccount extends Account {
   transfers: Transfer[]
 }
 
+/** To the planner, `= ANY` of an empty list implies anything, so it may read the whole of some partial index. */
+const unlessEmpty = async <Item>(items: Item[], work: (items: Item[]) => Promise<unknown>) =>
+  items.length > 0 && work(items)
+
 /**
  * Locked accounts, on which money is booked in memory, entry after entry, and then saved in a few statements. Each
  * booking tells whether the money fitted the account, and changes nothing if it did not.
@@ -34,6 +38,7 @@ export class Ledger {
   ) {}
 
   static async open(context: Context, tx: Transaction, orderIds: string[]) {
+    if (orderIds.length === 0) return new Ledger(context, tx, new Map())
     const locked = await lockAccounts(tx, orderIds)
     const accounts = new Map<string, OpenAccount>(locked.map((one) => [one.orderId, { ...one, transfers: [] }]))
     for (const transfer of await standingTransfers(tx, orderIds)) {
@@ -93,12 +98,15 @@ export class Ledger {
     const ordersWith = (wanted: OrderHappening["kind"]) =>
       events.filter(({ kind }) => kind === wanted).map(({ orderId }) => orderId)
 
-    await settleDebits(tx, this.collectedOrderIds, now)
-    await reverseDebits(tx, ordersWith("debit_returned"), now)
-    await reverseTransfers(tx, this.reversedTransferIds)
+    const returned = ordersWith("debit_returned")
+    const reopened = [...returned, ...ordersWith("transfer_reversed")]
+
+    await unlessEmpty(this.collectedOrderIds, (orderIds) => settleDebits(tx, orderIds, now))
+    await unlessEmpty(returned, (orderIds) => reverseDebits(tx, orderIds, now))
+    await unlessEmpty(this.reversedTransferIds, (ids) => reverseTransfers(tx, ids))
     await bookPayments(tx, this.newTransfers, now)
     await recordEvents(context, tx, events)
-    await closeRefundedReturns(context, tx, [...ordersWith("debit_returned"), ...ordersWith("transfer_reversed")])
+    await unlessEmpty(reopened, (orderIds) => closeRefundedReturns(context, tx, orderIds))
   }
 
   private note(account: OpenAccount, received: number, event: Omit<OrderHappening, "orderId">) {

@@ -37,7 +37,8 @@ const asFile = ({ batchId, isReturn, endToEndId }: Movement) =>
 export async function findMentions(db: Queryable, movements: Movement[]) {
   const mentioned: Mentioned[][] = []
   async function lookUp<Found extends Mentioned>(statement: string, keysOf: (movement: Movement) => string[]) {
-    const rows = await db.all<Found & { key: string }>(statement, [[...new Set(movements.flatMap(keysOf))]])
+    const keys = [...new Set(movements.flatMap(keysOf))]
+    const rows = keys.length > 0 ? await db.all<Found & { key: string }>(statement, [keys]) : []
     mentioned.push(rows)
     const byKey = new Map(rows.map((row) => [row.key, row]))
     return (movement: Movement): Found[] => keysOf(movement).flatMap((key) => byKey.get(key) ?? [])

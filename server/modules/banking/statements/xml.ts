@@ -49,7 +49,7 @@ export async function readXml(
   }
 
   // It knows only XML's own entities, so a file can't define any.
-  const parser = new SaxesParser({ position: false })
+  const parser = new SaxesParser({ position: false, xmlns: false })
   parser.on("error", () => {
     throw notXml()
   })
