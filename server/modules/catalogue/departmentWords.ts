@@ -1,16 +1,21 @@
-import type { Department } from "@zwirn/contract/catalogue/department"
+import { departments, type Department } from "@zwirn/contract/catalogue/department"
 import { foldedWords } from "@zwirn/contract/fold"
+import { DEPARTMENT_WORDS } from "#modules/search/meanings"
 
+// What shoppers type, and what only feeds say.
 const WORDS: [Department[], string][] = [
-  [["women"], "women womens woman womenswear female ladies damen dame damenmode frauen frau weiblich"],
-  [["men"], "men mens man menswear male herren herr herrenmode manner maenner mann mannlich maennlich"],
+  ...departments.map((department): [Department[], string] => [[department], DEPARTMENT_WORDS[department]]),
+  [["women"], "womenswear female weiblich"],
+  [["men"], "menswear male maenner männlich maennlich"],
   [["women", "men"], "unisex"],
-  [["kids"], "kids kid kidswear children childrens child kinder kind kindermode girls girl boys boy madchen maedchen"],
-  [["kids"], "jungen junge jungs baby babys babies newborn infant toddler kleinkinder sauglinge neugeborene"],
+  [
+    ["kids"],
+    "kid kidswear child girl boy maedchen junge babies newborn infant toddler kleinkinder säuglinge neugeborene",
+  ],
 ]
 
 const departmentsByWord = new Map(
-  WORDS.flatMap(([departments, words]) => words.split(" ").map((word) => [word, departments] as const)),
+  WORDS.flatMap(([meant, words]) => foldedWords(words).map((word) => [word, meant] as const)),
 )
 
 export const isDepartmentWord = (foldedWord: string) => departmentsByWord.has(foldedWord)

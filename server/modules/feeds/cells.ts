@@ -6,6 +6,9 @@ import { looseSpelling } from "./columns"
 import { MAX_QUANTITY } from "./limits"
 import { RowFault, type CellReader } from "./row"
 
+/** A cell that is kept must be copied, or it keeps its whole piece of the file in memory. */
+export const detached = structuredClone
+
 /** For cells whose values recur, such as sizes and prices. */
 export function remembering<Value>(reader: CellReader<Value>): CellReader<Value> {
   const recent = new LRUCache<string, [Value]>({
@@ -15,7 +18,10 @@ export function remembering<Value>(reader: CellReader<Value>): CellReader<Value>
   })
   return (cell) => {
     let known = recent.get(cell)
-    if (!known) recent.set(cell, (known = [reader(cell)]))
+    if (!known) {
+      const copy = detached(cell)
+      recent.set(copy, (known = [reader(copy)]))
+    }
     return known[0]
   }
 }

@@ -94,3 +94,9 @@ export const doubtfulFullFeed = (accepted: number, refused: number) =>
     de: `Ein Vollabgleich, der leer ist oder überwiegend abgelehnt wird, wird nicht übernommen (${accepted} Zeilen angenommen, ${refused} abgelehnt). Ein Probelauf ohne Vollabgleich zeigt die Gründe.`,
     en: `A full feed that is empty or mostly refused is not applied (${accepted} rows accepted, ${refused} refused). A dry run that is not marked as full shows the causes.`,
   })
+
+export const cutOffFullFeed = (row: number) =>
+  fault("cut_off_full_feed", {
+    de: `Die Datei endet mitten in Zeile ${row} und wird deshalb nicht als Vollabgleich übernommen. Bitte senden Sie sie vollständig, oder entfernen Sie die Zeile, wenn sie nur eine Fußzeile ist.`,
+    en: `The file ends in the middle of row ${row}, so it is not applied as a full feed. Send all of it, or remove that row if it is only a footer.`,
+  })

@@ -1,7 +1,9 @@
 import { pipeline } from "node:stream/promises"
 import { from as copyFrom } from "pg-copy-streams"
 import type { Queryable, Transaction } from "#platform/database/database"
+import { cutOff } from "./causes"
 import { CopyText, type Value } from "./copyText"
+import { cutOffFullFeed } from "./fileFaults"
 import { Row } from "./row"
 import type { Feed } from "./runImport"
 
@@ -12,7 +14,7 @@ export type Staged<Column extends string> = Partial<Record<Column, Value>>
  * or throws a `RowFault`. Parallel workers can't read a temporary table; an unlogged one is the caller's to drop.
  */
 export async function stage<Field extends string, Column extends string>(
-  { tx, table, remarks, onProgress }: Feed<Field>,
+  { tx, table, remarks, full, onProgress }: Feed<Field>,
   types: Record<Column, string>,
   read: (row: Row<Field>) => Staged<NoInfer<Column>>,
   kind: "TEMPORARY" | "UNLOGGED" = "TEMPORARY",
@@ -28,6 +30,7 @@ export async function stage<Field extends string, Column extends string>(
     for await (const batch of table.lines()) {
       for (const line of batch) {
         const misfit = table.misfit(line)
+        if (misfit === cutOff && full) throw cutOffFullFeed(line.row)
         if (misfit) {
           remarks.refuse(line.row, undefined, misfit)
           continue

@@ -62,7 +62,7 @@ export const isGarment = (word: string) => lookUp(word)?.isGarment ?? false
 const fillers = plainSet(FILLERS)
 export const isFiller = remembering((word) => fillers.has(plain(word)))
 
-const DEPARTMENT_WORDS: Record<Department, string> = {
+export const DEPARTMENT_WORDS: Record<Department, string> = {
   women: "Damen Dame Damenmode Damenkleidung Frauen Frau women womens woman ladies",
   men: "Herren Herr Herrenmode Herrenkleidung Männer Mann men mens man",
   kids: "Kinder Kind Kindermode Kinderkleidung Mädchen Jungen Jungs Baby Babys kids children childrens girls boys",

@@ -163,6 +163,12 @@ describe("a full feed", () => {
     ])
   })
 
+  test("is refused if it ends in the middle of a row", async () => {
+    const path = fileWith(RANGE.slice(0, -20))
+    await expect(shop.catalogue("", { path, full: true })).rejects.toMatchObject({ code: "cut_off_full_feed" })
+    expect(await tiles()).toHaveLength(2)
+  })
+
   test.each([HEADER, RANGE.replaceAll("100", "teuer")])("is refused if it is empty or mostly refused", async (text) => {
     const before = await shop.snapshot()
     await expect(shop.catalogue(text, { full: true })).rejects.toMatchObject({ code: "doubtful_full_feed" })

@@ -1,8 +1,8 @@
 import type { FieldOf } from "@zwirn/contract/imports/fieldNames"
 import { readDate } from "@zwirn/contract/typedDate"
-import { repeatsRow } from "#modules/feeds/causes"
 import { gtin, oneOf, yesOrNo } from "#modules/feeds/cells"
 import type { Layout } from "#modules/feeds/columns"
+import { refuseRepeats } from "#modules/feeds/repeats"
 import { RowFault, type Row } from "#modules/feeds/row"
 import type { Feed } from "#modules/feeds/runImport"
 import { stage } from "#modules/feeds/staging"
@@ -86,12 +86,6 @@ async function settleDateOrder({ tx, remarks }: Feed<Field>) {
   } else if (order.monthFirst) await tx.run("UPDATE staged SET birth_date = if_month_first WHERE written IS NOT NULL")
 }
 
-const REPEATED = `
-  UPDATE staged r SET refused = true
-  FROM (SELECT card_number, min(row) AS first FROM staged WHERE NOT refused GROUP BY 1 HAVING count(*) > 1) AS twice
-  WHERE NOT refused AND twice.card_number = r.card_number AND row > first
-  RETURNING row, 'card_number', first`
-
 /** A refused row stays in `staged` if its number is sound, so that a full file doesn't take the card for left out. */
 export async function stageCards(feed: Feed<Field>) {
   const readBirthDate = birthDate(berlinDay(feed.now))
@@ -105,5 +99,5 @@ export async function stageCards(feed: Feed<Field>) {
     return { card_number: number, refused: !details, ...details }
   })
   await settleDateOrder(feed)
-  await feed.remarks.refuseAll(REPEATED, repeatsRow)
+  await refuseRepeats(feed, "card_number")
 }

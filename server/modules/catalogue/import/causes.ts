@@ -30,6 +30,12 @@ export const notAPeriod = (cell: string): Cause => ({
   en: `${quoted(cell)} is not a period such as 2027-03-01T00:00+01:00/2027-03-14T23:59+01:00.`,
 })
 
+export const sizeIsDate = (cell: string): Cause => ({
+  code: "size_is_date",
+  de: `Eine Tabellenkalkulation hat aus der Größe das Datum ${quoted(cell)} gemacht. Bitte formatieren Sie die Spalte als Text.`,
+  en: `A spreadsheet turned the size into the date ${quoted(cell)}. Format the column as text.`,
+})
+
 // The rest are warnings.
 
 export const saleNotRunning: Cause = {

@@ -1,9 +1,9 @@
 import { ONE_SIZE, sizeKey, sizeKind } from "@zwirn/contract/catalogue/sizes"
 import { LRUCache } from "lru-cache"
-import { quoted, type Cause } from "#modules/feeds/causes"
-import { line, remembering } from "#modules/feeds/cells"
+import { detached, line, remembering } from "#modules/feeds/cells"
 import { looseSpelling } from "#modules/feeds/columns"
 import { RowFault } from "#modules/feeds/row"
+import { sizeIsDate } from "./causes"
 import type { CatalogueRow } from "./layout"
 
 interface Option {
@@ -15,12 +15,6 @@ export interface Options {
   colour?: string
   size?: string
 }
-
-const sizeIsDate = (cell: string): Cause => ({
-  code: "size_is_date",
-  de: `Eine Tabellenkalkulation hat aus der Größe das Datum ${quoted(cell)} gemacht. Bitte formatieren Sie die Spalte als Text.`,
-  en: `A spreadsheet turned the size into the date ${quoted(cell)}. Format the column as text.`,
-})
 
 const PLACES = [1, 2, 3] as const
 const COLOUR_NAME = /colou?r|farb|couleur/
@@ -90,7 +84,7 @@ export function optionsReader() {
 
   function headOf(row: CatalogueRow, own: Options) {
     const names = PLACES.map((place) => row.cell(`option${place}_name`))
-    if (names.some(Boolean)) heads.set(row.cell("item_group_id"), { names, own })
+    if (names.some(Boolean)) heads.set(detached(row.cell("item_group_id")), detached({ names, own }))
     return heads.get(row.cell("item_group_id"))
   }
 

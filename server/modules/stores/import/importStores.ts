@@ -1,8 +1,9 @@
 import type { FieldOf } from "@zwirn/contract/imports/fieldNames"
 import { assignments } from "#modules/feeds/assignments"
-import { emptyCell, repeatsRow } from "#modules/feeds/causes"
+import { emptyCell } from "#modules/feeds/causes"
 import { code, line } from "#modules/feeds/cells"
 import type { Layout } from "#modules/feeds/columns"
+import { refuseRepeats } from "#modules/feeds/repeats"
 import { RowFault, type Row } from "#modules/feeds/row"
 import { runImport, type Feed, type ImportOptions, type Plan } from "#modules/feeds/runImport"
 import { countRows, stage } from "#modules/feeds/staging"
@@ -67,18 +68,12 @@ function readStore(row: Row<Field>) {
     lng: row.read("lng", degrees(180)),
     opening_hours: row.read("opening_hours", openingHours),
   }))
-  return { code: key, refused: !details, ...details }
+  return { store_code: key, refused: !details, ...details }
 }
-
-const REPEATED = `
-  UPDATE staged r SET refused = true
-  FROM (SELECT code, min(row) AS first FROM staged WHERE NOT refused GROUP BY code) AS firsts
-  WHERE NOT refused AND firsts.code = r.code AND row > first
-  RETURNING row, 'store_code', first`
 
 const INCOMPLETE = `
   UPDATE staged SET refused = true
-  WHERE NOT refused AND num_nulls(${NEW_STORE_NEEDS.join(", ")}) > 0 AND code NOT IN (SELECT code FROM stores)
+  WHERE NOT refused AND num_nulls(${NEW_STORE_NEEDS.join(", ")}) > 0 AND store_code NOT IN (SELECT code FROM stores)
   RETURNING row, CASE ${NEW_STORE_NEEDS.map((field) => `WHEN ${field} IS NULL THEN '${field}'`).join(" ")} END, NULL`
 
 const details = Object.keys(DETAILS)
@@ -87,21 +82,18 @@ const values = assignments("s", {
   closed: "false",
 })
 
-const NEW = "staged WHERE NOT refused AND code NOT IN (SELECT code FROM stores)"
-const IS_CHANGED = `r.code = s.code AND NOT refused AND ${values.differ}`
-const IS_LEFT_OUT = "NOT closed AND code NOT IN (SELECT code FROM staged)"
+const NEW = "staged WHERE NOT refused AND store_code NOT IN (SELECT code FROM stores)"
+const IS_CHANGED = `r.store_code = s.code AND NOT refused AND ${values.differ}`
+const IS_LEFT_OUT = "NOT closed AND code NOT IN (SELECT store_code FROM staged)"
 
 async function planStores(feed: Feed<Field>): Promise<Plan> {
   const { tx, table, remarks, full } = feed
-  await stage(feed, { code: "text", refused: "boolean", ...DETAILS }, readStore)
-  const known = await countRows(tx, "staged JOIN stores USING (code)")
-  if (known === 0)
-    requireColumns(
-      table,
-      NEW_STORE_NEEDS.map((field) => [field]),
-    )
+  await stage(feed, { store_code: "text", refused: "boolean", ...DETAILS }, readStore)
+  const known = await countRows(tx, "staged JOIN stores ON code = store_code")
+  const needs = NEW_STORE_NEEDS.map((field) => [field])
+  if (known === 0) requireColumns(table, needs)
   await remarks.refuseAll(INCOMPLETE, () => emptyCell)
-  await remarks.refuseAll(REPEATED, repeatsRow)
+  await refuseRepeats(feed, "store_code")
 
   const changed = `staged r, stores s WHERE ${IS_CHANGED}`
   return {
@@ -118,7 +110,7 @@ async function planStores(feed: Feed<Field>): Promise<Plan> {
     async apply() {
       await tx.run(`UPDATE stores s SET ${values.set} FROM staged r WHERE ${IS_CHANGED}`)
       await tx.run(
-        `INSERT INTO stores (code, ${details.join(", ")}) SELECT code, ${details.join(", ")} FROM ${NEW} ORDER BY row`,
+        `INSERT INTO stores (code, ${details.join(", ")}) SELECT store_code, ${details.join(", ")} FROM ${NEW} ORDER BY row`,
       )
       if (full) await tx.run(`UPDATE stores SET closed = true WHERE ${IS_LEFT_OUT}`)
     },
