@@ -48,7 +48,7 @@ it("the screen is at full brightness only while the card is in front", async () 
   await moveApp("inactive")
   await levelsBecome([1, AS_BEFORE])
   await moveApp("active")
-  await press("Home", "tab")
+  await press("Home", /button|tab/)
   await levelsBecome([1, AS_BEFORE, 1, AS_BEFORE])
 })
 

@@ -154,7 +154,7 @@ it("an answer that comes after the scanner was closed opens nothing, and is kept
   answer()
 
   await waitFor(() => expect(useScans.getState().scans).toMatchObject([{ finding: { variantId: variant.id } }]))
-  expect(screen.getByRole("tab", { name: "Home" })).toBeSelected()
+  expect(screen.getByLabelText("Home")).toBeSelected()
 })
 
 it("a label that is scanned again offline is not answered from memory", async () => {

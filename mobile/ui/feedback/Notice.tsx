@@ -3,6 +3,7 @@ import { View } from "react-native"
 import { Refused } from "@/lib/api/errors"
 import { useErrorTexts } from "@/lib/api/errorTexts"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { FirstLine } from "../layout/FirstLine"
 import { Icon, type IconName } from "../primitives/Icon"
 import { Text } from "../primitives/Text"
 import { TextLink } from "../primitives/TextLink"
@@ -35,7 +36,9 @@ export function Notice({ kind, message, icon = KINDS[kind].icon, action }: Props
 
   return (
     <View className={notice({ kind })}>
-      <Icon name={icon} size={18} colour={tone} />
+      <FirstLine of="small">
+        <Icon name={icon} size={18} colour={tone} />
+      </FirstLine>
       <View className="flex-1">
         <Text role={isUrgent ? "alert" : undefined} size="small" tone={tone}>
           {message}

@@ -10,7 +10,7 @@ import { useAutoFocus } from "./useAutoFocus"
 const field = cva("w-full border bg-surface pl-4 font-regular text-[16px] text-ink", {
   variants: {
     state: { rest: "border-outline", focused: "border-ink", invalid: "border-danger" },
-    multiline: { true: "min-h-32 rounded-sheet py-3 align-top", false: "min-h-12 rounded-pill" },
+    multiline: { true: "min-h-32 rounded-sheet py-3 align-top", false: "min-h-12 rounded-pill py-2" },
     secret: { true: "pr-12", false: "pr-4" },
   },
 })

@@ -10,7 +10,7 @@ export function FactRow({ label, value, children }: { label: string; value: stri
         {label}
       </Text>
       {children}
-      <Text size="small" className="shrink grow text-right">
+      <Text size="small" className="max-w-full grow text-right">
         {value}
       </Text>
     </View>

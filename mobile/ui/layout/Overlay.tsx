@@ -1,6 +1,7 @@
 import { NavigationContext } from "@react-navigation/native"
 import { createContext, use, useEffect, useState, type ComponentRef } from "react"
 import { AccessibilityInfo, Modal, Platform, View } from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { useReducedMotion } from "react-native-reanimated"
 import { useOverlayStack, type Layer } from "./overlayStack"
 
@@ -21,7 +22,10 @@ function Window({ label, onClose, children }: Layer) {
       onShow={() => setShown(true)}
       onRequestClose={onClose}
     >
-      <OverlayIsShown value={isShown}>{children}</OverlayIsShown>
+      {/* On Android a modal lies outside the app's own root for gestures. */}
+      <GestureHandlerRootView>
+        <OverlayIsShown value={isShown}>{children}</OverlayIsShown>
+      </GestureHandlerRootView>
     </Modal>
   )
 }

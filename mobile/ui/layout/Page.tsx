@@ -36,6 +36,7 @@ export function Page({ title, aside, intro, ground = "grey", footer, children }:
         tabIndex={0}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={{ flexGrow: 1, justifyContent: "space-between", paddingBottom: footer ? 0 : bottom }}
       >
         <View className="w-full max-w-form gap-3 self-center p-4 pb-6">

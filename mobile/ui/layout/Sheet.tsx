@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { GestureDetector } from "react-native-gesture-handler"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import Animated, { css, useReducedMotion } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -9,10 +10,12 @@ import { IconButton } from "../primitives/IconButton"
 import { Heading } from "../primitives/Text"
 import { Overlay } from "./Overlay"
 import { PinnedBar } from "./PinnedBar"
+import { useSwipeAway } from "./useSwipeAway"
 
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: "flex-end", alignItems: "center" },
-  panel: { width: "100%", maxWidth: widths.form, flexShrink: 1 },
+  panel: { width: "100%", maxWidth: widths.form, flexShrink: 1, zIndex: 1 },
+  full: { flexGrow: 1 },
 })
 
 const motion = css.create({
@@ -26,36 +29,45 @@ const motion = css.create({
 interface Props {
   title: string
   onClose: () => void
+  /** Keeps the whole height, so that a search field stays in place while its results come and go. */
+  tall?: boolean
   footer?: ReactNode
   children: ReactNode
 }
 
-/** Rises over the screen for as long as it is rendered. A tap outside closes it. */
-export function Sheet({ title, onClose, footer, children }: Props) {
+/** Rises over the screen for as long as it is rendered. A tap outside closes it, and so does a swipe down its head. */
+export function Sheet({ title, onClose, tall, footer, children }: Props) {
   const t = useCommonTexts()
   const insets = useSafeAreaInsets()
   const isStill = useReducedMotion()
+  const { gesture, following } = useSwipeAway(onClose)
+  const panel = [styles.panel, tall && styles.full]
 
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-        <Animated.View
-          style={[styles.panel, { marginTop: insets.top + space.page * 2, zIndex: 1 }, !isStill && motion.rise]}
-        >
-          <View className="shrink rounded-t-sheet bg-surface">
-            <View className="flex-row items-center justify-between py-2 pl-4 pr-2">
-              <Heading level={2} className="shrink">
-                {title}
-              </Heading>
-              <IconButton icon="x" label={t("close")} onPress={onClose} />
+        <Animated.View style={[panel, { marginTop: insets.top + space.page * 2 }, !isStill && motion.rise]}>
+          <Animated.View style={[panel, following]}>
+            <View className="shrink grow rounded-t-sheet bg-surface">
+              <GestureDetector gesture={gesture}>
+                <View collapsable={false} className="flex-row items-center justify-between pb-2 pl-4 pr-2 pt-3">
+                  <View className="absolute inset-x-0 top-1.5 items-center">
+                    <View className="h-1 w-9 rounded-full bg-border" />
+                  </View>
+                  <Heading level={2} className="shrink">
+                    {title}
+                  </Heading>
+                  <IconButton icon="x" label={t("close")} onPress={onClose} />
+                </View>
+              </GestureDetector>
+              <ScrollView keyboardShouldPersistTaps="handled">
+                <View className="gap-3 px-4" style={{ paddingBottom: space.page + (footer ? 0 : insets.bottom) }}>
+                  {children}
+                </View>
+              </ScrollView>
+              {footer && <PinnedBar>{footer}</PinnedBar>}
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-3 px-4" style={{ paddingBottom: space.page + (footer ? 0 : insets.bottom) }}>
-                {children}
-              </View>
-            </ScrollView>
-            {footer && <PinnedBar>{footer}</PinnedBar>}
-          </View>
+          </Animated.View>
         </Animated.View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-ink/50" />
       </KeyboardAvoidingView>

@@ -22,6 +22,9 @@ export function TabBar({ tabs }: { tabs: Tab[] }) {
             role="tab"
             label={label}
             aria-selected={selected}
+            // The labels hardly grow. With large text, iOS shows one enlarged under a resting finger.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={onPress}
             className="min-h-14 flex-1 items-center justify-center gap-0.5"
           >

@@ -1,6 +1,7 @@
 import { cva } from "class-variance-authority"
 import { ActivityIndicator } from "react-native"
 import { colours } from "@/theme/tokens"
+import { useLargeText } from "../layout/useLargeText"
 import { Icon, type IconName } from "./Icon"
 import { Tappable } from "./Tappable"
 import { Text } from "./Text"
@@ -44,6 +45,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const tone = TONES[variant]
+  const needsRoom = useLargeText()
   return (
     <Tappable
       label={spokenLabel ?? label}
@@ -57,7 +59,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[tone]} />
       ) : (
-        icon && <Icon name={icon} size={18} colour={tone} />
+        icon && !needsRoom && <Icon name={icon} size={18} colour={tone} />
       )}
       <Text size={size === "large" ? "body" : "small"} weight="semibold" tone={tone} className="shrink text-center">
         {label}

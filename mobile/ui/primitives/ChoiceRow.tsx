@@ -1,5 +1,6 @@
 import { cva } from "class-variance-authority"
 import { View } from "react-native"
+import { FirstLine } from "../layout/FirstLine"
 import { Icon } from "./Icon"
 import { Tappable } from "./Tappable"
 import { Text } from "./Text"
@@ -26,11 +27,14 @@ export function ChoiceRow({ role, label, detail, aside, checked, onPress }: Prop
     <Tappable
       role={role}
       label={detail ? `${label}, ${detail}` : label}
+      accessibilityHint={aside?.toString()}
       aria-checked={checked}
       onPress={onPress}
       className="min-h-11 flex-row gap-3 py-[11px]"
     >
-      <View className={mark({ role, checked })}>{checked && <Icon name="check" size={14} colour="surface" />}</View>
+      <FirstLine of="body">
+        <View className={mark({ role, checked })}>{checked && <Icon name="check" size={14} colour="surface" />}</View>
+      </FirstLine>
       <View className="flex-1">
         <Text weight={detail ? "semibold" : "regular"}>{label}</Text>
         {detail ? (

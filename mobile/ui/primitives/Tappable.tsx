@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react"
-import { Pressable, type PressableProps, type ViewStyle } from "react-native"
+import { Platform, Pressable, type PressableProps, type ViewStyle } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
 import { feelTap } from "../feedback/haptics"
 
@@ -22,7 +22,8 @@ export function Tappable({ label, role = "button", onPress, style, ...props }: T
   return (
     <Pressable
       {...props}
-      role={role}
+      // iOS has no trait for a tab, and VoiceOver would read one as plain text.
+      role={role === "tab" && Platform.OS === "ios" ? "button" : role}
       aria-label={label}
       style={isPressed ? { ...style, ...pressedStyle } : style}
       onPressIn={() => setPressed(true)}

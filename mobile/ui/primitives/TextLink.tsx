@@ -15,7 +15,7 @@ export function TextLink({ label, spokenLabel, onPress, tone, className }: Props
     <Tappable
       label={spokenLabel ?? label}
       onPress={onPress}
-      className={cx("min-h-11 min-w-11 justify-center", className)}
+      className={cx("min-h-11 min-w-11 max-w-full justify-center py-2", className)}
     >
       <Text size="small" tone={tone} className="underline">
         {label}

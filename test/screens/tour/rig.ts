@@ -3,6 +3,11 @@ export function rigPage({ storage, apiUrl, calls, state, fault }) {
   localStorage.clear()
   Object.assign(localStorage, storage, { "dev.apiUrl": apiUrl })
 
+  // In a browser a text gives way to its neighbours unasked. On a phone it needs `shrink`, or it pushes them out.
+  const asOnPhone = new CSSStyleSheet()
+  asOnPhone.replaceSync(":where([class*='css-text-']) { flex-shrink: 0; min-width: 0; max-width: 100% }")
+  document.adoptedStyleSheets.push(asOnPhone)
+
   let underWay = 0
   let changedAt = 0
   let isOffline = false
