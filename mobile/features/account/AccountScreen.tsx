@@ -4,6 +4,7 @@ import { useAuthTexts } from "@/features/auth/texts"
 import { ConsoleLink } from "@/features/console/ConsoleLink"
 import { ContactLink } from "@/features/contact/ContactLink"
 import { LegalLinks } from "@/features/legal/LegalLinks"
+import { StoresLink } from "@/features/stores/StoresLink"
 import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
 import { Card } from "@/ui/layout/Card"
@@ -27,6 +28,7 @@ export function AccountScreen() {
       {user && <ShoppingLinks />}
       <Card padding="rows">
         {user && <AlertsLink />}
+        <StoresLink />
         <ContactLink />
       </Card>
       {user && <SettingLinks />}

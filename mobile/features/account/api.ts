@@ -15,7 +15,9 @@ export function useProfileSync() {
       async queryFn() {
         const language = currentLanguage()
         const known = await api(accountRoutes.me, {})
-        const user = known.language === language ? known : await api(accountRoutes.updateMe, { language })
+        // An account that waits to be erased takes no changes.
+        const staysAsItIs = known.language === language || known.deletionRequestedAt !== null
+        const user = staysAsItIs ? known : await api(accountRoutes.updateMe, { language })
         updateUser(user)
         return user
       },

@@ -3,6 +3,7 @@ import { Platform, View } from "react-native"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { useFullName } from "@/store/session"
 import { Field } from "@/ui/forms/Field"
+import { useLargeText } from "@/ui/layout/useLargeText"
 import { Text } from "@/ui/primitives/Text"
 import { useAddressTexts } from "./texts"
 
@@ -16,6 +17,7 @@ export type AddressForm = ReturnType<typeof useAddressForm>
 
 export function AddressFields({ form, onDone }: { form: AddressForm; onDone?: () => void }) {
   const t = useAddressTexts()
+  const isInRow = !useLargeText()
   const words = { autoCapitalize: "words", autoCorrect: false } as const
   return (
     <View className="gap-3">
@@ -30,7 +32,7 @@ export function AddressFields({ form, onDone }: { form: AddressForm; onDone?: ()
         textContentType="streetAddressLine1"
         {...words}
       />
-      <View className="flex-row gap-2">
+      <View className={isInRow ? "flex-row gap-2" : "gap-3"}>
         <Field
           form={form}
           name="postcode"
@@ -38,7 +40,7 @@ export function AddressFields({ form, onDone }: { form: AddressForm; onDone?: ()
           label={t("postcode")}
           autoComplete="postal-code"
           inputMode="numeric"
-          className="flex-[2]"
+          className={isInRow ? "flex-[2]" : ""}
         />
         <Field
           form={form}
@@ -47,7 +49,7 @@ export function AddressFields({ form, onDone }: { form: AddressForm; onDone?: ()
           label={t("city")}
           autoComplete={Platform.select({ android: "postal-address-locality" })}
           textContentType="addressCity"
-          className="flex-[3]"
+          className={isInRow ? "flex-[3]" : ""}
           {...words}
         />
       </View>

@@ -8,7 +8,9 @@ import { useGo } from "@/lib/navigation/useGo"
 import { askFirst } from "@/ui/feedback/Confirmation"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { FailureNotice } from "@/ui/feedback/Notice"
+import { PageSkeleton } from "@/ui/feedback/Skeleton"
 import { showToast } from "@/ui/feedback/Toast"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
@@ -19,7 +21,7 @@ import { useAddressTexts } from "./texts"
 
 export function EditAddressScreen({ route: { params } }: ScreenProps<"EditAddress">) {
   return (
-    <Loaded query={useAddresses()}>
+    <Loaded query={useAddresses()} skeleton={<PageSkeleton />}>
       {(addresses) => <AddressEditor existing={addresses.find(({ id }) => id === params?.addressId)} />}
     </Loaded>
   )
@@ -34,7 +36,7 @@ function AddressEditor({ existing }: { existing?: SavedAddress }) {
   const [addressId] = useState(() => existing?.id ?? randomUUID())
   const [isDefault, setDefault] = useState(false)
   const removal = useMutation({ mutationFn: () => book.remove(addressId), onSuccess: () => go.goBack() })
-  useLeaveGuard({ isDirty: form.isDirty, isSubmitting: form.isSubmitting || removal.isPending })
+  useLeaveGuard({ isDirty: form.isDirty || isDefault, isSubmitting: form.isSubmitting || removal.isPending })
 
   const submit = form.submitTo(async (address) => {
     await book.save({ ...address, addressId, isDefault })
@@ -55,8 +57,8 @@ function AddressEditor({ existing }: { existing?: SavedAddress }) {
           onPress={() => setDefault(!isDefault)}
         />
       )}
-      <FailureNotice error={form.failure ?? removal.error} />
-      <Button label={common("save")} busy={form.isSubmitting} onPress={submit} />
+      <SubmitButton form={form} label={common("save")} onPress={submit} />
+      <FailureNotice error={removal.error} />
       {existing && <Button variant="danger" label={t("delete")} busy={removal.isPending} onPress={askToRemove} />}
     </Page>
   )

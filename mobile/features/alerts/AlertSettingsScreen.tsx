@@ -59,7 +59,7 @@ function Settings({ saved }: { saved: AlertPrefs }) {
             icon={ICONS[toggle]}
             label={t(toggle)}
             detail={t(`${toggle}Hint`)}
-            warning={isOffHere ? t("offHere") : undefined}
+            warning={isOffHere && (saved[toggle] || readiness !== "unasked") ? t("offHere") : undefined}
             on={prefs[toggle]}
             onChange={(on) => change.mutate({ [toggle]: on })}
           />

@@ -3,6 +3,7 @@ import { useState } from "react"
 import { api } from "@/lib/api/client"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import type { AfterSignIn, ScreenProps } from "@/lib/navigation/routes"
+import { useUser } from "@/store/session"
 import { Field } from "@/ui/forms/Field"
 import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { Page } from "@/ui/layout/Page"
@@ -14,7 +15,7 @@ import { useAuthTexts } from "./texts"
 export function ResetPasswordScreen({ route: { params } }: ScreenProps<"ResetPassword">) {
   const t = useAuthTexts()
   const [sentTo, setSentTo] = useState<string>()
-  const form = useCheckedForm(accountRoutes.forgotPassword.input, { email: "" })
+  const form = useCheckedForm(accountRoutes.forgotPassword.input, { email: useUser()?.email ?? params?.email ?? "" })
   const submit = form.submitTo(async ({ email }) => {
     await api(accountRoutes.forgotPassword, { email })
     setSentTo(email)

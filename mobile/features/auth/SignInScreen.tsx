@@ -11,7 +11,7 @@ import { Field } from "@/ui/forms/Field"
 import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
-import { Heading } from "@/ui/primitives/Text"
+import { Heading, Text } from "@/ui/primitives/Text"
 import { TextLink } from "@/ui/primitives/TextLink"
 import { useFinishSignIn } from "./api"
 import { fieldKinds } from "./fieldKinds"
@@ -32,15 +32,16 @@ export function SignInScreen({ route: { params } }: ScreenProps<"SignIn">) {
       <Field form={form} name="password" next={submit} label={t("password")} {...fieldKinds.password} />
       <TextLink
         label={t("forgotPassword")}
-        onPress={() => go.navigate("ResetPassword", params)}
+        onPress={() => go.navigate("ResetPassword", { ...params, email: form.fields.getValues("email") })}
         className="-my-2 self-end"
       />
       <SubmitButton form={form} label={t("signIn")} onPress={submit} />
       <View className="mt-5 gap-4">
         <Stitch />
-        <Heading level={2} className="mt-2">
-          {t("newHere")}
-        </Heading>
+        <View className="mt-2 gap-1">
+          <Heading level={2}>{t("newHere")}</Heading>
+          <Text tone="secondary">{t("signInBenefits")}</Text>
+        </View>
         <Button variant="outline" label={t("register")} onPress={() => go.navigate("Register", params)} />
       </View>
     </Page>

@@ -3,7 +3,14 @@ import type { InputProps } from "@/ui/forms/Input"
 
 /** The keyboard and the autofill for each kind of entry. */
 export const fieldKinds = {
-  email: { inputMode: "email", autoComplete: "email", autoCapitalize: "none", autoCorrect: false },
+  // iOS saves a password together with the field that is marked as the user name.
+  email: {
+    inputMode: "email",
+    autoComplete: "email",
+    textContentType: "username",
+    autoCapitalize: "none",
+    autoCorrect: false,
+  },
   password: { secret: true, autoComplete: "current-password", autoCapitalize: "none", autoCorrect: false },
   newPassword: { secret: true, autoComplete: "new-password", autoCapitalize: "none", autoCorrect: false },
   // Android takes "one-time-code" for one that comes by SMS.

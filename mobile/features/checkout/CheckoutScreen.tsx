@@ -12,7 +12,7 @@ import { DeliveryTime, OrderedItems } from "@/features/orders/OrderedItems"
 import { useAction } from "@/lib/forms/useAction"
 import { useCart } from "@/store/cart"
 import { useOrderAttempt } from "@/store/orderAttempt"
-import { Loaded } from "@/ui/feedback/Loaded"
+import { ErrorState, Loaded } from "@/ui/feedback/Loaded"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
 import { CardsSkeleton } from "@/ui/feedback/Skeleton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
@@ -56,12 +56,17 @@ function Checkout({ paymentOptions, deliveryDays, saved }: Props) {
 
   const placeOrder = () =>
     run(async () => {
+      // Both forms show their errors at once. The one that is checked last gets the focus.
+      const choice = await payment.settle()
       const addressId = await address.settle()
-      const choice = addressId && (await payment.settle())
-      if (choice) await placing.mutateAsync({ addressId, payment: choice, expectedTotal: cart.totals.total })
+      if (choice && addressId)
+        await placing.mutateAsync({ addressId, payment: choice, expectedTotal: cart.totals.total })
     })
 
-  if (cart.lines.length === 0) return sync.isFetching || placing.isSuccess ? <CardsSkeleton /> : <EmptyCart />
+  if (cart.lines.length === 0) {
+    if (sync.isFetching || placing.isSuccess) return <CardsSkeleton />
+    return sync.error ? <ErrorState error={sync.error} onRetry={sync.refetch} /> : <EmptyCart />
+  }
 
   const footer = (
     <>

@@ -1,6 +1,6 @@
 import type { Order } from "@zwirn/contract/orders/order"
 import { View } from "react-native"
-import { useOrder } from "@/features/orders/api"
+import { backToOrder, useOrder } from "@/features/orders/api"
 import { OrderContents } from "@/features/orders/OrderContents"
 import { PaymentCard } from "@/features/orders/PaymentCard"
 import { leaveSteps } from "@/lib/navigation/root"
@@ -9,6 +9,7 @@ import { useUser } from "@/store/session"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { Spinner } from "@/ui/feedback/Skeleton"
+import { useAnnouncement } from "@/ui/feedback/useAnnouncement"
 import { Page } from "@/ui/layout/Page"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
 import { Button } from "@/ui/primitives/Button"
@@ -26,13 +27,14 @@ function Outcome({ order }: { order: Order }) {
     return (
       <EmptyState icon="clock" title={t("awaitingPayment")} hint={t("awaitingPaymentHint")}>
         <Spinner />
+        <Button label={t("followOrder")} onPress={() => backToOrder(order.id)} />
         <KeepShoppingButton variant="outline" />
       </EmptyState>
     )
   }
   if (order.status === "cancelled") {
     return (
-      <EmptyState icon="x-circle" title={t("notPlaced")} hint={order.payment.failure ?? undefined}>
+      <EmptyState icon="x-circle" title={t("notPlaced")} hint={order.payment.failure ?? t("notPlacedHint")}>
         <Button label={t("toCart")} onPress={() => leaveSteps(["OrderConfirmation"], { name: "Cart" })} />
       </EmptyState>
     )
@@ -43,7 +45,7 @@ function Outcome({ order }: { order: Order }) {
 function Confirmation({ order }: { order: Order }) {
   const t = useCheckoutTexts()
   const email = useUser()?.email ?? ""
-  const openOrder = () => leaveSteps(["OrderConfirmation"], { name: "Order", params: { orderId: order.id } })
+  useAnnouncement(t("thanks"))
 
   return (
     <Page footer={<KeepShoppingButton />}>
@@ -52,13 +54,19 @@ function Confirmation({ order }: { order: Order }) {
           <Icon name="check" size={30} colour="success-ink" />
         </View>
         <Heading className="text-center">{t("thanks")}</Heading>
-        <Text selectable weight="semibold">
+        <Text selectable weight="semibold" className="text-center">
           {t("number", { number: order.number })}
         </Text>
         <Text size="small" tone="secondary" className="max-w-full text-center">
           {t("mailed", { email })}
         </Text>
-        <Button variant="outline" size="medium" label={t("followOrder")} onPress={openOrder} className="mt-2" />
+        <Button
+          variant="outline"
+          size="medium"
+          label={t("followOrder")}
+          onPress={() => backToOrder(order.id)}
+          className="mt-2"
+        />
       </View>
       <OrderContents order={order} />
       <PaymentCard order={order} />

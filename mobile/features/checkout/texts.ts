@@ -8,7 +8,7 @@ export const useCheckoutTexts = defineTexts("checkout", {
   bankAccount: { de: "Bankkonto", en: "Bank account" },
   otherAccount: { de: "Anderes Konto", en: "Another account" },
   holder: { de: "Name zum Konto", en: "Name on the account" },
-  acceptMandate: { de: "Ich erteile dieses SEPA-Lastschriftmandat", en: "I give this SEPA direct debit mandate" },
+  acceptMandate: { de: "Ich erteile dieses SEPA-Mandat", en: "I give this SEPA mandate" },
   removeMandateTitle: { de: "Konto entfernen?", en: "Remove this account?" },
   removeMandateHint: {
     de: "Wir bieten es Ihnen dann nicht mehr an. Bisherige Bestellungen buchen wir noch davon ab.",
@@ -28,6 +28,7 @@ export const useCheckoutTexts = defineTexts("checkout", {
     en: "Your items are reserved. As soon as the payment is confirmed, you'll see it here and get an e-mail.",
   },
   notPlaced: { de: "Die Bestellung ist nicht zustande gekommen", en: "The order did not go through" },
+  notPlacedHint: { de: "Sie zahlen nichts dafür.", en: "You pay nothing for it." },
   toCart: { de: "Zum Warenkorb", en: "Go to the cart" },
   followOrder: { de: "Bestellung verfolgen", en: "Follow the order" },
   thanks: { de: "Vielen Dank für Ihre Bestellung", en: "Thank you for your order" },

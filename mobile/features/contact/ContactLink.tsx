@@ -3,10 +3,13 @@ import { usePages } from "@/lib/api/pages"
 import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
 import { LinkRow } from "@/ui/primitives/LinkRow"
+import { useServiceContact } from "./api"
 import { useContactTexts } from "./texts"
 
 /** Leads to customer service, and says if answers are waiting there. */
 export function ContactLink() {
+  // The phone number is needed most when the server can't be reached, so it is stored early.
+  useServiceContact()
   return useUser() ? <CustomerRow /> : <Row count={0} />
 }
 

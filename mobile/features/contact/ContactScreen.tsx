@@ -1,12 +1,11 @@
 import { supportRoutes } from "@zwirn/contract/support/routes"
+import { openURL } from "expo-linking"
 import { useAuthTexts } from "@/features/auth/texts"
 import { loadMore, usePages } from "@/lib/api/pages"
-import { useRouteQuery } from "@/lib/api/queries"
 import { useGo } from "@/lib/navigation/useGo"
 import { useUser } from "@/store/session"
-import { NextPage } from "@/ui/feedback/NextPage"
-import { FailureNotice } from "@/ui/feedback/Notice"
-import { Spinner } from "@/ui/feedback/Skeleton"
+import { AnyPage } from "@/ui/feedback/NextPage"
+import { showToast } from "@/ui/feedback/Toast"
 import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
 import { Card } from "@/ui/layout/Card"
 import { CardList } from "@/ui/layout/CardList"
@@ -14,6 +13,8 @@ import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
 import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Heading, Text } from "@/ui/primitives/Text"
+import { TextLink } from "@/ui/primitives/TextLink"
+import { useServiceContact } from "./api"
 import { ServiceCard } from "./ServiceCard"
 import { useContactTexts } from "./texts"
 import { TicketCard } from "./TicketCard"
@@ -42,13 +43,6 @@ function CustomerContact() {
       )}
     </>
   )
-  const footer = (
-    <>
-      {query.isLoading && <Spinner />}
-      {query.isLoadingError && <FailureNotice error={query.error} onRetry={() => void query.refetch()} />}
-      <NextPage pages={query} />
-    </>
-  )
 
   return (
     <CardList
@@ -56,7 +50,7 @@ function CustomerContact() {
       items={tickets}
       keyOf={(ticket) => ticket.id}
       header={header}
-      footer={footer}
+      footer={<AnyPage pages={query} />}
       onEndReached={() => loadMore(query)}
     >
       {(ticket) => <TicketCard ticket={ticket} />}
@@ -68,7 +62,8 @@ function GuestContact() {
   const t = useContactTexts()
   const auth = useAuthTexts()
   const go = useGo()
-  const email = useRouteQuery(supportRoutes.contact, {}).data?.email
+  const email = useServiceContact().data?.email
+  const write = () => void openURL(`mailto:${email}`).catch(() => showToast(t("cannotMail"), "mail"))
 
   return (
     <Page title={t("title")}>
@@ -79,9 +74,7 @@ function GuestContact() {
         </Text>
         <Button variant="outline" label={auth("signIn")} onPress={() => go.navigate("SignIn")} />
         {email ? (
-          <Text selectable size="small" tone="secondary">
-            {t("byEmail", { email })}
-          </Text>
+          <TextLink label={t("byEmail", { email })} onPress={write} className="-mb-2 -mt-1 self-center" />
         ) : null}
       </Card>
     </Page>

@@ -5,13 +5,12 @@ import { loadMore, usePages } from "@/lib/api/pages"
 import { useRouteQuery } from "@/lib/api/queries"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useFormats } from "@/lib/i18n/formats"
-import { NextPage } from "@/ui/feedback/NextPage"
-import { FailureNotice } from "@/ui/feedback/Notice"
-import { Spinner } from "@/ui/feedback/Skeleton"
+import { AnyPage } from "@/ui/feedback/NextPage"
 import { PickerField } from "@/ui/forms/PickerField"
 import { Sheet } from "@/ui/layout/Sheet"
 import { Button } from "@/ui/primitives/Button"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
+import { Text } from "@/ui/primitives/Text"
 import { useContactTexts } from "./texts"
 
 interface Props {
@@ -63,16 +62,18 @@ function Orders({ orderId, onChoose }: Props) {
             key={id}
             role="radio"
             label={t("orderNumbered", { number })}
-            detail={`${formats.day(placedAt)} · ${common("items", { count: pieces })}`}
-            aside={formats.money(total)}
+            detail={`${formats.day(placedAt)} · ${common("items", { count: pieces })} · ${formats.money(total)}`}
             checked={id === orderId}
             onPress={() => onChoose(id)}
           />
         ))}
       </View>
-      {query.isLoading && <Spinner />}
-      {query.isLoadingError && <FailureNotice error={query.error} onRetry={() => void query.refetch()} />}
-      <NextPage pages={query} />
+      {orders?.length === 0 && (
+        <Text size="small" tone="secondary">
+          {t("noOrdersYet")}
+        </Text>
+      )}
+      <AnyPage pages={query} />
       {query.hasNextPage && <Button variant="outline" label={t("olderOrders")} onPress={() => loadMore(query)} />}
     </>
   )

@@ -1,9 +1,7 @@
 import type { Span } from "@zwirn/contract/stores/hours"
-import { supportRoutes } from "@zwirn/contract/support/routes"
 import { SATURDAY_HOURS, serviceStateAt, WEEKDAY_HOURS } from "@zwirn/contract/support/serviceHours"
 import { openURL } from "expo-linking"
 import { View } from "react-native"
-import { useRouteQuery } from "@/lib/api/queries"
 import { useFormats } from "@/lib/i18n/formats"
 import { useNow } from "@/lib/useNow"
 import { Stitch } from "@/ui/brand/Stitch"
@@ -15,6 +13,7 @@ import { FactRow } from "@/ui/layout/FactRow"
 import { Badge } from "@/ui/primitives/Badge"
 import { Button } from "@/ui/primitives/Button"
 import { Text } from "@/ui/primitives/Text"
+import { useServiceContact } from "./api"
 import { useContactTexts } from "./texts"
 
 const spoken = (time: string) => time.replace(/^0/, "")
@@ -58,7 +57,7 @@ export function ServiceCard() {
 
 function Hotline({ isOpen }: { isOpen: boolean }) {
   const t = useContactTexts()
-  const { data, error, refetch } = useRouteQuery(supportRoutes.contact, {})
+  const { data, error, refetch } = useServiceContact()
   if (!data && error) return <FailureNotice error={error} onRetry={() => void refetch()} />
   if (!data) {
     return (

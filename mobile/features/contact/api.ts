@@ -8,6 +8,8 @@ import { useInFront } from "@/lib/navigation/useInFront"
 
 const POLL_MILLISECONDS = 30_000
 
+export const useServiceContact = () => useRouteQuery(supportRoutes.contact, {})
+
 /** While a conversation is on screen, new answers appear by themselves and count as read. */
 export function useConversation(ticketId: string) {
   const isShown = useInFront()

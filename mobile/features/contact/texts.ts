@@ -37,6 +37,10 @@ export const useContactTexts = defineTexts("contact", {
     en: "Sign in to write to us here and to read our answers.",
   },
   byEmail: { de: "Ohne Konto: {{email}}", en: "Without an account: {{email}}" },
+  cannotMail: {
+    de: "Auf diesem Gerät ist keine E-Mail-App eingerichtet.",
+    en: "No e-mail app is set up on this device.",
+  },
   open: { de: "In Bearbeitung", en: "In progress" },
   answered: { de: "Beantwortet", en: "Answered" },
   closed: { de: "Abgeschlossen", en: "Closed" },
@@ -50,6 +54,10 @@ export const useContactTexts = defineTexts("contact", {
   order: { de: "Bestellung (optional)", en: "Order (optional)" },
   whichOrder: { de: "Welche Bestellung?", en: "Which order?" },
   noOrder: { de: "Keine Bestellung", en: "No order" },
+  noOrdersYet: {
+    de: "Mit diesem Konto haben Sie noch nichts bestellt.",
+    en: "You have not ordered with this account yet.",
+  },
   chosenOrder: { de: "Ihre gewählte Bestellung", en: "The order you chose" },
   orderNumbered: { de: "Bestellung {{number}}", en: "Order {{number}}" },
   olderOrders: { de: "Ältere Bestellungen", en: "Older orders" },

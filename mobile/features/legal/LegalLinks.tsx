@@ -3,12 +3,20 @@ import { View } from "react-native"
 import { useLanguage } from "@/lib/i18n/language"
 import { useGo } from "@/lib/navigation/useGo"
 import { Text } from "@/ui/primitives/Text"
-import { TextLink } from "@/ui/primitives/TextLink"
+import { TextLinks } from "@/ui/primitives/TextLinks"
 import { useLegalTexts } from "./texts"
 
-export function LegalLinks({ note, pages = legalPageNames }: { note?: string; pages?: readonly LegalPageName[] }) {
+export function useLegalLinks(pages: readonly LegalPageName[] = legalPageNames) {
   const go = useGo()
   const language = useLanguage()
+  return pages.map((page) => ({
+    label: legalPageLabels[page][language],
+    onPress: () => go.navigate("Legal", { page }),
+  }))
+}
+
+export function LegalLinks({ note, pages }: { note?: string; pages?: LegalPageName[] }) {
+  const links = useLegalLinks(pages)
   return (
     <View>
       {note ? (
@@ -16,16 +24,7 @@ export function LegalLinks({ note, pages = legalPageNames }: { note?: string; pa
           {note}
         </Text>
       ) : null}
-      <View className="flex-row flex-wrap gap-x-5">
-        {pages.map((page) => (
-          <TextLink
-            key={page}
-            tone="secondary"
-            label={legalPageLabels[page][language]}
-            onPress={() => go.navigate("Legal", { page })}
-          />
-        ))}
-      </View>
+      <TextLinks tone="secondary" links={links} />
     </View>
   )
 }

@@ -15,19 +15,23 @@ export function LegalScreen({ route: { params } }: ScreenProps<"Legal">) {
   return page ? <LegalText page={page} /> : <DeadEnd />
 }
 
+// At these scales "Geschäftsbedingungen" and "Marktüberwachungsstelle" still fit on a line.
+const MAX_SCALES = { title: 1.3, heading: 1.7 }
+
 function LegalText({ page }: { page: LegalPageName }) {
   return (
     <Loaded query={useRouteQuery(legalRoutes.page, { page })} skeleton={<PageSkeleton />}>
       {({ title, sections }) => (
-        <Page ground="white" title={title}>
+        <Page ground="white">
+          <Heading maxFontSizeMultiplier={MAX_SCALES.title}>{title}</Heading>
           <Stitch />
           {sections.map(({ heading, paragraphs }) => (
             <View key={heading} className="mt-3 gap-2">
-              <Heading level={2} size="body">
+              <Heading level={2} size="body" maxFontSizeMultiplier={MAX_SCALES.heading}>
                 {heading}
               </Heading>
-              {paragraphs.map((paragraph) => (
-                <Text key={paragraph} selectable tone="secondary">
+              {paragraphs.map((paragraph, index) => (
+                <Text key={index} selectable tone="secondary">
                   {paragraph}
                 </Text>
               ))}

@@ -1,19 +1,24 @@
 import { departmentNames, departments } from "@zwirn/contract/catalogue/department"
 import { View } from "react-native"
 import { LanguagePicker } from "@/features/account/LanguagePicker"
+import { LegalLinks } from "@/features/legal/LegalLinks"
 import { useOpenCategories } from "@/features/shop/useOpenCategories"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useLanguage } from "@/lib/i18n/language"
+import { leaveSteps, type Destination } from "@/lib/navigation/root"
 import { useGo } from "@/lib/navigation/useGo"
 import { useDepartment } from "@/store/preferences"
 import { Stitch } from "@/ui/brand/Stitch"
 import { Page } from "@/ui/layout/Page"
 import { TopBar } from "@/ui/nav/TopBar"
 import { IconButton } from "@/ui/primitives/IconButton"
+import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text, type Tone } from "@/ui/primitives/Text"
-import { openFromMenu, ServiceLinks } from "./ServiceLinks"
+import { SERVICES } from "./ServiceLinks"
 import { useNavigationTexts } from "./texts"
+
+const openFromMenu = (destination: Destination) => leaveSteps(["Menu"], destination)
 
 /** The full-width drawer. */
 export function MenuScreen() {
@@ -44,8 +49,13 @@ export function MenuScreen() {
           />
         </View>
         <Stitch />
-        <ServiceLinks />
+        <View>
+          {SERVICES.map(({ text, icon, name }) => (
+            <LinkRow key={name} icon={icon} label={t(text)} onPress={() => openFromMenu({ name })} />
+          ))}
+        </View>
         <LanguagePicker />
+        <LegalLinks />
       </Page>
     </>
   )

@@ -1,30 +1,20 @@
-import { legalPageLabels, legalPageNames } from "@zwirn/contract/legal/routes"
-import { View } from "react-native"
-import { useLanguage } from "@/lib/i18n/language"
-import { leaveSteps, type Destination } from "@/lib/navigation/root"
+import { useLegalLinks } from "@/features/legal/LegalLinks"
+import { useGo } from "@/lib/navigation/useGo"
 import type { Tone } from "@/ui/primitives/Text"
-import { TextLink } from "@/ui/primitives/TextLink"
+import { TextLinks } from "@/ui/primitives/TextLinks"
 import { useNavigationTexts } from "./texts"
 
-/** Opens a screen in the menu's place, if the menu is open. */
-export const openFromMenu = (destination: Destination) => leaveSteps(["Menu"], destination)
+export const SERVICES = [
+  { text: "account", icon: "user", name: "Account" },
+  { text: "orders", icon: "package", name: "Orders" },
+  { text: "stores", icon: "map-pin", name: "Stores" },
+  { text: "contact", icon: "message-circle", name: "Contact" },
+] as const
 
-/** The small links at the foot of the menu and of Home. */
+/** The small links at the foot of Home. */
 export function ServiceLinks({ tone }: { tone?: Tone }) {
   const t = useNavigationTexts()
-  const language = useLanguage()
-  const links: [label: string, Destination][] = [
-    [t("account"), { name: "Account" }],
-    [t("stores"), { name: "Stores" }],
-    [t("contact"), { name: "Contact" }],
-  ]
-  for (const page of legalPageNames) links.push([legalPageLabels[page][language], { name: "Legal", params: { page } }])
-
-  return (
-    <View className="flex-row flex-wrap gap-x-5">
-      {links.map(([label, destination]) => (
-        <TextLink key={label} label={label} tone={tone} onPress={() => openFromMenu(destination)} />
-      ))}
-    </View>
-  )
+  const go = useGo()
+  const services = SERVICES.map(({ text, name }) => ({ label: t(text), onPress: () => go.navigate(name) }))
+  return <TextLinks tone={tone} links={[...services, ...useLegalLinks()]} />
 }

@@ -4,6 +4,7 @@ export const useNavigationTexts = defineTexts("navigation", {
   menu: { de: "Menü", en: "Menu" },
   search: { de: "Suche", en: "Search" },
   account: { de: "Mein Konto", en: "My account" },
+  orders: { de: "Bestellungen", en: "Orders" },
   contact: { de: "Hilfe & Kontakt", en: "Help & contact" },
   sale: { de: "Sale", en: "Sale" },
   brands: { de: "Marken", en: "Brands" },

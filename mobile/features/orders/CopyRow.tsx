@@ -16,7 +16,7 @@ export function CopyRow({ label, value }: { label: string; value: string }) {
         <Text size="caption" tone="secondary">
           {label}
         </Text>
-        <Text selectable size="small" weight="semibold">
+        <Text selectable size="small" weight="semibold" maxFontSizeMultiplier={1.6}>
           {value}
         </Text>
       </View>

@@ -7,6 +7,7 @@ import { Card } from "@/ui/layout/Card"
 import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Picture } from "@/ui/media/Picture"
 import { Badge } from "@/ui/primitives/Badge"
+import { IconNote } from "@/ui/primitives/IconNote"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
 import { useOrderTexts, useStatusTexts } from "./texts"
@@ -21,15 +22,14 @@ export function OrderCard({ order }: { order: OrderSummary }) {
   const badge = useStatusBadge()(order.status)
 
   const facts = `${date(order.placedAt)} · ${common("items", { count: order.pieces })}`
-  const remarks = [
-    order.open > 0 && t("openAmount", { amount: money(order.open) }),
-    order.returnStatus && statuses("returnIs", { status: statuses(order.returnStatus) }),
-  ].filter(Boolean)
+  const open =
+    order.open > 0 && t(order.open === order.total ? "whollyOpen" : "openAmount", { amount: money(order.open) })
+  const returned = order.returnStatus && statuses("returnIs", { status: statuses(order.returnStatus) })
 
   return (
     <Tappable
       role="link"
-      label={[order.number, badge.label, facts, money(order.total), ...remarks].join(", ")}
+      label={[order.number, badge.label, facts, money(order.total), open, returned].filter(Boolean).join(", ")}
       onPress={() => go.navigate("Order", { orderId: order.id })}
     >
       <Card className="gap-1">
@@ -46,15 +46,20 @@ export function OrderCard({ order }: { order: OrderSummary }) {
               <Picture key={index} source={image} width={56} className="rounded-tile" />
             ))}
           </View>
-          <Text weight="bold" className="self-end">
-            {money(order.total)}
-          </Text>
+          <View className="grow items-end self-end">
+            <Text weight="bold">{money(order.total)}</Text>
+            {open ? (
+              <Text size="caption" weight="semibold" tone="warning-ink">
+                {open}
+              </Text>
+            ) : null}
+          </View>
         </SpreadRow>
-        {remarks.length > 0 && (
-          <Text size="small" weight="semibold" className="mt-2">
-            {remarks.join(" · ")}
-          </Text>
-        )}
+        {returned ? (
+          <View className="mt-2 border-t border-border pt-3">
+            <IconNote icon="rotate-ccw" tone="ink" text={returned} />
+          </View>
+        ) : null}
       </Card>
     </Tappable>
   )

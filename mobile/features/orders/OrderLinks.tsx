@@ -14,18 +14,18 @@ import { useOrderTexts } from "./texts"
 
 /** The order's documents, and the way to customer service. */
 export function OrderLinks({ order }: { order: Order }) {
-  const t = useOrderTexts()
-  const go = useGo()
   return (
     <Card padding="rows">
       <DocumentRows order={order} route={orderRoutes.document} />
-      <LinkRow
-        icon="message-circle"
-        label={t("help")}
-        onPress={() => go.navigate("NewTicket", { orderId: order.id })}
-      />
+      <HelpRow orderId={order.id} />
     </Card>
   )
+}
+
+export function HelpRow({ orderId }: { orderId: string }) {
+  const t = useOrderTexts()
+  const go = useGo()
+  return <LinkRow icon="message-circle" label={t("help")} onPress={() => go.navigate("NewTicket", { orderId })} />
 }
 
 interface DocumentsProps {

@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { useFormats } from "@/lib/i18n/formats"
 import { useGo } from "@/lib/navigation/useGo"
 import { Card } from "@/ui/layout/Card"
+import { useLargeText } from "@/ui/layout/useLargeText"
 import { Badge } from "@/ui/primitives/Badge"
 import { IconNote } from "@/ui/primitives/IconNote"
 import { Text } from "@/ui/primitives/Text"
@@ -29,10 +30,11 @@ function ItemRow({ item }: { item: Item }) {
   const t = useOrderTexts()
   const go = useGo()
   const { money } = useFormats()
+  const isStacked = useLargeText()
   const { productId, variantId, unitPrice, quantity, material, returnedQty = 0 } = item
 
   const price = (
-    <View className="items-end">
+    <View className={isStacked ? "items-start" : "items-end"}>
       <Text size="small" weight="bold">
         {money(unitPrice * quantity)}
       </Text>
@@ -45,7 +47,8 @@ function ItemRow({ item }: { item: Item }) {
   )
 
   return (
-    <ArticleRow article={item} aside={price} onOpen={() => go.push("Product", { productId, variantId })}>
+    <ArticleRow article={item} aside={!isStacked && price} onOpen={() => go.push("Product", { productId, variantId })}>
+      {isStacked && price}
       {material ? (
         <Text size="caption" tone="muted">
           {t("material", { material })}

@@ -1,15 +1,11 @@
 import { orderRoutes } from "@zwirn/contract/orders/routes"
-import { loadMore, usePages } from "@/lib/api/pages"
+import { usePages } from "@/lib/api/pages"
 import { useOpenReturns } from "@/store/openReturns"
 import { EmptyState } from "@/ui/feedback/EmptyState"
-import { Loaded } from "@/ui/feedback/Loaded"
-import { NextPage } from "@/ui/feedback/NextPage"
 import { FailureNotice } from "@/ui/feedback/Notice"
-import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
-import { CardList } from "@/ui/layout/CardList"
 import { Page } from "@/ui/layout/Page"
+import { PagedCards } from "@/ui/layout/PagedCards"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
-import { Heading } from "@/ui/primitives/Text"
 import { useOrder } from "./api"
 import { OrderCard } from "./OrderCard"
 import { ReturnLinks } from "./ReturnLinks"
@@ -18,7 +14,6 @@ import { useOrderTexts } from "./texts"
 export function OrdersScreen() {
   const t = useOrderTexts()
   const query = usePages(orderRoutes.list)
-  const pull = usePullToRefresh(query.refetch)
   const { returns } = useOpenReturns()
 
   // At the parcel shop the drop-off code has to be within reach, whatever became of the list.
@@ -31,36 +26,21 @@ export function OrdersScreen() {
     )
   }
 
-  const header = (
-    <>
-      <Heading>{t("title")}</Heading>
-      {[...new Set(returns.map(({ orderId }) => orderId))].map((orderId) => (
+  return (
+    <PagedCards
+      query={query}
+      title={t("title")}
+      action={[...new Set(returns.map(({ orderId }) => orderId))].map((orderId) => (
         <OpenReturnsOf key={orderId} orderId={orderId} />
       ))}
-    </>
-  )
-
-  return (
-    <Loaded query={query}>
-      {({ pages }) =>
-        pages[0]?.items.length === 0 ? (
-          <EmptyState icon="package" title={t("none")} hint={t("noneHint")}>
-            <KeepShoppingButton />
-          </EmptyState>
-        ) : (
-          <CardList
-            {...pull}
-            items={pages.flatMap(({ items }) => items)}
-            keyOf={({ id }) => id}
-            header={header}
-            footer={<NextPage pages={query} />}
-            onEndReached={() => loadMore(query)}
-          >
-            {(order) => <OrderCard order={order} />}
-          </CardList>
-        )
+      empty={
+        <EmptyState icon="package" title={t("none")} hint={t("noneHint")}>
+          <KeepShoppingButton />
+        </EmptyState>
       }
-    </Loaded>
+    >
+      {(order) => <OrderCard order={order} />}
+    </PagedCards>
   )
 }
 

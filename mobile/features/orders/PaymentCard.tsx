@@ -43,8 +43,8 @@ export function PaymentAmounts({ payment, refundLabel }: { payment: OrderPayment
   const t = usePaymentTexts()
   const { money } = useFormats()
   const amounts = [
-    { label: t("credited"), cents: payment.credited },
     { label: t("received"), cents: payment.received },
+    { label: t("credited"), cents: payment.credited },
     { label: t("refunded"), cents: payment.refunded },
     { label: refundLabel, cents: payment.refundDue },
     { label: t("toPay"), cents: payment.open },

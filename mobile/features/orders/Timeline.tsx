@@ -1,13 +1,11 @@
 import type { Order, OrderEventKind, OrderStatus } from "@zwirn/contract/orders/order"
-import { cva } from "class-variance-authority"
 import { openURL } from "expo-linking"
 import { View } from "react-native"
 import { useFormats } from "@/lib/i18n/formats"
 import { useFailureToast } from "@/ui/feedback/Toast"
 import { Card } from "@/ui/layout/Card"
+import { Steps, type Step } from "@/ui/layout/Steps"
 import { Button } from "@/ui/primitives/Button"
-import { Icon } from "@/ui/primitives/Icon"
-import { Text } from "@/ui/primitives/Text"
 import { CopyRow } from "./CopyRow"
 import { useEventTexts, useOrderTexts } from "./texts"
 
@@ -26,59 +24,26 @@ const SETBACKS: OrderEventKind[] = [
   "transfer_reversed",
 ]
 
-const dot = cva("h-5 w-5 items-center justify-center rounded-full border-[1.5px]", {
-  variants: { state: { done: "border-ink bg-ink", setback: "border-accent bg-accent", coming: "border-outline" } },
-})
-
-interface StepProps {
-  kind: OrderEventKind
-  at?: string
-  amount?: number | null
-  /** The line to the next step, if there is one. */
-  line?: "done" | "coming"
-}
-
-function Step({ kind, at, amount, line }: StepProps) {
+export function Timeline({ order }: { order: Pick<Order, "timeline" | "status" | "tracking"> }) {
   const t = useOrderTexts()
-  const name = useEventTexts()(kind)
+  const nameOf = useEventTexts()
   const { dayAndTime, money } = useFormats()
-  const outcome = SETBACKS.includes(kind) ? "setback" : "done"
+  const { timeline, status, tracking } = order
 
-  return (
-    <View accessible role="listitem" className="flex-row gap-3">
-      <View className="items-center">
-        <View className={dot({ state: at ? outcome : "coming" })}>
-          {at ? <Icon name={outcome === "done" ? "check" : "x"} size={12} colour="surface" /> : null}
-        </View>
-        {line && <View className={line === "done" ? "w-0.5 flex-1 bg-ink" : "w-0.5 flex-1 bg-border"} />}
-      </View>
-      <View className="flex-1 flex-row flex-wrap justify-between gap-x-2" style={{ paddingBottom: line ? 18 : 0 }}>
-        <Text size="small" weight="semibold" tone={at ? "ink" : "muted"}>
-          {amount ? `${name}: ${money(amount)}` : name}
-        </Text>
-        <Text size="small" tone={at ? "secondary" : "muted"}>
-          {at ? dayAndTime(at) : t("stillToCome")}
-        </Text>
-      </View>
-    </View>
-  )
-}
-
-export function Timeline({
-  order: { timeline, status, tracking },
-}: {
-  order: Pick<Order, "timeline" | "status" | "tracking">
-}) {
-  const steps: StepProps[] = [...timeline, ...(STILL_TO_COME[status] ?? []).map((kind) => ({ kind }))]
-  const lineTo = (next?: StepProps) => next && (next.at ? "done" : "coming")
+  const past = timeline.map(({ kind, at, amount }): Step => ({
+    name: amount ? `${nameOf(kind)}: ${money(amount)}` : nameOf(kind),
+    state: SETBACKS.includes(kind) ? "setback" : "done",
+    when: dayAndTime(at),
+  }))
+  const coming = (STILL_TO_COME[status] ?? []).map((kind): Step => ({
+    name: nameOf(kind),
+    state: "coming",
+    when: t("stillToCome"),
+  }))
 
   return (
     <Card className="gap-3">
-      <View role="list">
-        {steps.map((step, index) => (
-          <Step key={index} {...step} line={lineTo(steps[index + 1])} />
-        ))}
-      </View>
+      <Steps steps={[...past, ...coming]} />
       {tracking && <Tracking {...tracking} />}
     </Card>
   )

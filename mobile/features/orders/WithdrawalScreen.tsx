@@ -1,6 +1,6 @@
+import type { Order } from "@zwirn/contract/orders/order"
 import { returnRoutes } from "@zwirn/contract/returns/routes"
 import type { ScreenProps } from "@/lib/navigation/routes"
-import { leaveSteps } from "@/lib/navigation/root"
 import { useFullName, useUser } from "@/store/session"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { FailureNotice } from "@/ui/feedback/Notice"
@@ -8,25 +8,25 @@ import { Card } from "@/ui/layout/Card"
 import { FactRow } from "@/ui/layout/FactRow"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
-import { useOrder, useOrderChange } from "./api"
+import { backToOrder, useOrder, useOrderChange } from "./api"
+import { NotPossible } from "./NotPossible"
 import { OrderedItems } from "./OrderedItems"
 import { useOrderTexts } from "./texts"
 
+export function WithdrawalScreen({ route: { params } }: ScreenProps<"Withdrawal">) {
+  return <Loaded query={useOrder(params.orderId)}>{(order) => <Withdrawal order={order} />}</Loaded>
+}
+
 /** BGB §356a: who withdraws, from which contract, and where the confirmation goes. It asks for no reason. */
-export function WithdrawalScreen({
-  route: {
-    params: { orderId },
-  },
-}: ScreenProps<"Withdrawal">) {
+function Withdrawal({ order }: { order: Order }) {
   const t = useOrderTexts()
   const name = useFullName()
   const email = useUser()?.email ?? ""
   const withdrawal = useOrderChange(returnRoutes.withdraw)
-  const confirm = () =>
-    withdrawal.mutate(
-      { orderId },
-      { onSuccess: () => leaveSteps(["Withdrawal"], { name: "Order", params: { orderId } }) },
-    )
+  const confirm = () => withdrawal.mutate({ orderId: order.id }, { onSuccess: () => backToOrder(order.id) })
+
+  if (!order.canWithdraw && (withdrawal.isIdle || withdrawal.isError))
+    return <NotPossible orderId={order.id} title={t("cannotWithdraw")} hint={t("cannotWithdrawHint")} />
 
   const footer = (
     <>
@@ -36,21 +36,13 @@ export function WithdrawalScreen({
   )
 
   return (
-    <Loaded query={useOrder(orderId)}>
-      {(order) => (
-        <Page
-          title={t("withdraw")}
-          intro={t(order.canCancel ? "withdrawUnshipped" : "withdrawShipped")}
-          footer={footer}
-        >
-          <Card className="gap-2">
-            <FactRow label={t("name")} value={name} />
-            <FactRow label={t("order")} value={order.number} />
-            <FactRow label={t("confirmationTo")} value={email} />
-          </Card>
-          <OrderedItems items={order.items} />
-        </Page>
-      )}
-    </Loaded>
+    <Page title={t("withdrawal")} intro={t(order.canCancel ? "withdrawUnshipped" : "withdrawShipped")} footer={footer}>
+      <Card className="gap-2">
+        <FactRow label={t("name")} value={name} />
+        <FactRow label={t("order")} value={order.number} />
+        <FactRow label={t("confirmationTo")} value={email} />
+      </Card>
+      <OrderedItems items={order.items} />
+    </Page>
   )
 }

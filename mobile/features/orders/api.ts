@@ -3,6 +3,7 @@ import { orderRoutes } from "@zwirn/contract/orders/routes"
 import type { returnRoutes } from "@zwirn/contract/returns/routes"
 import { useEffect } from "react"
 import { outdate, useAnswerWriter, useRouteMutation, useRouteQuery } from "@/lib/api/queries"
+import { leaveSteps } from "@/lib/navigation/root"
 import { noteReturns } from "@/store/openReturns"
 
 const PAYMENT_POLL_MILLISECONDS = 3_000
@@ -31,3 +32,7 @@ export function useOrderChange(route: typeof orderRoutes.cancel | typeof returnR
     onSettled: () => void outdate(orderRoutes.list),
   })
 }
+
+/** Opens an order in place of the screens that lead on from it. */
+export const backToOrder = (orderId: string) =>
+  leaveSteps(["OrderConfirmation", "Withdrawal", "NewReturn", "Return"], { name: "Order", params: { orderId } })

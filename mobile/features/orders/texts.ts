@@ -7,6 +7,7 @@ export const useOrderTexts = defineTexts("orders", {
     de: "Hier verfolgen Sie später Lieferung, Zahlung und Rückgabe.",
     en: "This is where you'll follow delivery, payment and returns.",
   },
+  whollyOpen: { de: "noch offen", en: "still to pay" },
   openAmount: { de: "{{amount}} offen", en: "{{amount}} to pay" },
   items: { de: "Ihre Artikel", en: "Your items" },
   material: { de: "Material: {{material}}", en: "Material: {{material}}" },
@@ -26,7 +27,8 @@ export const useOrderTexts = defineTexts("orders", {
   returnToday: { de: "Kostenlos nur noch heute", en: "Free until the end of today" },
   returnEnded: { de: "Die Rückgabefrist endete am {{day}}.", en: "The return period ended on {{day}}." },
   invoice: { de: "Rechnung (PDF)", en: "Invoice (PDF)" },
-  credit_note: { de: "Rechnungskorrektur (PDF)", en: "Credit note (PDF)" },
+  credit_note: { de: "Rechnungs\u00adkorrektur (PDF)", en: "Credit note (PDF)" },
+  toOrder: { de: "Zur Bestellung", en: "Go to the order" },
   help: { de: "Frage zu dieser Bestellung", en: "Ask about this order" },
 
   cancel: { de: "Bestellung stornieren", en: "Cancel order" },
@@ -39,6 +41,7 @@ export const useOrderTexts = defineTexts("orders", {
   // BGB §356a prescribes the German wording of these two.
   withdraw: { de: "Vertrag widerrufen", en: "Withdraw from contract here" },
   confirmWithdrawal: { de: "Widerruf bestätigen", en: "Confirm withdrawal" },
+  withdrawal: { de: "Vertrag widerrufen", en: "Withdraw from contract" },
   withdrawUnshipped: {
     de: "Sie widerrufen den Kaufvertrag über die ganze Bestellung. Da sie noch nicht versendet ist, stornieren wir sie.",
     en: "You withdraw from the contract for the whole order. Since it has not shipped yet, we cancel it.",
@@ -46,6 +49,11 @@ export const useOrderTexts = defineTexts("orders", {
   withdrawShipped: {
     de: "Sie widerrufen den Kaufvertrag über die ganze Bestellung. Für die Rücksendung erhalten Sie ein kostenloses Etikett.",
     en: "You withdraw from the contract for the whole order. You get a free label to send it back with.",
+  },
+  cannotWithdraw: { de: "Ein Widerruf ist nicht möglich", en: "A withdrawal is not possible" },
+  cannotWithdrawHint: {
+    de: "Die Bestellung ist schon storniert, widerrufen oder zurückgegeben, oder die Frist ist abgelaufen.",
+    en: "The order is already cancelled, withdrawn from or returned, or the period is over.",
   },
   name: { de: "Name", en: "Name" },
   order: { de: "Bestellung", en: "Order" },
@@ -97,8 +105,8 @@ export const usePaymentTexts = defineTexts("order-payment", {
   partly_refunded: { de: "Teilweise erstattet", en: "Partly refunded" },
   refunded: { de: "Erstattet", en: "Refunded" },
   void: { de: "Nichts zu zahlen", en: "Nothing to pay" },
-  credited: { de: "Gutgeschrieben", en: "Credited" },
-  received: { de: "Erhalten", en: "Received" },
+  credited: { de: "Retouren und Stornos", en: "Returned or cancelled" },
+  received: { de: "Zahlungseingang", en: "Payments received" },
   refundDue: { de: "Wir erstatten Ihnen", en: "We will refund" },
   toPay: { de: "Noch zu zahlen", en: "Still to pay" },
   transferBy: { de: "Bitte überweisen Sie bis zum {{day}}.", en: "Please transfer it by {{day}}." },

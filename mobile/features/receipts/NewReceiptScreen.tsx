@@ -20,6 +20,7 @@ import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
 import { Chip } from "@/ui/primitives/Chip"
+import { TextLink } from "@/ui/primitives/TextLink"
 import { PhotoField, usePhotoChoice } from "./PhotoField"
 import { StoreField } from "./StoreField"
 import { useReceiptTexts } from "./texts"
@@ -41,6 +42,7 @@ const RECENT_DAYS = ["today", "yesterday"] as const
 
 function ReceiptForm() {
   const t = useReceiptTexts()
+  const go = useGo()
   const storeId = useMyStore()?.id ?? ""
   const form = useCheckedForm(typedReceipt, { storeId, purchaseDate: "", receiptNumber: "", amount: "" })
   const store = useController({ control: form.fields.control, name: "storeId" })
@@ -49,7 +51,10 @@ function ReceiptForm() {
   useLeaveGuard({ isDirty: form.isDirty || photo !== undefined, isSubmitting: form.isSubmitting })
 
   const chooseDay = (daysAgo: number) =>
-    form.fields.setValue("purchaseDate", writeDate(addDays(berlinToday(), -daysAgo)), { shouldValidate: true })
+    form.fields.setValue("purchaseDate", writeDate(addDays(berlinToday(), -daysAgo)), {
+      shouldValidate: true,
+      shouldDirty: true,
+    })
 
   const submit = form.submitTo(async (receipt) => {
     await api(receiptRoutes.submit, { ...receipt, photo })
@@ -96,6 +101,7 @@ function ReceiptForm() {
       />
       <PhotoField {...photoChoice} />
       <SubmitButton form={form} label={t("submit")} disabled={isPicking} onPress={submit} />
+      <TextLink label={t("earlier")} onPress={() => go.navigate("Receipts")} className="self-center" />
     </Page>
   )
 }

@@ -39,7 +39,7 @@ export function StoreField({ storeId, onChoose, error }: Choice & { error?: stri
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t("chooseStore")} onClose={() => setOpen(false)}>
+        <Sheet tall title={t("chooseStore")} onClose={() => setOpen(false)}>
           <Loaded query={stores} skeleton={<Spinner />}>
             {(all) => <StoreChoices stores={all} storeId={storeId} onChoose={choose} />}
           </Loaded>

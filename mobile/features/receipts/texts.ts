@@ -24,6 +24,7 @@ export const useReceiptTexts = defineTexts("receipts", {
   amount: { de: "Gesamtbetrag in €", en: "Total amount in €" },
   amountPattern: { de: "0,00", en: "0.00" },
   submit: { de: "Bon einreichen", en: "Submit receipt" },
+  earlier: { de: "Bisher eingereichte Bons", en: "Receipts submitted so far" },
   sent: { de: "Danke! Wir prüfen Ihren Kassenbon.", en: "Thank you! We'll check your receipt." },
 
   photo: { de: "Foto des Bons", en: "Photo of the receipt" },

@@ -1,6 +1,7 @@
 import type { OrderItem } from "@zwirn/contract/orders/order"
 import { returnReasons, type ReturnReason } from "@zwirn/contract/returns/return"
 import { View } from "react-native"
+import { Labelled } from "@/ui/forms/Labelled"
 import { Card } from "@/ui/layout/Card"
 import { ToggleChip } from "@/ui/primitives/Chip"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
@@ -16,10 +17,12 @@ export interface ItemDraft {
 interface Props {
   item: OrderItem
   draft: ItemDraft
+  /** Whether a missing reason is shown as an error. */
+  needsReason: boolean
   onChange: (draft: ItemDraft) => void
 }
 
-export function ItemChoice({ item, draft, onChange }: Props) {
+export function ItemChoice({ item, draft, needsReason, onChange }: Props) {
   const t = useReturnTexts()
   const most = item.returnable.length
   const isChosen = draft.qty > 0
@@ -41,17 +44,19 @@ export function ItemChoice({ item, draft, onChange }: Props) {
         )}
       </View>
       {isChosen && (
-        <View role="radiogroup" aria-label={t("reason")} className="flex-row flex-wrap gap-2">
-          {returnReasons.map((reason) => (
-            <ToggleChip
-              key={reason}
-              role="radio"
-              label={t(reason)}
-              checked={reason === draft.reason}
-              onPress={() => onChange({ ...draft, reason })}
-            />
-          ))}
-        </View>
+        <Labelled label={t("reason")} error={needsReason && !draft.reason ? t("chooseReason") : undefined}>
+          <View role="radiogroup" aria-label={t("reason")} className="flex-row flex-wrap gap-2">
+            {returnReasons.map((reason) => (
+              <ToggleChip
+                key={reason}
+                role="radio"
+                label={t(reason)}
+                checked={reason === draft.reason}
+                onPress={() => onChange({ ...draft, reason })}
+              />
+            ))}
+          </View>
+        </Labelled>
       )}
     </Card>
   )

@@ -5,11 +5,11 @@ import { returnRoutes } from "@zwirn/contract/returns/routes"
 import { randomUUID } from "expo-crypto"
 import { useEffect, useState } from "react"
 import { useOrder } from "@/features/orders/api"
+import { NotPossible } from "@/features/orders/NotPossible"
 import { outdate, useRouteMutation } from "@/lib/api/queries"
 import { leaveSteps } from "@/lib/navigation/root"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { noteReturns, useOpenReturns } from "@/store/openReturns"
-import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
 import { Page } from "@/ui/layout/Page"
@@ -35,9 +35,7 @@ export function NewReturnScreen({ route: { params } }: ScreenProps<"NewReturn">)
         order.canReturn ? (
           <ReturnForm order={order} returnId={returnId} />
         ) : (
-          <EmptyState icon="rotate-ccw" title={t("nothingLeft")} hint={t("nothingLeftHint")}>
-            <Button label={t("toOrder")} onPress={() => leaveSteps(["NewReturn"], { name: "Order", params })} />
-          </EmptyState>
+          <NotPossible orderId={orderId} title={t("nothingLeft")} hint={t("nothingLeftHint")} />
         )
       }
     </Loaded>
@@ -79,6 +77,7 @@ function ReturnForm({ order, returnId }: { order: Order; returnId: string }) {
           key={item.id}
           item={item}
           draft={draftOf(item.id)}
+          needsReason={hasTried}
           onChange={(draft) => setDrafts({ ...drafts, [item.id]: draft })}
         />
       ))}

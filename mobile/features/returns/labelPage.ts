@@ -1,8 +1,8 @@
 import { LINE_HEIGHT, type LabelSheet, type SheetText } from "@zwirn/contract/returns/labelSheet"
 import escapeHtml from "escape-html"
 
-function textAsHtml({ text, x, y, width, size, bold, align = "left", spacing = 0 }: SheetText) {
-  const place = `left: ${x}pt; top: ${y}pt; width: ${width}pt; text-align: ${align}`
+function textAsHtml({ text, x, y, width, size, bold, align, spacing = 0 }: SheetText) {
+  const place = `left: ${x}pt; top: ${y}pt; width: ${width}pt; text-align: ${align ?? "left"}`
   const font = `font-size: ${size}pt; font-weight: ${bold ? "bold" : "normal"}; letter-spacing: ${spacing}pt`
   return `<div style="${place}; ${font}">${escapeHtml(text)}</div>`
 }

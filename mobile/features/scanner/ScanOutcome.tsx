@@ -39,7 +39,7 @@ function LabelNotice({ ean, error, onOpen }: { ean: string; error: unknown; onOp
     <Notice
       kind="warning"
       icon={isOffline ? "wifi-off" : undefined}
-      message={`${error instanceof Refused ? message : `${title}.`} ${t("kept")}`}
+      message={`${error instanceof Refused && error.status < 500 ? message : `${title}.`} ${t("kept")}`}
       action={isOffline ? undefined : { label: common("retry"), onPress: onOpen }}
     />
   )

@@ -40,7 +40,7 @@ export function StoreCard({ store, stock, isMine, kilometres, now, onPress }: Pr
           </Text>
         )}
         <SpreadRow className="mb-0.5">
-          <Text weight="semibold" className="shrink">
+          <Text weight="semibold" className={stock ? "shrink" : "flex-1"}>
             {store.name}
           </Text>
           {stock ? (

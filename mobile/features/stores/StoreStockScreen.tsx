@@ -6,6 +6,7 @@ import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { Notice } from "@/ui/feedback/Notice"
+import { useLargeText } from "@/ui/layout/useLargeText"
 import { Heading } from "@/ui/primitives/Text"
 import { TextLink } from "@/ui/primitives/TextLink"
 import { ArticleRow } from "@/ui/product/ArticleRow"
@@ -37,21 +38,22 @@ function SoughtArticle({ isNowhere, ...ids }: { productId: string; variantId: st
   const go = useGo()
   const cart = useCartTexts()
   const addToCart = useAddToCart()
+  const isStacked = useLargeText()
   const sought = useArticle(ids)
   const [isAskingSize, setAskingSize] = useState(false)
   if (!sought) return null
 
   const { article, sizes } = sought
   const isOnline = article.onlineStock > 0
+  const otherSize = sizes.length > 1 && (
+    <TextLink label={t("otherSize")} onPress={() => setAskingSize(true)} className="-mt-3 self-start" />
+  )
 
   return (
     <>
-      <ArticleRow
-        article={article}
-        aside={
-          sizes.length > 1 && <TextLink label={t("otherSize")} onPress={() => setAskingSize(true)} className="-mt-3" />
-        }
-      />
+      <ArticleRow article={article} aside={!isStacked && otherSize}>
+        {isStacked && otherSize}
+      </ArticleRow>
       {isNowhere && (
         <Notice
           kind="info"

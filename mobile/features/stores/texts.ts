@@ -66,6 +66,7 @@ export const useStoreTexts = defineTexts("stores", {
   daysOfRest: { de: "Sonn- und Feiertage", en: "Sundays and holidays" },
 
   mine: { de: "Meine Filiale", en: "My store" },
+  noneChosen: { de: "Noch keine gewählt", en: "None chosen yet" },
   makeMine: { de: "Als meine Filiale wählen", en: "Make this my store" },
   dropMine: { de: "Nicht mehr meine Filiale", en: "No longer my store" },
   madeMine: { de: "{{store}} ist jetzt Ihre Filiale", en: "{{store}} is now your store" },
