@@ -8,7 +8,7 @@ import { getUser } from "./users"
 
 /** What a module keeps about a person. The privacy module lists every one of these. */
 export interface PersonalData {
-  /** Gives top-level members of the file that the person gets. */
+  /** Gives top-level members of the file that the person gets. A list that can be large is a `Readable`. */
   export(context: Context, userId: string): Promise<Record<string, unknown>>
   /** The row in `users` stays, so nothing goes by cascade. */
   erase(context: Context, tx: Transaction, userId: string): Promise<unknown>

@@ -1,6 +1,8 @@
+import { Readable } from "node:stream"
+import { pipeline } from "node:stream/promises"
 import type { Language, Text } from "@zwirn/contract/language"
-import type { FileAnswer } from "@zwirn/contract/route"
 import type { Context } from "#platform/context"
+import type { StreamedFile } from "#platform/http/files"
 import { countAttempt, type AttemptLimit } from "#platform/http/rateLimits"
 import { holdings } from "./holdings"
 
@@ -11,9 +13,26 @@ const about: Text = {
   en: "This is the data that we keep for your account. Amounts are in cents. Purposes, recipients, periods and your rights are in the app under “Privacy”.",
 }
 
-export async function exportData(context: Context, userId: string, language: Language): Promise<FileAnswer> {
+const asJson = (value: unknown, indent: string) => JSON.stringify(value, null, 2).replaceAll("\n", `\n${indent}`)
+
+async function* listAsJson(entries: Readable) {
+  let written = 0
+  yield "["
+  for await (const entry of entries) yield `${written++ ? "," : ""}\n    ${asJson(entry, "    ")}`
+  yield "\n  ]"
+}
+
+async function* membersAsJson(data: Record<string, unknown>) {
+  for (const [place, [name, value]] of Object.entries(data).entries()) {
+    yield `${place ? "," : "{"}\n  "${name}": `
+    yield* value instanceof Readable ? listAsJson(value) : [asJson(value, "  ")]
+  }
+  yield "\n}\n"
+}
+
+export async function exportData(context: Context, userId: string, language: Language): Promise<StreamedFile> {
   await countAttempt(context, exportsPerAccount, userId)
   const data = { about: about[language], retailer: context.settings.RETAILER_NAME, exportedAt: context.clock.now() }
   for (const holding of holdings) Object.assign(data, await holding.export(context, userId))
-  return { mediaType: "application/json", bytes: Buffer.from(JSON.stringify(data, null, 2)) }
+  return { mediaType: "application/json", writeTo: (output) => pipeline(membersAsJson(data), output) }
 }

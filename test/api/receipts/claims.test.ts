@@ -1,3 +1,4 @@
+import { privacyRoutes } from "@zwirn/contract/privacy/routes"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
 import { receiptData } from "@zwirn/server/modules/receipts/personalData"
 import { randomBytes, randomUUID } from "node:crypto"
@@ -134,11 +135,15 @@ describe("a photo", () => {
   test("is in the data export, and goes with erasure", async () => {
     const mara = await addHolder()
     await submit(mara, { photo: await photoOfReceipt() })
-    const { receiptClaims } = await receiptData.export(shop.context, mara.id)
+    await submit(mara, { photo: null })
+    const { receiptClaims } = JSON.parse(await shop.call(privacyRoutes.exportData, {}, mara))
 
     await shop.db.transaction((tx) => receiptData.erase(shop.context, tx, mara.id))
 
-    expect(receiptClaims).toMatchObject([{ storeName: "Kiel", photo: expect.stringMatching(/^data:image\/jpeg/) }])
+    expect(receiptClaims).toMatchObject([
+      { storeName: "Kiel", photo: expect.stringMatching(/^data:image\/jpeg/) },
+      { photo: null },
+    ])
     expect((await claimsOf(mara)).items).toEqual([])
   })
 })
