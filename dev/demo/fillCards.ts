@@ -1,6 +1,5 @@
 import { withCheckDigit } from "@zwirn/contract/ean"
 import { addDays } from "@zwirn/contract/typedDate"
-import { findUserByEmail } from "@zwirn/server/modules/accounts/users"
 import { linkCard } from "@zwirn/server/modules/cards/joining"
 import { submitClaim } from "@zwirn/server/modules/receipts/claims"
 import { decideClaim } from "@zwirn/server/modules/receipts/decisions"
@@ -8,6 +7,7 @@ import { listStores } from "@zwirn/server/modules/stores/stores"
 import { berlinDay } from "@zwirn/server/platform/berlinTime"
 import type { Context } from "@zwirn/server/platform/context"
 import { discardMail } from "@zwirn/server/platform/mail/outbox"
+import { accountOf } from "./fillPeople"
 import { demoLogins, unlinkedDemoCard } from "./logins"
 import { drawReceipt } from "./receiptPicture"
 
@@ -27,12 +27,6 @@ const CLAIMS = [
   { daysAgo: 19, receiptNumber: "0207-10458", amount: 3495, decision: { status: "rejected", note: ALREADY_BOOKED } },
   { daysAgo: 2, receiptNumber: "0318-52964", amount: 12_985, decision: undefined },
 ] as const
-
-async function accountOf({ db }: Context, { email }: { email: string }) {
-  const user = await findUserByEmail(db, email)
-  if (!user) throw new Error(`The demo has no account for ${email}`)
-  return user
-}
 
 export async function fillCards(context: Context) {
   const { db, clock } = context

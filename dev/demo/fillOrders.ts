@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto"
-import { findUserByEmail } from "@zwirn/server/modules/accounts/users"
 import { createBankFile } from "@zwirn/server/modules/banking/bankFiles"
 import { writeCode } from "@zwirn/server/modules/discounts/editing"
 import { later } from "@zwirn/server/platform/berlinTime"
 import type { Context } from "@zwirn/server/platform/context"
 import { daysEarlier, DEMO_IBAN, pastOrder, type Purchase } from "./fillOrdersSteps"
+import { accountOf } from "./fillPeople"
 import { demoLogins } from "./logins"
 
 const CODES = [
@@ -26,9 +26,8 @@ const GOODS = `
   WHERE $1 = ANY (p.departments) AND v.online_stock > 6 AND v.price < 20000 ORDER BY md5(p.group_key), v.ean`
 
 /** Gives a function that buys the department's next items for this person. */
-async function shopper(context: Context, { email }: { email: string }, department: string) {
-  const customer = await findUserByEmail(context.db, email)
-  if (!customer) throw new Error(`The demo has no account for ${email}`)
+async function shopper(context: Context, login: { email: string }, department: string) {
+  const customer = await accountOf(context, login)
   let bought = 0
   return async (daysAgo: number, itemCount: number, terms?: Pick<Purchase, "payment" | "code">) => {
     const goods = (await context.db.all<{ id: string }>(GOODS, [department])).map(({ id }) => id)

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { hashPassword } from "@zwirn/server/modules/accounts/passwords"
-import { insertUser } from "@zwirn/server/modules/accounts/users"
+import { findUserByEmail, insertUser } from "@zwirn/server/modules/accounts/users"
 import { saveAddress } from "@zwirn/server/modules/addresses/addressBook"
 import type { Context } from "@zwirn/server/platform/context"
 import { DEMO_PASSWORD, demoLogins } from "./logins"
@@ -18,4 +18,10 @@ export async function fillPeople({ db, clock }: Context) {
     }
     await saveAddress(db, user.id, { addressId: randomUUID(), ...address })
   }
+}
+
+export async function accountOf({ db }: Context, { email }: { email: string }) {
+  const user = await findUserByEmail(db, email)
+  if (!user) throw new Error(`The demo has no account for ${email}`)
+  return user
 }

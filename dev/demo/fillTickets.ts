@@ -2,6 +2,7 @@ import { answerTicket, setTicketStatus } from "@zwirn/server/modules/support/age
 import { markRead, openTicket } from "@zwirn/server/modules/support/customerTickets"
 import { inBerlin } from "@zwirn/server/platform/berlinTime"
 import type { Context } from "@zwirn/server/platform/context"
+import { accountOf } from "./fillPeople"
 import { demoLogins } from "./logins"
 
 const conversations = [
@@ -30,18 +31,16 @@ const conversations = [
 ]
 
 export async function fillTickets(context: Context) {
-  const idOf = async ({ email }: { email: string }) =>
-    (await context.db.one<{ id: string }>("SELECT id FROM users WHERE email = $1", [email])).id
   // The past sends no mail.
   const earlier = (days: number, hour: number, minute: number): Context => ({
     ...context,
     clock: { now: () => inBerlin(context.clock.now()).minus({ days }).set({ hour, minute }).toJSDate() },
     jobs: { ...context.jobs, enqueue: () => Promise.resolve() },
   })
-  const agentId = await idOf(demoLogins.agent)
+  const { id: agentId } = await accountOf(context, demoLogins.agent)
 
   for (const { from, daysAgo, answer, isSettled, ...question } of conversations) {
-    const userId = await idOf(from)
+    const { id: userId } = await accountOf(context, from)
     const { id: ticketId } = await openTicket(earlier(daysAgo, 9, 48), userId, question)
     if (!answer) continue
     const soonAfter = earlier(daysAgo, 11, 5)

@@ -17,7 +17,13 @@ const shop = shopPerFile()
 test("an operator exports debits, gets a lost file again, and books the statement", async () => {
   const folder = await mkdtemp(join(tmpdir(), "zwirn-bank-"))
   onTestFinished(() => rm(folder, { recursive: true }))
-  const env = { ...devEnvironment, DATABASE_URL: shop.databaseUrl, INIT_CWD: folder }
+  // A port that is taken, as that for metrics is while the server runs.
+  const env = {
+    ...devEnvironment,
+    DATABASE_URL: shop.databaseUrl,
+    METRICS_PORT: new URL(shop.url).port,
+    INIT_CWD: folder,
+  }
   const bank = (...words) => promisify(execFile)(process.execPath, ["--import", "tsx", OPS, "bank", ...words], { env })
   const mara = await addCustomer(shop)
   const order = await deliveredOrder(shop, mara, { payment: byDebit() })
