@@ -2,6 +2,9 @@ import type { Difference } from "@zwirn/contract/imports/report"
 import type { Queryable } from "#platform/database/database"
 import { LISTED_DIFFERENCES } from "./limits"
 
+/** As many of a table's rows as a report lists differences of. */
+export const firstRows = (table: string) => `(SELECT * FROM ${table} ORDER BY row LIMIT ${LISTED_DIFFERENCES})`
+
 /**
  * The new values of a table's columns, as SQL expressions. The dry run and the update are both made from them, so they
  * can't disagree. `alias` stands for the table.

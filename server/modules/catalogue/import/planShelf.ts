@@ -1,4 +1,4 @@
-import { assignments } from "#modules/feeds/assignments"
+import { assignments, firstRows } from "#modules/feeds/assignments"
 import { countRows, keep } from "#modules/feeds/staging"
 import type { Transaction } from "#platform/database/database"
 import { refreshOffers } from "../listings"
@@ -13,8 +13,8 @@ const shelf = assignments("v", {
 const SET_SHELF = `
   WITH counted AS (
     UPDATE variants v SET ${shelf.set}
-    FROM changed_shelves r JOIN variants before ON before.id = r.variant_id
-    WHERE v.id = r.variant_id
+    FROM changed_shelves r JOIN variants before USING (number)
+    WHERE v.number = r.number
     RETURNING v.colourway_id, (v.online_stock > 0) <> (before.online_stock > 0) AS flipped)
   SELECT colourway_id FROM counted WHERE flipped`
 
@@ -26,10 +26,10 @@ export async function planShelf(tx: Transaction, counts: string, full: boolean) 
   const all = await keep(
     tx,
     "changed_shelves",
-    `SELECT r.row, v.id AS variant_id, v.colourway_id, r.quantity, r.is_exact
+    `SELECT r.row, v.number, v.colourway_id, r.quantity, r.is_exact
      FROM ${counts} r JOIN variants v ON v.number = r.variant_number WHERE r.quantity IS NOT NULL AND ${shelf.differ}
      UNION ALL
-     SELECT NULL, id, colourway_id, 0, true FROM variants v
+     SELECT NULL, number, colourway_id, 0, true FROM variants v
      WHERE $1 AND shelf_stock > 0 AND NOT EXISTS (SELECT FROM ${counts} WHERE variant_number = v.number)`,
     [full],
   )
@@ -39,7 +39,7 @@ export async function planShelf(tx: Transaction, counts: string, full: boolean) 
     changes: { variants: { added: 0, changed, removed: all - changed } },
     differences: await shelf.list(
       tx,
-      "changed_shelves r JOIN variants v ON v.id = r.variant_id WHERE row IS NOT NULL",
+      `${firstRows("changed_shelves WHERE row IS NOT NULL")} r JOIN variants v USING (number)`,
       "v.ean",
     ),
     async apply() {

@@ -1,8 +1,7 @@
 import { ONE_SIZE } from "@zwirn/contract/catalogue/sizes"
 import type { Difference } from "@zwirn/contract/imports/report"
 import { formatMoney } from "@zwirn/contract/money"
-import { assignments } from "#modules/feeds/assignments"
-import { LISTED_DIFFERENCES } from "#modules/feeds/limits"
+import { assignments, firstRows } from "#modules/feeds/assignments"
 import { countRows, keep } from "#modules/feeds/staging"
 import { noQuantity, sameOptions } from "./causes"
 import { settleInHouseEans } from "./inHouseEans"
@@ -43,7 +42,6 @@ export async function placeVariants({ tx, remarks }: CatalogueFeed) {
 const WITH_COLOURWAY =
   "JOIN (SELECT id, is_new, product_id, colour_key FROM planned_colourways) pc USING (product_id, colour_key)"
 const WITH_VARIANT = "r JOIN variants v ON v.id = r.variant_id"
-const FIRST_CHANGED = `TABLE changed_variants ORDER BY row LIMIT ${LISTED_DIFFERENCES}`
 const reduced = (salePrice: string, price: string) => `CASE WHEN ${salePrice} < ${price} THEN ${salePrice} END`
 
 const INSERT = `
@@ -78,7 +76,7 @@ export async function planVariants({ tx, table, now, language }: CatalogueFeed) 
   const inEuros = (cents: string | null) => cents && formatMoney(Number(cents), language)
   const readable = (one: Difference) =>
     one.field.endsWith("price") ? { ...one, before: inEuros(one.before), after: inEuros(one.after) } : one
-  const differences = await compared.list(tx, `(${FIRST_CHANGED}) ${WITH_VARIANT}`, "v.ean")
+  const differences = await compared.list(tx, `${firstRows("changed_variants")} ${WITH_VARIANT}`, "v.ean")
 
   return {
     added: await countRows(tx, "planned_variants WHERE variant_id IS NULL"),

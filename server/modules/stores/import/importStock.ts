@@ -32,7 +32,7 @@ async function planStock(feed: Feed<StockField>, { map = {}, only, store }: Stoc
   if (isWarehouse && only === "stores") requireColumns(feed.table, [["store_code"]])
   if (storeColumn && only === "warehouse") throw notTheWarehouses(storeColumn.header)
   if (isWarehouse) checkIsWarehouse(feed, map)
-  const tallies = await matchCounts(feed, await stageCounts(feed, store))
+  const tallies = await matchCounts(feed, await stageCounts(feed, store), isWarehouse)
   const plan = isWarehouse ? await planShelf(feed.tx, "counts", feed.full) : await planStoreStock(feed, tallies)
   return { accepted: sumOf(tallies, "accepted"), ...plan }
 }

@@ -1,29 +1,29 @@
 import { repeatsRow } from "#modules/feeds/causes"
-import type { Placement } from "#modules/feeds/columns"
 import type { Feed } from "#modules/feeds/runImport"
 import { keep } from "#modules/feeds/staging"
 import { ambiguousSku, unknownVariant } from "./causes"
 import type { StockField } from "./stageCounts"
+
+export const SAME_ENTRY = "s.variant_number = r.variant_number AND s.store_number = r.store_number"
 
 const SKUS = `
   SELECT sku, CASE WHEN count(*) = 1 THEN min(number) END AS number
   FROM variants WHERE sku IN (SELECT sku FROM staged) GROUP BY sku`
 
 // For a file without SKUs, the planner leaves their search out.
-const withVariants = (rows: string, { sku }: Placement<StockField>) => `
+const withVariants = ({ table }: Feed<StockField>) => `
   (SELECT s.*, coalesce(by_ean.number, by_sku.number) AS variant_number, by_sku.sku IS NOT NULL AS has_known_sku
-   FROM ${rows} s
+   FROM staged s
    LEFT JOIN variants by_ean USING (ean)
-   LEFT JOIN (${SKUS}) by_sku ON by_sku.sku = s.sku AND ${sku !== undefined}) AS found`
+   LEFT JOIN (${SKUS}) by_sku ON by_sku.sku = s.sku AND ${table.placement.sku !== undefined}) AS found`
 
 // In the order of store_stock's key, in which it is quickest to compare and to write.
-const counts = (placement: Placement<StockField>) => `
-  SELECT variant_number, store_number, row, firsts.quantity, is_exact,
-         s.quantity IS NOT NULL AND s.updated_at IS NULL AS shares_time, s.quantity AS before
+const counts = (feed: Feed<StockField>, isWarehouse: boolean) => `
+  SELECT r.*, s.quantity IS NOT NULL AND s.updated_at IS NULL AS shares_time, s.quantity AS before
   FROM (SELECT DISTINCT ON (variant_number, store_number) variant_number, store_number, row, quantity, is_exact
-        FROM ${withVariants("staged", placement)} WHERE variant_number IS NOT NULL
-        ORDER BY variant_number, store_number, quantity IS NULL, row) AS firsts
-  LEFT JOIN store_stock s USING (variant_number, store_number)`
+        FROM ${withVariants(feed)} WHERE variant_number IS NOT NULL
+        ORDER BY variant_number, store_number, quantity IS NULL, row) r
+  LEFT JOIN store_stock s ON ${isWarehouse ? "false" : SAME_ENTRY}`
 
 export interface StoreTally {
   storeNumber: number
@@ -43,22 +43,23 @@ const TALLIES = `
 export const sumOf = (tallies: StoreTally[], figure: keyof StoreTally) =>
   tallies.reduce((sum, tally) => sum + tally[figure], 0)
 
-const UNCOUNTED =
-  "SELECT * FROM staged s WHERE quantity IS NOT NULL AND NOT EXISTS (SELECT FROM counts WHERE row = s.row)"
-
-const leftOver = (placement: Placement<StockField>) => `
-  SELECT found.*, counts.row AS first
-  FROM ${withVariants("uncounted", placement)} LEFT JOIN counts USING (variant_number, store_number)`
-
-async function refuseLeftOver({ tx, table, remarks }: Feed<StockField>) {
-  await keep(tx, "uncounted", UNCOUNTED)
-  await keep(tx, "left_over", leftOver(table.placement))
+/** Refuses so many rows, whose variant is not known or has been counted before. */
+async function refuseLeftOver(feed: Feed<StockField>, leftOver: number) {
+  const { tx, table, remarks } = feed
   const field = table.placement.gtin ? "CASE WHEN ean IS NULL THEN 'sku' ELSE 'gtin' END" : "'sku'"
-  await remarks.refuseAll(`SELECT row, ${field}, first FROM left_over WHERE first IS NOT NULL`, repeatsRow)
-  await remarks.refuseAll("SELECT row, 'sku', sku FROM left_over WHERE first IS NULL AND has_known_sku", ambiguousSku)
+  const counted = `(SELECT * FROM ${withVariants(feed)} WHERE quantity IS NOT NULL) AS counted`
+
+  const unknown = await keep(tx, "unknown", `SELECT * FROM ${counted} WHERE variant_number IS NULL`)
+  await remarks.refuseAll("SELECT row, 'sku', sku FROM unknown WHERE has_known_sku", ambiguousSku)
   await remarks.refuseAll(
-    `SELECT row, ${field}, coalesce(ean, sku) FROM left_over WHERE first IS NULL AND NOT has_known_sku`,
+    `SELECT row, ${field}, coalesce(ean, sku) FROM unknown WHERE NOT has_known_sku`,
     unknownVariant,
+  )
+  if (unknown === leftOver) return
+  await remarks.refuseAll(
+    `SELECT counted.row, ${field}, counts.row FROM ${counted} JOIN counts USING (variant_number, store_number)
+     WHERE counted.row <> counts.row`,
+    repeatsRow,
   )
 }
 
@@ -75,12 +76,13 @@ const PLANNER_SETTINGS = [
  * Turns `staged`, of whose rows so many are `counted`, into `counts`: a row for each variant and store, with the quantity
  * that the store had `before`.
  */
-export async function matchCounts(feed: Feed<StockField>, counted: number) {
-  const { tx, table } = feed
+export async function matchCounts(feed: Feed<StockField>, counted: number, isWarehouse: boolean) {
+  const { tx } = feed
   for (const setting of PLANNER_SETTINGS) await tx.run(`SET LOCAL ${setting}`)
-  await keep(tx, "counts", counts(table.placement))
+  await keep(tx, "counts", counts(feed, isWarehouse))
   const tallies = await tx.all<StoreTally>(TALLIES)
-  if (sumOf(tallies, "accepted") < counted) await refuseLeftOver(feed)
+  const leftOver = counted - sumOf(tallies, "accepted")
+  if (leftOver > 0) await refuseLeftOver(feed, leftOver)
   await tx.run("DROP TABLE staged")
   return tallies
 }

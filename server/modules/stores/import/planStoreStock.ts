@@ -1,11 +1,9 @@
 import type { Difference } from "@zwirn/contract/imports/report"
-import { LISTED_DIFFERENCES } from "#modules/feeds/limits"
+import { firstRows } from "#modules/feeds/assignments"
 import type { Feed } from "#modules/feeds/runImport"
 import { countRows, keep } from "#modules/feeds/staging"
-import { sumOf, type StoreTally } from "./matchCounts"
+import { SAME_ENTRY, sumOf, type StoreTally } from "./matchCounts"
 import type { StockField } from "./stageCounts"
-
-const SAME_ENTRY = "s.variant_number = r.variant_number AND s.store_number = r.store_number"
 
 const LEFT_OUT = `
   SELECT variant_number, store_number, quantity FROM store_stock s
@@ -13,7 +11,7 @@ const LEFT_OUT = `
 
 const DIFFERENCES = `
   SELECT row, store.code || ' ' || v.ean AS item, 'quantity' AS field, before::text, quantity::text AS after
-  FROM (SELECT * FROM counts WHERE quantity <> before ORDER BY row LIMIT ${LISTED_DIFFERENCES}) AS changed
+  FROM ${firstRows("counts WHERE quantity <> before")} AS changed
   JOIN stores store ON store.number = store_number
   JOIN variants v ON v.number = variant_number
   ORDER BY row`
