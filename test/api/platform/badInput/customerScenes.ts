@@ -7,8 +7,8 @@ import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { privacyRoutes } from "@zwirn/contract/privacy/routes"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
 import { returnRoutes } from "@zwirn/contract/returns/routes"
+import { storeRoutes } from "@zwirn/contract/stores/routes"
 import { supportRoutes } from "@zwirn/contract/support/routes"
-import { randomUUID } from "node:crypto"
 import { addRegistryCard, BIRTH_DATE, receipt } from "../../../support/cards"
 import { change, newGuest, orderFor } from "../../../support/carts"
 import { addVariant } from "../../../support/goods"
@@ -60,6 +60,7 @@ export const customerScenes = [
   [privacyRoutes.requestDeletion, asNewcomer()],
   [addressRoutes.save, asNewcomer()],
   [alertRoutes.watch, asNewcomer(async (world) => ({ variantId: (await addVariant(world, { stock: 0 })).id }))],
+  [storeRoutes.stock, ({ variant }) => ({ variantId: undefined, productId: undefined, ean: variant.ean })],
 
   [cardRoutes.link, asNewcomer(async (world) => cardRoutes.link.input.parse(await addRegistryCard(world)))],
   [cardRoutes.apply, asNewcomer(() => ({ birthDate: BIRTH_DATE }))],

@@ -13,7 +13,7 @@ import { jobsDone } from "../../privacy/busyCustomer"
 import { agentScenes } from "./agentScenes"
 import { customerScenes } from "./customerScenes"
 import { merchandiserScenes } from "./merchandiserScenes"
-import { spoilersFor } from "./oddValues"
+import { asText, spoilersFor } from "./oddValues"
 import { fillWorld } from "./world"
 
 // For each route. BAD_INPUTS=Infinity sends all that pass its schema, which takes minutes.
@@ -36,14 +36,13 @@ beforeAll(async () => void (world = await fillWorld(shop)), 180_000)
 // A full feed empties the shelf.
 beforeEach(() => changeVariant(shop, world.variant, {}))
 
-/** Only a JSON body carries types. The rest travels as text, and a header only as printable ASCII. */
+/** A header carries only printable ASCII. */
 function asItArrives(route, input, writeFile = String) {
-  const text = (value) => (typeof value === "string" ? value.toWellFormed() : JSON.stringify(value)?.slice(0, 100))
   const carried = ([field, value]) => {
-    const texts = Array.isArray(value) ? value.map(text) : text(value)
+    const texts = Array.isArray(value) ? value.map(asText) : asText(value)
     if (field === route.fileField) return Buffer.from(Array.isArray(texts) ? writeFile(texts) : (texts ?? ""))
-    if (route.headers?.[field]) return text(value)?.replace(/[^ -~]/g, "ÿ")
-    if (route.path.includes(`:${field}`)) return text(value)
+    if (route.headers?.[field]) return asText(value)?.replace(/[^ -~]/g, "ÿ")
+    if (route.path.includes(`:${field}`)) return asText(value)
     return hasJsonBody(route) ? value : texts
   }
   return Object.fromEntries(Object.entries(input).map((entry) => [entry[0], carried(entry)]))
@@ -72,7 +71,11 @@ async function stagingsOf(route) {
       return { as, writeFile, input: { ...world.sample(route), ...fields } }
     })
   if (stagings.length > 0) return stagings
-  for (const input of world.guesses(route)) if ((await send(route, { input })).ok) return [() => ({ input })]
+  for (const input of world.guesses(route)) {
+    const { ok, text } = await send(route, { input })
+    const cursor = ok && "cursor" in input && JSON.parse(text).nextCursor
+    if (ok) return [() => ({ input }), ...(cursor ? [() => ({ input: { ...input, cursor } })] : [])]
+  }
   throw new Error("No input gets this route to succeed, so bad input would never reach its code. Give it a scene.")
 }
 

@@ -3,6 +3,7 @@ import { staffDiscountRoutes } from "@zwirn/contract/discounts/routes"
 import { importRoutes, stockFeedRoutes } from "@zwirn/contract/imports/routes"
 import { staffCampaignRoutes, staffOutfitRoutes, staffTrendRoutes } from "@zwirn/contract/inspiration/staffRoutes"
 import { staffStoreRoutes } from "@zwirn/contract/stores/staffRoutes"
+import { stringify } from "csv-stringify/sync"
 import { randomUUID } from "node:crypto"
 import { BIRTH_DATE, newCardNumber } from "../../../support/cards"
 import { addProduct, addVariant } from "../../../support/goods"
@@ -74,7 +75,7 @@ function importScenes(role, kind, content) {
 
 const stockFeed = async (world) => ({
   file: [(await addVariant(world)).ean, "3", "geprüft"],
-  writeFile: (cells) => `gtin,quantity,note\n${cells.map((cell) => `"${cell?.replaceAll('"', '""')}"`).join()}\n`,
+  writeFile: (cells) => stringify([["gtin", "quantity", "note"], cells]),
   map: ["note="],
   dryRun: false,
   full: undefined,

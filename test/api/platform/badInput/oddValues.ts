@@ -30,12 +30,39 @@ const CURSORS = [
 const NESTED = JSON.parse(`${'{"a":['.repeat(500)}${"]}".repeat(500)}`)
 const WRONG_TYPES = [undefined, null, true, [], {}, [[]], [null], { toString: 1, length: 1e9 }, NESTED]
 
-const ODD_VALUES = [NUMBERS, DAYS, INSTANTS, TEXTS, NAMES_IN_JAVASCRIPT, LONG_TEXTS, LINKS, CURSORS, WRONG_TYPES].flat()
+export const ODD_VALUES = [
+  NUMBERS,
+  DAYS,
+  INSTANTS,
+  TEXTS,
+  NAMES_IN_JAVASCRIPT,
+  LONG_TEXTS,
+  LINKS,
+  CURSORS,
+  WRONG_TYPES,
+].flat()
 
 const partsOf = (value) => (Array.isArray(value) || value?.constructor === Object ? Object.entries(value) : [])
 
+// A text that keeps its form, such as a cursor with other numbers, gets further than any of the above.
+const NEAR_MISSES = [
+  ...["0", "-1", "9".repeat(10), "9".repeat(20)].map((number) => (text) => text.replace(/\d+/g, number)),
+  (text) => text.slice(0, -1),
+  (text) => text.slice(0, text.length / 2),
+  (text) => ` ${text.toUpperCase()} `,
+]
+
 /** Each puts something odd in place of a sound value: one of the above, an unknown id, or the value twice. */
-const REPLACEMENTS = [...ODD_VALUES.map((odd) => () => odd), () => randomUUID(), (sound) => [sound, sound].flat()]
+const REPLACEMENTS = [
+  ...ODD_VALUES.map((odd) => () => odd),
+  ...NEAR_MISSES.map((distort) => (sound) => (typeof sound === "string" ? distort(sound) : NaN)),
+  () => randomUUID(),
+  (sound) => [sound, sound].flat(),
+]
+
+/** Outside a JSON body, everything travels as text. */
+export const asText = (value) =>
+  typeof value === "string" ? value.toWellFormed() : JSON.stringify(value)?.slice(0, 100)
 
 /** Functions that each spoil one part, at any depth, of a value like `sample`. They find it by place, as keys may differ. */
 export const spoilersFor = (sample) =>
