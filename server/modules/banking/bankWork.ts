@@ -1,6 +1,5 @@
 import type { Database, Transaction } from "#platform/database/database"
-
-const SLICE = 1000
+import { slicesOf } from "#platform/slices"
 
 /** Bank work locks many accounts, in no fixed order, so only one piece of it runs at a time. */
 export const inBankTransaction = <Result>(db: Database, work: (tx: Transaction) => Promise<Result>) =>
@@ -12,6 +11,4 @@ export const inBankTransaction = <Result>(db: Database, work: (tx: Transaction) 
   })
 
 /** Few enough at a time that the process goes on answering other calls. */
-export function* inSlices<Item>(items: Item[]) {
-  for (let start = 0; start < items.length; start += SLICE) yield items.slice(start, start + SLICE)
-}
+export const inSlices = <Item>(items: Item[]) => slicesOf(items, 1000)

@@ -1,5 +1,6 @@
 import { buildIndexEntries, saveIndexEntries, type SearchableProduct } from "#modules/search/indexing"
 import type { Transaction } from "#platform/database/database"
+import { slicesOf } from "#platform/slices"
 import { knownCategories } from "./categoryTree"
 import { noteChanges } from "./changes"
 import { startEdition } from "./editions"
@@ -53,9 +54,6 @@ const CHANGED_TEXTS = `
 
 const SLICE = 5000
 
-const slicesOf = (ids: number[]) =>
-  Array.from({ length: Math.ceil(ids.length / SLICE) }, (_, slice) => ids.slice(slice * SLICE, (slice + 1) * SLICE))
-
 const deleteLevels = (tx: Transaction, ids: number[]) =>
   tx.run(`DELETE FROM listings WHERE colourway_id = ${GIVEN}`, [ids])
 
@@ -69,7 +67,7 @@ async function insertLevels(tx: Transaction, ids: number[]) {
  * price or the stock calls this in the same transaction, and has locked the colourways before, in the order of their ids.
  */
 export async function refreshListings(tx: Transaction, colourwayIds: number[]) {
-  for (const slice of slicesOf(colourwayIds)) {
+  for (const slice of slicesOf(colourwayIds, SLICE)) {
     const changed = await tx.all<SearchableProduct>(CHANGED_TEXTS, [slice])
     await deleteLevels(tx, slice)
     // The words are worked out here while the database writes.
@@ -81,7 +79,7 @@ export async function refreshListings(tx: Transaction, colourwayIds: number[]) {
 
 /** Like `refreshListings`, and quicker, where nothing has changed but prices or stock. */
 export async function refreshOffers(tx: Transaction, colourwayIds: number[]) {
-  for (const slice of slicesOf(colourwayIds)) {
+  for (const slice of slicesOf(colourwayIds, SLICE)) {
     await deleteLevels(tx, slice)
     await insertLevels(tx, slice)
   }

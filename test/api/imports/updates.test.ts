@@ -88,6 +88,11 @@ test("a dry run reports what the import then does, and writes nothing", async ()
   expect(await shop.catalogue(text, { full: true })).toEqual({ ...report, dryRun: false })
 })
 
+test("a changed brand is reported by its names, and another letter case is no change", async () => {
+  const { differences } = await shop.catalogue(feed(DRESS_L.replace("Auer", "AUER"), SKIRT.replace("Auer", "Brünn")))
+  expect(differences).toEqual([{ row: 3, item: "Rock", field: "brand", before: "Auer", after: "Brünn" }])
+})
+
 describe("a variant stays the same one", () => {
   test.each([
     ["its GTIN arrives", feed(DRESS_M.replace(",,", `,${ean(2)},`), SKIRT.replace("Auer,", `Auer,${ean(3)}`))],

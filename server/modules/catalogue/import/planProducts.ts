@@ -48,10 +48,11 @@ const values = assignments("p", {
   ...Object.fromEntries(FACTS.map((fact) => [fact, `coalesce(r.${fact}, p.${fact})`])),
   withdrawn: "coalesce(r.withdrawn, p.withdrawn AND NOT (p.left_out_of_feed AND r.name IS NOT NULL))",
 })
-const brandOf = assignments("b", { brand: "r.brand_key" })
+const brandOf = assignments("b", { brand: "CASE WHEN b.key = r.brand_key THEN b.brand ELSE r.brand END" })
 const exclusiveness = assignments("b", { exclusive: "coalesce(r.exclusive, b.exclusive)" })
 
-const WITH_PRODUCT = "r JOIN products p USING (id) JOIN (SELECT id, key AS brand FROM brands) b ON b.id = p.brand_id"
+const WITH_PRODUCT =
+  "r JOIN products p USING (id) JOIN (SELECT id, key, name AS brand FROM brands) b ON b.id = p.brand_id"
 const CHANGED_BRANDS = `planned_brands r JOIN brands b USING (id) WHERE ${exclusiveness.differ}`
 
 /** Needs `planned_variants`. `department` is for the products that have none. */

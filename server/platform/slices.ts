@@ -1,0 +1,3 @@
+export function* slicesOf<Item>(items: Item[], size: number) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size)
+}
