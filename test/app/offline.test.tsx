@@ -12,6 +12,7 @@ import { setTimeout as pause } from "node:timers/promises"
 import { forgetPerson } from "@/features/auth/api"
 import { queryClient } from "@/lib/api/queryClient"
 import { keepCacheStored, keepOnlyAnswersFor, restoreCache } from "@/lib/api/storedCache"
+import { queueChange, useCartState } from "@/store/cart"
 import { cart, emptyCart, product, session, variant } from "../stand-in/samples"
 import { openApp, passTime, press, standInPerTest, storedOnPhone, takeOverTimers } from "./support/app"
 
@@ -54,6 +55,13 @@ describe("the cart", () => {
     focusManager.setFocused(false)
     focusManager.setFocused(true)
     expect(await screen.findByText(notice)).toBeOnTheScreen()
+  })
+
+  it("keeps its changes over a restart, although a newer server sent a notice of an unknown kind", async () => {
+    queueChange({ article: line, quantity: 2 })
+    await useCartState.setState({ notices: [{ kind: "new", variantId: line.variantId, quantity: 1, message: "News" }] })
+    await useCartState.persist.rehydrate()
+    expect(useCartState.getState().pending).toMatchObject([{ quantity: 2 }])
   })
 
   it("sends a change again by itself after the server failed", async () => {

@@ -155,7 +155,7 @@ test("a product's pictures can be paged through and enlarged", async ({ page }) 
   await tiles(page).first().click()
   await button(page, /^Seite 1 von 2/).click()
   await expect(button(page, /^Seite 2 von 2/)).toBeVisible()
-  await button(page, "Bild 2 vergrößern").click()
+  await page.getByLabel("Bild 2 vergrößern").click()
   const picture = page.getByRole("dialog").locator("img")
   const first = await picture.getAttribute("src")
   await picture.dragTo(picture, {

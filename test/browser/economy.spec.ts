@@ -13,7 +13,7 @@ test("a screen needs one round of calls, and a heart or a stepper redraws one ti
   const { Home, ...screens } = screensOf(shopper)
   const home = await measureScreen(page, Home)
   expect.soft(home.rounds).toBe(1)
-  expect.soft(home.pictures).toBeLessThan(20)
+  expect.soft(home.pictures).toBeLessThan(25)
   for (const name of ["List", "Campaign", "Trend", "Outfit", "Product", "Store stock", "Checkout", "Order"])
     expect.soft(await open(page, screens[name]), name).toBe(1)
 

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query"
 import { favouriteRoutes, type Favourite } from "@zwirn/contract/favourites/routes"
 import { api } from "@/lib/api/client"
-import { useAnswerWriter, useRouteQuery } from "@/lib/api/queries"
+import { useAnswerWriter, useQueryKey, useRouteQuery } from "@/lib/api/queries"
 import { useDeviceId } from "@/store/preferences"
 import { useFailureToast } from "@/ui/feedback/Toast"
 
@@ -23,6 +23,8 @@ export function useSetFavourite() {
   const deviceId = useDeviceId()
   const writeList = useAnswerWriter(favouriteRoutes.list)
   return useMutation({
+    // The key names the person, so that a change that outlasts their sign-out isn't answered to the next one.
+    mutationKey: useQueryKey(favouriteRoutes.save),
     // One after the other, so that the last answer holds all changes.
     scope: { id: favouriteRoutes.list.path },
     mutationFn: ({ wanted, ...target }: FavouriteTarget & { wanted: boolean }) =>

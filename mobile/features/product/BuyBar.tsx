@@ -1,7 +1,5 @@
 import { toArticle, type Colourway, type Product, type Variant } from "@zwirn/contract/catalogue/product"
-import { useState } from "react"
 import { View } from "react-native"
-import { SizeSheet } from "@/features/cart/SizeSheet"
 import { useCartTexts } from "@/features/cart/texts"
 import { useAddToCart } from "@/features/cart/useAddToCart"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
@@ -17,45 +15,36 @@ interface Props {
   colourway: Colourway
   variant?: Variant
   pricing: ShownPricing
-  onChoose: (variantId: string) => void
+  onMissingSize: () => void
 }
 
-export function BuyBar({ product, colourway, variant, pricing, onChoose }: Props) {
+export function BuyBar({ product, colourway, variant, pricing, onMissingSize }: Props) {
   const cart = useCartTexts()
   const common = useCommonTexts()
   const addToCart = useAddToCart()
-  const [isAskingSize, setAskingSize] = useState(false)
   const { isNarrow } = useColumn()
   const hasLargeText = useLargeText()
   const isSoldOut = (variant ? [variant] : colourway.variants).every(({ onlineStock }) => onlineStock === 0)
 
-  function closeSheet(variantId?: string) {
-    setAskingSize(false)
-    if (variantId) onChoose(variantId)
-  }
-
   return (
-    <>
-      <View className={hasLargeText ? "gap-2" : "flex-row items-center gap-3"}>
-        <View className={hasLargeText ? "" : "flex-1"}>
-          <PriceTag size="heading" pricing={pricing} />
-          <Text size="caption" tone="secondary">
-            {common("priceNote")}
-          </Text>
-        </View>
-        {isSoldOut ? (
-          <View className={hasLargeText ? "" : "min-h-12 max-w-[48%] justify-center"}>
-            <IconNote icon="x-circle" tone="danger-ink" text={common("notOnline")} />
-          </View>
-        ) : (
-          <Button
-            label={cart("add")}
-            onPress={() => (variant ? addToCart(toArticle(product, colourway, variant)) : setAskingSize(true))}
-            size={isNarrow ? "medium" : "large"}
-          />
-        )}
+    <View className={hasLargeText ? "gap-2" : "flex-row items-center gap-3"}>
+      <View className={hasLargeText ? "" : "flex-1"}>
+        <PriceTag size="heading" pricing={pricing} />
+        <Text size="caption" tone="secondary">
+          {common("priceNote")}
+        </Text>
       </View>
-      {isAskingSize && <SizeSheet product={product} colourway={colourway} onClose={closeSheet} />}
-    </>
+      {isSoldOut ? (
+        <View className={hasLargeText ? "" : "min-h-12 max-w-[48%] justify-center"}>
+          <IconNote icon="x-circle" tone="danger-ink" text={common("notOnline")} />
+        </View>
+      ) : (
+        <Button
+          label={cart("add")}
+          onPress={() => (variant ? addToCart(toArticle(product, colourway, variant)) : onMissingSize())}
+          size={isNarrow ? "medium" : "large"}
+        />
+      )}
+    </View>
   )
 }

@@ -1,7 +1,6 @@
 import { StatusBar } from "expo-status-bar"
 import { useRef, useState } from "react"
 import { useWindowDimensions, View } from "react-native"
-import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { space } from "@/theme/tokens"
@@ -32,38 +31,23 @@ export function PictureViewer({ images, startAt, onClose }: Props) {
   return (
     <Overlay label={t("pictures")} onClose={onClose}>
       <StatusBar style="light" />
-      {/* On Android a modal lies outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <View className="flex-1 bg-ink">
-          <ZoomedPicture
-            key={shown}
-            ref={picture}
-            source={images[shown]}
-            width={width}
-            height={height}
-            onSwipe={turn}
-          />
-          <View className="absolute" style={{ top: insets.top + space.grid, right: insets.right + space.page }}>
-            <IconButton onPicture icon="x" label={common("close")} onPress={onClose} />
-          </View>
-          <View className="absolute flex-row gap-3 self-center" style={{ bottom: insets.bottom + space.page }}>
-            {hasOthers && <IconButton onPicture icon="chevron-left" label={t("previous")} onPress={() => turn(-1)} />}
-            <IconButton
-              onPicture
-              icon="zoom-out"
-              label={t("zoomOut")}
-              onPress={() => picture.current?.zoomBy(1 / ZOOM_STEP)}
-            />
-            <IconButton
-              onPicture
-              icon="zoom-in"
-              label={t("zoomIn")}
-              onPress={() => picture.current?.zoomBy(ZOOM_STEP)}
-            />
-            {hasOthers && <IconButton onPicture icon="chevron-right" label={t("next")} onPress={() => turn(1)} />}
-          </View>
+      <View className="flex-1 bg-ink">
+        <ZoomedPicture key={shown} ref={picture} source={images[shown]} width={width} height={height} onSwipe={turn} />
+        <View className="absolute" style={{ top: insets.top + space.grid, right: insets.right + space.page }}>
+          <IconButton onPicture icon="x" label={common("close")} onPress={onClose} />
         </View>
-      </GestureHandlerRootView>
+        <View className="absolute flex-row gap-3 self-center" style={{ bottom: insets.bottom + space.page }}>
+          {hasOthers && <IconButton onPicture icon="chevron-left" label={t("previous")} onPress={() => turn(-1)} />}
+          <IconButton
+            onPicture
+            icon="zoom-out"
+            label={t("zoomOut")}
+            onPress={() => picture.current?.zoomBy(1 / ZOOM_STEP)}
+          />
+          <IconButton onPicture icon="zoom-in" label={t("zoomIn")} onPress={() => picture.current?.zoomBy(ZOOM_STEP)} />
+          {hasOthers && <IconButton onPicture icon="chevron-right" label={t("next")} onPress={() => turn(1)} />}
+        </View>
+      </View>
     </Overlay>
   )
 }

@@ -19,7 +19,7 @@ export function SearchStart({ onSearch }: { onSearch: (query: string) => void })
   return (
     <View className="pb-4">
       <View className="px-4 pt-2">
-        <SpreadRow className="min-h-11">
+        <SpreadRow className="min-h-11 content-center">
           <Heading level={2} className="shrink">
             {t(searches.length > 0 ? "recent" : "prompt")}
           </Heading>

@@ -1,5 +1,8 @@
+import { useScrollToTop } from "@react-navigation/native"
 import type { Department } from "@zwirn/contract/catalogue/department"
 import { listingRoutes, type Category } from "@zwirn/contract/listing/routes"
+import { cx } from "class-variance-authority"
+import { useRef, type ComponentRef } from "react"
 import { ScrollView, View } from "react-native"
 import { useListingTexts } from "@/features/listing/texts"
 import { useRefreshOnReturn, useRouteQuery } from "@/lib/api/queries"
@@ -7,11 +10,10 @@ import { useGo } from "@/lib/navigation/useGo"
 import { chooseDepartment, useDepartment } from "@/store/preferences"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { RowsSkeleton } from "@/ui/feedback/Skeleton"
-import { Picture } from "@/ui/media/Picture"
+import { useColumn } from "@/ui/layout/useColumn"
 import { Chip } from "@/ui/primitives/Chip"
-import { Icon } from "@/ui/primitives/Icon"
-import { Tappable } from "@/ui/primitives/Tappable"
-import { Heading, Text } from "@/ui/primitives/Text"
+import { Heading } from "@/ui/primitives/Text"
+import { CategoryRow } from "./CategoryRow"
 import { DepartmentTabs } from "./DepartmentTabs"
 import { EmptyDepartment } from "./EmptyDepartment"
 import { useShopTexts } from "./texts"
@@ -41,40 +43,27 @@ function Directory({ department, categories }: { department: Department; categor
   const t = useShopTexts()
   const listing = useListingTexts()
   const go = useGo()
+  const { isWide } = useColumn()
+  const scroll = useRef<ComponentRef<typeof ScrollView>>(null)
+  useScrollToTop(scroll)
   const open = ({ slug }: Category) => go.navigate("Listing", { department, category: slug })
   const below = (parent: string | null) => categories.filter((category) => category.parent === parent)
 
   return (
-    <ScrollView contentContainerClassName="w-full max-w-form self-center p-4">
+    <ScrollView ref={scroll} contentContainerClassName="w-full max-w-shop self-center p-4">
       <View className="flex-row flex-wrap gap-2">
         <Chip label={listing("newIn")} onPress={() => go.navigate("Listing", { department, sort: "newest" })} />
         <Chip label={listing("sale")} onPress={() => go.navigate("Listing", { department, sale: true })} />
         <Chip label={t("brands")} onPress={() => go.navigate("Brands")} />
       </View>
       <Heading className="mb-1 mt-5">{t("categories")}</Heading>
-      {below(null).map((category) => (
-        <View key={category.slug} className="gap-2.5 border-b border-border py-3">
-          <Tappable
-            role="link"
-            label={category.name}
-            onPress={() => open(category)}
-            className="flex-row items-center gap-4"
-          >
-            <Picture source={category.image} width={54} className="rounded-tile" />
-            <Text weight="semibold" className="flex-1">
-              {category.name}
-            </Text>
-            <Icon name="chevron-right" size={18} colour="secondary" />
-          </Tappable>
-          {below(category.slug).length > 0 && (
-            <View className="flex-row flex-wrap gap-2">
-              {below(category.slug).map((child) => (
-                <Chip key={child.slug} role="link" label={child.name} onPress={() => open(child)} />
-              ))}
-            </View>
-          )}
-        </View>
-      ))}
+      <View className="flex-row flex-wrap justify-between">
+        {below(null).map((category) => (
+          <View key={category.slug} className={cx("border-b border-border py-3", isWide ? "w-[48%]" : "w-full")}>
+            <CategoryRow category={category} parts={below(category.slug)} onOpen={open} />
+          </View>
+        ))}
+      </View>
     </ScrollView>
   )
 }

@@ -7,12 +7,10 @@ import { api } from "./client"
 
 const PROBE_MILLISECONDS = 5_000
 
+const followConnection = (onChange: () => void) => onlineManager.subscribe(onChange)
+
 /** Online means that our server answers. Every call reports to this one state. */
-export const useOnline = () =>
-  useSyncExternalStore(
-    (onChange) => onlineManager.subscribe(onChange),
-    () => onlineManager.isOnline(),
-  )
+export const useOnline = () => useSyncExternalStore(followConnection, () => onlineManager.isOnline())
 
 let probesSent = 0
 

@@ -9,6 +9,11 @@ const dot = cva("h-1.5 rounded-full", {
   variants: { tone: { light: "bg-surface", dark: "bg-ink" }, active: { true: "w-5", false: "w-1.5 opacity-40" } },
 })
 
+// Dark dots lie on a product's picture, which can be of any colour.
+const track = cva("flex-row gap-1.5 rounded-full px-1.5 py-1", {
+  variants: { tone: { light: "", dark: "bg-surface/80" } },
+})
+
 // A swipe has to be clearly sideways, or the page could not be scrolled from here.
 const SWIPE_THRESHOLD: [number, number] = [-10, 10]
 
@@ -66,11 +71,13 @@ export function Slides<Item>({ items, width, height, slideWidth = width, dots, c
         <Tappable
           label={`${position}, ${t("nextSlide")}`}
           onPress={() => carousel.current?.scrollTo({ index: (shown + 1) % items.length })}
-          className="absolute bottom-0 h-11 flex-row items-end gap-1.5 self-center px-3 pb-3"
+          className="absolute bottom-0 h-11 justify-end self-center px-1 pb-2"
         >
-          {items.map((_, index) => (
-            <View key={index} className={dot({ tone: dots, active: index === shown })} />
-          ))}
+          <View className={track({ tone: dots })}>
+            {items.map((_, index) => (
+              <View key={index} className={dot({ tone: dots, active: index === shown })} />
+            ))}
+          </View>
         </Tappable>
       )}
     </View>

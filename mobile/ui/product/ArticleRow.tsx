@@ -58,7 +58,7 @@ export function ArticleRow({ article, size = "small", onOpen, corner, aside, chi
         </View>
         {children}
       </View>
-      {corner && <View className="absolute -right-2.5 -top-2.5">{corner}</View>}
+      {corner && <View className="absolute -right-3 -top-3">{corner}</View>}
     </View>
   )
 }

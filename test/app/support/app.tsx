@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, jest } from "@jest/globals"
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { onlineManager } from "@tanstack/react-query"
+import { onlineManager, timeoutManager } from "@tanstack/react-query"
 import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
 import { ok } from "node:assert"
 import { Linking } from "react-native"
@@ -12,6 +12,14 @@ import { rootNavigation } from "@/lib/navigation/root"
 import { beginSession } from "@/store/session"
 import { session } from "../../stand-in/samples"
 import { startStandIn } from "../../stand-in/standIn"
+
+// A call that ends after its test would start the cache's timer of 14 days, and keep Jest's worker from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+})
 
 /** Gives each test of a file a new stand-in and an app with nothing stored. */
 export function standInPerTest() {

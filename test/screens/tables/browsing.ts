@@ -79,7 +79,8 @@ const withCart = (card, code) => async (shop) => {
 
 async function comingCampaign({ shop }) {
   const startsAt = later(shop.clock.now(), { days: 1 })
-  const campaign = { ...(await firstOnHome(shop, "trends")), id: undefined, filter: { department: "kids" } }
+  const { image } = await firstOnHome(shop, "campaigns")
+  const campaign = { title: "Frühlingsboten", titleEn: "Signs of spring", image, filter: { department: "kids" } }
   return `/campaigns/${await saveCampaign(shop.db, { ...campaign, startsAt, endsAt: later(startsAt, { days: 7 }) })}`
 }
 
@@ -133,6 +134,7 @@ export const browsingScreens = [
   }),
   list("sizes", `${DRESSES}&size=M`, { steps: tap("Größe", "Size") }),
   list("prices", `${DRESSES}&minPrice=9000&maxPrice=5000`, { steps: tap("Preis", "Price") }),
+  list("brands", DRESSES, { steps: tap("Marke", "Brand") }),
   list("sort", DRESSES, { steps: tap(/^Sortieren/, /^Sort/) }),
   list("departments", "/products?q=jacke", { steps: tap("Abteilung", "Department") }),
   list("categories", "/products?department=women", { steps: tap("Kategorie", "Category") }),

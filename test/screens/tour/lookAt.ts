@@ -1,8 +1,9 @@
 import { hash } from "node:crypto"
 import { join } from "node:path"
 import { violationsOn } from "../../browser/support/steps"
-import { faultsOfDeadEnd, faultsOfLayout, faultsOfWording } from "./faults"
+import { faultsOfDeadEnd, faultsOfLayout, faultsOfSafeArea, faultsOfWording } from "./faults"
 import { enlargeText } from "./largeText"
+import { resize } from "./resize"
 import { VIEWS } from "./variants"
 
 const MAX_SCREENFULS = 4
@@ -10,9 +11,9 @@ const MAX_SCREENFULS = 4
 const settle = (page) => page.evaluate(() => window.tour.settle(120))
 const shoot = (page, path) => page.screenshot({ path, type: "jpeg", quality: 90, animations: "disabled" })
 
-async function show(page, { fontScale, ...size }) {
-  await page.setViewportSize(size)
-  if (fontScale) await page.evaluate(enlargeText, fontScale)
+async function show(page, view) {
+  await resize(page, view)
+  if (view.fontScale) await page.evaluate(enlargeText, view.fontScale)
   await settle(page)
 }
 
@@ -32,7 +33,7 @@ async function faultsOfSheet(page) {
   await page.keyboard.press("Escape")
   await settle(page)
   if ((await dialogs.count()) !== count - 1) return ["Escape doesn't close the sheet"]
-  return (await page.locator(":focus").count()) === 0 ? ["the sheet doesn't give the focus back"] : []
+  return (await page.evaluate(() => window.tour.openerLacksFocus())) ? ["the sheet doesn't give the focus back"] : []
 }
 
 const sights = new Set()
@@ -54,13 +55,15 @@ export async function lookAt(page, { screen, state, language }, views, out) {
     const hasNewParts = view === views[0] || (view === "tablet" && screen.name.startsWith("console/"))
     const found = [
       await page.evaluate(faultsOfLayout),
+      await page.evaluate(faultsOfSafeArea, VIEWS[view].insets),
       await page.evaluate(faultsOfWording),
-      ["error", "offline"].includes(state) ? await page.evaluate(faultsOfDeadEnd) : [],
+      ["error", "offline"].includes(state) ? await page.evaluate(faultsOfDeadEnd, VIEWS[view].insets) : [],
       hasNewParts ? await violationsOn(page) : [],
     ]
     for (const fault of new Set(found.flat()))
       if (!screen.meant?.test(fault)) faults.set(fault, [...(faults.get(fault) ?? []), view])
     await photograph(page, join(out, "pictures", view, `${screen.name} ${state} ${language}`), screen.screenfuls)
   }
-  return [...[...faults].map(([fault, inViews]) => `${inViews.join(", ")}: ${fault}`), ...(await faultsOfSheet(page))]
+  const ofSheet = (await faultsOfSheet(page)).filter((fault) => !screen.meant?.test(fault))
+  return [...[...faults].map(([fault, inViews]) => `${inViews.join(", ")}: ${fault}`), ...ofSheet]
 }

@@ -6,9 +6,11 @@ import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
 
 export const HERO_HEIGHT = 360
+const USUAL_WIDTH = 390
 
-/** On a wide screen it grows, or little would be left of the banner. */
-export const heroHeight = (width: number) => Math.max(HERO_HEIGHT, Math.round(width / 2))
+/** On a narrow phone it shrinks, or the banner's subject would lie under the words. On a wide screen it grows. */
+export const heroHeight = (width: number) =>
+  Math.round(Math.max(HERO_HEIGHT * Math.min(1, width / USUAL_WIDTH), width / 2))
 
 // The hero's height is fixed, so its large words can grow only so far.
 const MAX_TEXT_SCALE = 1.3

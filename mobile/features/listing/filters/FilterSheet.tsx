@@ -57,7 +57,7 @@ export function FilterSheet({ scope, choice, department, only, onApply, onClose 
   )
 
   return (
-    <Sheet title={t(only?.name ?? "filter")} footer={footer} onClose={onClose}>
+    <Sheet tall={!only || only.name === "brand"} title={t(only?.name ?? "filter")} footer={footer} onClose={onClose}>
       <FailureNotice error={error} onRetry={() => void refetch()} />
       {!facets && !error && <Spinner />}
       {facets &&
