@@ -83,4 +83,10 @@ describe("deleting the account", () => {
     await press("Sign out")
     expect(await screen.findByRole("button", { name: "Menu" })).toBeOnTheScreen()
   })
+
+  it("is noticed on a phone whose language is not the account's", async () => {
+    standIn.answer(accountRoutes.me, { ...session.user, language: "de", deletionRequestedAt: "2027-01-04T10:00:00Z" })
+    await openApp(standIn, "account", { signedIn: true })
+    expect(await screen.findByText("Deletion is pending")).toBeOnTheScreen()
+  })
 })

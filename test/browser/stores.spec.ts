@@ -85,6 +85,13 @@ test("my store shows its stock on the product page and narrows lists", async ({ 
   await page.goto("/menu")
   await button(page, "Filialen").click()
   await expect(text(page, "nur unsere eigenen Filialen")).toBeVisible()
+  await button(page, /^Bremen/).click()
+  await heading(page.getByRole("dialog"), /^Bremen/).hover()
+  await page.mouse.down()
+  await page.mouse.move(100, 800, { steps: 5 })
+  await page.mouse.up()
+  await expect(page.getByRole("dialog")).toHaveCount(0)
+
   await button(page, /^Kiel Innenstadt, Holstenstraße 46, 24103 Kiel/).click()
   await expect(text(page.getByRole("dialog"), /^09:30–16:00$/)).toBeVisible()
   await inspect(page, "store")

@@ -13,7 +13,7 @@ export function useAddressForm(existing?: PostalAddress) {
   return useCheckedForm(postalAddress, existing ?? blank)
 }
 
-export type AddressForm = ReturnType<typeof useAddressForm>
+type AddressForm = ReturnType<typeof useAddressForm>
 
 export function AddressFields({ form, onDone }: { form: AddressForm; onDone?: () => void }) {
   const t = useAddressTexts()

@@ -73,9 +73,7 @@ function GuestContact() {
           {t("guestHint")}
         </Text>
         <Button variant="outline" label={auth("signIn")} onPress={() => go.navigate("SignIn")} />
-        {email ? (
-          <TextLink label={t("byEmail", { email })} onPress={write} className="-mb-2 -mt-1 self-center" />
-        ) : null}
+        {email ? <TextLink label={t("byEmail", { email })} onPress={write} className="-mb-2 -mt-1 self-start" /> : null}
       </Card>
     </Page>
   )

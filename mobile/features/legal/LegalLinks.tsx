@@ -1,22 +1,23 @@
 import { legalPageLabels, legalPageNames, type LegalPageName } from "@zwirn/contract/legal/routes"
 import { View } from "react-native"
 import { useLanguage } from "@/lib/i18n/language"
+import type { Routes } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
 import { Text } from "@/ui/primitives/Text"
 import { TextLinks } from "@/ui/primitives/TextLinks"
 import { useLegalTexts } from "./texts"
 
-export function useLegalLinks(pages: readonly LegalPageName[] = legalPageNames) {
-  const go = useGo()
+export function useLegalLinks(
+  open: (params: Routes["Legal"]) => void,
+  pages: readonly LegalPageName[] = legalPageNames,
+) {
   const language = useLanguage()
-  return pages.map((page) => ({
-    label: legalPageLabels[page][language],
-    onPress: () => go.navigate("Legal", { page }),
-  }))
+  return pages.map((page) => ({ label: legalPageLabels[page][language], onPress: () => open({ page }) }))
 }
 
 export function LegalLinks({ note, pages }: { note?: string; pages?: LegalPageName[] }) {
-  const links = useLegalLinks(pages)
+  const go = useGo()
+  const links = useLegalLinks((params) => go.navigate("Legal", params), pages)
   return (
     <View>
       {note ? (

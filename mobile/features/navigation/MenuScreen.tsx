@@ -1,7 +1,7 @@
 import { departmentNames, departments } from "@zwirn/contract/catalogue/department"
 import { View } from "react-native"
 import { LanguagePicker } from "@/features/account/LanguagePicker"
-import { LegalLinks } from "@/features/legal/LegalLinks"
+import { useLegalLinks } from "@/features/legal/LegalLinks"
 import { useOpenCategories } from "@/features/shop/useOpenCategories"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useLanguage } from "@/lib/i18n/language"
@@ -15,6 +15,7 @@ import { IconButton } from "@/ui/primitives/IconButton"
 import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text, type Tone } from "@/ui/primitives/Text"
+import { TextLinks } from "@/ui/primitives/TextLinks"
 import { SERVICES } from "./ServiceLinks"
 import { useNavigationTexts } from "./texts"
 
@@ -28,6 +29,7 @@ export function MenuScreen() {
   const go = useGo()
   const openCategories = useOpenCategories()
   const usualDepartment = useDepartment()
+  const legal = useLegalLinks((params) => openFromMenu({ name: "Legal", params }))
 
   return (
     <>
@@ -55,7 +57,7 @@ export function MenuScreen() {
           ))}
         </View>
         <LanguagePicker />
-        <LegalLinks />
+        <TextLinks tone="secondary" links={legal} />
       </Page>
     </>
   )

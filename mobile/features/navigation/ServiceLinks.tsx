@@ -16,5 +16,6 @@ export function ServiceLinks({ tone }: { tone?: Tone }) {
   const t = useNavigationTexts()
   const go = useGo()
   const services = SERVICES.map(({ text, name }) => ({ label: t(text), onPress: () => go.navigate(name) }))
-  return <TextLinks tone={tone} links={[...services, ...useLegalLinks()]} />
+  const legal = useLegalLinks((params) => go.navigate("Legal", params))
+  return <TextLinks tone={tone} links={[...services, ...legal]} />
 }

@@ -9,9 +9,9 @@ import { feelSuccess } from "@/ui/feedback/haptics"
 import { lookUp } from "./api"
 import { readLabel } from "./readLabel"
 
-export type MissHint = "holdStill" | "tooDark" | "typeInstead" | "noCodeInPhoto" | "photoFailed"
+type MissHint = "holdStill" | "tooDark" | "typeInstead" | "noCodeInPhoto" | "photoFailed"
 
-export type ScanState =
+type ScanState =
   | { step: "idle" | "photographing" | "reading" | "lookingUp" }
   | { step: "missed"; hint: MissHint }
   /** The label was read, but opened no product. Its scan says why. */

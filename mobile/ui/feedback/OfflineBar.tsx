@@ -4,7 +4,7 @@ import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { Icon } from "../primitives/Icon"
 import { Text } from "../primitives/Text"
 
-export function OfflineBar() {
+export function OfflineBar({ message }: { message?: string }) {
   const t = useCommonTexts()
   if (useOnline()) return null
 
@@ -12,7 +12,7 @@ export function OfflineBar() {
     <View role="status" className="flex-row items-center justify-center gap-2 bg-ink px-4 py-1.5">
       <Icon name="wifi-off" size={14} colour="surface" />
       <Text size="caption" weight="semibold" tone="surface" maxFontSizeMultiplier={1.3} className="shrink">
-        {t("offlineBar")}
+        {message ?? t("offlineBar")}
       </Text>
     </View>
   )
