@@ -28,7 +28,7 @@ export const deliveryAddress = postalAddress.extend({
     .optional(),
 })
 
-const savedAddress = postalAddress.extend({ id, isDefault: z.boolean() })
+export const savedAddress = postalAddress.extend({ id, isDefault: z.boolean() })
 export type SavedAddress = z.infer<typeof savedAddress>
 
 // The default address comes first.

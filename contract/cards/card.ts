@@ -33,7 +33,7 @@ const card = z.object({ cardNumber: z.string(), tier: cardTier, status: cardStat
 export type CustomerCard = z.infer<typeof card>
 
 /** In cents. */
-const savings = z.object({ prices: count, shipping: count })
+export const savings = z.object({ prices: count, shipping: count })
 export type Savings = z.infer<typeof savings>
 
 export const membership = z.object({ card: card.nullable(), savings })

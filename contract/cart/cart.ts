@@ -6,7 +6,7 @@ import { cents, count, id } from "../fields"
 export const MAX_PER_LINE = 5
 export const MAX_LINES = 100
 
-const cartLine = article.extend({ quantity: z.int().min(1).max(MAX_PER_LINE) })
+export const cartLine = article.extend({ quantity: z.int().min(1).max(MAX_PER_LINE) })
 export type CartLine = z.infer<typeof cartLine>
 
 /** Something that the server changed in the cart, and that the customer has to be told. */
@@ -22,7 +22,7 @@ export type CartNotice = z.infer<typeof cartNotice>
 export const totals = z.object({ subtotal: cents, shipping: cents, discount: cents, total: cents })
 export type Totals = z.infer<typeof totals>
 
-const shippingTerms = z.object({ standardFee: cents, waivedByCard: z.boolean() })
+export const shippingTerms = z.object({ standardFee: cents, waivedByCard: z.boolean() })
 export type ShippingTerms = z.infer<typeof shippingTerms>
 
 export const cart = totals.extend({

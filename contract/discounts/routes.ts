@@ -27,7 +27,7 @@ export type CodeSettings = z.output<typeof codeSettings>
 const codeRow = codeSettings.extend({ id, uses: count })
 export type CodeRow = z.output<typeof codeRow>
 
-const discountCode = codeRow.extend(versioned)
+export const discountCode = codeRow.extend(versioned)
 export type DiscountCode = z.output<typeof discountCode>
 
 // Newest first. `q` is the start of a code.

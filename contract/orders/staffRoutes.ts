@@ -8,7 +8,7 @@ import { order, orderItem, orderSummary } from "./order"
 /** Null once the account has been erased. */
 const customer = z.object({ id, name: z.string(), email: z.string() }).nullable()
 
-const staffOrder = order.extend({
+export const staffOrder = order.extend({
   customer,
   address: postalAddress.nullable(),
   items: z.array(orderItem.extend({ ean: z.string() })),

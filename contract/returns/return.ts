@@ -20,7 +20,7 @@ export const returnItem = z.object({
 })
 export type ReturnItem = z.infer<typeof returnItem>
 
-const returnLabel = z.object({
+export const returnLabel = z.object({
   carrier: z.string(),
   /** Digits, for the label's Code 128 barcode. */
   parcelNumber: z.string(),
@@ -31,7 +31,7 @@ const returnLabel = z.object({
 })
 export type ReturnLabel = z.infer<typeof returnLabel>
 
-const refund = z.object({ goods: cents, shipping: cents, total: cents })
+export const refund = z.object({ goods: cents, shipping: cents, total: cents })
 export type Refund = z.infer<typeof refund>
 
 export const orderReturn = z.object({

@@ -34,7 +34,7 @@ export const ticketSummary = z.object({
 })
 export type TicketSummary = z.infer<typeof ticketSummary>
 
-const ticketMessage = z.object({
+export const ticketMessage = z.object({
   /** Counts from 1. */
   position: z.int(),
   from: z.enum(["customer", "agent"]),

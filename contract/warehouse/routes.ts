@@ -16,7 +16,7 @@ const piece = z.object({
   quantity: count,
 })
 
-const orderToShip = z.object({
+export const orderToShip = z.object({
   orderNumber: z.string(),
   placedAt: instant,
   address: postalAddress,
@@ -24,7 +24,7 @@ const orderToShip = z.object({
 })
 export type OrderToShip = z.infer<typeof orderToShip>
 
-const announcedReturn = z.object({
+export const announcedReturn = z.object({
   returnCode: z.string(),
   orderNumber: z.string(),
   status: z.enum(returnStatuses),

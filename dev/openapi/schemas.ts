@@ -17,7 +17,10 @@ export function inputSchema(input: z.ZodType): JsonSchema {
   return schema
 }
 
-/** Gives each object that the contract exports its own name, such as `Order`. Of two with one name, the first has it. */
+/**
+ * Gives each object that the contract exports its own name, such as `Order`. Some are exported for this alone. Of two
+ * with one name, the first has it.
+ */
 async function exportedNames() {
   const files = readdirSync(CONTRACT, { recursive: true, encoding: "utf8" })
   const named = new Map<string, z.ZodType>()
