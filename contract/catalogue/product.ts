@@ -13,7 +13,7 @@ export const pricing = z.object({
 })
 export type Pricing = z.infer<typeof pricing>
 
-const variant = pricing.extend({ id, ean: z.string(), size: z.string(), onlineStock: count })
+export const variant = pricing.extend({ id, ean: z.string(), size: z.string(), onlineStock: count })
 export type Variant = z.infer<typeof variant>
 
 export const colourwayId = queryInteger(2 ** 31 - 1)

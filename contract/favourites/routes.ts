@@ -6,7 +6,7 @@ import { defineRoute } from "../route"
 export const MAX_FAVOURITES = 200
 
 /** A withdrawn piece stays on the list, without stock. */
-const favourite = article.extend({
+export const favourite = article.extend({
   colourwayId: z.int(),
   /** False for a heart on a tile, which saves the colour's cheapest variant. */
   sizeChosen: z.boolean(),

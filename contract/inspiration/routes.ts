@@ -27,7 +27,7 @@ export const outfitCard = z.object({ id, title: z.string(), image: picture, piec
 export type OutfitCard = z.infer<typeof outfitCard>
 
 /** A sold-out piece keeps its variants, without stock. A withdrawn piece has none. */
-const outfitPiece = z.object({
+export const outfitPiece = z.object({
   productId: id,
   name: z.string(),
   brand: z.string(),

@@ -15,7 +15,7 @@ const selection = filter.extend({ campaign: id.optional(), trend: id.optional() 
 export type Selection = z.output<typeof selection>
 
 /** Each count is the number of tiles with that value, under all the other filters. */
-const facets = z.object({
+export const facets = z.object({
   total: count,
   /** The chosen category, for the list's heading. */
   category: categoryName.nullable(),

@@ -5,7 +5,7 @@ import { id } from "../fields"
 import { defineRoute } from "../route"
 import { store, storeStock } from "./store"
 
-const stockInStore = storeStock.extend({
+export const stockInStore = storeStock.extend({
   /** One of the list of stores, which changes seldom and is not repeated here. */
   storeId: id,
   /** The other sizes of the same colour that the store has, in their order. */
@@ -13,7 +13,7 @@ const stockInStore = storeStock.extend({
 })
 export type StockInStore = z.infer<typeof stockInStore>
 
-const stockOfVariant = storeStock.extend({ variantId: id })
+export const stockOfVariant = storeStock.extend({ variantId: id })
 export type StockOfVariant = z.infer<typeof stockOfVariant>
 
 export const storeRoutes = {
