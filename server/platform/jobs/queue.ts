@@ -14,9 +14,14 @@ export const defineJob = <Data extends object>(name: string, data: z.ZodType<Dat
 export interface JobQueue {
   /**
    * The job exists only if the transaction commits. It may run more than once, so its work must bear repeating. A list
-   * makes a job of each entry.
+   * makes a job of each entry. An urgent job goes before those that are waiting.
    */
-  enqueue<Data extends object>(tx: Transaction, job: Job<Data>, data: NoInfer<Data | Data[]>): Promise<void>
+  enqueue<Data extends object>(
+    tx: Transaction,
+    job: Job<Data>,
+    data: NoInfer<Data | Data[]>,
+    options?: { isUrgent?: boolean },
+  ): Promise<void>
   /** Removes the jobs whose data has these members, whether they are waiting or done. */
   discard<Data extends object>(tx: Transaction, job: Job<Data>, having: Partial<Data>): Promise<void>
 }
@@ -27,8 +32,8 @@ const within = (tx: Transaction): ConnectionOptions => ({
 })
 
 export const createJobQueue = (boss: PgBoss): JobQueue => ({
-  async enqueue(tx, job, data) {
-    const jobs = (Array.isArray(data) ? data : [data]).map((one: object) => ({ data: one }))
+  async enqueue(tx, job, data, { isUrgent } = {}) {
+    const jobs = (Array.isArray(data) ? data : [data]).map((one: object) => ({ data: one, priority: isUrgent ? 1 : 0 }))
     if (jobs.length > 0) await boss.insert(job.name, jobs, within(tx))
   },
 

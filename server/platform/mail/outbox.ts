@@ -27,11 +27,13 @@ const sendMail = defineJob(
 export async function queueMail(context: Context, tx: Transaction, recipient: Recipient, letter: Letter) {
   if (recipient.email.endsWith(NOBODY)) return
   const content = { to: recipient.email, ...renderLetter(letter, recipient.language, context.settings) }
-  await context.jobs.enqueue(tx, sendMail, {
+  const envelope = {
     recipient: context.secrets.fingerprint(recipient.email),
     userId: recipient.id,
     sealed: context.secrets.seal(JSON.stringify(content)),
-  })
+  }
+  // A code would expire behind a sale's confirmations.
+  await context.jobs.enqueue(tx, sendMail, envelope, { isUrgent: letter.blocks.some((block) => "code" in block) })
 }
 
 /** Takes a person's mail out of the queue, whether it is waiting or has been sent. */

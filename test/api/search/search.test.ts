@@ -148,6 +148,8 @@ describe("suggests", () => {
     expect((await suggest("herren hem")).categories).toEqual([shirts("men")])
     expect((await suggest("roec", { language: "en" })).categories).toMatchObject([{ name: "Skirts" }])
     expect((await suggest("kelid")).categories).toMatchObject([{ name: "Kleider" }])
+    expect((await suggest("man")).categories[0]).toMatchObject({ slug: "coats" })
+    expect((await suggest("herren")).categories).toContainEqual(shirts("men"))
     expect(await suggest("%")).toEqual({ brands: [], categories: [] })
   })
 })

@@ -20,14 +20,22 @@ export function suggestionsFrom(brands: Brand[], categories: StockedCategory[]) 
   const suggestBrands = suggesterOf(brands, ({ name }) => [name])
   const suggestCategories = suggesterOf(categories, ({ slug, names }) => otherNames.get(slug) ?? [names.de, names.en])
 
+  /** `begun` is taken for the start of a word, whatever it means by itself. */
+  function categoriesFor(words: string[], begun: string[] = []) {
+    const named = words.flatMap((word) => departmentOf(word) ?? [])
+    const rest = [...words.filter((word) => !departmentOf(word)), ...begun].join(" ")
+    return (named.length > 0 && !rest ? categories : suggestCategories(rest)).filter(
+      ({ department }) => named.length === 0 || named.includes(department),
+    )
+  }
+
   return (text: string, language: Language) => {
     const words = wordsOf(text)
-    const named = words.flatMap((word) => departmentOf(word) ?? [])
-    const rest = words.filter((word) => !departmentOf(word)).join(" ")
+    // `man` is more often half of Mantel than a department.
+    const completed = words.slice(-1).some(departmentOf) ? categoriesFor(words.slice(0, -1), words.slice(-1)) : []
     return {
       brands: suggestBrands(text).slice(0, MAX_OF_A_KIND),
-      categories: (named.length > 0 && !rest ? categories : suggestCategories(rest))
-        .filter(({ department }) => named.length === 0 || named.includes(department))
+      categories: [...new Set([...completed, ...categoriesFor(words)])]
         .slice(0, MAX_OF_A_KIND)
         .map(({ slug, names, department }) => ({ slug, name: names[language], department })),
     }
