@@ -12,20 +12,20 @@ const euros = (cents: string) => `(${cents} / 100.0)::numeric(12, 2) || ' EUR'`
 // A spreadsheet would round a long number and drop zeros. Shopify guards its codes in the same way.
 const guarded = (code: string) => `regexp_replace(${code}, '^(?=[0-9][0-9.,/eE+-]*$|'')', '''')`
 
-// The newest product first, as an import expects it.
+// The newest product first, as an import expects it. OFFSET has a category path made once for each product.
 const ROWS = `
   SELECT ${guarded("v.sku")} AS id, ${guarded("p.group_key")} AS item_group_id, ${guarded("v.ean")} AS gtin,
          p.name AS title, p.name_en AS title_en, p.description, p.description_en,
          b.name AS brand, b.exclusive::text, p.maker_contact, array_to_string(p.departments, ', ') AS department,
-         (SELECT string_agg(name, ' > ' ORDER BY array_position(p.category_path, slug))
-          FROM categories WHERE slug = ANY (p.category_path)) AS product_type,
-         p.material, p.fit, (NOT p.withdrawn)::text AS active, c.colour AS color,
+         product_type, p.material, p.fit, (NOT p.withdrawn)::text AS active, c.colour AS color,
          regexp_replace(v.size, '^(?=[0-9]+[.,/-][0-9]+$)', '''') AS size,
          ${euros("v.price")} AS price, ${euros("v.sale_price")} AS sale_price, ${euros("v.member_price")} AS member_price,
          v.shelf_stock AS quantity, c.images[1] AS image_link, array_to_string(c.images[2:], ',') AS additional_image_link
   FROM (SELECT *, max(id) OVER (PARTITION BY product_id) AS newest FROM colourways) c
   JOIN variants v ON v.colourway_id = c.id
-  JOIN products p ON p.id = c.product_id
+  JOIN (SELECT *, (SELECT string_agg(name, ' > ' ORDER BY array_position(category_path, slug))
+                   FROM categories WHERE slug = ANY (category_path)) AS product_type
+        FROM products OFFSET 0) p ON p.id = c.product_id
   JOIN brands b ON b.id = p.brand_id
   ORDER BY c.newest DESC, c.id, v.number`
 
