@@ -11,11 +11,11 @@ import { useUser } from "@/store/session"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { ErrorState } from "@/ui/feedback/Loaded"
 import { FailureNotice } from "@/ui/feedback/Notice"
-import { CardsSkeleton } from "@/ui/feedback/Skeleton"
 import { Page } from "@/ui/layout/Page"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
 import { Button } from "@/ui/primitives/Button"
 import { IconNote } from "@/ui/primitives/IconNote"
+import { ArticlesSkeleton } from "@/ui/product/ArticlesSkeleton"
 import { useCartSync } from "./api"
 import { CartLineCard } from "./CartLineCard"
 import { CartNotices } from "./CartNotices"
@@ -36,7 +36,7 @@ export function CartScreen() {
 
   if (isEmpty) {
     if (sync.isLoadingError && isUnknown) return <ErrorState error={sync.error} onRetry={sync.refetch} />
-    return sync.isPending && !removal.notice ? <CardsSkeleton /> : <EmptyCart>{removal.notice}</EmptyCart>
+    return sync.isPending && !removal.notice ? <ArticlesSkeleton /> : <EmptyCart>{removal.notice}</EmptyCart>
   }
 
   return (

@@ -8,6 +8,7 @@ import { CardList } from "@/ui/layout/CardList"
 import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
 import { Heading, Text } from "@/ui/primitives/Text"
+import { ArticlesSkeleton } from "@/ui/product/ArticlesSkeleton"
 import { PricesNote } from "@/ui/product/PricesNote"
 import { useFavourites } from "./api"
 import { FavouriteCard } from "./FavouriteCard"
@@ -21,7 +22,7 @@ export function FavouritesScreen() {
   useRefreshOnReturn(favouriteRoutes.list)
 
   return (
-    <Loaded query={query}>
+    <Loaded query={query} skeleton={<ArticlesSkeleton />}>
       {(favourites) =>
         favourites.length === 0 ? (
           <EmptyState icon="heart" title={t("empty")} hint={t("emptyHint")}>

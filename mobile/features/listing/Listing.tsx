@@ -19,7 +19,7 @@ export function Listing({ opening, title }: { opening: Opening; title?: string }
   const ownTitle = useTitle(
     { ...opening, brand: brand && selection.brand, sale: sale && selection.sale },
     // The counts name it too, but they are not stored for offline use.
-    categories?.find(({ slug }) => slug === selection.category) ?? facets?.category,
+    categories?.find(({ slug }) => slug === selection.category) ?? (query.error ? null : facets?.category),
   )
   // A search, a brand or a campaign has something in only a few of them.
   const spansCategories = !q && !brand && !title
@@ -71,5 +71,10 @@ export function Listing({ opening, title }: { opening: Opening; title?: string }
 /** Stands in while a campaign or a trend is looked up, and has its list on the way meanwhile. */
 export function ListingAhead({ opening }: { opening: Opening }) {
   useListing(opening)
-  return <TileGridSkeleton />
+  // The padding is the room for the title and the filters.
+  return (
+    <View className="flex-1 pt-[106px]">
+      <TileGridSkeleton />
+    </View>
+  )
 }

@@ -8,7 +8,7 @@ import { Heading, Text } from "@/ui/primitives/Text"
 import { useListingTexts } from "./texts"
 import type { Opening } from "./useListing"
 
-/** `category` is undefined while its name is on the way, and null if the list has none. */
+/** `category` is undefined while its name is on the way, and null if there is none to be had. */
 export function useTitle({ q, brand, sale, sort, ...opening }: Opening, category: { name: string } | null | undefined) {
   const t = useListingTexts()
   const language = useLanguage()

@@ -10,12 +10,14 @@ import { useRouteQuery } from "@/lib/api/queries"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
 import { Loaded } from "@/ui/feedback/Loaded"
+import { Bone } from "@/ui/feedback/Skeleton"
 import { Card } from "@/ui/layout/Card"
 import { Page } from "@/ui/layout/Page"
 import { PagePicture } from "@/ui/media/PagePicture"
 import { Badge } from "@/ui/primitives/Badge"
 import { Button } from "@/ui/primitives/Button"
 import { ArticleRow } from "@/ui/product/ArticleRow"
+import { ArticlesSkeleton } from "@/ui/product/ArticlesSkeleton"
 import { PricesNote } from "@/ui/product/PricesNote"
 import { PriceTag } from "@/ui/product/PriceTag"
 import { OUTFIT_RATIO } from "./OutfitCarousel"
@@ -25,8 +27,14 @@ import { useOutfitTexts } from "./texts"
 const PRICE_WIDTH = 76
 
 export function OutfitScreen({ route: { params } }: ScreenProps<"Outfit">) {
+  const query = useRouteQuery(inspirationRoutes.outfit, { outfitId: params.outfitId })
+  const skeleton = (
+    <ArticlesSkeleton>
+      <Bone style={{ aspectRatio: OUTFIT_RATIO }} />
+    </ArticlesSkeleton>
+  )
   return (
-    <Loaded query={useRouteQuery(inspirationRoutes.outfit, { outfitId: params.outfitId })}>
+    <Loaded query={query} skeleton={skeleton}>
       {({ title, image, pieces }) => (
         <Page title={title}>
           <PagePicture source={image} ratio={OUTFIT_RATIO} />
