@@ -13,6 +13,8 @@ import {
 } from "./banking"
 
 const serial = queryInteger(Number.MAX_SAFE_INTEGER)
+// A busy day's file has 20,000 entries.
+const timeoutMilliseconds = 120_000
 
 export const bankingRoutes = {
   waiting: defineRoute({
@@ -36,6 +38,7 @@ export const bankingRoutes = {
     path: "/staff/bank/files",
     access: "agent",
     input: z.object({ kind: z.enum(bankFileKinds) }),
+    timeoutMilliseconds,
     output: z.object({ file: bankFile.nullable() }),
   }),
   fileSummary: defineRoute({
@@ -51,6 +54,7 @@ export const bankingRoutes = {
     path: "/staff/bank/files/:fileId",
     access: "agent",
     input: z.object({ fileId: serial }),
+    timeoutMilliseconds,
     output: file,
   }),
   importStatement: defineRoute({
@@ -61,7 +65,7 @@ export const bankingRoutes = {
     input: z.strictObject({ file: sentFile, dryRun: queryFlag.default(false) }),
     fileField: "file",
     maxBodyBytes: MAX_STATEMENT_BYTES,
-    timeoutMilliseconds: 120_000,
+    timeoutMilliseconds,
     output: statementReport,
   }),
   // Oldest first.
