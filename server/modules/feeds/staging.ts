@@ -69,10 +69,14 @@ export async function* inBatches<Result extends object>(tx: Transaction, query: 
 
 /**
  * Temporary tables have no indexes, so where the planner wrongly expects one row, a nested loop over a large one takes
- * minutes. Tells whether such loops were allowed before.
+ * minutes.
  */
-export async function allowNestedLoops(tx: Queryable, allowed: boolean) {
+export const allowNestedLoops = (tx: Queryable, allowed: boolean) => tx.run(`SET LOCAL enable_nestloop = ${allowed}`)
+
+export async function withNestedLoops<Result>(tx: Queryable, allowed: boolean, work: () => Promise<Result>) {
   const { before } = await tx.one<{ before: boolean }>("SELECT current_setting('enable_nestloop')::boolean AS before")
-  await tx.run(`SET LOCAL enable_nestloop = ${allowed}`)
-  return before
+  await allowNestedLoops(tx, allowed)
+  const result = await work()
+  await allowNestedLoops(tx, before)
+  return result
 }

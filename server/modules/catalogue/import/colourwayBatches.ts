@@ -1,4 +1,4 @@
-import { allowNestedLoops, inBatches } from "#modules/feeds/staging"
+import { inBatches, withNestedLoops } from "#modules/feeds/staging"
 import type { Transaction } from "#platform/database/database"
 import { refreshListings } from "../listings"
 import { announceLongLock } from "../stock"
@@ -16,12 +16,10 @@ export async function lockColourways(tx: Transaction, ids: string) {
 /** Refreshes the listings of the colourways whose ids a query gives, however many they are. */
 export async function refreshInSlices(tx: Transaction, ids: string, refresh = refreshListings) {
   const inOrder = `SELECT DISTINCT id FROM (${ids}) AS given (id) ORDER BY id`
-  const allowed = await allowNestedLoops(tx, true)
-  for await (const slice of inBatches<{ id: number }>(tx, inOrder, SLICE)) {
-    await refresh(
-      tx,
-      slice.map(({ id }) => id),
-    )
-  }
-  await allowNestedLoops(tx, allowed)
+  await withNestedLoops(tx, true, async () => {
+    for await (const slice of inBatches<{ id: number }>(tx, inOrder, SLICE)) {
+      const sliceIds = slice.map(({ id }) => id)
+      await refresh(tx, sliceIds)
+    }
+  })
 }

@@ -30,7 +30,7 @@ export async function planShelf(tx: Transaction, counts: string, full: boolean) 
      FROM ${counts} r JOIN variants v ON v.number = r.variant_number WHERE r.quantity IS NOT NULL AND ${shelf.differ}
      UNION ALL
      SELECT NULL, number, colourway_id, 0, true FROM variants v
-     WHERE $1 AND shelf_stock > 0 AND NOT EXISTS (SELECT FROM ${counts} WHERE variant_number = v.number)`,
+     WHERE $1 AND shelf_stock > 0 AND number NOT IN (SELECT variant_number FROM ${counts})`,
     [full],
   )
   const changed = await countRows(tx, "changed_shelves WHERE row IS NOT NULL")
