@@ -114,7 +114,10 @@ export const usePaymentTexts = defineTexts("order-payment", {
     de: "Der Betrag war am {{day}} fällig. Bitte überweisen Sie ihn jetzt.",
     en: "The amount was due on {{day}}. Please transfer it now.",
   },
-  debitFrom: { de: "Wir buchen den Betrag ab dem {{day}} ab.", en: "We will debit the amount on or after {{day}}." },
+  debitFrom: {
+    de: "Wir ziehen den Betrag frühestens am {{day}} ein.",
+    en: "We will debit the amount on or after {{day}}.",
+  },
   recipient: { de: "Empfänger", en: "Recipient" },
   reference: { de: "Verwendungszweck", en: "Payment reference" },
   giroCode: { de: "GiroCode für Ihre Banking-App", en: "QR code for your banking app" },

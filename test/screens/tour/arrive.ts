@@ -4,6 +4,7 @@ import { serverFault } from "@zwirn/server/platform/http/refusal"
 import { randomUUID } from "node:crypto"
 import { demoLogins } from "../../../dev/demo/logins"
 import { addCustomer } from "../../support/people"
+import { resize } from "./resize"
 import { rigPage } from "./rig"
 import { VIEWS } from "./variants"
 
@@ -37,7 +38,7 @@ export async function arrive(page, shop, { screen, state, language }) {
   const address = await resolved(path)
   await page.context().clearPermissions()
   await page.context().grantPermissions(permissions ?? [])
-  await page.setViewportSize(VIEWS.phone)
+  await resize(page, VIEWS.phone)
   const rigging = await page.addInitScript(rigPage, {
     storage: storageOf(person, language, await resolved(stored)),
     apiUrl: shop.url,

@@ -28,9 +28,9 @@ export function faultsOfLayout() {
     }
   }
 
-  // What is longer than any word of the language, such as a reference, may break anywhere.
+  // A longer word fills a whole line at 200 %, and has to break somewhere.
   const brokenWords = (node) =>
-    [...node.data.matchAll(/(?<![^\s(-])[\p{L}\d,]{2,24}(?![^\s.:)-])/gu)].filter(({ 0: word, index }) => {
+    [...node.data.matchAll(/(?<![^\s(-])[\p{L}\d,]{2,22}(?![^\s.:)-])/gu)].filter(({ 0: word, index }) => {
       range.setStart(node, index)
       range.setEnd(node, index + word.length)
       return new Set([...range.getClientRects()].filter(({ width }) => width > 0).map(({ top }) => top)).size > 1
@@ -60,6 +60,16 @@ export function faultsOfLayout() {
   return [...textFaults, ...controlFaults, ...pageFaults]
 }
 
+/** What scrolls may pass under the system's bars. */
+export function faultsOfSafeArea({ top, bottom }) {
+  const scrolls = (box) => box && (/auto|scroll/.test(getComputedStyle(box).overflowY) || scrolls(box.parentElement))
+  return window.tour.shown("[tabindex='0'][aria-label], input").flatMap((control) => {
+    const edge = control.getBoundingClientRect()
+    const isClear = edge.top >= top - 1 && edge.bottom <= innerHeight - bottom + 1
+    return isClear || scrolls(control) ? [] : `under the status bar or the home bar: "${control.ariaLabel}"`
+  })
+}
+
 export function faultsOfWording() {
   const RAW = {
     "an id": /[\da-f]{8}-[\da-f]{4}-[\da-f]{4}/,
@@ -78,11 +88,11 @@ export function faultsOfWording() {
 }
 
 /** For a screen whose calls have failed. The header and the tabs are always there, and don't count. */
-export function faultsOfDeadEnd() {
+export function faultsOfDeadEnd({ top }) {
   const HEADER_HEIGHT = 56
   if (window.tour.shown("[role=progressbar]").length > 0) return ["still loading"]
   const ways = window.tour
     .shown(":is([role=button], [role=link]):not([aria-disabled=true], [aria-label=Schließen], [aria-label=Close])")
-    .filter((control) => control.getBoundingClientRect().top >= HEADER_HEIGHT)
+    .filter((control) => control.getBoundingClientRect().top >= top + HEADER_HEIGHT)
   return ways.length === 0 ? ["no way on"] : []
 }

@@ -48,8 +48,16 @@ export function rigPage({ storage, apiUrl, calls, state, fault }) {
     document.fonts.status !== "loaded" ||
     [...document.images].some((image) => !image.complete && isInView(image.getBoundingClientRect()))
 
+  let opener
+  document.addEventListener("focusin", ({ target }) => {
+    if (!document.querySelector("[aria-modal]")) opener = target
+  })
+
   window.tour = {
     hasSpoiled: false,
+
+    /** Another view may have drawn the control anew that opened the sheet. That one can't get the focus back. */
+    openerLacksFocus: () => opener?.isConnected && document.activeElement !== opener,
 
     /** Waits until nothing has loaded or changed for a while. */
     async settle(quietMilliseconds) {

@@ -1,10 +1,13 @@
 import { cardRoutes } from "@zwirn/contract/cards/routes"
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
 import { storeRoutes } from "@zwirn/contract/stores/routes"
-import { fill } from "../../../browser/support/steps"
+import { drawReceipt } from "../../../../dev/demo/receiptPicture"
+import { button, fill } from "../../../browser/support/steps"
 import { newCardNumber } from "../../../support/cards"
 import { addCustomer } from "../../../support/people"
 import { inTurn, press } from "./support"
+
+const PRINTED = { purchaseDate: "2027-01-04", receiptNumber: "0318-52964", amount: 4995 }
 
 const withCard = (card) => (shop) => addCustomer(shop, { card })
 const enterUnknownCard = ({ page, say }) =>
@@ -13,6 +16,16 @@ const enterUnknownCard = ({ page, say }) =>
     [say("Geburtsdatum", "Date of birth")]: "17.5.1990",
   })
 const openStores = press(/^Filiale: /, /^Store: /)
+
+async function choosePhoto(visit) {
+  const [chooser] = await Promise.all([visit.page.waitForEvent("filechooser"), press("Galerie", "Gallery")(visit)])
+  await chooser.setFiles({
+    name: "bon.jpg",
+    mimeType: "image/jpeg",
+    buffer: await drawReceipt("Kiel Innenstadt", PRINTED),
+  })
+  await button(visit.page, visit.say("Foto entfernen", "Remove photo")).waitFor()
+}
 
 export const cardScreens = [
   { name: "card/card", as: "cardHolder", path: "/card", calls: [cardRoutes.mine], empty: { as: "newcomer" } },
@@ -50,6 +63,7 @@ export const cardScreens = [
     empty: { as: withCard("active") },
   },
   { name: "receipts/new", as: "cardHolder", path: "/card/receipts/new", empty: { as: "newcomer" } },
+  { name: "receipts/with-photo", as: "cardHolder", path: "/card/receipts/new", steps: choosePhoto },
   {
     name: "receipts/errors",
     as: "cardHolder",

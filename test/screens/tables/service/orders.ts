@@ -35,6 +35,11 @@ async function toCheckout({ shop, person }) {
 }
 
 const chooseDebit = ({ page }) => radio(page, /^SEPA/).click()
+const chooseDeclinedCard = inTurn(
+  ({ page }) => radio(page, /^Test/).click(),
+  ({ page }) => radio(page, /abgelehnt|declined/i).click(),
+)
+const placeOrder = press("Zahlungspflichtig bestellen", "Place order and pay")
 const chooseFirstItem = ({ page, say }) => checkbox(page, say("Zurückgeben", "Return this")).first().click()
 const requestReturn = press("Rückgabe anmelden", "Request the return")
 
@@ -79,8 +84,22 @@ export const orderScreens = [
     name: "checkout/errors",
     as: "newcomer",
     path: toCheckout,
-    steps: inTurn(chooseDebit, press("Zahlungspflichtig bestellen", "Place order and pay")),
+    steps: inTurn(chooseDebit, placeOrder),
   },
   { name: "checkout/member", as: "cardHolder", path: toCheckout, steps: chooseDebit },
+  {
+    name: "checkout/mandate",
+    as: "cardHolder",
+    path: toCheckout,
+    steps: inTurn(chooseDebit, press(/^DE.* entfernen$/, /^Remove DE/)),
+  },
+  {
+    name: "checkout/declined",
+    as: "customer",
+    path: toCheckout,
+    steps: inTurn(chooseDeclinedCard, placeOrder),
+    calls: [orderRoutes.place],
+    screenfuls: 1,
+  },
   ...ofRegular.map((screen) => ({ as: "regular", ...screen })),
 ]
