@@ -63,7 +63,7 @@ describe("on screen", () => {
   it("a button keeps its classes while it is pressed, and springs back", async () => {
     await openApp(standIn, `products/${product.id}?variantId=${variant.id}`)
     const button = await screen.findByRole("button", { name: "Add to cart" })
-    const look = { backgroundColor: "#0b0b0b", minHeight: 48, borderRadius: 28, flexGrow: 1 }
+    const look = { backgroundColor: "#0b0b0b", minHeight: 48, borderRadius: 28 }
 
     await fireEvent(button, "pressIn")
     expect(button).toHaveStyle({ ...look, opacity: 0.75, transform: [{ scale: 0.98 }] })

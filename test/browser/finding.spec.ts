@@ -109,6 +109,16 @@ test("a banner and a trend open their listings", async ({ page, shop }) => {
   }
 })
 
+test("a swipe turns the banners and opens none", async ({ page }) => {
+  await page.goto("/")
+  await button(page, /^Seite 1 von 2/).waitFor()
+  await page.mouse.move(340, 200)
+  await page.mouse.down()
+  await page.mouse.move(60, 200, { steps: 8 })
+  await page.mouse.up()
+  await expect(button(page, /^Seite 2 von 2/)).toBeVisible()
+})
+
 test("a members' campaign is closed to guests, and a teaser until it starts", async ({ page, shop }) => {
   const member = await addCustomer(shop, { card: "active" })
   const startsAt = later(shop.clock.now(), { days: 1 })

@@ -9,6 +9,7 @@ import { browserFilePicker } from "./filePicker"
 import { downloadingFileSharer } from "./fileSharer"
 import { browserPhotoStorage } from "./photoStorage"
 import { pressControlsByKey } from "./keyboard"
+import { swipeByMouse } from "./mouse"
 import { browserPrinter } from "./printer"
 import { bannerPushChannel, noBackgroundTask } from "./pushChannel"
 import { browserTokenStore } from "./tokenStore"
@@ -28,6 +29,7 @@ export function browser(apiUrl: string): AppParts {
   const markLanguage = () => (document.documentElement.lang = i18n.language)
   markLanguage()
   pressControlsByKey()
+  swipeByMouse()
   i18n.on("languageChanged", markLanguage)
 
   return {

@@ -1,5 +1,5 @@
 import { useId } from "react"
-import { StyleSheet } from "react-native"
+import { View } from "react-native"
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg"
 import { colours } from "@/theme/tokens"
 
@@ -7,14 +7,16 @@ import { colours } from "@/theme/tokens"
 export function Scrim() {
   const id = useId()
   return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={id}>
-          <Stop offset={0.2} stopColor={colours.ink} stopOpacity={0.45} />
-          <Stop offset={0.7} stopColor={colours.ink} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${id})`} />
-    </Svg>
+    <View aria-hidden className="pointer-events-none absolute inset-0">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={id}>
+            <Stop offset={0.2} stopColor={colours.ink} stopOpacity={0.45} />
+            <Stop offset={0.7} stopColor={colours.ink} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${id})`} />
+      </Svg>
+    </View>
   )
 }

@@ -7,7 +7,8 @@ import { useGo } from "@/lib/navigation/useGo"
 import { Rail } from "@/ui/layout/Rail"
 import { Section } from "@/ui/layout/Section"
 import { Poster } from "@/ui/media/Poster"
-import { Chip } from "@/ui/primitives/Chip"
+import { Tappable } from "@/ui/primitives/Tappable"
+import { Text } from "@/ui/primitives/Text"
 import { useHomeTexts } from "../texts"
 import type { SectionProps } from "./props"
 
@@ -66,14 +67,19 @@ export function ExclusiveBrands({ items, department }: SectionProps<"exclusiveBr
   const go = useGo()
   return (
     <Section title={t("exclusiveOnly")} onShowAll={() => go.navigate("Brands")}>
-      <View className="flex-row flex-wrap gap-2 px-4">
+      <View className="mx-4 flex-row flex-wrap justify-center gap-x-6 rounded-card bg-ground p-3">
         {items.map(({ name }) => (
-          <Chip
+          <Tappable
             key={name}
             role="link"
             label={name}
             onPress={() => go.navigate("Listing", { department, brand: name })}
-          />
+            className="min-h-11 min-w-11 max-w-full justify-center"
+          >
+            <Text weight="extrabold" className="text-center">
+              {name}
+            </Text>
+          </Tappable>
         ))}
       </View>
     </Section>

@@ -11,10 +11,10 @@ import { toggled, withChosen, type FilterProps } from "./choice"
 const FIRST_SHOWN = 6
 const MORE_SHOWN = 30
 
-export function BrandFilter({ choice, facets, onChange }: FilterProps) {
+export function BrandFilter({ choice, facets, isAlone, onChange }: FilterProps) {
   const t = useListingTexts()
   const [typed, setTyped] = useState("")
-  const [limit, setLimit] = useState(FIRST_SHOWN)
+  const [limit, setLimit] = useState(isAlone ? MORE_SHOWN : FIRST_SHOWN)
   // Fixed while the sheet is open, so that a row doesn't move from under the finger.
   const [chosenBefore] = useState(choice.brand ?? [])
 

@@ -19,7 +19,8 @@ export function SizeFilter({ choice: { size: chosen }, facets, department, isAlo
   const areMine = useHabits((habits) => isSameSet(department && habits.sizes[department], chosen))
 
   const sizes = withChosen(facets.sizes, chosen).sort((a, b) => compareSizes(a.value, b.value))
-  const groups = sizeKinds
+  const kinds = department === "kids" ? [...new Set(["height" as const, ...sizeKinds])] : sizeKinds
+  const groups = kinds
     .map((kind) => ({ kind, counts: sizes.filter(({ value }) => sizeKind(value) === kind) }))
     .filter(({ counts }) => counts.length > 0)
   // A whole department has so many that they would push the other filters far down.
