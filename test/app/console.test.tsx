@@ -6,16 +6,19 @@ import { MAX_STATEMENT_BYTES } from "@zwirn/contract/banking/banking"
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
 import { cardRoutes } from "@zwirn/contract/cards/routes"
 import { deskRoutes } from "@zwirn/contract/desk/routes"
+import { staffOrderRoutes } from "@zwirn/contract/orders/staffRoutes"
 import { staffSupportRoutes } from "@zwirn/contract/support/staffRoutes"
+import { warehouseRoutes } from "@zwirn/contract/warehouse/routes"
 import { refreshConsole } from "@/features/consoleKit/api"
 import { queryClient } from "@/lib/api/queryClient"
 import { keepOnlyAnswersFor } from "@/lib/api/storedCache"
 import { goHome, rootNavigation } from "@/lib/navigation/root"
 import { membership } from "../stand-in/cardSamples"
-import { sampleId, session } from "../stand-in/samples"
+import { deliveredOrder, orderReturn } from "../stand-in/orderSamples"
+import { sampleId, session, variant } from "../stand-in/samples"
 import { ticket as customersTicket } from "../stand-in/ticketSamples"
 import { press, standInPerTest, storedOnPhone, type } from "./support/app"
-import { openConsole, pageOf, signInAs } from "./support/staff"
+import { confirm, openConsole, pageOf, signInAs } from "./support/staff"
 
 const standIn = standInPerTest()
 
@@ -156,6 +159,52 @@ it("an editor keeps its version through a refresh, and then lays its changes ove
   await waitFor(() => expect(screen.getByLabelText("Date of birth")).toHaveDisplayValue("04.12.1988"))
 })
 
+it("a button whose call got no answer offers another try, and asks again before it", async () => {
+  await openAs("agent", `console/cards/${card.id}`)
+  standIn.fail(cardRoutes.change)
+  await press("Block the card")
+  await confirm("Block the card")
+  await screen.findByText("Try again")
+  for (const route of [cardRoutes.change, cardRoutes.record]) standIn.answer(route, { ...card, status: "blocked" })
+  await press("Try again")
+  await confirm("Block the card")
+  expect(await screen.findByText("Lift the block")).toBeOnTheScreen()
+})
+
+it("a late answer doesn't lead away from what was opened meanwhile", async () => {
+  await openAs("agent", `console/cards/${card.id}`)
+  standIn.answer(cardRoutes.replace, { ...card, id: sampleId(73) })
+  await press("Issue a replacement")
+  const answerRefresh = standIn.slow(cardRoutes.record)
+  await confirm("Issue a replacement")
+  await waitFor(() => expect(standIn.callsTo(cardRoutes.record)).toHaveLength(2))
+  await act(async () => rootNavigation.navigate("Console", { section: "tickets", recordId: ticket.id }))
+  await type("Your answer", "It runs true to size.")
+
+  answerRefresh()
+  await screen.findByText("Replaced by a new card")
+  expect(screen.getByLabelText("Your answer")).toHaveDisplayValue("It runs true to size.")
+})
+
+it("a return that is not fit for sale is accepted without going back into stock", async () => {
+  const items = deliveredOrder.items.map((item) => ({ ...item, ean: variant.ean }))
+  standIn.answer(staffOrderRoutes.order, { ...deliveredOrder, items, customer: null, returns: [orderReturn] })
+  standIn.answer(warehouseRoutes.eventByHand, { outcome: "applied" })
+  await openAs("agent", `console/orders/${deliveredOrder.id}`)
+  await press("Receive")
+  await press("Decrease quantity")
+  await press("Accept and refund")
+  await screen.findByText(/Accept at least one piece/)
+  await press("Increase quantity")
+  await press("Put back on sale", "checkbox")
+  await press("Accept and refund")
+
+  await screen.findByText("Booked")
+  expect(sentTo(warehouseRoutes.eventByHand).map(({ data }) => data)).toEqual([
+    { returnCode: orderReturn.code, restock: false },
+  ])
+})
+
 it("no staff answer is stored on the phone, even if its query forgets to say so", async () => {
   await openAs("agent", `console/tickets/${ticket.id}`)
   await screen.findByLabelText("Your answer")
@@ -169,7 +218,7 @@ it("no staff answer is stored on the phone, even if its query forgets to say so"
 
 it("a statement past the limit is refused unread, and its copy is removed", async () => {
   const file = { name: "year.xml", size: MAX_STATEMENT_BYTES + 1, read: jest.fn(), discard: jest.fn() }
-  await openAs("agent", "console/payments/import", { pickFile: async () => file })
+  await openAs("agent", "console/payments/new", { pickFile: async () => file })
   await press("Choose a file")
   expect(await screen.findByText(/larger than \d+ MB/)).toBeOnTheScreen()
   expect(file.read).not.toHaveBeenCalled()

@@ -21,11 +21,12 @@ it("a field that both have changed differently keeps my value and names theirs",
   expect(mergeEntries({ before, mine, theirs })).toEqual({
     merged: mine,
     clashes: [{ name: "images", value: ["a", "c"] }],
+    dropsChanges: false,
   })
 })
 
 it("what they have taken away doesn't come back through my change to a part of it", () => {
   const mine = edited(({ sizes }) => (sizes.s.price = "12"))
   const theirs = edited(({ sizes }) => delete sizes.s)
-  expect(mergeEntries({ before, mine, theirs }).merged).toEqual(theirs)
+  expect(mergeEntries({ before, mine, theirs })).toEqual({ merged: theirs, clashes: [], dropsChanges: true })
 })

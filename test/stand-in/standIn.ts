@@ -26,8 +26,9 @@ export async function startStandIn() {
   const server = createServer(async (request, response) => {
     const { pathname, searchParams } = new URL(request.url, "http://127.0.0.1")
     const route = routeOf(request.method, pathname)
-    const body = await text(request).catch(() => "")
-    calls.push({ route, path: pathname, query: searchParams, headers: request.headers, body: body && JSON.parse(body) })
+    const sent = await text(request).catch(() => "")
+    const body = sent && !route?.fileField ? JSON.parse(sent) : sent
+    calls.push({ route, path: pathname, query: searchParams, headers: request.headers, body })
     const respond = habitOfAll ?? habits.get(route) ?? usual(route)
     respond(response.setHeader("Connection", "close"))
   }).listen(0, "127.0.0.1")

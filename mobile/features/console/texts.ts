@@ -8,6 +8,7 @@ export const useConsoleTexts = defineTexts("console", {
   toShop: { de: "Zum Shop", en: "To the shop" },
   account: { de: "Konto von {{name}}", en: "Account of {{name}}" },
   waiting: { de: "{{count, number}} offen", en: "{{count, number}} waiting" },
+  offline: { de: "Offline · Die Konsole braucht eine Verbindung", en: "Offline · the console needs a connection" },
   guest: { de: "Konsole für Mitarbeitende", en: "Staff console" },
   guestHint: {
     de: "Bitte melden Sie sich mit Ihrem dienstlichen Konto an.",

@@ -10,10 +10,9 @@ import { live } from "./api"
 import { ListAndRecord } from "./list/ListAndRecord"
 import { RecordList, type ListTexts } from "./list/RecordList"
 import { useListFilter, type ListView } from "./list/useListFilter"
-import { useConsole } from "./place"
+import { NEW_RECORD, useConsole } from "./place"
 import { LoadedRecord } from "./record/LoadedRecord"
 
-const NEW = "new"
 const FOLLOW_MILLISECONDS = 700
 
 export interface ConsoleSection {
@@ -81,7 +80,7 @@ export function defineSection<
     const filter = useListFilter(views)
     const query = useRoutePages(routes.list, filter.input, listOptions)
     return (
-      <RecordList {...{ texts, icon, filter, query }} onAdd={New && (() => open(NEW))}>
+      <RecordList {...{ texts, icon, filter, query }} onAdd={New && (() => open(NEW_RECORD))}>
         {(item) => <Row item={item} isFound={filter.isSearch} />}
       </RecordList>
     )
@@ -96,7 +95,7 @@ export function defineSection<
     const language = useLanguage()
     return (
       <ListAndRecord list={<List />} placeholder={{ icon, title: texts.choose[language], hint: texts.hint[language] }}>
-        {(id) => (id === NEW && New ? <New /> : <ChosenRecord id={id} />)}
+        {(id) => (id === NEW_RECORD && New ? <New /> : <ChosenRecord id={id} />)}
       </ListAndRecord>
     )
   }

@@ -2,6 +2,9 @@ import type { Role } from "@zwirn/contract/accounts/user"
 import type { Text } from "@zwirn/contract/language"
 import { createContext, use, useEffect } from "react"
 
+/** Stands in place of a record's id for the page that makes one. */
+export const NEW_RECORD = "new"
+
 export interface Place {
   section?: string
   recordId?: string

@@ -9,6 +9,7 @@ export const useKitTexts = defineTexts("consoleKit", {
   narrowDown: { de: "Weitere finden Sie über die Suche.", en: "Search to find more." },
   addNamed: { de: "„{{name}}“ neu anlegen", en: "Add “{{name}}”" },
   pickFile: { de: "Datei wählen", en: "Choose a file" },
+  pickAnotherFile: { de: "Andere Datei wählen", en: "Choose another file" },
   showMore: { de: "Weitere anzeigen", en: "Show more" },
   number: { de: "{{value, number}}", en: "{{value, number}}" },
 

@@ -4,8 +4,10 @@ import type { SampledColumn } from "@zwirn/contract/imports/report"
 import { useState } from "react"
 import { View } from "react-native"
 import { ChoiceSheet } from "@/features/consoleKit/forms/ChoiceSheet"
-import { Remark } from "@/features/consoleKit/forms/layout"
+import { Remark } from "@/features/consoleKit/forms/Remark"
 import { Panel } from "@/features/consoleKit/record/Panel"
+import { useRoom } from "@/features/consoleKit/useRoom"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Icon } from "@/ui/primitives/Icon"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
@@ -13,6 +15,7 @@ import { TextLink } from "@/ui/primitives/TextLink"
 import { useImportTexts } from "./texts"
 import { useFieldName } from "./wording"
 
+const HEADER_WIDTH = 112
 const ROW = "min-h-12 flex-row items-center gap-2 border-t border-border py-1.5"
 
 interface Props {
@@ -77,11 +80,12 @@ interface ColumnProps {
 function ColumnRow({ kind, column: { header, field, sample }, onPress }: ColumnProps) {
   const t = useImportTexts()
   const nameOf = useFieldName(kind)
+  const { scale } = useRoom()
   const meaning = field ? nameOf(field) : t("unused")
   const value = sample || t("blank")
   const content = (
-    <>
-      <View className="flex-1">
+    <SpreadRow className="flex-1">
+      <View className="shrink grow" style={{ flexBasis: HEADER_WIDTH * scale }}>
         <Text size="small" weight="semibold" numberOfLines={2}>
           {header}
         </Text>
@@ -89,10 +93,10 @@ function ColumnRow({ kind, column: { header, field, sample }, onPress }: ColumnP
           {value}
         </Text>
       </View>
-      <Text size="small" tone={field ? "ink" : "muted"} className="max-w-[50%] text-right">
+      <Text size="small" tone={field ? "ink" : "muted"} className="shrink">
         {meaning}
       </Text>
-    </>
+    </SpreadRow>
   )
   if (!onPress) return <View className={ROW}>{content}</View>
 

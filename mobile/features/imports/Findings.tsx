@@ -1,10 +1,9 @@
-import type { ImportKind } from "@zwirn/contract/imports/fieldNames"
-import type { KeptReport } from "@zwirn/contract/imports/import"
+import type { ImportRecord, KeptReport } from "@zwirn/contract/imports/import"
 import type { Difference, Remark } from "@zwirn/contract/imports/report"
 import { importRoutes } from "@zwirn/contract/imports/routes"
 import { berlinToday } from "@zwirn/contract/typedDate"
 import { useConsole } from "@/features/consoleKit/place"
-import { ActionButton } from "@/features/consoleKit/record/actions"
+import { ActionButton } from "@/features/consoleKit/record/ActionButton"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { ReportLines } from "@/features/consoleKit/record/reports"
 import { api } from "@/lib/api/client"
@@ -14,7 +13,7 @@ import { useImportTexts } from "./texts"
 import { OPAQUE_FIELDS, useFieldName, useValueName } from "./wording"
 
 /** The refused rows, the changed values, and the first warning of each kind. */
-export function Findings({ id, kind, report }: { id: string; kind: ImportKind; report: KeptReport }) {
+export function Findings({ id, kind, columns, report }: ImportRecord & { report: KeptReport }) {
   const t = useImportTexts()
   const nameOf = useFieldName(kind)
   const valueOf = useValueName()
@@ -26,12 +25,17 @@ export function Findings({ id, kind, report }: { id: string; kind: ImportKind; r
     return first ? { ...first, further: count - 1 } : []
   })
 
+  // A remark on a column that the file lacks names the field instead.
+  const columnName = (column: string) => (columns.some(({ header }) => header === column) ? column : nameOf(column))
   const excerpt = (isExcerpt: boolean) => (isExcerpt ? t("excerpt") : undefined)
   const download = async () =>
     parts().fileSharer.share(t("refusedFile", { day: berlinToday() }), await api(refusedRows, { importId: id }))
 
   const wordRemark = ({ row, column, cause, further }: Remark & { further?: number }) => ({
-    about: t("place", { row: further ? `${row} ${t("likewise", { value: further })}` : row, within: column }),
+    about: t("place", {
+      row: further ? `${row} ${t("likewise", { value: further })}` : row,
+      within: columnName(column),
+    }),
     text: cause,
   })
 

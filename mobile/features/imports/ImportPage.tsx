@@ -40,7 +40,6 @@ export function ImportPage({ record }: { record: ImportRecord }) {
       footer={isOpen && <NextStep record={record} edited={edited} />}
       side={
         <>
-          {isOpen && <Options kind={kind} choices={choices} onChange={setEdited} />}
           {report && columns}
           {record.source === "console" && (
             <AuditTrail
@@ -55,14 +54,11 @@ export function ImportPage({ record }: { record: ImportRecord }) {
       }
     >
       {runs ? <RunProgress record={record} /> : <Verdict record={record} />}
-      {report && !runs && (
-        <>
-          <Summary report={report} />
-          <Findings id={id} kind={kind} report={report} />
-        </>
-      )}
+      {report && !runs && <Summary report={report} />}
       {/* Without a report, the columns are what needs attention. */}
       {!report && columns}
+      {isOpen && columns && <Options kind={kind} choices={choices} onChange={setEdited} />}
+      {report && !runs && <Findings {...record} report={report} />}
     </RecordPage>
   )
 }

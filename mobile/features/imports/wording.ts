@@ -32,7 +32,7 @@ const STORED_FIELDS: Record<string, Text> = {
   category_path: fieldNames.catalogue.product_type,
   shelf_stock: { de: "Lagerbestand", en: "Warehouse stock" },
   images: { de: "Bilder", en: "Pictures" },
-  withdrawn: { de: "Zurückgezogen", en: "Withdrawn" },
+  withdrawn: { de: "Ausgelistet", en: "Withdrawn" },
 }
 
 export function useFieldName(kind: ImportKind) {

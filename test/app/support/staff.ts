@@ -1,5 +1,5 @@
 import { expect } from "@jest/globals"
-import { waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { accountRoutes } from "@zwirn/contract/accounts/routes"
 import { rootNavigation } from "@/lib/navigation/root"
 import { session } from "../../stand-in/samples"
@@ -24,3 +24,6 @@ export async function openConsole(standIn, role, path, parts = {}) {
   await press("Sign in")
   await signInAs(standIn, { role })
 }
+
+/** Answers the app's question, whose button can read like the one that raised it. */
+export const confirm = async (name) => fireEvent.press((await screen.findAllByRole("button", { name })).at(-1))

@@ -1,7 +1,7 @@
 import type { BankFile } from "@zwirn/contract/banking/banking"
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
 import { change } from "@/features/consoleKit/api"
-import { ActionButton } from "@/features/consoleKit/record/actions"
+import { ActionButton } from "@/features/consoleKit/record/ActionButton"
 import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { RecordPage } from "@/features/consoleKit/record/RecordPage"

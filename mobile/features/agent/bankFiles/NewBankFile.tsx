@@ -2,7 +2,7 @@ import { bankFileKinds, type BankFileKind } from "@zwirn/contract/banking/bankin
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
 import { change, live } from "@/features/consoleKit/api"
 import { useConsole } from "@/features/consoleKit/place"
-import { ActionButton } from "@/features/consoleKit/record/actions"
+import { ActionButton } from "@/features/consoleKit/record/ActionButton"
 import { LoadedRecord } from "@/features/consoleKit/record/LoadedRecord"
 import { Panel, PanelLinks } from "@/features/consoleKit/record/Panel"
 import { RecordPage } from "@/features/consoleKit/record/RecordPage"

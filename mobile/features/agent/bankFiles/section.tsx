@@ -17,7 +17,7 @@ function Row({ item: { id, kind, count, total, createdAt, messageId } }: { item:
 
 export const bankFilesSection = defineSection({
   name: "bank-files",
-  icon: "upload",
+  icon: "send",
   texts: sectionTexts,
   routes: { list: bankingRoutes.files, read: bankingRoutes.fileSummary },
   idField: "fileId",

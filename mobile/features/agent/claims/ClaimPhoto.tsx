@@ -1,7 +1,8 @@
 import { receiptRoutes } from "@zwirn/contract/receipts/routes"
-import { useState } from "react"
+import { useRef, useState, type ComponentRef } from "react"
 import { ScrollView, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { Panel } from "@/features/consoleKit/record/Panel"
 import { inBase64, ReceiptPhoto } from "@/features/receipts/ReceiptPhoto"
 import { useReceiptTexts } from "@/features/receipts/texts"
 import { useRouteQuery } from "@/lib/api/queries"
@@ -13,10 +14,11 @@ import { Overlay } from "@/ui/layout/Overlay"
 import { IconButton } from "@/ui/primitives/IconButton"
 import { useClaimTexts } from "./texts"
 
-const LEGIBLE_WIDTH = 900
+const LEGIBLE_WIDTH = 640
 
 export function ClaimPhoto({ claimId }: { claimId: string }) {
   const t = useClaimTexts()
+  const receipt = useReceiptTexts()
   const [isEnlarged, setEnlarged] = useState(false)
   // A photo never changes, and leaves the memory with its record.
   const query = useRouteQuery(
@@ -26,7 +28,12 @@ export function ClaimPhoto({ claimId }: { claimId: string }) {
   )
   const { data: photo, error } = query
 
-  if (error) return <FailureNotice error={error} onRetry={() => void query.refetch()} />
+  if (error)
+    return (
+      <Panel title={receipt("photo")}>
+        <FailureNotice error={error} onRetry={() => void query.refetch()} />
+      </Panel>
+    )
   if (!photo) {
     return (
       <Skeleton>
@@ -53,12 +60,15 @@ function Enlarged({ photo, onClose }: { photo: string; onClose: () => void }) {
   const t = useReceiptTexts()
   const common = useCommonTexts()
   const { top, right } = useSafeAreaInsets()
-  const width = Math.max(useWindowDimensions().width, LEGIBLE_WIDTH)
+  const room = useWindowDimensions().width
+  const width = Math.max(room, LEGIBLE_WIDTH)
+  const sideways = useRef<ComponentRef<typeof ScrollView>>(null)
+  const showMiddle = () => sideways.current?.scrollTo({ x: (width - room) / 2, animated: false })
 
   return (
     <Overlay label={t("photo")} onClose={onClose}>
       <ScrollView className="bg-ground">
-        <ScrollView horizontal tabIndex={0}>
+        <ScrollView ref={sideways} horizontal tabIndex={0} onContentSizeChange={showMiddle}>
           <View style={{ width }}>
             <ReceiptPhoto photo={photo} />
           </View>

@@ -28,6 +28,7 @@ export function ClaimReview({ record: claim }: { record: ClaimRecord }) {
   const { id, status, customer } = claim
   const isWaiting = status === "submitted"
 
+  const column = isWide ? "flex-1 gap-3" : "gap-3"
   const photo = claim.hasPhoto && <ClaimPhoto claimId={id} />
   const people = (
     <>
@@ -36,7 +37,6 @@ export function ClaimReview({ record: claim }: { record: ClaimRecord }) {
     </>
   )
 
-  // What was entered stays within sight of the photo: beside it, or else right above it.
   return (
     <RecordPage
       title={receipt("numbered", { number: claim.receiptNumber })}
@@ -46,9 +46,9 @@ export function ClaimReview({ record: claim }: { record: ClaimRecord }) {
     >
       {isWaiting && claim.cardStatus !== "active" && <Notice kind="warning" message={t("cardNotActive")} />}
       {isWaiting && !photo && <Notice kind="info" icon="camera-off" message={t("noPhoto")} />}
-      <View className="flex-row items-start gap-3">
-        {isWide && photo && <View className="flex-1">{photo}</View>}
-        <View className="flex-1 gap-3">
+      <View className={isWide ? "flex-row items-start gap-3" : "gap-3"}>
+        {photo && <View className={column}>{photo}</View>}
+        <View className={column}>
           <Panel>
             <View className="gap-1">
               <Text size="title" weight="bold">
@@ -58,7 +58,7 @@ export function ClaimReview({ record: claim }: { record: ClaimRecord }) {
               <FactRow label={receipt("date")} value={date(claim.purchaseDate)} />
               <FactRow label={receipt("number")} value={claim.receiptNumber} />
             </View>
-            {!isWide && photo}
+
             <Decision claim={claim} />
             {!isWaiting && <NextInQueue queue={queue} />}
           </Panel>

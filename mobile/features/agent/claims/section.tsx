@@ -5,7 +5,7 @@ import { RecordRow } from "@/features/consoleKit/list/RecordRow"
 import { CLAIM_LOOKS } from "@/features/receipts/ReceiptsScreen"
 import { useFormats } from "@/lib/i18n/formats"
 import { nameOf } from "../Customer"
-import { emptyQueue } from "../texts"
+import { queueViews } from "../queueViews"
 import { useWaiting } from "../useWaiting"
 import { useWaitingTime } from "../useWaitingTime"
 import { ClaimReview } from "./ClaimReview"
@@ -34,11 +34,7 @@ export const claimsSection = defineSection({
   texts: sectionTexts,
   routes: { list: receiptRoutes.search, read: receiptRoutes.record },
   idField: "claimId",
-  views: claimStatus.options.map((status) => ({
-    label: statusNames[status],
-    input: { status },
-    empty: status === "submitted" ? emptyQueue : undefined,
-  })),
+  views: queueViews(claimStatus.options, statusNames),
   useWaiting: () => useWaiting("claims"),
   Row,
   Page: ClaimReview,

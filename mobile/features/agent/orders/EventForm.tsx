@@ -3,7 +3,8 @@ import { warehouseRoutes } from "@zwirn/contract/warehouse/routes"
 import { use, type ReactNode } from "react"
 import { change } from "@/features/consoleKit/api"
 import { useUnsavedChanges } from "@/features/consoleKit/place"
-import { ButtonRow, ReportFailure } from "@/features/consoleKit/record/actions"
+import { ReportFailure } from "@/features/consoleKit/record/ActionButton"
+import { ButtonRow } from "@/features/consoleKit/record/ButtonRow"
 import { Refused } from "@/lib/api/errors"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { FailureNotice } from "@/ui/feedback/Notice"
@@ -37,7 +38,7 @@ export function EventForm<Entries>({ form, toEvent, onCancel, children, ...butto
       showToast(t(outcome), outcome === "applied" ? "check" : "info")
     } catch (error) {
       // The order has moved on, and this form may have gone with its old state.
-      if (error instanceof Refused && error.status === 409) report(error)
+      if (error instanceof Refused && error.status === 409) report({ error })
       else throw error
     }
   })

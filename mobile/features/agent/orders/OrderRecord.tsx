@@ -23,7 +23,7 @@ export function OrderRecord({ record: order }: { record: StaffOrder }) {
   const t = useStaffOrderTexts()
   const agent = useAgentTexts()
   const event = useEventTexts()
-  const { dateAndTime, money } = useFormats()
+  const { date, money } = useFormats()
   const badgeOf = useStatusBadge()
   const { customer, address, discountCode } = order
 
@@ -40,7 +40,7 @@ export function OrderRecord({ record: order }: { record: StaffOrder }) {
   return (
     <RecordPage
       title={order.number}
-      subtitle={t("placedAt", { time: dateAndTime(order.placedAt) })}
+      subtitle={`${customer?.name ?? agent("erased")} · ${money(order.total)} · ${date(order.placedAt)}`}
       badge={badgeOf(order.status)}
       side={
         <>

@@ -3,6 +3,7 @@ import { berlinClock } from "@zwirn/contract/stores/berlinCalendar"
 import { berlinToday, parseRecentDate, typedDate, writeDate } from "@zwirn/contract/typedDate"
 import { trackingFields } from "@zwirn/contract/warehouse/events"
 import { z } from "zod"
+import { FieldRow } from "@/features/consoleKit/forms/FieldRow"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { useFormats } from "@/lib/i18n/formats"
 import { DateField } from "@/ui/forms/DateField"
@@ -47,14 +48,16 @@ export function ShipmentForm({ order, onCancel }: Props) {
       onCancel={onCancel}
     >
       <DateField form={form} name="timestamp" parse={parseRecentDate} label={t("shippedOn")} next="carrier" />
-      <Field form={form} name="carrier" label={t("carrier")} next="trackingNumber" />
-      <Field
-        form={form}
-        name="trackingNumber"
-        label={t("trackingNumber")}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <FieldRow>
+        <Field form={form} name="carrier" label={t("carrier")} next="trackingNumber" />
+        <Field
+          form={form}
+          name="trackingNumber"
+          label={t("trackingNumber")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FieldRow>
     </EventForm>
   )
 }

@@ -1,7 +1,7 @@
 import type { StaffOrder } from "@zwirn/contract/orders/staffRoutes"
 import { isAwaited, type OrderReturn } from "@zwirn/contract/returns/return"
 import { useState } from "react"
-import { ButtonRow } from "@/features/consoleKit/record/actions"
+import { ButtonRow } from "@/features/consoleKit/record/ButtonRow"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { useStatusTexts } from "@/features/orders/texts"
 import { useStatusBadge } from "@/features/orders/useStatusBadge"

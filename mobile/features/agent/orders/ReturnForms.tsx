@@ -1,11 +1,11 @@
 import { returnNote } from "@zwirn/contract/warehouse/events"
-import { useController, useWatch } from "react-hook-form"
-import { View } from "react-native"
 import { z } from "zod"
+import { Remark } from "@/features/consoleKit/forms/Remark"
+import { Tick } from "@/features/consoleKit/forms/Tick"
+import { useEntry } from "@/features/consoleKit/forms/useEntry"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
-import { Notice } from "@/ui/feedback/Notice"
 import { Field } from "@/ui/forms/Field"
-import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Stepper } from "@/ui/primitives/Stepper"
 import { Text } from "@/ui/primitives/Text"
 import { EventForm } from "./EventForm"
@@ -28,9 +28,7 @@ export function ReceiptForm({ returnCode, lines, onCancel }: Props & { lines: Re
     })
     .refine(({ accepted, note }) => isWhole(accepted) || note, { path: ["note"], message: t("reasonNeeded") })
   const form = useCheckedForm(entries, { accepted: lines.map(({ qty }) => qty), restock: true, note: "" })
-  const { control, setValue } = form.fields
-  const { field: counts, fieldState } = useController({ control, name: "accepted" })
-  const restocks = useWatch({ control, name: "restock" })
+  const counts = useEntry(form, "accepted")
 
   return (
     <EventForm
@@ -45,7 +43,7 @@ export function ReceiptForm({ returnCode, lines, onCancel }: Props & { lines: Re
     >
       {lines.map((line, index) => (
         <ReturnedLine key={index} line={line}>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <SpreadRow>
             <Text size="small" weight="semibold">
               {t("accepted")}
             </Text>
@@ -56,17 +54,12 @@ export function ReceiptForm({ returnCode, lines, onCancel }: Props & { lines: Re
               max={line.qty}
               onChange={(count) => counts.onChange(counts.value.map((other, at) => (at === index ? count : other)))}
             />
-          </View>
+          </SpreadRow>
         </ReturnedLine>
       ))}
-      {fieldState.error?.message ? <Notice kind="danger" message={fieldState.error.message} /> : null}
+      <Remark error={counts.error} />
       {!isWhole(counts.value) && <Field form={form} name="note" label={t("reason")} hint={t("reasonHint")} />}
-      <ChoiceRow
-        role="checkbox"
-        label={t("restock")}
-        checked={restocks}
-        onPress={() => setValue("restock", !restocks, { shouldDirty: true })}
-      />
+      <Tick {...useEntry(form, "restock")} label={t("restock")} />
     </EventForm>
   )
 }

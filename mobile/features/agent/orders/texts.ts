@@ -28,7 +28,6 @@ export const viewTexts = {
 export const useStaffOrderTexts = defineTexts("agent-orders", {
   search: sectionTexts.search,
   searchHint,
-  placedAt: { de: "Bestellt am {{time}}", en: "Ordered on {{time}}" },
   items: { de: "Artikel", en: "Items" },
   discountCode: { de: "Rabattcode", en: "Discount code" },
   returnUntil: { de: "Rückgabe möglich bis {{day}}", en: "Can be returned until {{day}}" },

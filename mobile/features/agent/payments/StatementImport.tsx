@@ -10,7 +10,7 @@ import { useState } from "react"
 import { change } from "@/features/consoleKit/api"
 import { pickWholeFile } from "@/features/consoleKit/pickWholeFile"
 import { useUnsavedChanges } from "@/features/consoleKit/place"
-import { ActionButton } from "@/features/consoleKit/record/actions"
+import { ActionButton } from "@/features/consoleKit/record/ActionButton"
 import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { RecordPage } from "@/features/consoleKit/record/RecordPage"
@@ -51,7 +51,7 @@ export function StatementImport() {
       {statement ? (
         <>
           <Booking {...statement} onBooked={(report) => setStatement({ name: statement.name, report })} />
-          <ActionButton variant="outline" icon="upload" label={t("pickAnother")} action={pick} />
+          <ActionButton variant="outline" icon="upload" label={kit("pickAnotherFile")} action={pick} />
         </>
       ) : (
         <Panel>

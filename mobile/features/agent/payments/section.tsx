@@ -5,17 +5,27 @@ import { RecordRow } from "@/features/consoleKit/list/RecordRow"
 import { useWaiting } from "../useWaiting"
 import { EntryRecord } from "./EntryRecord"
 import { StatementImport } from "./StatementImport"
-import { sectionTexts } from "./texts"
+import { sectionTexts, useStatementTexts } from "./texts"
 import { useEntryWords } from "./useEntryWords"
 
 function Row({ item }: { item: UnmatchedEntry }) {
+  const t = useStatementTexts()
   const { payer, amount, day, text } = useEntryWords()(item)
-  return <RecordRow id={item.id} title={amount} aside={day} detail={payer} note={text} />
+  return (
+    <RecordRow
+      id={item.id}
+      title={amount}
+      aside={day}
+      detail={payer}
+      note={text}
+      badge={{ label: t("waiting"), look: "warning" }}
+    />
+  )
 }
 
 export const paymentsSection = defineSection({
   name: "payments",
-  icon: "download",
+  icon: "check-square",
   texts: sectionTexts,
   routes: { list: bankingRoutes.unmatched, read: bankingRoutes.entry },
   idField: "entryId",

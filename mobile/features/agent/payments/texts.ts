@@ -30,7 +30,6 @@ export const useStatementTexts = defineTexts("agent-payments", {
     de: "Sie sehen zuerst, was gebucht würde. Derselbe Auszug bucht nichts doppelt.",
     en: "You first see what would be booked. The same statement books nothing twice.",
   },
-  pickAnother: { de: "Andere Datei wählen", en: "Choose another file" },
   dryRun: { de: "Vorschau", en: "Preview" },
   imported: { de: "Gebucht", en: "Booked" },
   booked: { de: "Zugeordnet", en: "Matched" },

@@ -6,10 +6,9 @@ import { useUnsavedChanges } from "@/features/consoleKit/place"
 import { useSendingOnce } from "@/features/contact/api"
 import { Refused } from "@/lib/api/errors"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
-import { FailureNotice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { Field } from "@/ui/forms/Field"
-import { Button } from "@/ui/primitives/Button"
+import { SubmitButton } from "@/ui/forms/SubmitButton"
 import { useTicketTexts } from "./texts"
 
 const answer = newMessage.pick({ text: true })
@@ -48,8 +47,7 @@ export function AnswerForm({ ticket }: { ticket: StaffTicket }) {
         hint={t("answerHint")}
         readOnly={form.isSubmitting}
       />
-      <FailureNotice error={form.failure} onRetry={send} />
-      <Button icon="send" label={t("send")} busy={form.isSubmitting} onPress={send} />
+      <SubmitButton form={form} label={t("send")} onPress={send} />
     </>
   )
 }

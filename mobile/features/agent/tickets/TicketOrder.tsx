@@ -43,7 +43,11 @@ export function TicketOrder({ id, number }: { id: string; number: string }) {
             <FactRow label={cart("total")} value={money(order.total)} />
             <FactRow label={order.payment.name} value={payment(order.payment.state)} />
             {order.returns.map((sentBack) => (
-              <FactRow key={sentBack.id} label={sentBack.code} value={status(sentBack.status)} />
+              <FactRow
+                key={sentBack.id}
+                label={status("return", { code: sentBack.code })}
+                value={status(sentBack.status)}
+              />
             ))}
           </View>
         </>

@@ -1,6 +1,6 @@
 import { staffSupportRoutes, type StaffTicket } from "@zwirn/contract/support/staffRoutes"
 import { change, live } from "@/features/consoleKit/api"
-import { ActionButton } from "@/features/consoleKit/record/actions"
+import { ActionButton } from "@/features/consoleKit/record/ActionButton"
 import { AuditTrail } from "@/features/consoleKit/record/AuditTrail"
 import { RecordPage } from "@/features/consoleKit/record/RecordPage"
 import { Messages } from "@/features/contact/Messages"

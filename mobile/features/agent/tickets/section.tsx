@@ -5,7 +5,7 @@ import { RecordRow } from "@/features/consoleKit/list/RecordRow"
 import { TICKET_LOOKS } from "@/features/contact/TicketCard"
 import { useFormats } from "@/lib/i18n/formats"
 import { nameOf } from "../Customer"
-import { emptyQueue } from "../texts"
+import { queueViews } from "../queueViews"
 import { useWaiting } from "../useWaiting"
 import { useWaitingTime } from "../useWaitingTime"
 import { sectionTexts, statusNames, useTicketTexts } from "./texts"
@@ -34,11 +34,7 @@ export const ticketsSection = defineSection({
   texts: sectionTexts,
   routes: { list: staffSupportRoutes.queue, read: staffSupportRoutes.ticket },
   idField: "ticketId",
-  views: ticketStatus.options.map((status) => ({
-    label: statusNames[status],
-    input: { status },
-    empty: status === "open" ? emptyQueue : undefined,
-  })),
+  views: queueViews(ticketStatus.options, statusNames),
   useWaiting: () => useWaiting("tickets"),
   Row,
   Page: TicketRecord,

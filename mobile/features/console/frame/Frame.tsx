@@ -42,7 +42,7 @@ export function Frame({ role, linked }: { role: keyof typeof sectionsOf; linked:
     <ConsoleContext value={whereabouts}>
       <View className="flex-1">
         {isStacked ? <PhoneBar /> : <View className="bg-surface" style={{ height: top }} />}
-        <OfflineBar />
+        <OfflineBar message={t("offline")} />
         <View className="flex-1 flex-row bg-base">
           {!isStacked && <SideRail sections={sections} />}
           <View className="flex-1">

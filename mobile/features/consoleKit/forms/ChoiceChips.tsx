@@ -2,8 +2,8 @@ import { departmentNames, departments, type Department } from "@zwirn/contract/c
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { useLanguage } from "@/lib/i18n/language"
+import { Labelled } from "@/ui/forms/Labelled"
 import { ToggleChip } from "@/ui/primitives/Chip"
-import { Labelled } from "./layout"
 import type { Entry } from "./useEntry"
 
 interface Props<Value> extends Entry<Value> {

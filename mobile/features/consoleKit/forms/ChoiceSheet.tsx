@@ -1,6 +1,6 @@
 import { fold, includesLoosely } from "@zwirn/contract/fold"
-import { useState, type ReactNode } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { useState } from "react"
+import { View } from "react-native"
 import { FailureNotice } from "@/ui/feedback/Notice"
 import { Spinner } from "@/ui/feedback/Skeleton"
 import { SearchField } from "@/ui/forms/SearchField"
@@ -9,7 +9,7 @@ import { Button } from "@/ui/primitives/Button"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
 import { MAX_SEARCH_LENGTH } from "../list/RecordList"
 import { useKitTexts } from "../texts"
-import { Remark } from "./layout"
+import { Remark } from "./Remark"
 import type { Entry } from "./useEntry"
 
 const MAX_SHOWN = 40
@@ -23,6 +23,8 @@ export interface ChoiceSheetProps extends Entry<string> {
   query?: { error: unknown; refetch: () => unknown }
   /** For options that the server narrows down. */
   onSearch?: (text: string) => void
+  /** Whether the server has more than these. */
+  hasMore?: boolean
   /** Whether what was typed can be chosen as a new one. */
   canAdd?: boolean
   onClose: () => void
@@ -35,6 +37,7 @@ export function ChoiceSheet({
   options,
   query,
   onSearch,
+  hasMore,
   canAdd,
   value,
   onChange,
@@ -60,38 +63,28 @@ export function ChoiceSheet({
   }
 
   return (
-    <Sheet title={title} onClose={close}>
+    <Sheet tall title={title} onClose={close}>
       <Remark hint={intro} />
       <SearchField label={t("search")} value={text} maxLength={MAX_SEARCH_LENGTH} onChangeText={search} />
-      <SearchResults>
-        <FailureNotice error={query?.error} onRetry={() => void query?.refetch()} />
-        {!options && !query?.error && <Spinner />}
-        <View role="radiogroup" aria-label={title}>
-          {found.slice(0, MAX_SHOWN).map((option) => (
-            <ChoiceRow
-              key={option.value}
-              role="radio"
-              label={option.name}
-              checked={option.value === value}
-              onPress={() => choose(option.value)}
-            />
-          ))}
-        </View>
-        {options && found.length === 0 && <Remark hint={t("noMatches")} />}
-        {found.length > MAX_SHOWN && <Remark hint={t("narrowDown")} />}
-        {canAdd && isUnknown && (
-          <Button variant="outline" icon="plus" label={t("addNamed", { name: typed })} onPress={() => choose(typed)} />
-        )}
-      </SearchResults>
-    </Sheet>
-  )
-}
 
-/** Makes a sheet as high as it can be, so that its search field stays put while results come and go. */
-export function SearchResults({ children }: { children: ReactNode }) {
-  return (
-    <View className="gap-2" style={{ minHeight: useWindowDimensions().height * 0.85 }}>
-      {children}
-    </View>
+      <FailureNotice error={query?.error} onRetry={() => void query?.refetch()} />
+      {!options && !query?.error && <Spinner />}
+      <View role="radiogroup" aria-label={title}>
+        {found.slice(0, MAX_SHOWN).map((option) => (
+          <ChoiceRow
+            key={option.value}
+            role="radio"
+            label={option.name}
+            checked={option.value === value}
+            onPress={() => choose(option.value)}
+          />
+        ))}
+      </View>
+      {options && found.length === 0 && <Remark hint={t("noMatches")} />}
+      {(hasMore === true || found.length > MAX_SHOWN) && <Remark hint={t("narrowDown")} />}
+      {canAdd && isUnknown && (
+        <Button variant="outline" icon="plus" label={t("addNamed", { name: typed })} onPress={() => choose(typed)} />
+      )}
+    </Sheet>
   )
 }

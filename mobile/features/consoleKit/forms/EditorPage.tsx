@@ -3,7 +3,7 @@ import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
 import { useAskToDiscard } from "@/ui/forms/useLeaveGuard"
 import { Button } from "@/ui/primitives/Button"
-import { ActionBar } from "../record/actions"
+import { ActionBar } from "../record/ButtonRow"
 import { RecordPage } from "../record/RecordPage"
 import { useKitTexts } from "../texts"
 import { useEditor } from "./useEditor"
@@ -40,5 +40,5 @@ export function EditorPage({ editor, saveLabel, ...page }: Props) {
       </ActionBar>
     </>
   )
-  return <RecordPage {...page} footer={(isDirty || isNew) && footer} />
+  return <RecordPage {...page} footer={(isDirty || isNew || wasOvertaken) && footer} />
 }

@@ -1,6 +1,6 @@
 import { View } from "react-native"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
-import { Remark } from "./layout"
+import { Remark } from "./Remark"
 import type { Entry } from "./useEntry"
 
 export function Tick({ label, detail, value, onChange, error }: Entry<boolean> & { label: string; detail?: string }) {

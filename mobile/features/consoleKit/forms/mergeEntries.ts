@@ -5,10 +5,12 @@ const isGroup = (value: unknown): value is Record<string, unknown> =>
 
 /**
  * Lays what has changed from `before` to `mine` over `theirs`, field by field and at any depth. A list counts as one
- * field. `clashes` are the fields that both have changed, each with their value.
+ * field. `clashes` are the fields that both have changed, each with their value. A group that they have removed stays
+ * removed, which `dropsChanges` tells of if it held some of mine.
  */
 export function mergeEntries<Entries>(entries: { before: Entries; mine: Entries; theirs: Entries }) {
   const clashes: { name: string; value: unknown }[] = []
+  let dropsChanges = false
 
   function merge(before: unknown, mine: unknown, theirs: unknown, path: string[]): unknown {
     if (isSame(mine, before) || isSame(mine, theirs)) return theirs
@@ -16,7 +18,10 @@ export function mergeEntries<Entries>(entries: { before: Entries; mine: Entries;
       if (!isSame(theirs, before)) clashes.push({ name: path.join("."), value: theirs })
       return mine
     }
-    if (!isGroup(theirs)) return theirs
+    if (!isGroup(theirs)) {
+      dropsChanges = true
+      return theirs
+    }
     return Object.fromEntries(
       Object.keys({ ...theirs, ...mine })
         .map((key) => [key, merge(before[key], mine[key], theirs[key], [...path, key])] as const)
@@ -24,5 +29,6 @@ export function mergeEntries<Entries>(entries: { before: Entries; mine: Entries;
     )
   }
 
-  return { merged: merge(entries.before, entries.mine, entries.theirs, []) as Entries, clashes }
+  const merged = merge(entries.before, entries.mine, entries.theirs, []) as Entries
+  return { merged, clashes, dropsChanges }
 }

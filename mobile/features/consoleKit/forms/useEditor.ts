@@ -40,11 +40,11 @@ export function useEditor<Saved extends { id: string; version: number }, Typed e
 
   /** Makes `newer` the version being edited, and keeps what has been changed since `before`. */
   function rebase(newer: Saved | undefined, before: Typed) {
-    const { merged, clashes } = mergeEntries<Typed>({ before, mine: fields.getValues(), theirs: toEntries(newer) })
+    const { merged, ...conflicts } = mergeEntries<Typed>({ before, mine: fields.getValues(), theirs: toEntries(newer) })
     base.current = newer
     fields.reset(toEntries(newer))
     fields.reset(merged, { keepDefaultValues: true })
-    return clashes
+    return conflicts
   }
 
   // A refresh must not raise the version under unsaved changes, or saving them would undo a colleague's unnoticed.
@@ -57,10 +57,10 @@ export function useEditor<Saved extends { id: string; version: number }, Typed e
   }
 
   function takeOn(newer: Saved) {
-    const clashes = rebase(newer, toEntries(base.current))
+    const { clashes, dropsChanges } = rebase(newer, toEntries(base.current))
     const [mine, theirs] = [fields.getValues(), toEntries(newer)].map((entries) => schema.safeParse(entries).data)
     // The newer version is this very save, if the answer to an earlier try was lost.
-    if (mine && isSame(mine, theirs)) {
+    if (mine && isSame(mine, theirs) && !(record && dropsChanges)) {
       fields.reset()
       return succeed()
     }

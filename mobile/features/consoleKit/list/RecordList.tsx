@@ -7,15 +7,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { loadMore } from "@/lib/api/pages"
 import { useLanguage } from "@/lib/i18n/language"
 import { EmptyState } from "@/ui/feedback/EmptyState"
+import { ErrorState } from "@/ui/feedback/Loaded"
 import { NextPage } from "@/ui/feedback/NextPage"
 import { RowsSkeleton } from "@/ui/feedback/Skeleton"
 import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
 import { SearchField } from "@/ui/forms/SearchField"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Button } from "@/ui/primitives/Button"
 import { ToggleChip } from "@/ui/primitives/Chip"
 import type { IconName } from "@/ui/primitives/Icon"
 import { Heading } from "@/ui/primitives/Text"
-import { Failure } from "../record/LoadedRecord"
 import { useKitTexts } from "../texts"
 import type { EmptyList, ListFilter } from "./useListFilter"
 
@@ -49,10 +50,10 @@ export function RecordList<Item extends { id: string | number }>(props: Props<It
   return (
     <>
       <View className="gap-3 border-b border-border p-4">
-        <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <SpreadRow className="min-h-9">
           <Heading className="shrink">{texts.title[language]}</Heading>
           {onAdd && texts.search && <Button size="small" icon="plus" label={t("add")} onPress={onAdd} />}
-        </View>
+        </SpreadRow>
         {texts.search ? (
           <SearchField
             label={texts.search[language]}
@@ -103,7 +104,7 @@ function Rows<Item extends { id: string | number }>({ texts, icon, filter, query
   const refresh = usePullToRefresh(query.refetch)
   const items = query.data?.pages.flatMap((page) => page.items)
 
-  if (!items) return query.error ? <Failure error={query.error} onRetry={query.refetch} /> : <RowsSkeleton />
+  if (!items) return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <RowsSkeleton />
   if (items.length === 0 && filter.isSearch) {
     return (
       <EmptyState icon="search" title={t("noMatches")} hint={texts.searchHint?.[language]}>

@@ -1,6 +1,7 @@
 import { cva } from "class-variance-authority"
 import type { ReactNode } from "react"
 import { Keyboard, View } from "react-native"
+import { useLargeText } from "@/ui/layout/useLargeText"
 import { Badge } from "@/ui/primitives/Badge"
 import { Tappable } from "@/ui/primitives/Tappable"
 import { Text } from "@/ui/primitives/Text"
@@ -8,7 +9,7 @@ import { useConsole } from "../place"
 import type { Status } from "../record/Panel"
 import { useRoom } from "../useRoom"
 
-const MIN_TEXT_WIDTH = 112
+const MIN_TEXT_WIDTH = 124
 
 const row = cva("min-h-14 flex-row items-center gap-3 border-b border-border px-4 py-3", {
   variants: { isOpen: { true: "bg-base", false: "bg-surface" } },
@@ -33,6 +34,7 @@ export function RecordRow({ id, title, aside, detail, note, badge, lead }: Props
   const isOpen = recordId === String(id)
   // Where less is left for the texts, what stands beside them moves below.
   const flexBasis = MIN_TEXT_WIDTH * useRoom().scale
+  const lines = useLargeText() ? 2 : 1
 
   function choose() {
     Keyboard.dismiss()
@@ -50,7 +52,7 @@ export function RecordRow({ id, title, aside, detail, note, badge, lead }: Props
       {lead}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text size="small" weight="semibold" numberOfLines={1} className="shrink grow" style={{ flexBasis }}>
+          <Text size="small" weight="semibold" numberOfLines={lines} className="shrink grow" style={{ flexBasis }}>
             {title}
           </Text>
           {aside ? (
@@ -62,7 +64,7 @@ export function RecordRow({ id, title, aside, detail, note, badge, lead }: Props
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="shrink grow gap-0.5" style={{ flexBasis }}>
             {detail ? (
-              <Text size="small" numberOfLines={1}>
+              <Text size="small" numberOfLines={lines}>
                 {detail}
               </Text>
             ) : null}

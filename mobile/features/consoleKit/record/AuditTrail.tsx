@@ -3,12 +3,11 @@ import { useState } from "react"
 import { View } from "react-native"
 import { loadMore, useRoutePages } from "@/lib/api/pages"
 import { useFormats } from "@/lib/i18n/formats"
-import { FailureNotice } from "@/ui/feedback/Notice"
-import { Spinner } from "@/ui/feedback/Skeleton"
+import { AnyPage } from "@/ui/feedback/NextPage"
 import { Text } from "@/ui/primitives/Text"
 import { TextLink } from "@/ui/primitives/TextLink"
 import { live } from "../api"
-import { Remark } from "../forms/layout"
+import { Remark } from "../forms/Remark"
 import { useKitTexts } from "../texts"
 import { Panel } from "./Panel"
 
@@ -42,8 +41,7 @@ export function AuditTrail({ kind, id, describe }: Props) {
         </View>
       ))}
       {trail.isSuccess && entries.length === 0 && <Remark hint={t("noTrail")} />}
-      {(trail.isPending || trail.isFetchingNextPage) && <Spinner />}
-      <FailureNotice error={trail.error} onRetry={() => void trail.refetch()} />
+      <AnyPage pages={trail} />
       {(shown.length < entries.length || trail.hasNextPage) && (
         <TextLink
           label={t("earlier")}

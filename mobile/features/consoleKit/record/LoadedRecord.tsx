@@ -1,25 +1,12 @@
 import { useState, type ReactNode } from "react"
-import { isFinalRefusal, Unreachable } from "@/lib/api/errors"
-import { useErrorTexts } from "@/lib/api/errorTexts"
+import { isFinalRefusal } from "@/lib/api/errors"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { EmptyState } from "@/ui/feedback/EmptyState"
+import { ErrorState } from "@/ui/feedback/Loaded"
 import { CardsSkeleton } from "@/ui/feedback/Skeleton"
-import { useAnnouncement } from "@/ui/feedback/useAnnouncement"
 import { Button } from "@/ui/primitives/Button"
 import { useConsole } from "../place"
 import { useKitTexts } from "../texts"
-
-/** Unlike the shop's error state, this never leads out of the console. */
-export function Failure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
-  const t = useCommonTexts()
-  const { title, hint, message } = useErrorTexts()(error)
-  useAnnouncement(message)
-  return (
-    <EmptyState icon={error instanceof Unreachable ? "wifi-off" : "alert-circle"} title={title} hint={hint}>
-      <Button label={t("retry")} onPress={() => void onRetry()} />
-    </EmptyState>
-  )
-}
 
 interface Props<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown }
@@ -35,7 +22,7 @@ export function LoadedRecord<Data>({ query: { data, error, refetch }, children }
   // A link with a garbled id is refused as invalid.
   if (isFinalRefusal(error) && [404, 422].includes(error.status)) return <NoSuchRecord />
   if (shown) return children(shown)
-  return error ? <Failure error={error} onRetry={refetch} /> : <CardsSkeleton />
+  return error ? <ErrorState error={error} onRetry={refetch} /> : <CardsSkeleton />
 }
 
 function NoSuchRecord() {

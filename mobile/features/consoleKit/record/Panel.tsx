@@ -2,7 +2,6 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Card } from "@/ui/layout/Card"
 import { Badge, type BadgeLook } from "@/ui/primitives/Badge"
-import { Heading } from "@/ui/primitives/Text"
 
 /** A record's state in a word, if it has one worth telling. */
 export type Status = { label: string; look: BadgeLook } | false
@@ -16,15 +15,7 @@ interface Props {
 /** A card on a record's page. */
 export function Panel({ title, badge, children }: Props) {
   return (
-    <Card role="group" aria-label={title} className="gap-3">
-      {title ? (
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Heading level={3} className="shrink">
-            {title}
-          </Heading>
-          {badge && <Badge {...badge} />}
-        </View>
-      ) : null}
+    <Card role="group" aria-label={title} title={title} aside={badge && <Badge {...badge} />} className="gap-3">
       {children}
     </Card>
   )

@@ -2,20 +2,22 @@ import { useState, type ReactNode } from "react"
 import { View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { isFinalRefusal } from "@/lib/api/errors"
 import { useErrorTexts } from "@/lib/api/errorTexts"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useLanguage } from "@/lib/i18n/language"
 import { useGo } from "@/lib/navigation/useGo"
-import { space } from "@/theme/tokens"
 import { Notice } from "@/ui/feedback/Notice"
 import { KEYBOARD_CLEARANCE } from "@/ui/layout/Page"
+import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Badge } from "@/ui/primitives/Badge"
 import { Button } from "@/ui/primitives/Button"
 import { Heading, Text } from "@/ui/primitives/Text"
 import { useConsole } from "../place"
 import { useKitTexts } from "../texts"
 import { useRoom } from "../useRoom"
-import { ReportFailure } from "./actions"
+import { ReportFailure, type FailedAction } from "./ActionButton"
+import { Foot } from "./Foot"
 import type { Status } from "./Panel"
 
 const SIDE_WIDTH = 288
@@ -38,16 +40,20 @@ interface Props extends TitleProps {
 
 /** A record's scrolling page of cards, which keeps the focused field above the keyboard. */
 export function RecordPage({ side, footer, children, ...title }: Props) {
-  const t = useCommonTexts()
-  const textsOf = useErrorTexts()
   const { bottom } = useSafeAreaInsets()
   const { hasSideColumn, scale } = useRoom()
-  const [failure, setFailure] = useState<unknown>()
+  const [failure, setFailure] = useState<FailedAction>()
+  const [footHeight, setFootHeight] = useState(0)
   const hasFoot = Boolean(footer) || failure !== undefined
 
   return (
     <ReportFailure value={setFailure}>
-      <KeyboardAwareScrollView tabIndex={0} keyboardShouldPersistTaps="handled" bottomOffset={KEYBOARD_CLEARANCE}>
+      <KeyboardAwareScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        bottomOffset={KEYBOARD_CLEARANCE + (hasFoot ? footHeight : 0)}
+      >
         <View className="w-full max-w-shop gap-3 self-center p-4" style={{ marginBottom: hasFoot ? 0 : bottom }}>
           <WayBack />
           <Title {...title} />
@@ -62,22 +68,25 @@ export function RecordPage({ side, footer, children, ...title }: Props) {
         </View>
       </KeyboardAwareScrollView>
       {hasFoot && (
-        <View
-          className="gap-3 border-t border-border bg-surface px-4 pt-3"
-          style={{ paddingBottom: Math.max(bottom, space.cards) }}
-        >
-          {failure !== undefined && (
-            <Notice
-              kind="danger"
-              message={textsOf(failure).message}
-              action={{ label: t("close"), onPress: () => setFailure(undefined) }}
-            />
-          )}
+        <Foot onRise={setFootHeight}>
+          {failure && <Failed {...failure} onClose={() => setFailure(undefined)} />}
           {footer}
-        </View>
+        </Foot>
       )}
     </ReportFailure>
   )
+}
+
+function Failed({ error, retry, onClose }: FailedAction & { onClose: () => void }) {
+  const t = useCommonTexts()
+  const { message } = useErrorTexts()(error)
+  const canRetry = retry !== undefined && !isFinalRefusal(error)
+
+  function answer() {
+    onClose()
+    if (canRetry) retry()
+  }
+  return <Notice kind="danger" message={message} action={{ label: t(canRetry ? "retry" : "close"), onPress: answer }} />
 }
 
 function Title({ title, subtitle, badge, actions }: TitleProps) {
@@ -89,17 +98,17 @@ function Title({ title, subtitle, badge, actions }: TitleProps) {
         </Heading>
       </View>
       {[badge, subtitle, actions].some(Boolean) && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+        <SpreadRow>
           <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            {badge && <Badge {...badge} />}
+            {badge && <Badge {...badge} look={badge.look === "neutral" ? "surface" : badge.look} />}
             {subtitle ? (
               <Text selectable size="small" tone="secondary" className="shrink">
                 {subtitle}
               </Text>
             ) : null}
           </View>
-          {actions && <View className="max-w-full flex-row flex-wrap gap-2">{actions}</View>}
-        </View>
+          {actions && <View className="max-w-full flex-row flex-wrap gap-2 py-1">{actions}</View>}
+        </SpreadRow>
       )}
     </View>
   )

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react"
 import { View } from "react-native"
 import { Text, type Tone } from "@/ui/primitives/Text"
 import { TextLink } from "@/ui/primitives/TextLink"
-import { Remark } from "../forms/layout"
+import { Remark } from "../forms/Remark"
 import { useKitTexts } from "../texts"
 
 const FIRST_SHOWN = 5
@@ -12,9 +12,9 @@ const FURTHER_SHOWN = 25
 export function Figures({ figures }: { figures: { label: string; value: number; tone?: Tone }[] }) {
   const t = useKitTexts()
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       {figures.map(({ label, value, tone }) => (
-        <View accessible key={label} className="grow rounded-tile bg-base px-2.5 py-2">
+        <View accessible key={label} className="grow rounded-tile bg-base p-2">
           <Text size="title" weight="bold" tone={value > 0 ? tone : "muted"}>
             {t("number", { value })}
           </Text>

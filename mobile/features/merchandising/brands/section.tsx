@@ -47,7 +47,7 @@ function Editor({ record }: { record?: RouteOutput<typeof staffBrandRoutes.read>
       actions={
         record && record.productCount > 0 && <ShopLink to={{ name: "Listing", params: { brand: [record.name] } }} />
       }
-      side={<ChangeTrail kind="brand" record={record} />}
+      side={record && <ChangeTrail kind="brand" record={record} />}
     >
       <Panel>
         <Field form={editor} name="name" label={nameOf("name")} hint={record && t("nameHint")} next={editor.submit} />

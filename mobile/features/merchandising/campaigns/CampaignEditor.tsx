@@ -7,7 +7,7 @@ import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
 import { Tick } from "@/features/consoleKit/forms/Tick"
 import { useEditor } from "@/features/consoleKit/forms/useEditor"
 import { useEntry } from "@/features/consoleKit/forms/useEntry"
-import { ActionButton } from "@/features/consoleKit/record/actions"
+import { ActionButton } from "@/features/consoleKit/record/ActionButton"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { useNow } from "@/lib/useNow"
 import { IconNote } from "@/ui/primitives/IconNote"
@@ -47,22 +47,13 @@ export function CampaignEditor({ record }: { record?: SavedCampaign }) {
   const membersOnly = useEntry(editor, "membersOnly")
   const audience = { startsAt: parseInstant(start.value) ?? now, membersOnly: membersOnly.value }
 
-  const side = (
-    <>
-      {phase !== "ended" && <Reach {...audience} campaignId={editor.recordId} />}
-      <ChangeTrail kind="campaign" record={record} />
-    </>
-  )
-
   return (
     <EditorPage
       editor={editor}
       title={record?.title ?? t("add")}
       badge={badge}
-      actions={
-        record && (phase === "coming" || phase === "running") && <Actions {...record} isRunning={phase === "running"} />
-      }
-      side={side}
+      actions={record && phase !== "ended" && <Actions {...record} isRunning={phase === "running"} />}
+
       saveLabel={record ? undefined : t("publish")}
     >
       <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")}>
@@ -71,10 +62,12 @@ export function CampaignEditor({ record }: { record?: SavedCampaign }) {
       <Panel title={t("period")}>
         <InstantField {...start} label={nameOf("startsAt")} />
         <InstantField {...end} label={nameOf("endsAt")} />
-        <IconNote icon="eye" text={t("teaser")} />
+        {audience.startsAt > now && <IconNote icon="eye" text={t("teaser")} />}
         <Tick {...membersOnly} label={nameOf("membersOnly")} detail={t("membersOnlyHint")} />
       </Panel>
       <ItemFilter {...useEntry(editor, "filter")} />
+      {phase !== "ended" && <Reach {...audience} campaignId={editor.recordId} />}
+      <ChangeTrail kind="campaign" record={record} />
     </EditorPage>
   )
 }

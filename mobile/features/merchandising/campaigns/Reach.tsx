@@ -3,7 +3,7 @@ import { alertRoutes } from "@zwirn/contract/alerts/routes"
 import type { RouteInput } from "@zwirn/contract/route"
 import { View } from "react-native"
 import { live } from "@/features/consoleKit/api"
-import { Remark } from "@/features/consoleKit/forms/layout"
+import { Remark } from "@/features/consoleKit/forms/Remark"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { useRouteQuery } from "@/lib/api/queries"
 import { useFormats } from "@/lib/i18n/formats"
@@ -21,7 +21,7 @@ export function Reach(campaign: RouteInput<typeof alertRoutes.reach>) {
   return (
     <Panel title={t("reach")}>
       {query.isPending && <Spinner />}
-      <FailureNotice error={query.error} onRetry={() => void query.refetch()} />
+      <FailureNotice error={query.isLoadingError && query.error} onRetry={() => void query.refetch()} />
       {notifiedAt ? <Remark hint={t("notified", { time: dayAndTime(notifiedAt) })} /> : null}
       {notifiedAt === null && (
         <View accessible>

@@ -10,7 +10,7 @@ import { change } from "@/features/consoleKit/api"
 import { defineSection } from "@/features/consoleKit/defineSection"
 import { ChoiceChips } from "@/features/consoleKit/forms/ChoiceChips"
 import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
-import { FieldRow } from "@/features/consoleKit/forms/layout"
+import { FieldRow } from "@/features/consoleKit/forms/FieldRow"
 import { Tick } from "@/features/consoleKit/forms/Tick"
 import { useEditor } from "@/features/consoleKit/forms/useEditor"
 import { useEntry } from "@/features/consoleKit/forms/useEntry"
@@ -63,7 +63,7 @@ function Editor({ record }: { record?: DiscountCode }) {
       title={record?.code ?? t("add")}
       subtitle={words && `${words.detail} · ${words.note}`}
       badge={words?.badge}
-      side={<ChangeTrail kind="discount_code" record={record} />}
+      side={record && <ChangeTrail kind="discount_code" record={record} />}
     >
       <Panel title={t("discount")}>
         {!record && (

@@ -16,6 +16,7 @@ import { useEntry } from "@/features/consoleKit/forms/useEntry"
 import { RecordRow } from "@/features/consoleKit/list/RecordRow"
 import { useConsole } from "@/features/consoleKit/place"
 import { Panel } from "@/features/consoleKit/record/Panel"
+import { useRoom } from "@/features/consoleKit/useRoom"
 import { useRouteQuery } from "@/lib/api/queries"
 import { useLanguage } from "@/lib/i18n/language"
 import { Poster } from "@/ui/media/Poster"
@@ -24,6 +25,8 @@ import { ChangeTrail } from "../editing/ChangeTrail"
 import { useFieldNames } from "../editing/fieldNames"
 import { useEditingTexts } from "../editing/texts"
 import { sectionTexts, useColourTexts } from "./texts"
+
+const SAMPLE_WIDTH = 116
 
 function Row({ item: { id, name, family, productCount } }: { item: ColourRow }) {
   const t = useColourTexts()
@@ -46,6 +49,7 @@ function ColourEditor({ record }: { record: StaffColour }) {
   const nameOf = useFieldNames()
   const language = useLanguage()
   const { open } = useConsole()
+  const { scale } = useRoom()
   const editor = useEditor({
     record,
     schema: colourDraft,
@@ -78,7 +82,7 @@ function ColourEditor({ record }: { record: StaffColour }) {
                 key={productId}
                 title={name}
                 image={image}
-                width={116}
+                width={SAMPLE_WIDTH * scale}
                 onPress={() => open(productId, "products")}
               />
             ))}

@@ -8,5 +8,5 @@ export function CategoryChoice(props: Entry<string> & { none: string; canAdd?: b
   const nameOf = useFieldNames()
   const query = useRouteQuery(staffCatalogueRoutes.categories, {}, fleeting)
   const options = query.data?.categories.map(({ slug, name }) => ({ value: slug, name }))
-  return <SearchedChoice {...props} label={nameOf("category")} options={options} query={query} />
+  return <SearchedChoice {...props} label={nameOf("category")} unnamed="…" options={options} query={query} />
 }

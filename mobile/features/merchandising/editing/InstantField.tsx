@@ -1,10 +1,11 @@
 import { parseInstant, type TypedInstant } from "@zwirn/contract/typedInstant"
 import { View } from "react-native"
-import { Remark } from "@/features/consoleKit/forms/layout"
+import { Remark } from "@/features/consoleKit/forms/Remark"
 import type { Entry } from "@/features/consoleKit/forms/useEntry"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useFormats } from "@/lib/i18n/formats"
 import { Input } from "@/ui/forms/Input"
+import { useLargeText } from "@/ui/layout/useLargeText"
 import { useEditingTexts } from "./texts"
 
 interface Props extends Entry<TypedInstant> {
@@ -17,18 +18,19 @@ export function InstantField({ label, hint, value, onChange, error }: Props) {
   const t = useEditingTexts()
   const common = useCommonTexts()
   const { weekday, dateAndTime } = useFormats()
+  const isLargeText = useLargeText()
   const instant = parseInstant(value)
 
   return (
     <View className="gap-1">
-      <View className="flex-row items-end gap-3">
+      <View className="flex-row flex-wrap items-end gap-3">
         <Input
           label={label}
           value={value.day}
           onChangeText={(day) => onChange({ ...value, day })}
           inputMode="decimal"
           placeholder={common("datePattern")}
-          className="flex-[3]"
+          className={isLargeText ? "w-full" : "flex-[3]"}
         />
         <Input
           label={t("time")}
@@ -37,7 +39,7 @@ export function InstantField({ label, hint, value, onChange, error }: Props) {
           onChangeText={(time) => onChange({ ...value, time })}
           inputMode="decimal"
           placeholder="hh:mm"
-          className="flex-[2]"
+          className={isLargeText ? "w-full" : "flex-[2]"}
         />
       </View>
       <Remark

@@ -5,7 +5,8 @@ import { useState } from "react"
 import { View } from "react-native"
 import { z } from "zod"
 import { DepartmentChips } from "@/features/consoleKit/forms/ChoiceChips"
-import { FieldRow, Remark } from "@/features/consoleKit/forms/layout"
+import { FieldRow } from "@/features/consoleKit/forms/FieldRow"
+import { Remark } from "@/features/consoleKit/forms/Remark"
 import type { Entry } from "@/features/consoleKit/forms/useEntry"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { useFacets } from "@/features/listing/api"
@@ -16,6 +17,7 @@ import { fleeting, useRouteQuery } from "@/lib/api/queries"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useSettled } from "@/lib/useSettled"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
+import { Spinner } from "@/ui/feedback/Skeleton"
 import { Input } from "@/ui/forms/Input"
 import { Picture } from "@/ui/media/Picture"
 import { Chip } from "@/ui/primitives/Chip"
@@ -98,6 +100,7 @@ function Matches({ filter }: { filter: Filter }) {
   const facets = useFacets(filter)
   const tiles = useRouteQuery(listingRoutes.products, filter, { ...fleeting, placeholderData: keepPreviousData })
 
+  if (facets.isPending) return <Spinner />
   if (!facets.data) return <FailureNotice error={facets.error} onRetry={() => void facets.refetch()} />
   if (facets.data.total === 0) return <Notice kind="warning" message={t("nothingMatches")} />
   return (

@@ -7,14 +7,16 @@ interface Props extends Omit<ChoiceSheetProps, "title" | "onClose"> {
   label: string
   /** The name of the empty choice, if that is allowed. */
   none?: string
+  /** Stands for the value until the options have come, where it is a key and not a name. */
+  unnamed?: string
 }
 
 /** A field whose value is chosen in a sheet with a search. */
-export function SearchedChoice({ label, none, options, ...choice }: Props) {
+export function SearchedChoice({ label, none, unnamed, options, ...choice }: Props) {
   const t = useEditingTexts()
   const [isOpen, setOpen] = useState(false)
   const { value, error } = choice
-  const name = options ? (options.find((option) => option.value === value)?.name ?? value) : "…"
+  const name = options ? (options.find((option) => option.value === value)?.name ?? value) : (unnamed ?? value)
 
   return (
     <>

@@ -3,8 +3,7 @@ import { MAX_PIECES, type StaffPiece } from "@zwirn/contract/inspiration/staffRo
 import { MAX_QUERY_LENGTH } from "@zwirn/contract/listing/filter"
 import { useState } from "react"
 import { View } from "react-native"
-import { SearchResults } from "@/features/consoleKit/forms/ChoiceSheet"
-import { Remark } from "@/features/consoleKit/forms/layout"
+import { Remark } from "@/features/consoleKit/forms/Remark"
 import type { Entry } from "@/features/consoleKit/forms/useEntry"
 import { useKitTexts } from "@/features/consoleKit/texts"
 import { useTiles } from "@/features/listing/api"
@@ -15,6 +14,7 @@ import { FailureNotice } from "@/ui/feedback/Notice"
 import { Spinner } from "@/ui/feedback/Skeleton"
 import { SearchField } from "@/ui/forms/SearchField"
 import { Sheet } from "@/ui/layout/Sheet"
+import { useLargeText } from "@/ui/layout/useLargeText"
 import { Button } from "@/ui/primitives/Button"
 import { ChoiceRow } from "@/ui/primitives/ChoiceRow"
 import { Thumbnail } from "../editing/Thumbnail"
@@ -31,6 +31,7 @@ export function PieceSearch({ department, value: pieces, onChange, onClose }: Pr
   const kit = useKitTexts()
   const outfits = useOutfitTexts()
   const { money } = useFormats()
+  const isLargeText = useLargeText()
   const [text, setText] = useState("")
   const q = useSettled(text.trim()) || undefined
   const tiles = useTiles({ department, q }, q ? "relevance" : "newest")
@@ -44,14 +45,14 @@ export function PieceSearch({ department, value: pieces, onChange, onClose }: Pr
 
   const done = <Button label={t("done", { pieces: outfits("pieces", { count: pieces.length }) })} onPress={onClose} />
   return (
-    <Sheet title={t("addPieces")} footer={done} onClose={onClose}>
+    <Sheet tall title={t("addPieces")} footer={done} onClose={onClose}>
       <SearchField label={t("searchPieces")} value={text} maxLength={MAX_QUERY_LENGTH} onChangeText={setText} />
-      <SearchResults>
+      <View className="gap-1">
         <FailureNotice error={tiles.error} onRetry={() => void tiles.refetch()} />
         {tiles.isPending && <Spinner />}
         {found?.map(({ colourwayId, name, brand, colour, image, price }) => (
           <View key={colourwayId} className="flex-row items-center gap-3">
-            <Thumbnail source={image} />
+            {!isLargeText && <Thumbnail source={image} />}
             <View className="flex-1">
               <ChoiceRow
                 role="checkbox"
@@ -65,7 +66,7 @@ export function PieceSearch({ department, value: pieces, onChange, onClose }: Pr
         ))}
         {found?.length === 0 && <Remark hint={t("noPieces")} />}
         {tiles.hasNextPage && <Remark hint={kit("narrowDown")} />}
-      </SearchResults>
+      </View>
     </Sheet>
   )
 }

@@ -3,13 +3,15 @@ import { MAX_PIECES, type StaffPiece } from "@zwirn/contract/inspiration/staffRo
 import { useState } from "react"
 import { View } from "react-native"
 import { ChoiceChips } from "@/features/consoleKit/forms/ChoiceChips"
-import { Remark } from "@/features/consoleKit/forms/layout"
+import { Remark } from "@/features/consoleKit/forms/Remark"
 import type { Entry } from "@/features/consoleKit/forms/useEntry"
 import { Panel } from "@/features/consoleKit/record/Panel"
+import { useRoom } from "@/features/consoleKit/useRoom"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useLanguage } from "@/lib/i18n/language"
 import { Button } from "@/ui/primitives/Button"
 import { IconButton } from "@/ui/primitives/IconButton"
+import { RemoveButton } from "@/ui/primitives/RemoveButton"
 import { Text } from "@/ui/primitives/Text"
 import { useFieldNames } from "../editing/fieldNames"
 import { movedForward } from "../editing/movedForward"
@@ -20,6 +22,7 @@ import { useOutfitEditorTexts } from "./texts"
 export function Pieces({ department, pieces }: { department: Entry<Department>; pieces: Entry<StaffPiece[]> }) {
   const t = useOutfitEditorTexts()
   const common = useCommonTexts()
+  const { isWide } = useRoom()
   const nameOf = useFieldNames()
   const language = useLanguage()
   const [isSearching, setSearching] = useState(false)
@@ -47,19 +50,19 @@ export function Pieces({ department, pieces }: { department: Entry<Department>; 
               </Text>
             )}
           </View>
-          <IconButton
-            icon="arrow-up"
-            iconSize={18}
-            label={t("moveUp", { name })}
-            disabled={index === 0}
-            onPress={() => onChange(movedForward(chosen, index))}
-          />
-          <IconButton
-            icon="x"
-            iconSize={18}
-            label={common("removeNamed", { name })}
-            onPress={() => onChange(chosen.filter((piece) => piece.colourwayId !== colourwayId))}
-          />
+          <View className={isWide ? "flex-row" : "flex-col"}>
+            <IconButton
+              icon="arrow-up"
+              iconSize={18}
+              label={t("moveUp", { name })}
+              disabled={index === 0}
+              onPress={() => onChange(movedForward(chosen, index))}
+            />
+            <RemoveButton
+              name={name}
+              onPress={() => onChange(chosen.filter((piece) => piece.colourwayId !== colourwayId))}
+            />
+          </View>
         </View>
       ))}
       {chosen.length < MAX_PIECES && (

@@ -49,7 +49,7 @@ function Editor({ record }: { record?: SavedOutfit }) {
       editor={editor}
       title={record?.title ?? t("add")}
       badge={badge}
-      side={<ChangeTrail kind="outfit" record={record} />}
+
       actions={record && isLive && <ShopLink to={{ name: "Outfit", params: { outfitId: record.id } }} />}
     >
       <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")}>
@@ -57,6 +57,7 @@ function Editor({ record }: { record?: SavedOutfit }) {
       </Appearance>
       <Pieces department={useEntry(editor, "department")} pieces={pieces} />
       <Publication {...useEntry(editor, "publishedAt")} />
+      <ChangeTrail kind="outfit" record={record} />
     </EditorPage>
   )
 }

@@ -5,7 +5,7 @@ import type { TypedColourway, TypedProduct, TypedVariant } from "@zwirn/contract
 import { randomUUID } from "expo-crypto"
 import { useState } from "react"
 import { View } from "react-native"
-import { FieldRow } from "@/features/consoleKit/forms/layout"
+import { FieldRow } from "@/features/consoleKit/forms/FieldRow"
 import { errorsAt, messageIn, type Entries } from "@/features/consoleKit/forms/useEntry"
 import { useConsole } from "@/features/consoleKit/place"
 import { Panel } from "@/features/consoleKit/record/Panel"

@@ -1,10 +1,10 @@
 import { MAX_PICTURES } from "@zwirn/contract/catalogue/staffProduct"
 import { View } from "react-native"
-import { Labelled } from "@/features/consoleKit/forms/layout"
 import type { Entry } from "@/features/consoleKit/forms/useEntry"
-import { useCommonTexts } from "@/lib/i18n/commonTexts"
+import { Labelled } from "@/ui/forms/Labelled"
 import { Picture } from "@/ui/media/Picture"
 import { IconButton } from "@/ui/primitives/IconButton"
+import { RemoveButton } from "@/ui/primitives/RemoveButton"
 import { useFieldNames } from "../editing/fieldNames"
 import { movedForward } from "../editing/movedForward"
 import { PictureUpload } from "../editing/PictureUpload"
@@ -13,7 +13,6 @@ import { useProductEditorTexts } from "./texts"
 /** The pictures of one colour, in their order. */
 export function Gallery({ value: images, onChange, error }: Entry<string[]>) {
   const t = useProductEditorTexts()
-  const common = useCommonTexts()
   const nameOf = useFieldNames()
 
   return (
@@ -28,16 +27,11 @@ export function Gallery({ value: images, onChange, error }: Entry<string[]>) {
                 <IconButton
                   label={t("moveForward", { name })}
                   icon="arrow-left"
-                  iconSize={16}
+                  iconSize={18}
                   disabled={index === 0}
                   onPress={() => onChange(movedForward(images, index))}
                 />
-                <IconButton
-                  label={common("removeNamed", { name })}
-                  icon="trash-2"
-                  iconSize={16}
-                  onPress={() => onChange(images.filter((other) => other !== image))}
-                />
+                <RemoveButton name={name} onPress={() => onChange(images.filter((other) => other !== image))} />
               </View>
             </View>
           )

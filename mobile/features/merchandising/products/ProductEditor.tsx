@@ -3,7 +3,7 @@ import { staffProductRoutes } from "@zwirn/contract/catalogue/staffRoutes"
 import { typedProduct, writeProduct } from "@zwirn/contract/catalogue/typedProduct"
 import { change } from "@/features/consoleKit/api"
 import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
-import { FieldRow } from "@/features/consoleKit/forms/layout"
+import { FieldRow } from "@/features/consoleKit/forms/FieldRow"
 import { Tick } from "@/features/consoleKit/forms/Tick"
 import { useEditor } from "@/features/consoleKit/forms/useEditor"
 import { useEntry } from "@/features/consoleKit/forms/useEntry"
@@ -61,10 +61,10 @@ export function ProductEditor({ record }: { record?: StaffProduct }) {
         <FieldRow>
           <Field form={editor} name="nameEn" label={nameOf("nameEn")} hint={editing("englishHint")} />
           <FitChoice {...useEntry(editor, "fit")} />
-          {LONG_TEXTS.map((name) => (
-            <Field key={name} form={editor} name={name} label={nameOf(name)} multiline />
-          ))}
         </FieldRow>
+        {LONG_TEXTS.map((name) => (
+          <Field key={name} form={editor} name={name} label={nameOf(name)} multiline />
+        ))}
       </Panel>
       <Panel>
         <Tick {...useEntry(editor, "withdrawn")} label={nameOf("withdrawn")} detail={t("withdrawnHint")} />

@@ -4,12 +4,12 @@ import { fitKeys, fitName } from "@zwirn/contract/catalogue/fits"
 import { staffBrandRoutes } from "@zwirn/contract/catalogue/staffRoutes"
 import { useState } from "react"
 import { View } from "react-native"
-import { Labelled } from "@/features/consoleKit/forms/layout"
 import type { Entry } from "@/features/consoleKit/forms/useEntry"
 import { toggled } from "@/features/listing/filters/choice"
 import { fleeting, useRouteQuery } from "@/lib/api/queries"
 import { useLanguage } from "@/lib/i18n/language"
 import { useSettled } from "@/lib/useSettled"
+import { Labelled } from "@/ui/forms/Labelled"
 import { ToggleChip } from "@/ui/primitives/Chip"
 import { useFieldNames } from "../editing/fieldNames"
 import { SearchedChoice } from "../editing/SearchedChoice"
@@ -25,7 +25,17 @@ export function BrandChoice(entry: Entry<string>) {
     { ...fleeting, placeholderData: keepPreviousData },
   )
   const options = query.data?.items.map(({ name }) => ({ value: name, name }))
-  return <SearchedChoice {...entry} canAdd label={nameOf("brand")} options={options} query={query} onSearch={setText} />
+  return (
+    <SearchedChoice
+      {...entry}
+      canAdd
+      label={nameOf("brand")}
+      options={options}
+      query={query}
+      onSearch={setText}
+      hasMore={Boolean(query.data?.nextCursor)}
+    />
+  )
 }
 
 export function FitChoice(entry: Entry<string>) {

@@ -1,5 +1,6 @@
 import { addDays } from "@zwirn/contract/typedDate"
-import { FieldRow, Remark } from "@/features/consoleKit/forms/layout"
+import { FieldRow } from "@/features/consoleKit/forms/FieldRow"
+import { Remark } from "@/features/consoleKit/forms/Remark"
 import { errorsAt, messageIn, type Entries } from "@/features/consoleKit/forms/useEntry"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { useFormats } from "@/lib/i18n/formats"
@@ -20,7 +21,7 @@ export function OpeningHours({ value: days, onChange, errors }: Entries<string[]
 
   return (
     <Panel title={nameOf("openingHours")}>
-      <FieldRow narrow>
+      <FieldRow>
         {days.slice(0, TRADING_DAYS).map((hours, day) => (
           <Input
             key={day}

@@ -1,3 +1,4 @@
+import type { Language } from "@zwirn/contract/language"
 import type { RouteOutput } from "@zwirn/contract/route"
 import { staffStoreRoutes, storeDraft, type StoreRow } from "@zwirn/contract/stores/staffRoutes"
 import { typedDegrees } from "@zwirn/contract/typedNumbers"
@@ -5,7 +6,8 @@ import { View } from "react-native"
 import { change } from "@/features/consoleKit/api"
 import { defineSection } from "@/features/consoleKit/defineSection"
 import { EditorPage } from "@/features/consoleKit/forms/EditorPage"
-import { FieldRow, Remark } from "@/features/consoleKit/forms/layout"
+import { FieldRow } from "@/features/consoleKit/forms/FieldRow"
+import { Remark } from "@/features/consoleKit/forms/Remark"
 import { Tick } from "@/features/consoleKit/forms/Tick"
 import { useEditor } from "@/features/consoleKit/forms/useEditor"
 import { useEntry } from "@/features/consoleKit/forms/useEntry"
@@ -13,6 +15,7 @@ import { RecordRow } from "@/features/consoleKit/list/RecordRow"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { timesOf } from "@/features/stores/useStoreWords"
 import { useFormats } from "@/lib/i18n/formats"
+import { useLanguage } from "@/lib/i18n/language"
 import { Notice } from "@/ui/feedback/Notice"
 import { Field } from "@/ui/forms/Field"
 import { Text } from "@/ui/primitives/Text"
@@ -29,38 +32,56 @@ const schema = storeDraft.extend({
   lng: typedDegrees.pipe(storeDraft.shape.lng),
 })
 
-const toEntries = (store: SavedStore | undefined) => ({
+const writeDegrees = (degrees: number | undefined, language: Language) =>
+  String(degrees ?? "").replace(".", language === "de" ? "," : ".")
+
+const writeStore = (store: SavedStore | undefined, language: Language) => ({
   code: store?.code ?? "",
   name: store?.name ?? "",
   street: store?.street ?? "",
   postcode: store?.postcode ?? "",
   city: store?.city ?? "",
-  lat: String(store?.lat ?? ""),
-  lng: String(store?.lng ?? ""),
+  lat: writeDegrees(store?.lat, language),
+  lng: writeDegrees(store?.lng, language),
   openingHours: store?.openingHours?.map(timesOf) ?? Array.from({ length: 7 }, () => ""),
   closed: store?.closed ?? false,
 })
 
 function Row({ item }: { item: StoreRow }) {
   const { age, badge } = useFeedState(item)
-  return <RecordRow id={item.id} title={item.name} aside={item.code} detail={item.city} note={age} badge={badge} />
+  return (
+    <RecordRow
+      id={item.id}
+      title={item.name}
+      aside={item.code}
+      detail={[item.street, item.city].filter(Boolean).join(", ")}
+      note={age}
+      badge={badge}
+    />
+  )
 }
 
 function Editor({ record }: { record?: SavedStore }) {
   const t = useStoreEditorTexts()
   const nameOf = useFieldNames()
+  const language = useLanguage()
   const { dateAndTime } = useFormats()
   const { age, isOutdated, badge } = useFeedState(record)
-  const editor = useEditor({ record, schema, toEntries, save: (input) => change(staffStoreRoutes.save, input) })
+  const editor = useEditor({
+    record,
+    schema,
+    toEntries: (store) => writeStore(store, language),
+    save: (input) => change(staffStoreRoutes.save, input),
+  })
 
-  const side = (
+  const side = record && (
     <>
       <Panel title={t("feed")}>
         <View>
           <Text>{age}</Text>
-          <Remark hint={record?.lastFeedAt ? dateAndTime(record.lastFeedAt) : undefined} />
+          <Remark hint={record.lastFeedAt ? dateAndTime(record.lastFeedAt) : undefined} />
         </View>
-        {record && isOutdated && <Notice kind="warning" message={t("feedOutdated")} />}
+        {isOutdated && <Notice kind="warning" message={t("feedOutdated")} />}
       </Panel>
       <ChangeTrail kind="store" record={record} />
     </>

@@ -36,7 +36,7 @@ function Editor({ record }: { record?: SavedTrend }) {
       editor={editor}
       title={record?.title ?? t("add")}
       badge={badge}
-      side={<ChangeTrail kind="trend" record={record} />}
+
       actions={record && isLive && <ShopLink to={{ name: "Listing", params: { trend: record.id } }} />}
     >
       <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")}>
@@ -44,6 +44,7 @@ function Editor({ record }: { record?: SavedTrend }) {
       </Appearance>
       <ItemFilter {...useEntry(editor, "filter")} />
       <Publication {...useEntry(editor, "publishedAt")} />
+      <ChangeTrail kind="trend" record={record} />
     </EditorPage>
   )
 }

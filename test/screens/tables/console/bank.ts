@@ -4,7 +4,7 @@ import { statementOf } from "../../../api/banking/bank"
 import { chooseFile } from "../../../browser/support/staff"
 import { entriesOf, listOf, recordIn } from "./entries"
 
-const payment = recordIn("payments", "finance_statement_entries WHERE cause = 'no_order'")
+const payment = recordIn("payments", "finance_statement_entries WHERE unmatched_cause = 'no_order'")
 
 const STATEMENT = statementOf([
   { amount: 12_990, name: "IDA MUELLER", text: "Kleid" },
@@ -15,7 +15,7 @@ export const bankScreens = entriesOf("bank", "agent", [
   listOf("payments", bankingRoutes.unmatched),
   { name: "payment", path: payment, calls: [staffOrderRoutes.lookup] },
   { name: "payment-order", path: payment, steps: ({ page }) => page.getByRole("radio").first().click() },
-  { name: "payment-fee", path: recordIn("payments", "finance_statement_entries WHERE cause = 'outgoing'") },
+  { name: "payment-fee", path: recordIn("payments", "finance_statement_entries WHERE unmatched_cause = 'outgoing'") },
   { name: "statement", path: "/console/payments/new" },
   {
     name: "statement-preview",

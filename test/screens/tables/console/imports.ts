@@ -6,9 +6,9 @@ import { entriesOf, listOf, pressing } from "./entries"
 const routes = importRoutes.merchandiser
 const path = "/console/imports/new"
 
-async function catalogue({ shop }, priceHeader = "Preis") {
+async function catalogue({ shop }) {
   const { ean } = await shop.db.one("SELECT ean FROM variants ORDER BY ean DESC LIMIT 1")
-  return `EAN;Artikelnummer;Artikelname;Marke;Farbe;Größe;${priceHeader};Bestand;Notiz
+  return `EAN;Artikelnummer;Artikelname;Marke;Farbe;Größe;Preis;Bestand;Notiz
 ${ean};;Leinenhemd;Webstuhl;Weiß;M;${(100 + Math.random() * 50).toFixed(0)},95 €;3;
 ;00710;Leinenkleid Quirinella;Webstuhl;Blau;S;79,95 €;-4;
 ;00711;Leinenkleid Quirinella;Webstuhl;Blau;M;auf Anfrage;2;
@@ -26,7 +26,7 @@ const uploading =
     await pressing(...names)(visit)
   }
 
-const withoutPrice = (visit) => catalogue(visit, "Kostet")
+const withoutPrice = () => "Artikelname;Marke;Farbe;Größe;Kostet\nLeinenkleid Quirinella;Webstuhl;Blau;S;79,95 €"
 const cards = () => "Kartennummer;Geburtsdatum;Stufe;Status\n2900000000018;17.05.1991;premium;gesperrt"
 
 export const importScreens = entriesOf("imports", "merchandiser", [

@@ -10,6 +10,7 @@ import { staffCampaignRoutes, staffOutfitRoutes, staffTrendRoutes } from "@zwirn
 import { listingRoutes } from "@zwirn/contract/listing/routes"
 import { staffStoreRoutes } from "@zwirn/contract/stores/staffRoutes"
 import { randomUUID } from "node:crypto"
+import { field } from "../../../browser/support/steps"
 import { addProduct } from "../../../support/goods"
 import { entriesOf, listOf, pressing, recordIn } from "./entries"
 
@@ -29,6 +30,12 @@ async function cancelledCampaign({ shop, person }) {
   const { version } = await shop.call(staffCampaignRoutes.save, { ...model, recordId, version: 0 }, person)
   await shop.call(staffCampaignRoutes.cancel, { recordId, version }, person)
   return `/console/campaigns/${recordId}`
+}
+
+async function saveAfterColleague(visit) {
+  await field(visit.page, "Name").fill("Atelier Nord")
+  await visit.shop.db.run("UPDATE brands SET name = name || 'a' WHERE id = (SELECT id FROM brands ORDER BY id LIMIT 1)")
+  await pressing(save)(visit)
 }
 
 export const merchandiserScreens = entriesOf("merchandiser", "merchandiser", [
@@ -82,7 +89,8 @@ export const merchandiserScreens = entriesOf("merchandiser", "merchandiser", [
   { name: "code-refused", path: "/console/codes/new", steps: pressing(save), screenfuls: 1 },
 
   listOf("brands", staffBrandRoutes.list),
-  { name: "brand", path: recordIn("brands", "brands ORDER BY key") },
+  { name: "brand", path: recordIn("brands", "brands ORDER BY key"), screenfuls: 1 },
+  { name: "brand-overtaken", path: recordIn("brands", "brands ORDER BY id"), steps: saveAfterColleague, screenfuls: 1 },
 
   { name: "colour", path: unknownColour },
   listOf("colours", staffColourRoutes.list),
