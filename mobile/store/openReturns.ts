@@ -1,5 +1,5 @@
 import type { Order } from "@zwirn/contract/orders/order"
-import { orderReturn, type OrderReturn } from "@zwirn/contract/returns/return"
+import { isAwaited, orderReturn, type OrderReturn } from "@zwirn/contract/returns/return"
 import { z } from "zod"
 import { defineStoredState } from "./storedState"
 
@@ -14,5 +14,6 @@ export const useOpenReturns = defineStoredState({
 export const noteReturns = (known: Order["returns"]) =>
   void useOpenReturns.setState(({ returns }) => {
     const isSuperseded = (kept: OrderReturn) => known.some(({ id }) => id === kept.id)
-    return { returns: [...returns.filter((kept) => !isSuperseded(kept)), ...known.filter(({ label }) => label)] }
+    const open = known.filter(({ status }) => isAwaited(status))
+    return { returns: [...returns.filter((kept) => !isSuperseded(kept)), ...open] }
   })

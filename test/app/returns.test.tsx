@@ -39,6 +39,12 @@ it("a return shows its refund first, needs a reason, and is sent again under the
   const [first, second] = standIn.callsTo(returnRoutes.request).map(({ body }) => body)
   expect(first).toMatchObject({ returnId: expect.any(String), items: [{ qty: 1, reason: "size" }] })
   expect(second).toEqual(first)
+
+  // It may be accepted before its label can be issued.
+  await screen.findByText("Something went wrong.")
+  standIn.answer(returnRoutes.request, { ...orderReturn, id: first.returnId, status: "requested", label: null })
+  await press("Request the return")
+  expect(await screen.findByText(/The label will follow by e-mail/)).toBeOnTheScreen()
 })
 
 it("the label is printed on A4 and shared as a named PDF, which goes on sign-out", async () => {
