@@ -40,9 +40,9 @@ export async function stage<Field extends string, Column extends string>(
         if (values) text.addRow(line.row, columns, values)
       }
       onProgress({ step: "reading", done: (done += batch.length) })
-      const bytes = text.take()
-      if (bytes.length > 0) yield bytes
+      if (text.isWorthSending) yield text.take()
     }
+    yield text.take()
   }
   await pipeline(copyLines, tx.client.query(copyFrom("COPY staged FROM STDIN")))
   onProgress({ step: "comparing" })
