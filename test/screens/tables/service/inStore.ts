@@ -25,6 +25,11 @@ async function toStock({ shop }) {
   return `/products/${productId}/stores/${id}`
 }
 
+async function toProduct({ shop }) {
+  const [{ id, productId }] = await demoVariants(shop, 1)
+  return `/products/${productId}?variantId=${id}`
+}
+
 async function myStore({ shop }) {
   const { id, name } = (await shop.call(storeRoutes.list)).stores.at(-1)
   return { habits: { store: { id, name } } }
@@ -60,5 +65,6 @@ export const inStoreScreens = [
   },
   { name: "stores/store", path: "/stores", steps: press(/Heute/, /Today|today/) },
   { name: "stores/stock", path: toStock, permissions: ["geolocation"], calls: [storeRoutes.ofVariant], screenfuls: 2 },
+  { name: "stores/on-product", path: toProduct, stored: myStore, calls: [storeRoutes.stock], screenfuls: 2 },
   { name: "stores/size", path: toStock, steps: press("Andere Größe", "Other size") },
 ]
