@@ -50,6 +50,7 @@ CREATE TABLE colourways (
   UNIQUE (product_id, colour)
 );
 
+-- Each page has room for a second version of its rows, so that a feed which changes them all touches no index.
 CREATE TABLE variants (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   -- A short key for tables with many rows for each variant.
@@ -74,7 +75,7 @@ CREATE TABLE variants (
   shelf_stock integer NOT NULL DEFAULT 0 CHECK (shelf_stock >= 0),
   reserved integer NOT NULL DEFAULT 0 CHECK (reserved >= 0),
   online_stock integer NOT NULL GENERATED ALWAYS AS (greatest(shelf_stock - reserved, 0)) STORED
-) WITH (fillfactor = 90);
+) WITH (fillfactor = 50);
 CREATE INDEX ON variants (colourway_id);
 CREATE INDEX ON variants (sku);
 
