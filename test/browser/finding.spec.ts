@@ -109,14 +109,15 @@ test("a banner and a trend open their listings", async ({ page, shop }) => {
   }
 })
 
-test("a swipe turns the banners and opens none", async ({ page }) => {
+test("a swipe moves the outfits on and opens none", async ({ page }) => {
+  const position = page.getByRole("slider")
   await page.goto("/")
-  await button(page, /^Seite 1 von 2/).waitFor()
-  await page.mouse.move(340, 200)
+  await expect(position).toHaveAccessibleName("Seite 1 von 2")
+  await page.mouse.move(280, 680)
   await page.mouse.down()
-  await page.mouse.move(60, 200, { steps: 8 })
+  await page.mouse.move(20, 680, { steps: 12 })
   await page.mouse.up()
-  await expect(button(page, /^Seite 2 von 2/)).toBeVisible()
+  await expect(position).toHaveAccessibleName("Seite 2 von 2")
 })
 
 test("a members' campaign is closed to guests, and a teaser until it starts", async ({ page, shop }) => {

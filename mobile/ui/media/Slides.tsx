@@ -16,6 +16,8 @@ const track = cva("flex-row gap-1.5 rounded-full px-1.5 py-1", {
 
 // A swipe has to be clearly sideways, or the page could not be scrolled from here.
 const SWIPE_THRESHOLD: [number, number] = [-10, 10]
+// Slides that peek in glide on after a flick, as a rail does.
+const GLIDE_SECONDS = 0.25
 
 interface Props<Item> {
   items: Item[]
@@ -45,6 +47,8 @@ export function Slides<Item>({ items, width, height, slideWidth = width, dots, c
         loop={false}
         overscrollEnabled={false}
         scrollEnabled={items.length * slideWidth > width}
+        snapMode={slideWidth < width ? "nearest" : "page"}
+        snapMomentum={GLIDE_SECONDS}
         itemSize={slideWidth}
         renderWindowSize={Math.ceil(width / slideWidth) + 1}
         style={{ width, height }}
