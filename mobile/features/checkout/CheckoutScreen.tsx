@@ -68,13 +68,15 @@ function Checkout({ paymentOptions, deliveryDays, saved }: Props) {
     return sync.error ? <ErrorState error={sync.error} onRetry={sync.refetch} /> : <EmptyCart />
   }
 
+  // Only the button may take on a new total, since it alone says that the order is binding.
+  const isTotalAgreed = placing.variables?.expectedTotal === cart.totals.total
   const footer = (
     <>
       <TotalsTable totals={cart.totals} waivedByCard={cart.shippingTerms?.waivedByCard} />
       {/* The marked field may be scrolled out of sight. */}
       {openForms.some((form) => form && form.hasErrors) && <Notice kind="danger" message={t("checkEntries")} />}
       {cart.isConfirmed ? (
-        <FailureNotice error={failure} onRetry={placeOrder} />
+        <FailureNotice error={failure} onRetry={isTotalAgreed ? placeOrder : undefined} />
       ) : (
         <FailureNotice error={sync.error} onRetry={() => void sync.refetch()} />
       )}

@@ -9,7 +9,7 @@ export const useCheckoutTexts = defineTexts("checkout", {
   otherAccount: { de: "Anderes Konto", en: "Another account" },
   holder: { de: "Name zum Konto", en: "Name on the account" },
   acceptMandate: { de: "Ich erteile dieses SEPA-Mandat", en: "I give this SEPA mandate" },
-  removeMandateTitle: { de: "Konto entfernen?", en: "Remove this account?" },
+  removeMandateTitle: { de: "Bankkonto entfernen?", en: "Remove this bank account?" },
   removeMandateHint: {
     de: "Wir bieten es Ihnen dann nicht mehr an. Bisherige Bestellungen buchen wir noch davon ab.",
     en: "We won't offer it to you again. Orders that you have placed are still debited from it.",
