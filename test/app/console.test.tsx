@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, it, jest } from "@jest/globals"
 import { act, screen, waitFor } from "@testing-library/react-native"
-import { accountRoutes } from "@zwirn/contract/accounts/routes"
 import { auditRoutes } from "@zwirn/contract/audit/routes"
 import { MAX_STATEMENT_BYTES } from "@zwirn/contract/banking/banking"
 import { bankingRoutes } from "@zwirn/contract/banking/routes"
