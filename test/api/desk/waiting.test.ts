@@ -39,7 +39,11 @@ test("each kind of work is counted until it is done, and bank work leaves its tr
   const file = await bank.exportFile("debits")
 
   expect(await asAgent(deskRoutes.waiting)).toEqual({ tickets: 0, claims: 0, payments: 0, bankFiles: 0 })
-  expect(await asAgent(bankingRoutes.entry, { entryId: entry.id })).toEqual({ ...entry, cause: null })
+  expect(await asAgent(bankingRoutes.entry, { entryId: entry.id })).toEqual({
+    ...entry,
+    cause: null,
+    order: { id: order.id, number: order.number },
+  })
   expect(await trailOf({ kind: "bank_entry", id: entry.id })).toMatchObject([{ details: { number: order.number } }])
   expect(await trailOf({ kind: "bank_file", id: file.id })).toMatchObject([
     { action: "fetched" },
