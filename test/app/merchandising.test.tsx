@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, jest } from "@jest/globals"
+import { beforeEach, describe, expect, it, jest } from "@jest/globals"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { alertRoutes } from "@zwirn/contract/alerts/routes"
 import { auditRoutes } from "@zwirn/contract/audit/routes"
@@ -100,23 +100,56 @@ it("a product's editor follows a colleague's change until something is typed, an
   expect(await save(staffProductRoutes)).toMatchObject({ name: "Sun dress", material: "Linen", version: 3 })
 })
 
-it("a picture that arrives after a price was typed and sizes were added undoes neither", async () => {
-  let finishReading
-  const file = fileOf(3, () => new Promise((resolve) => (finishReading = () => resolve(Uint8Array.of(1, 2, 3)))))
-  standIn.answer(mediaRoutes.upload, { picture: "/pictures/new" })
-  await openRecord("products", staffProductRoutes, staffProduct, { pickFile: async () => file })
-  await press("From a file")
-  await type("Price, size M", "33,61")
-  await press("Add sizes")
-  await type("New sizes", "m, L; 38,5, L")
-  await press(/^Add \d sizes/)
-  finishReading()
-  await screen.findByLabelText("Remove Picture 1")
+it("an editor catches up with a colleague's change once its own is taken back by hand", async () => {
+  await openRecord("brands", staffBrandRoutes, samples.staffBrand)
+  await press(/^Only at Zwirn/, "checkbox")
+  standIn.answer(staffBrandRoutes.read, { ...samples.staffBrand, name: "Nordkante", version: 2 })
+  await act(refreshConsole)
+  await screen.findByRole("heading", { name: "Nordkante" })
 
-  const { images, variants } = (await save(staffProductRoutes)).colourways["saved-1"]
-  expect(images).toEqual(["/pictures/new"])
-  expect(Object.values(variants)).toMatchObject(["M", "L", "38,5"].map((size) => ({ size, price: 3361 })))
-  expect(file.discard).toHaveBeenCalled()
+  await press(/^Only at Zwirn/, "checkbox")
+  expect(await screen.findByDisplayValue("Nordkante")).toBeOnTheScreen()
+})
+
+describe("a picture that is still on its way", () => {
+  let file, finishReading
+  beforeEach(async () => {
+    file = fileOf(3, () => new Promise((resolve) => (finishReading = () => resolve(Uint8Array.of(1, 2, 3)))))
+    standIn.answer(mediaRoutes.upload, { picture: "/pictures/new" })
+    await openRecord("products", staffProductRoutes, staffProduct, { pickFile: async () => file })
+  })
+
+  it("holds the save back, and undoes neither a price nor sizes that were typed meanwhile", async () => {
+    await press("From a file")
+    await type("Price, size M", "33,61")
+    await press("Add sizes")
+    await type("New sizes", "m, L; 38,5, L")
+    await press(/^Add \d sizes/)
+    expect(await screen.findByRole("button", { name: "Save" })).toBeDisabled()
+    finishReading()
+    await screen.findByLabelText("Remove Picture 1")
+    await screen.findByRole("button", { name: "Save", disabled: false })
+
+    const { images, variants } = (await save(staffProductRoutes)).colourways["saved-1"]
+    expect(images).toEqual(["/pictures/new"])
+    expect(Object.values(variants)).toMatchObject(["M", "L", "38,5"].map((size) => ({ size, price: 3361 })))
+    expect(file.discard).toHaveBeenCalled()
+  })
+
+  it("goes with its colour, and doesn't bring back the form as it was then", async () => {
+    await press("Add a colour")
+    await confirm("From a file")
+    await press("Remove the colour")
+    await type("Price, size M", "33,61")
+    finishReading()
+    await waitFor(() => expect(sentTo(mediaRoutes.upload)).toHaveLength(1))
+    await act(refreshConsole)
+    await screen.findByRole("button", { name: "Save", disabled: false })
+
+    const { colourways } = await save(staffProductRoutes)
+    expect(Object.keys(colourways)).toEqual(["saved-1"])
+    expect(Object.values(colourways["saved-1"].variants)).toMatchObject([{ price: 3361 }])
+  })
 })
 
 it("an upload goes on at the part that failed, and its dry run appears by itself", async () => {

@@ -58,7 +58,6 @@ export function ClaimReview({ record: claim }: { record: ClaimRecord }) {
               <FactRow label={receipt("date")} value={date(claim.purchaseDate)} />
               <FactRow label={receipt("number")} value={claim.receiptNumber} />
             </View>
-
             <Decision claim={claim} />
             {!isWaiting && <NextInQueue queue={queue} />}
           </Panel>

@@ -45,7 +45,7 @@ export function OrderChoice({ entry, onAssign }: Props) {
 
   function outcome(open: number) {
     const left = open - entry.amount
-    if (entry.amount < 0) return t("reopensDebit")
+    if (entry.amount < 0) return t("reopens")
     return left === 0 ? t("settles") : t(left > 0 ? "leavesOpen" : "leavesRefund", { amount: money(Math.abs(left)) })
   }
 

@@ -57,9 +57,9 @@ export const useStatementTexts = defineTexts("agent-payments", {
     de: "{{amount}} sind zu viel und werden erstattet.",
     en: "{{amount}} is too much, and will be refunded.",
   },
-  reopensDebit: {
-    de: "Die Lastschrift gilt dann als zurückgegeben, und der Betrag ist wieder offen.",
-    en: "The debit then counts as returned, and its amount is open again.",
+  reopens: {
+    de: "Die Zahlung gilt dann als zurückgebucht, und ihr Betrag ist wieder offen.",
+    en: "The payment then counts as reversed, and its amount is open again.",
   },
   assigned: { de: "{{number}} zugeordnet", en: "Assigned to {{number}}" },
   setAside: { de: "Ohne Zuordnung ablegen", en: "Set aside" },

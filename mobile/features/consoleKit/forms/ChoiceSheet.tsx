@@ -66,7 +66,6 @@ export function ChoiceSheet({
     <Sheet tall title={title} onClose={close}>
       <Remark hint={intro} />
       <SearchField label={t("search")} value={text} maxLength={MAX_SEARCH_LENGTH} onChangeText={search} />
-
       <FailureNotice error={query?.error} onRetry={() => void query?.refetch()} />
       {!options && !query?.error && <Spinner />}
       <View role="radiogroup" aria-label={title}>

@@ -1,3 +1,4 @@
+import { useIsMutating } from "@tanstack/react-query"
 import type { ComponentProps } from "react"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
@@ -6,7 +7,10 @@ import { Button } from "@/ui/primitives/Button"
 import { ActionBar } from "../record/ButtonRow"
 import { RecordPage } from "../record/RecordPage"
 import { useKitTexts } from "../texts"
-import { useEditor } from "./useEditor"
+import type { useEditor } from "./useEditor"
+
+/** Mutation options for an upload that will fill a field. No save goes out without it. */
+export const fieldUpload = { mutationKey: ["fieldUpload"] }
 
 type Editor = Omit<ReturnType<typeof useEditor>, "fields" | "check" | "submitTo">
 
@@ -20,6 +24,7 @@ export function EditorPage({ editor, saveLabel, ...page }: Props) {
   const t = useKitTexts()
   const common = useCommonTexts()
   const askToDiscard = useAskToDiscard()
+  const isUploading = useIsMutating(fieldUpload) > 0
   const { isDirty, isNew, wasOvertaken } = editor
 
   const footer = (
@@ -36,7 +41,13 @@ export function EditorPage({ editor, saveLabel, ...page }: Props) {
             onPress={() => askToDiscard(editor.discard)}
           />
         )}
-        <Button size="medium" label={saveLabel ?? common("save")} busy={editor.isSubmitting} onPress={editor.submit} />
+        <Button
+          size="medium"
+          label={saveLabel ?? common("save")}
+          busy={editor.isSubmitting}
+          disabled={isUploading}
+          onPress={editor.submit}
+        />
       </ActionBar>
     </>
   )

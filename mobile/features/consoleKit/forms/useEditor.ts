@@ -35,6 +35,7 @@ export function useEditor<Saved extends { id: string; version: number }, Typed e
   // The app names a new record, so that a save which is sent twice makes only one.
   const [recordId] = useState(() => record?.id ?? randomUUID())
   const base = useRef(record)
+  const lastRead = useRef(record)
   const [wasOvertaken, setOvertaken] = useState(false)
   useUnsavedChanges(isDirty)
 
@@ -42,14 +43,15 @@ export function useEditor<Saved extends { id: string; version: number }, Typed e
   function rebase(newer: Saved | undefined, before: Typed) {
     const { merged, ...conflicts } = mergeEntries<Typed>({ before, mine: fields.getValues(), theirs: toEntries(newer) })
     base.current = newer
+    lastRead.current = record
     fields.reset(toEntries(newer))
     fields.reset(merged, { keepDefaultValues: true })
     return conflicts
   }
 
   // A refresh must not raise the version under unsaved changes, or saving them would undo a colleague's unnoticed.
-  const follow = useEffectEvent(() => !isDirty && record !== base.current && rebase(record, fields.getValues()))
-  useEffect(() => void follow(), [record])
+  const follow = useEffectEvent(() => !isDirty && record !== lastRead.current && rebase(record, fields.getValues()))
+  useEffect(() => void follow(), [record, isDirty])
 
   function succeed() {
     showToast(t("saved"))

@@ -53,7 +53,6 @@ export function CampaignEditor({ record }: { record?: SavedCampaign }) {
       title={record?.title ?? t("add")}
       badge={badge}
       actions={record && phase !== "ended" && <Actions {...record} isRunning={phase === "running"} />}
-
       saveLabel={record ? undefined : t("publish")}
     >
       <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")}>

@@ -1,9 +1,11 @@
+import { useMutation } from "@tanstack/react-query"
 import { MAX_PICTURE_BYTES, pictureLimits } from "@zwirn/contract/media/pictures"
 import { mediaRoutes } from "@zwirn/contract/media/routes"
-import { useEffect, useRef, useState } from "react"
+import { useImperativeHandle, useRef } from "react"
 import { View } from "react-native"
 import { z } from "zod"
 import { objection } from "@/features/consoleKit/api"
+import { fieldUpload } from "@/features/consoleKit/forms/EditorPage"
 import { pickWholeFile } from "@/features/consoleKit/pickWholeFile"
 import { useUnsavedChanges } from "@/features/consoleKit/place"
 import { api } from "@/lib/api/client"
@@ -35,21 +37,21 @@ const SOURCES = [
 export function PictureUpload({ onUploaded }: { onUploaded: (picture: string) => void }) {
   const t = useEditingTexts()
   const { run, isRunning, failure } = useAction()
-  const [chosen, setChosen] = useState<string>()
   useUnsavedChanges(isRunning)
 
-  // The form may have been edited during the upload, so the picture goes to the handler of that later moment.
-  const handOver = useRef(onUploaded)
-  useEffect(() => void (handOver.current = onUploaded))
+  // The picture goes to the form as it is by then, and nowhere if its field has gone.
+  const handOver = useRef<typeof onUploaded>(null)
+  useImperativeHandle(handOver, () => onUploaded)
 
-  const upload = ({ name, pick }: (typeof SOURCES)[number]) =>
-    run(async () => {
-      setChosen(name)
+  const { mutateAsync: upload, variables: chosen } = useMutation({
+    ...fieldUpload,
+    async mutationFn({ pick }: (typeof SOURCES)[number]) {
       const content = await pick()
       if (content === undefined) return
       const { picture } = await api(mediaRoutes.upload, { content })
-      handOver.current(picture)
-    })
+      handOver.current?.(picture)
+    },
+  })
 
   return (
     <View className="gap-2">
@@ -60,12 +62,11 @@ export function PictureUpload({ onUploaded }: { onUploaded: (picture: string) =>
             variant="outline"
             size="small"
             label={t(source.name)}
-            busy={isRunning && chosen === source.name}
-            onPress={() => upload(source)}
+            busy={isRunning && chosen === source}
+            onPress={() => run(() => upload(source))}
           />
         ))}
       </View>
-
       <FailureNotice error={failure} />
     </View>
   )

@@ -49,7 +49,6 @@ function Editor({ record }: { record?: SavedOutfit }) {
       editor={editor}
       title={record?.title ?? t("add")}
       badge={badge}
-
       actions={record && isLive && <ShopLink to={{ name: "Outfit", params: { outfitId: record.id } }} />}
     >
       <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")}>

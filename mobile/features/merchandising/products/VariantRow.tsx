@@ -8,6 +8,7 @@ import { FieldRow } from "@/features/consoleKit/forms/FieldRow"
 import { Remark } from "@/features/consoleKit/forms/Remark"
 import { errorsAt, messageIn, type Entries } from "@/features/consoleKit/forms/useEntry"
 import { useRoom } from "@/features/consoleKit/useRoom"
+import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useFormats } from "@/lib/i18n/formats"
 import { useLanguage } from "@/lib/i18n/language"
 import { MAX_FONT_SCALE } from "@/theme/tokens"
@@ -69,6 +70,7 @@ interface Props extends Entries<TypedVariant> {
 
 export function VariantRow({ value: variant, onChange, errors, saved, onRemove }: Props) {
   const t = useProductEditorTexts()
+  const common = useCommonTexts()
   const nameOf = useFieldNames()
   const { isWide } = useRoom()
   const [isOpen, setOpen] = useState(false)
@@ -110,6 +112,7 @@ export function VariantRow({ value: variant, onChange, errors, saved, onRemove }
                 aria-label={t("cell", { field: nameOf(name), size })}
                 aria-invalid={Boolean(errorOf(name))}
                 inputMode={name === "stock" ? "numeric" : "decimal"}
+                inputAccessoryViewButtonLabel={common("done")}
                 selectTextOnFocus
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 className={cell({ invalid: Boolean(errorOf(name)) })}

@@ -36,7 +36,6 @@ function Editor({ record }: { record?: SavedTrend }) {
       editor={editor}
       title={record?.title ?? t("add")}
       badge={badge}
-
       actions={record && isLive && <ShopLink to={{ name: "Listing", params: { trend: record.id } }} />}
     >
       <Appearance {...{ title, titleEn, image }} pictureHint={t("pictureHint")}>
