@@ -54,7 +54,7 @@ it("a customer is kept out, and the app asks the server nothing of the staff's",
 
 it("a merchandiser has none of the agent's sections", async () => {
   await openAs("merchandiser", `console/tickets/${ticket.id}`)
-  expect(await screen.findByText("You don't have this section")).toBeOnTheScreen()
+  expect(await screen.findByText("This section isn't available")).toBeOnTheScreen()
   expect(standIn.callsTo(staffSupportRoutes.ticket)).toEqual([])
 })
 

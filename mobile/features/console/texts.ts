@@ -24,7 +24,7 @@ export const useConsoleTexts = defineTexts("console", {
     de: "Ihr Konto hat keinen Zugang zur Konsole.",
     en: "Your account has no access to the staff console.",
   },
-  noSuchSection: { de: "Diesen Bereich haben Sie nicht", en: "You don't have this section" },
+  noSuchSection: { de: "Dieser Bereich ist nicht verfügbar", en: "This section isn't available" },
   noSuchSectionHint: {
     de: "Der Link ist veraltet oder für eine andere Rolle bestimmt.",
     en: "The link is out of date, or meant for another role.",

@@ -35,7 +35,7 @@ export const useImportTexts = defineTexts("imports", {
   warehouse: { de: "Lagersystem", en: "Warehouse system" },
   till: { de: "Filialsystem", en: "Store system" },
 
-  kindQuestion: { de: "Was enthält die Datei?", en: "What does the file hold?" },
+  kindQuestion: { de: "Was enthält die Datei?", en: "What does the file contain?" },
   catalogue: { de: "Katalog", en: "Catalogue" },
   catalogueHint: {
     de: "Produkte, Varianten und Preise, etwa aus Google Merchant, Shopify oder einer eigenen Tabelle",
@@ -64,7 +64,7 @@ export const useImportTexts = defineTexts("imports", {
   exportTitle: { de: "Den Katalog in einer Tabelle bearbeiten", en: "Edit the catalogue in a spreadsheet" },
   exportHint: {
     de: "Der Export enthält alle Varianten mit dem jetzigen Lagerbestand. Löschen Sie die Spalte „quantity“, wenn ein späterer Import den Bestand nicht zurücksetzen soll.",
-    en: "The export holds all variants with their present stock. Delete the column “quantity” if a later import is not to set the stock back.",
+    en: "The export contains all variants with their present stock. Delete the column “quantity” so that a later import leaves the stock alone.",
   },
   export: { de: "Katalog exportieren", en: "Export the catalogue" },
   exportFile: { de: "zwirn-katalog-{{day}}.csv", en: "zwirn-catalogue-{{day}}.csv" },
@@ -87,13 +87,13 @@ export const useImportTexts = defineTexts("imports", {
   },
   noChangeHint: {
     de: "Die Datei enthält nichts, was der Shop nicht schon so führt.",
-    en: "The file holds nothing that the shop doesn't have already.",
+    en: "The file contains nothing that the shop doesn't have already.",
   },
   nothingAccepted: { de: "Keine Zeile der Datei lässt sich übernehmen.", en: "No row of the file can be applied." },
   appliedHint: { de: "Der Import wurde übernommen.", en: "The import has been applied." },
   personalHint: {
     de: "Die Datei enthält Geburtsdaten. Sie wird samt abgelehnten Zeilen beim Übernehmen gelöscht, sonst nach 30 Minuten.",
-    en: "The file holds dates of birth. It is deleted with its refused rows when you apply it, or else after 30 minutes.",
+    en: "The file contains dates of birth. It is deleted with its refused rows when you apply it, or else after 30 minutes.",
   },
   missingColumn: {
     de: "Es fehlt eine Spalte für: {{fields}}.",

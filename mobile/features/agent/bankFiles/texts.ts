@@ -7,7 +7,7 @@ export const sectionTexts = {
   choose: { de: "Einziehen und erstatten", en: "Collect and refund" },
   hint: {
     de: "Erstellen Sie eine Datei aus dem, was fällig ist, und reichen Sie sie im Online-Banking ein.",
-    en: "Make a file of what is due, and submit it to your bank.",
+    en: "Create a file of what is due, and submit it to your bank.",
   },
 }
 
@@ -21,22 +21,22 @@ export const useBankFileTexts = defineTexts("agent-bank-files", {
   },
   refundsHint: {
     de: "Das Geld geht auf das Konto zurück, von dem es kam. Mit dem Erstellen der Datei gilt es als erstattet.",
-    en: "The money goes back to the account that it came from. It counts as refunded once the file is made.",
+    en: "The money goes back to the account that it came from. It counts as refunded once the file is created.",
   },
   count_one: { de: "1 Posten", en: "1 item" },
   count_other: { de: "{{count, number}} Posten", en: "{{count, number}} items" },
   nothingDue: { de: "Nichts fällig", en: "Nothing is due" },
-  create: { de: "Datei erstellen", en: "Make the file" },
+  create: { de: "Datei erstellen", en: "Create the file" },
   createHint: {
     de: "Das lässt sich nicht zurücknehmen. Bitte reichen Sie die Datei noch heute bei der Bank ein.",
     en: "This can't be undone. Please submit the file to the bank today.",
   },
   withoutAccount: { de: "Erstattungen ohne Konto", en: "Refunds without an account" },
   withoutAccountHint: {
-    de: "Das Geld kam ohne IBAN, deshalb stehen sie in keiner Datei. Bitte klären Sie sie mit der Buchhaltung.",
-    en: "The money came without an IBAN, so they go into no file. Please take them up with the accounts department.",
+    de: "Das Geld kam ohne IBAN, deshalb stehen diese Erstattungen in keiner Datei. Bitte klären Sie sie mit der Buchhaltung.",
+    en: "The money came without an IBAN, so these refunds go into no file. Please take them up with the accounts department.",
   },
-  createdAt: { de: "Erstellt am {{time}}", en: "Made on {{time}}" },
+  createdAt: { de: "Erstellt am {{time}}", en: "Created on {{time}}" },
   download: { de: "Datei speichern", en: "Save the file" },
   submitOnce: {
     de: "Reichen Sie die Datei genau einmal im Online-Banking ein. Das Protokoll zeigt, wer sie schon gespeichert hat.",

@@ -16,7 +16,7 @@ export const sectionTexts = {
   choose: { de: "Zahlungen buchen", en: "Book payments" },
   hint: {
     de: "Die Liste zeigt Buchungen, die zu keiner Bestellung passen. Ordnen Sie eine zu, oder lesen Sie einen Kontoauszug ein.",
-    en: "The list has the bank entries that match no order. Assign one, or import a statement.",
+    en: "The list shows the bank entries that match no order. Assign one, or import a statement.",
   },
 }
 
@@ -33,19 +33,19 @@ export const useStatementTexts = defineTexts("agent-payments", {
   dryRun: { de: "Vorschau", en: "Preview" },
   imported: { de: "Gebucht", en: "Booked" },
   booked: { de: "Zugeordnet", en: "Matched" },
-  repeated: { de: "Schon bekannt", en: "Known already" },
-  nothingNew: { de: "Dieser Auszug enthält nichts Neues.", en: "This statement holds nothing new." },
+  repeated: { de: "Schon gebucht", en: "Already booked" },
+  nothingNew: { de: "Dieser Auszug enthält nichts Neues.", en: "This statement contains nothing new." },
   book: { de: "Auszug buchen", en: "Book the statement" },
   didImport: {
     de: "Auszug {{name}}: {{booked}} zugeordnet, {{unmatched}} zu klären",
-    en: "Statement {{name}}: {{booked}} matched, {{unmatched}} to look into",
+    en: "Statement {{name}}: {{booked}} matched, {{unmatched}} unmatched",
   },
 
   unknownPayer: { de: "Ohne Namen", en: "No name" },
   noText: { de: "Ohne Verwendungszweck", en: "No payment reference" },
   bookedOn: { de: "Buchungstag {{day}}", en: "Booked on {{day}}" },
-  waiting: { de: "Zu klären", en: "To look into" },
-  dealtWith: { de: "Erledigt", en: "Dealt with" },
+  waiting: { de: "Zu klären", en: "Unmatched" },
+  dealtWith: { de: "Erledigt", en: "Resolved" },
   order: { de: "Bestellung {{number}}", en: "Order {{number}}" },
   placed: { de: "{{total}} am {{day}}", en: "{{total}} on {{day}}" },
   findOrder: { de: "Zu welcher Bestellung gehört das?", en: "Which order is this for?" },

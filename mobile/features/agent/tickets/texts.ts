@@ -2,7 +2,7 @@ import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const sectionTexts = {
   title: { de: "Anfragen", en: "Tickets" },
-  search: { de: "Name, Nummer, Stichwort", en: "Name, number or word" },
+  search: { de: "Name, Nummer, Betreff", en: "Name, number or subject" },
   searchHint: {
     de: "Suchen Sie nach Name, E-Mail-Adresse, Betreff oder der Nummer einer Anfrage oder Bestellung.",
     en: "Search by name, e-mail address, subject, or the number of a ticket or an order.",
@@ -27,8 +27,8 @@ export const useTicketTexts = defineTexts("agent-tickets", {
   answerIn_de: { de: "Ihre Antwort", en: "Your answer (in German)" },
   answerIn_en: { de: "Ihre Antwort (auf Englisch)", en: "Your answer" },
   answerHint: {
-    de: "Erscheint in der App und geht per E-Mail hinaus.",
-    en: "It shows in the app and is sent by e-mail.",
+    de: "Erscheint in der App und wird per E-Mail gesendet.",
+    en: "It appears in the app and is sent by e-mail.",
   },
   send: { de: "Antwort senden", en: "Send the answer" },
   sent: { de: "Antwort gesendet", en: "Answer sent" },

@@ -43,7 +43,7 @@ export const useCampaignTexts = defineTexts("campaignEditor", {
     en: "Without an alert: {{people}}. There is only one campaign alert a day, and none for a start more than 24 hours ago.",
   },
   notified: {
-    de: "Die Mitteilung ging am {{time}} hinaus. Eine Änderung löst keine zweite aus.",
+    de: "Die Mitteilung wurde am {{time}} gesendet. Eine Änderung löst keine zweite aus.",
     en: "The alert went out on {{time}}. A change doesn't send another.",
   },
 

@@ -8,7 +8,7 @@ export const sectionTexts = {
   choose: { de: "Wählen Sie ein Produkt", en: "Choose a product" },
   hint: {
     de: "Hier pflegen Sie Preise, Bestand, Bilder und Texte. Viele Produkte auf einmal ändert ein Import.",
-    en: "This is where you keep prices, stock, pictures and texts. An import changes many products at once.",
+    en: "This is where you edit prices, stock, pictures and texts. An import changes many products at once.",
   },
 }
 

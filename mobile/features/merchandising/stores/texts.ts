@@ -3,7 +3,7 @@ import { defineTexts } from "@/lib/i18n/defineTexts"
 export const sectionTexts = {
   title: { de: "Filialen", en: "Stores" },
   add: { de: "Neue Filiale", en: "New store" },
-  search: { de: "Name, Stadt oder Nummer", en: "Name, city or code" },
+  search: { de: "Name, Stadt oder Kürzel", en: "Name, city or code" },
   empty: { title: { de: "Noch keine Filialen", en: "No stores yet" } },
   choose: { de: "Wählen Sie eine Filiale", en: "Choose a store" },
   hint: {
@@ -23,7 +23,7 @@ export const useStoreEditorTexts = defineTexts("storeEditor", {
   },
   dayClosed: { de: "geschlossen", en: "closed" },
   dayUnknown: { de: "nicht bekannt", en: "not known" },
-  likeMonday: { de: "Alle Tage wie Montag", en: "All days as Monday" },
+  likeMonday: { de: "Alle Tage wie Montag", en: "Copy Monday to all days" },
   feed: { de: "Letzter Bestands-Feed", en: "Last stock feed" },
   feedOutdated: {
     de: "Der Shop kennzeichnet den Bestand dieser Filiale als möglicherweise veraltet.",
