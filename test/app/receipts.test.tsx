@@ -70,6 +70,13 @@ it("a denied camera leads to the settings, a refusal keeps the entries, and leav
   expect(await screen.findByText("Discard your entries?")).toBeOnTheScreen()
 })
 
+it("a look at the earlier receipts leads back to the form that was begun", async () => {
+  await fillForm()
+  await press("Receipts submitted so far")
+  await press("Enter a receipt")
+  expect(await screen.findByLabelText("Total amount in €")).toHaveDisplayValue("49,9")
+})
+
 it("someone without a card is led to one", async () => {
   await openApp(standIn, "card/receipts/new", { signedIn: true })
   await press("Go to the customer card")

@@ -20,7 +20,9 @@ export function ReceiptsScreen() {
   const t = useReceiptTexts()
   const go = useGo()
   const [pictured, setPictured] = useState<Claim>()
-  const enter = { label: t("enter"), icon: "plus", onPress: () => go.navigate("NewReceipt") } as const
+  // The form links here, so one that was begun may lie below.
+  const openForm = () => go.navigate("NewReceipt", undefined, { pop: true })
+  const enter = { label: t("enter"), icon: "plus", onPress: openForm } as const
 
   return (
     <>
