@@ -1,11 +1,13 @@
 import { describe, expect, it } from "@jest/globals"
 import { focusManager } from "@tanstack/react-query"
-import { cleanup, screen, waitFor } from "@testing-library/react-native"
+import { act, cleanup, screen, waitFor } from "@testing-library/react-native"
 import { alertRoutes } from "@zwirn/contract/alerts/routes"
+import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
 import { openSettings } from "expo-linking"
 import { rootNavigation } from "@/lib/navigation/root"
+import { beginSession } from "@/store/session"
 import { campaignAlert, noNews, priceAlert, shippedAlert } from "../stand-in/alertSamples"
-import { product } from "../stand-in/samples"
+import { product, session, variant } from "../stand-in/samples"
 import { openApp, passTime, press, standInPerTest, takeOverTimers } from "./support/app"
 import { centre, permissions } from "./support/notificationCentre"
 
@@ -114,4 +116,18 @@ describe("an alert", () => {
     await openApp(standIn, "", { signedIn: true })
     expect(await screen.findByText("No notifications yet")).toBeOnTheScreen()
   })
+})
+
+it("a guest who backs out of signing in doesn't wait for the size after a later sign-in", async () => {
+  const colourways = [{ ...product.colourways[0], variants: [{ ...variant, onlineStock: 0 }] }]
+  standIn.answer(catalogueRoutes.product, { ...product, colourways })
+  standIn.answer(alertRoutes.watches, { articles: [] })
+  await openApp(standIn, `products/${product.id}?variantId=${variant.id}`)
+  await press("Tell me when it's back")
+  await screen.findByText("New to Zwirn?")
+  await press("Back")
+
+  await act(() => beginSession(session))
+  await waitFor(() => expect(standIn.callsTo(alertRoutes.watches)).not.toEqual([]))
+  expect(centre.questions).toEqual([])
 })

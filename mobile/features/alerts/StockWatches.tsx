@@ -1,3 +1,4 @@
+import { useFocusEffect } from "@react-navigation/native"
 import { useMutation } from "@tanstack/react-query"
 import { alertRoutes } from "@zwirn/contract/alerts/routes"
 import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
@@ -5,7 +6,7 @@ import { useEffect } from "react"
 import { api } from "@/lib/api/client"
 import { outdate, useAnswerWriter, useRouteQuery } from "@/lib/api/queries"
 import { useGo } from "@/lib/navigation/useGo"
-import { useUser } from "@/store/session"
+import { currentUser, useUser } from "@/store/session"
 import { Notice } from "@/ui/feedback/Notice"
 import { showToast, useFailureToast } from "@/ui/feedback/Toast"
 import { Card } from "@/ui/layout/Card"
@@ -40,6 +41,10 @@ function useWatchChange(route: typeof alertRoutes.watch | typeof alertRoutes.unw
 // Signing in builds the product's page anew, so a guest's wish has to wait outside it.
 const wishesOfGuest = new Set<string>()
 
+function dropWishesIfStillGuest() {
+  if (!currentUser()) wishesOfGuest.clear()
+}
+
 /** For a sold-out size. The wish counts even if the phone shows no alerts, since the inbox still gets it. */
 export function StockWatchButton({ variantId }: { variantId: string }) {
   const t = useAlertTexts()
@@ -58,6 +63,7 @@ export function StockWatchButton({ variantId }: { variantId: string }) {
     go.navigate("SignIn")
   }
 
+  useFocusEffect(dropWishesIfStillGuest)
   useEffect(() => {
     if (!user || !wishesOfGuest.delete(variantId)) return
     watch(variantId, { onSuccess: () => showToast(confirmation, "bell") })

@@ -1,6 +1,6 @@
 import { CommonActions } from "@react-navigation/native"
-import type { AlertTarget } from "@zwirn/contract/alerts/alert"
 import { useQuery } from "@tanstack/react-query"
+import type { AlertTarget } from "@zwirn/contract/alerts/alert"
 import { alertRoutes } from "@zwirn/contract/alerts/routes"
 import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
 import { favouriteRoutes } from "@zwirn/contract/favourites/routes"
