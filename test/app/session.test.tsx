@@ -43,6 +43,15 @@ it("a refused sign-in shows the server's message and keeps what was typed", asyn
   expect(screen.getByLabelText("Password")).toHaveDisplayValue("nadel und faden")
 })
 
+it("leaving a new password's code step asks first", async () => {
+  standIn.answer(accountRoutes.forgotPassword, {})
+  await openApp(standIn, `reset-password?email=${session.user.email}`)
+  await press("Send code")
+  await type("Six-digit code", "123456")
+  await press("Back")
+  expect(await screen.findByText("Discard your entries?")).toBeOnTheScreen()
+})
+
 it("a 401 leads to sign-in, and the cart's last change is sent afterwards", async () => {
   await openApp(standIn, "cart", { signedIn: true })
   await screen.findByText("€54.94")

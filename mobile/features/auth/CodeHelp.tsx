@@ -5,14 +5,13 @@ import { showToast } from "@/ui/feedback/Toast"
 import { TextLink } from "@/ui/primitives/TextLink"
 import { useAuthTexts } from "./texts"
 
-/** What to do when a mailed code doesn't come. */
-export function CodeHelp({
-  sendAgain,
-  onChangeEmail,
-}: {
+interface Props {
   sendAgain: () => Promise<unknown>
   onChangeEmail: () => void
-}) {
+}
+
+/** What to do when a mailed code doesn't come. */
+export function CodeHelp({ sendAgain, onChangeEmail }: Props) {
   const t = useAuthTexts()
   const sending = useMutation({ mutationFn: sendAgain, onSuccess: () => showToast(t("sentAgain"), "mail") })
   return (

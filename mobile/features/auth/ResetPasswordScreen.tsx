@@ -6,6 +6,7 @@ import type { AfterSignIn, ScreenProps } from "@/lib/navigation/routes"
 import { useUser } from "@/store/session"
 import { Field } from "@/ui/forms/Field"
 import { SubmitButton } from "@/ui/forms/SubmitButton"
+import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
 import { useFinishSignIn } from "./api"
 import { CodeHelp } from "./CodeHelp"
@@ -33,18 +34,17 @@ export function ResetPasswordScreen({ route: { params } }: ScreenProps<"ResetPas
 
 const newPasswordForm = accountRoutes.resetPassword.input.omit({ email: true })
 
-function NewPasswordStep({
-  email,
-  after,
-  onChangeEmail,
-}: {
+interface StepProps {
   email: string
   after: AfterSignIn
   onChangeEmail: () => void
-}) {
+}
+
+function NewPasswordStep({ email, after, onChangeEmail }: StepProps) {
   const t = useAuthTexts()
   const finish = useFinishSignIn(after)
   const form = useCheckedForm(newPasswordForm, { code: "", password: "" })
+  useLeaveGuard({ ...form, isDirty: true })
   const submit = form.submitTo(async (entries) => finish(await api(accountRoutes.resetPassword, { email, ...entries })))
 
   return (
