@@ -17,7 +17,10 @@ export interface PhotoStorage {
 }
 
 /** Bitmaps lie outside JavaScript's heap, so they are released as soon as they have served. */
-async function withRendered<Result>(context: ImageManipulatorContext, work: (image: ImageRef) => Promise<Result>) {
+export async function withRendered<Result>(
+  context: ImageManipulatorContext,
+  work: (image: ImageRef) => Promise<Result>,
+) {
   const image = await context.renderAsync().finally(() => context.release())
   try {
     return await work(image)

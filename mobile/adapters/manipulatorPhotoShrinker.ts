@@ -1,14 +1,13 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
 import type { PhotoShrinker } from "@/lib/device/photoShrinker"
-import type { PhotoStorage } from "./manipulatorPhotoReader"
+import { withRendered, type PhotoStorage } from "./manipulatorPhotoReader"
 
 // Small enough to be sent over poor reception before a call times out.
 const JPEG = { format: SaveFormat.JPEG, compress: 0.6, base64: true }
 
 async function saveSmaller(uri: string, maxPixels: number) {
   const context = ImageManipulator.manipulate(uri, { maxWidth: maxPixels, maxHeight: maxPixels })
-  const image = await context.renderAsync().finally(() => context.release())
-  return image.saveAsync(JPEG).finally(() => image.release())
+  return withRendered(context, (image) => image.saveAsync(JPEG))
 }
 
 export const manipulatorPhotoShrinker =
