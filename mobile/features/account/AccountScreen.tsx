@@ -13,7 +13,6 @@ import { LinkRow } from "@/ui/primitives/LinkRow"
 import { Text } from "@/ui/primitives/Text"
 import { Identity } from "./Identity"
 import { LanguagePicker } from "./LanguagePicker"
-import { ShoppingLinks } from "./ShoppingLinks"
 import { SignOutButton } from "./SignOutButton"
 import { useAccountTexts } from "./texts"
 
@@ -48,6 +47,19 @@ function Welcome() {
     <Card title={t("welcome")} className="gap-3">
       <Text tone="secondary">{auth("signInBenefits")}</Text>
       <SignInButtons />
+    </Card>
+  )
+}
+
+function ShoppingLinks() {
+  const t = useAccountTexts()
+  const go = useGo()
+  const open = (screen: "Orders" | "CustomerCard" | "Addresses") => () => go.navigate(screen, undefined, { pop: true })
+  return (
+    <Card padding="rows">
+      <LinkRow icon="package" label={t("orders")} detail={t("ordersHint")} onPress={open("Orders")} />
+      <LinkRow icon="credit-card" label={t("card")} detail={t("cardHint")} onPress={open("CustomerCard")} />
+      <LinkRow icon="map-pin" label={t("addresses")} detail={t("addressesHint")} onPress={open("Addresses")} />
     </Card>
   )
 }
