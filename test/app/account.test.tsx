@@ -16,7 +16,7 @@ it("a new password puts the new token in the keychain", async () => {
   await type("Current password", "nadel und faden")
   await type("New password", "garn und schere")
   await press("Save password")
-  await screen.findByText("Your password is changed.")
+  await screen.findByText("Your password has been changed.")
   expect(await phone.tokenStore.read()).toBe("a-new-token")
 })
 

@@ -26,31 +26,31 @@ export const useAccountTexts = defineTexts("account", {
   changeEmail: { de: "E-Mail-Adresse ändern", en: "Change e-mail address" },
   changeEmailIntro: {
     de: "Bisher schreiben wir an {{email}}. Die neue Adresse bestätigen Sie mit einem Code.",
-    en: "So far we write to {{email}}. You confirm the new address with a code.",
+    en: "We currently write to {{email}}. We'll send a code to confirm the new address.",
   },
   newEmail: { de: "Neue E-Mail-Adresse", en: "New e-mail address" },
-  emailChanged: { de: "Ihre E-Mail-Adresse ist geändert.", en: "Your e-mail address is changed." },
+  emailChanged: { de: "Ihre E-Mail-Adresse ist geändert.", en: "Your e-mail address has been changed." },
   changePassword: { de: "Passwort ändern", en: "Change password" },
   changePasswordIntro: {
     de: "Danach melden wir Sie auf allen anderen Geräten ab.",
     en: "We will then sign you out on all other devices.",
   },
   currentPassword: { de: "Aktuelles Passwort", en: "Current password" },
-  passwordChanged: { de: "Ihr Passwort ist geändert.", en: "Your password is changed." },
+  passwordChanged: { de: "Ihr Passwort ist geändert.", en: "Your password has been changed." },
 
   export: { de: "Meine Daten exportieren", en: "Export my data" },
   exportIntro: {
     de: "Sie erhalten alles, was wir zu Ihrem Konto speichern, in einer Datei.",
-    en: "You get all that we keep for your account, in one file.",
+    en: "Get everything we store about your account in one file.",
   },
-  exportHolds: { de: "Das steht in der Datei", en: "What the file holds" },
+  exportHolds: { de: "Das steht in der Datei", en: "What's in the file" },
   ownData: { de: "Profil, Adressen, Favoriten und Warenkorb", en: "Profile, addresses, favourites and cart" },
-  orderData: { de: "Bestellungen, Rücksendungen und Zahlungen", en: "Orders, returns and payments" },
+  orderData: { de: "Bestellungen, Retouren und Zahlungen", en: "Orders, returns and payments" },
   cardData: { de: "Kundenkarte und Kassenbons", en: "Customer card and receipts" },
   messageData: { de: "Nachrichten an den Kundenservice", en: "Messages to customer service" },
   exportCare: {
     de: "Die Datei hat das Format JSON und öffnet sich in jedem Texteditor. Geben Sie sie nur an Menschen weiter, denen Sie vertrauen.",
-    en: "The file is in the JSON format and opens in any text editor. Share it only with people you trust.",
+    en: "The file is in JSON format and opens in any text editor. Share it only with people you trust.",
   },
   makeFile: { de: "Datei erstellen", en: "Create file" },
   exportFile: { de: "zwirn-meine-daten.json", en: "zwirn-my-data.json" },
@@ -59,7 +59,7 @@ export const useAccountTexts = defineTexts("account", {
   deleteTitle: { de: "Konto wirklich löschen?", en: "Delete your account?" },
   deleteIntro: {
     de: `Wir melden Sie sofort überall ab und löschen Ihre Daten nach ${DAYS_UNTIL_ERASURE} Tagen. Bis dahin können Sie sich anmelden und Ihr Konto behalten.`,
-    en: `We sign you out everywhere at once, and erase your data after ${DAYS_UNTIL_ERASURE} days. Until then you can sign in and keep your account.`,
+    en: `We'll sign you out everywhere right away, and erase your data after ${DAYS_UNTIL_ERASURE} days. Until then you can sign in and keep your account.`,
   },
   whatGoes: { de: "Das löschen wir", en: "What we erase" },
   cardCloses: {
@@ -68,8 +68,8 @@ export const useAccountTexts = defineTexts("account", {
   },
   whatStays: { de: "Das bleibt", en: "What stays" },
   invoicesStay: {
-    de: "Rechnungen für die gesetzliche Frist, Bestellungen nur ohne Namen und Anschrift",
-    en: "Invoices for their legal term, and orders only without name and address",
+    de: "Rechnungen bleiben für die gesetzliche Frist, Bestellungen nur ohne Namen und Anschrift.",
+    en: "Invoices stay for as long as the law requires. Orders stay without your name and address.",
   },
   amountsStay: {
     de: "Offene Beträge bleiben fällig, und ausstehende Erstattungen zahlen wir aus.",
@@ -77,7 +77,7 @@ export const useAccountTexts = defineTexts("account", {
   },
   beforeDeleting: {
     de: "Möchten Sie noch etwas zurückgeben oder Ihre Daten sichern? Bitte tun Sie das vorher.",
-    en: "Is there something to return, or would you like a copy of your data? Please see to that first.",
+    en: "Would you like to return something, or keep a copy of your data? Please do that first.",
   },
   confirmDeletion: { de: "Löschung bestätigen", en: "Confirm deletion" },
   deletionRequested: { de: "Wir löschen Ihr Konto am {{day}}.", en: "We will delete your account on {{day}}." },

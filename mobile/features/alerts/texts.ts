@@ -17,7 +17,7 @@ export const useAlertTexts = defineTexts("alerts", {
   none: { de: "Noch keine Mitteilungen", en: "No notifications yet" },
   noneHint: {
     de: "Hier lesen Sie, wenn ein Sale beginnt, Ihr Paket unterwegs ist oder ein Favorit günstiger wird.",
-    en: "This is where you read that a sale has begun, your parcel is on its way or a favourite costs less.",
+    en: "We'll tell you here when a sale begins, your parcel is on its way or a favourite drops in price.",
   },
 
   settings: { de: "Mitteilungen einstellen", en: "Notification settings" },

@@ -28,7 +28,7 @@ export const useAuthTexts = defineTexts("auth", {
   checkMail: { de: "Sehen Sie in Ihr Postfach", en: "Check your inbox" },
   codeSent: {
     de: `Wir haben an {{email}} geschrieben. Der Code gilt ${CODE_MINUTES} Minuten.`,
-    en: `We have written to {{email}}. The code is valid for ${CODE_MINUTES} minutes.`,
+    en: `We have e-mailed {{email}}. The code is valid for ${CODE_MINUTES} minutes.`,
   },
   resetCodeSent: {
     de: `Falls es zu {{email}} ein Konto gibt, haben wir einen Code dorthin gesendet. Er gilt ${CODE_MINUTES} Minuten.`,
@@ -42,7 +42,7 @@ export const useAuthTexts = defineTexts("auth", {
   forgotPassword: { de: "Passwort vergessen?", en: "Forgot your password?" },
   forgotIntro: {
     de: "Wir senden Ihnen einen Code, mit dem Sie ein neues Passwort wählen.",
-    en: "We'll send you a code to choose a new password with.",
+    en: "We'll send you a code, so that you can choose a new password.",
   },
   sendCode: { de: "Code senden", en: "Send code" },
   savePassword: { de: "Passwort speichern", en: "Save password" },

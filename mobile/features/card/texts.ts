@@ -26,7 +26,7 @@ export const useCardTexts = defineTexts("card", {
     de: "Artikel {{prices}} · Versand {{shipping}}",
     en: "Items {{prices}} · shipping {{shipping}}",
   },
-  joinNow: { de: "Kostenlos und sofort gültig", en: "Free, and valid at once" },
+  joinNow: { de: "Kostenlos und sofort gültig", en: "Free, and valid right away" },
 
   promise: { de: "Eine Karte.\nViele Vorteile.", en: "One card.\nSave on every order." },
   freeShipping: { de: "Immer kostenloser Versand", en: "Always free shipping" },
@@ -57,7 +57,7 @@ export const useCardTexts = defineTexts("card", {
   apply: { de: "Karte beantragen", en: "Apply for card" },
   applyIntro: {
     de: "Die Karte ist kostenlos und gilt sofort, online und in unseren Filialen. Uns fehlt nur Ihr Geburtsdatum.",
-    en: "The card is free and valid at once, online and in our stores. All we need is your date of birth.",
+    en: "The card is free and valid right away, online and in our stores. All we need is your date of birth.",
   },
   minimumAge: { de: `Die Karte gibt es ab ${MIN_AGE} Jahren.`, en: `You must be ${MIN_AGE} or older.` },
   privacy: { de: "So gehen wir mit Ihren Daten um", en: "How we handle your data" },

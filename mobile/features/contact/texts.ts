@@ -30,8 +30,8 @@ export const useContactTexts = defineTexts("contact", {
 
   messages: { de: "Ihre Nachrichten", en: "Your messages" },
   write: { de: "Nachricht schreiben", en: "Write a message" },
-  ratherWrite: { de: "Lieber schreiben?", en: "Rather write?" },
-  writeHint: { de: "Rund um die Uhr möglich", en: "At any hour" },
+  ratherWrite: { de: "Lieber schreiben?", en: "Prefer to write?" },
+  writeHint: { de: "Rund um die Uhr möglich", en: "Any time, day or night" },
   guestHint: {
     de: "Melden Sie sich an, um uns hier zu schreiben und unsere Antworten zu lesen.",
     en: "Sign in to write to us here and to read our answers.",

@@ -44,23 +44,23 @@ export const useOrderTexts = defineTexts("orders", {
   withdrawal: { de: "Vertrag widerrufen", en: "Withdraw from contract" },
   withdrawUnshipped: {
     de: "Sie widerrufen den Kaufvertrag über die ganze Bestellung. Da sie noch nicht versendet ist, stornieren wir sie.",
-    en: "You withdraw from the contract for the whole order. Since it has not shipped yet, we cancel it.",
+    en: "You are withdrawing from the contract for the whole order. Since it has not shipped yet, we will cancel it.",
   },
   withdrawShipped: {
     de: "Sie widerrufen den Kaufvertrag über die ganze Bestellung. Für die Rücksendung erhalten Sie ein kostenloses Etikett.",
-    en: "You withdraw from the contract for the whole order. You get a free label to send it back with.",
+    en: "You are withdrawing from the contract for the whole order. You will get a free return label.",
   },
   cannotWithdraw: { de: "Ein Widerruf ist nicht möglich", en: "A withdrawal is not possible" },
   cannotWithdrawHint: {
     de: "Die Bestellung ist schon storniert, widerrufen oder zurückgegeben, oder die Frist ist abgelaufen.",
-    en: "The order is already cancelled, withdrawn from or returned, or the period is over.",
+    en: "The order has already been cancelled, withdrawn or returned, or the withdrawal period is over.",
   },
   name: { de: "Name", en: "Name" },
   order: { de: "Bestellung", en: "Order" },
   confirmationTo: { de: "Bestätigung an", en: "Confirmation to" },
   withdrawnAt: {
     de: "Ihr Widerruf ist am {{time}} Uhr eingegangen. Die Bestätigung senden wir per E-Mail.",
-    en: "We received your withdrawal on {{time}}. The confirmation comes by e-mail.",
+    en: "We received your withdrawal on {{time}}. We'll confirm it by e-mail.",
   },
 })
 
@@ -109,7 +109,7 @@ export const usePaymentTexts = defineTexts("order-payment", {
   received: { de: "Zahlungseingang", en: "Payments received" },
   refundDue: { de: "Wir erstatten Ihnen", en: "We will refund" },
   toPay: { de: "Noch zu zahlen", en: "Still to pay" },
-  transferBy: { de: "Bitte überweisen Sie bis zum {{day}}.", en: "Please transfer it by {{day}}." },
+  transferBy: { de: "Bitte überweisen Sie bis zum {{day}}.", en: "Please transfer the amount by {{day}}." },
   overdue: {
     de: "Der Betrag war am {{day}} fällig. Bitte überweisen Sie ihn jetzt.",
     en: "The amount was due on {{day}}. Please transfer it now.",

@@ -6,7 +6,7 @@ export const useReceiptTexts = defineTexts("receipts", {
   enterHint: { de: "Karte an der Kasse vergessen?", en: "Forgot your card at the till?" },
   intro: {
     de: `Einkäufe der letzten ${CLAIM_DAYS} Tage buchen wir nachträglich auf Ihre Karte.`,
-    en: `We add purchases of the last ${CLAIM_DAYS} days to your card afterwards.`,
+    en: `Purchases from the last ${CLAIM_DAYS} days can still be added to your card.`,
   },
   cardRequired: { de: "Nur mit gültiger Kundenkarte", en: "You need a valid customer card" },
   toCard: { de: "Zur Kundenkarte", en: "Go to the customer card" },
@@ -50,7 +50,7 @@ export const useReceiptTexts = defineTexts("receipts", {
   claims: { de: "Meine Kassenbons", en: "My receipts" },
   waiting_one: { de: "1 Bon wird geprüft", en: "1 receipt is being checked" },
   waiting_other: { de: "{{count}} Bons werden geprüft", en: "{{count}} receipts are being checked" },
-  noneWaiting: { de: "Alle sind bearbeitet", en: "All have been dealt with" },
+  noneWaiting: { de: "Alle sind bearbeitet", en: "All checked" },
   noClaims: { de: "Noch kein Kassenbon", en: "No receipts yet" },
   numbered: { de: "Bon {{number}}", en: "Receipt {{number}}" },
   submitted: { de: "Eingereicht", en: "Submitted" },

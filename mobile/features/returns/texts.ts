@@ -4,7 +4,7 @@ export const useReturnTexts = defineTexts("returns", {
   title: { de: "Artikel zurückgeben", en: "Return items" },
   intro: {
     de: "Wählen Sie, was zurückgeht. Die Rücksendung ist kostenlos.",
-    en: "Choose what is going back. The return is free.",
+    en: "Choose what to send back. Returns are free.",
   },
   nothingLeft: { de: "Eine Rückgabe ist nicht möglich", en: "A return is not possible" },
   nothingLeftHint: {
@@ -25,7 +25,7 @@ export const useReturnTexts = defineTexts("returns", {
   withShipping: { de: "Darin sind {{amount}} Versand enthalten.", en: "This includes {{amount}} for shipping." },
   refundLater: {
     de: "Wir erstatten auf dem Weg, auf dem Sie bezahlt haben, sobald das Paket bei uns ist.",
-    en: "We refund by the way you paid, once the parcel has reached us.",
+    en: "We'll refund your original payment method once the parcel has reached us.",
   },
   lowersOpenAmount: {
     de: "Sobald das Paket bei uns ist, ziehen wir den Betrag zuerst von dem ab, was noch offen ist.",
@@ -41,7 +41,7 @@ export const useReturnTexts = defineTexts("returns", {
   dropOffCode: { de: "QR-Code für die Abgabe", en: "Drop-off QR code" },
   shareLabel: { de: "Retourenetikett (PDF)", en: "Return label (PDF)" },
   stepRequested: { de: "Rückgabe angemeldet", en: "Return requested" },
-  stepArrived: { de: "Paket bei uns", en: "Parcel with us" },
+  stepArrived: { de: "Paket bei uns", en: "Parcel received" },
   stepRefunded: { de: "Betrag gutgeschrieben", en: "Amount credited" },
   stepRejected: { de: "Nicht angenommen", en: "Not accepted" },
   contents: { de: "In dieser Retoure", en: "In this return" },
