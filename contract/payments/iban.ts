@@ -1,4 +1,4 @@
-import { isValidIBAN } from "ibantools"
+import { isSEPACountry, isValidIBAN } from "ibantools"
 import { z } from "zod"
 import { saying } from "../fieldMessages"
 
@@ -14,6 +14,9 @@ export const iban = z
       en: "This IBAN is not right. Please check it for typing errors.",
     }),
   })
+
+/** One that a SEPA transfer can reach. */
+export const sepaIban = iban.refine((compact) => isSEPACountry(compact.slice(0, 2)))
 
 // Banks in the other SEPA countries ask for the holder's address too.
 const EEA = /^(AT|BE|BG|CY|CZ|DE|DK|EE|ES|FI|FR|GR|HR|HU|IE|IS|IT|LI|LT|LU|LV|MT|NL|NO|PL|PT|RO|SE|SI|SK)/

@@ -48,6 +48,14 @@ export interface Payment {
   takenBack?: boolean
 }
 
+/** Oldest first. */
+export const paymentsOf = (db: Queryable, orderIds: string[]) =>
+  db.all<Payment & { id: number }>(
+    `SELECT id, order_id AS "orderId", kind, amount, sealed_iban AS "sealedIban", taken_back AS "takenBack"
+     FROM finance_payments WHERE order_id = ANY ($1) ORDER BY id`,
+    [orderIds],
+  )
+
 const BOOK = `
   WITH booked AS (
     INSERT INTO finance_payments (order_id, kind, amount, provider_reference, payer, sealed_iban, taken_back, received_at)
@@ -70,6 +78,9 @@ export const takeBackPayments = (tx: Transaction, condition: string, values: unk
      FROM (SELECT order_id, sum(amount) AS amount FROM lost GROUP BY order_id) gone WHERE a.order_id = gone.order_id`,
     values,
   )
+
+export const reverseTransfers = (tx: Transaction, paymentIds: number[]) =>
+  takeBackPayments(tx, "id = ANY ($1)", [paymentIds])
 
 const DEBTS = prepared(`
   SELECT coalesce(sum(balance) FILTER (WHERE method = $2), 0) AS "withMethod",

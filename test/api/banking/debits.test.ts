@@ -55,9 +55,11 @@ describe("a debit", () => {
   it.each([
     ["as one sum", ({ total, batchId }) => ({ amount: total, batchId })],
     ["as one entry with its parts", ({ total, items }) => ({ amount: total, parts: items })],
-  ])("is settled when its file is booked %s", async (_how, entryFor) => {
+  ])("is settled when its file is booked %s, and listed if that money comes again", async (_how, entryFor) => {
     const orders = [await deliveredOrder(shop, mara, purchase), await deliveredOrder(shop, mara, purchase)]
-    expect((await bank.book(entryFor(await bank.exportFile("debits")))).unmatched).toEqual([])
+    const entry = entryFor(await bank.exportFile("debits"))
+    expect((await bank.book(entry)).unmatched).toEqual([])
+    expect(await bank.book(entry)).toMatchObject({ booked: 0, repeated: 0 })
     for (const order of orders) expect(await paymentOf(order)).toMatchObject({ state: "settled", received: 10_000 })
   })
 
@@ -92,6 +94,20 @@ describe("a returned debit", () => {
       howToPay: { kind: "transfer" },
     })
     expect(await bank.exportFor("debits", order)).toEqual([])
+  })
+
+  it.each([
+    ["one statement", (debit) => [[debit, returned(debit), debit]]],
+    ["several statements", (debit) => [[debit], [returned(debit)], [debit]]],
+    ["statements out of order", (debit) => [[returned(debit)], [debit], [debit]]],
+  ])("whose money comes a second time in %s has that listed", async (_where, statementsFor) => {
+    const { order, debit } = await exportedDebit()
+    const unmatched = []
+    for (const entries of statementsFor(debit)) unmatched.push(...(await bank.book(...entries)).unmatched)
+    expect(unmatched).toMatchObject([{ amount: 10_000, cause: "unexpected_amount" }])
+
+    await shop.call(bankingRoutes.assign, { entryId: unmatched[0].id, orderId: order.id }, bank.agent)
+    expect(await paymentOf(order)).toMatchObject({ state: "settled", received: 10_000 })
   })
 
   it("is told by mail, and bars further debits until it is paid", async () => {

@@ -1,5 +1,6 @@
 import { readStatements } from "@zwirn/server/modules/banking/statements/camt"
 import { expect, test } from "vitest"
+import { devEnvironment } from "../../../dev/server/devSettings"
 import { statementOf } from "../../api/banking/bank"
 
 const clean = statementOf([{ amount: 4990, name: "Jörg Müller", text: "Z-100001 für Kleid" }])
@@ -42,4 +43,21 @@ test.each([
 test("a batch whose parts don't add up is not taken apart", async () => {
   const file = statementOf([{ amount: 500, parts: [{ amount: 200, text: "Z-100001" }, { amount: 200 }] }])
   expect(await movementsIn(file)).toMatchObject([{ amount: 500, text: "" }])
+})
+
+test.each([
+  ["Dbtr", "Cdtr"],
+  ["Cdtr", "Dbtr"],
+])("a refund that came back is from the customer, if the bank names the shop as %s", async (shops, customers) => {
+  const iban = "DE02120300000000202051"
+  const party = (role, name, account) =>
+    `<${role}><Nm>${name}</Nm></${role}><${role}Acct><Id><IBAN>${account}</IBAN></Id></${role}Acct>`
+  const parties = party(shops, "Zwirn", devEnvironment.RETAILER_IBAN) + party(customers, "Jörg", iban)
+  const file = statementOf([{ amount: 500, isReturn: true }]).replace(/(?<=<RltdPties>).*(?=<\/RltdPties>)/, parties)
+  expect(await movementsIn(file)).toMatchObject([{ name: "Jörg", iban }])
+})
+
+test("an account outside SEPA is none that a refund file could pay", async () => {
+  const file = statementOf([{ amount: 500, iban: "TR330006100519786457841326" }])
+  expect(await movementsIn(file)).toMatchObject([{ amount: 500, iban: null }])
 })

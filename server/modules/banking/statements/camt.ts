@@ -1,5 +1,5 @@
 import { hash } from "node:crypto"
-import { iban } from "@zwirn/contract/payments/iban"
+import { sepaIban } from "@zwirn/contract/payments/iban"
 import { z } from "zod"
 import { brokenEntry, notAStatement } from "./faults"
 import { allAt, readXml, textAt, textsAt, type XmlElement } from "./xml"
@@ -66,7 +66,12 @@ function partsOf(all: Details[], amount: number, sign: number): (Details & { amo
 
 const day = z.iso.date().regex(/^[12]/)
 
-function readEntry(entry: XmlElement, details: Details[], position: number): Omit<Movement, "identity">[] {
+function readEntry(
+  entry: XmlElement,
+  details: Details[],
+  account: string,
+  position: number,
+): Omit<Movement, "identity">[] {
   if ((textAt(entry, "Sts/Cd", "Sts") ?? "BOOK") !== "BOOK") return []
   const [cents, currency, sign] = [centsAt(entry, "Amt"), allAt(entry, "Amt")[0]?.attributes.Ccy, signAt(entry)]
   const date = textAt(entry, "BookgDt/Dt", "BookgDt/DtTm", "ValDt/Dt", "ValDt/DtTm")
@@ -79,8 +84,9 @@ function readEntry(entry: XmlElement, details: Details[], position: number): Omi
 
   return partsOf(details, cents * sign, sign).map((part) => {
     const isReturn = isReversal || part.isReturn === true
-    // A return names the parties in the roles that they had in the payment itself.
-    const party = part.amount > 0 !== isReturn ? part.debtor : part.creditor
+    // A return should name the parties in the roles that they had in the payment itself, but may swap them.
+    const parties = part.amount > 0 !== isReturn ? [part.debtor, part.creditor] : [part.creditor, part.debtor]
+    const party = parties.find((one) => one?.iban !== account)
     return {
       bookedOn,
       amount: part.amount,
@@ -91,7 +97,7 @@ function readEntry(entry: XmlElement, details: Details[], position: number): Omi
       mandateReference: part.mandateReference,
       batchId: batchId ?? part.batchId,
       name: party?.name ?? null,
-      iban: (party?.iban && iban.safeParse(party.iban).data) ?? null,
+      iban: (party?.iban && sepaIban.safeParse(party.iban).data) ?? null,
       text: part.text ?? text,
     }
   })
@@ -104,6 +110,8 @@ const originOf = (entry: XmlElement, statement: XmlElement) =>
     textAt(statement, "StmtPgntn/PgNb"),
   ]
 
+const accountOf = (statement: XmlElement) => textAt(statement, "Acct/Id/IBAN", "Acct/Id/Othr/Id") ?? ""
+
 /** Reads the booked entries of a camt.053 file, of version 2 or later. */
 export async function readStatements(file: AsyncIterable<Uint8Array>) {
   const statements: { id: string; account: string; movements: Movement[] }[] = []
@@ -114,7 +122,7 @@ export async function readStatements(file: AsyncIterable<Uint8Array>) {
 
   function takeEntry(entry: XmlElement, statement: XmlElement) {
     const origin = originOf(entry, statement)
-    for (const movement of readEntry(entry, details.splice(0), ++position)) {
+    for (const movement of readEntry(entry, details.splice(0), accountOf(statement), ++position)) {
       const marks = JSON.stringify([origin, movement.bookedOn, movement.amount, movement.iban, movement.endToEndId])
       const twins = seen.get(marks) ?? 0
       seen.set(marks, twins + 1)
@@ -124,8 +132,11 @@ export async function readStatements(file: AsyncIterable<Uint8Array>) {
   }
 
   function takeStatement(statement: XmlElement) {
-    const account = textAt(statement, "Acct/Id/IBAN", "Acct/Id/Othr/Id") ?? ""
-    statements.push({ id: textAt(statement, "Id") ?? "", account, movements: movements.splice(0) })
+    statements.push({
+      id: textAt(statement, "Id") ?? "",
+      account: accountOf(statement),
+      movements: movements.splice(0),
+    })
     seen.clear()
   }
 

@@ -1,8 +1,7 @@
 import { MAX_CENTS } from "@zwirn/contract/money"
-import { bookPayments, lockAccounts, type Payment } from "#modules/finance/accounts"
+import { bookPayments, lockAccounts, paymentsOf, reverseTransfers, type Payment } from "#modules/finance/accounts"
 import { reverseDebits, settleDebits } from "#modules/finance/debits"
 import type { Account } from "#modules/finance/standing"
-import { reverseTransfers, standingTransfers } from "#modules/finance/transfers"
 import { recordEvents, type OrderHappening } from "#modules/orders/history"
 import { closeRefundedReturns } from "#modules/returns/refunding"
 import type { Context } from "#platform/context"
@@ -12,9 +11,11 @@ import type { Movement } from "./camt"
 /** One that has not been saved yet has no id. */
 type Transfer = Pick<Payment, "amount" | "sealedIban" | "takenBack"> & { id?: number }
 
-export interface OpenAccount extends Account {
+interface OpenAccount extends Account {
   /** Oldest first. */
   transfers: Transfer[]
+  /** A statement has held its debit's money, even if that has gone back since. */
+  isCollected: boolean
 }
 
 /** To the planner, `= ANY` of an empty list implies anything, so it may read the whole of some partial index. */
@@ -26,7 +27,7 @@ const unlessEmpty = async <Item>(items: Item[], work: (items: Item[]) => Promise
  * booking tells whether the money fitted the account, and changes nothing if it did not.
  */
 export class Ledger {
-  private readonly newTransfers: Payment[] = []
+  private readonly newPayments: Payment[] = []
   private readonly reversedTransferIds: number[] = []
   private readonly collectedOrderIds: string[] = []
   private readonly events: OrderHappening[] = []
@@ -40,9 +41,13 @@ export class Ledger {
   static async open(context: Context, tx: Transaction, orderIds: string[]) {
     if (orderIds.length === 0) return new Ledger(context, tx, new Map())
     const locked = await lockAccounts(tx, orderIds)
-    const accounts = new Map<string, OpenAccount>(locked.map((one) => [one.orderId, { ...one, transfers: [] }]))
-    for (const transfer of await standingTransfers(tx, orderIds)) {
-      accounts.get(transfer.orderId)?.transfers.push(transfer)
+    const accounts = new Map<string, OpenAccount>(
+      locked.map((one) => [one.orderId, { ...one, transfers: [], isCollected: false }]),
+    )
+    for (const payment of await paymentsOf(tx, orderIds)) {
+      const account = accounts.get(payment.orderId)
+      if (account && payment.kind === "transfer") account.transfers.push(payment)
+      if (account && payment.kind === "debit") account.isCollected = true
     }
     return new Ledger(context, tx, accounts)
   }
@@ -56,7 +61,7 @@ export class Ledger {
     if (amount <= 0 || account.received + amount > MAX_CENTS) return false
     const source = { payer: name ?? "", sealedIban: iban && this.context.secrets.seal(iban) }
     const transfer: Payment = { orderId: account.orderId, kind: "transfer", amount, ...source }
-    this.newTransfers.push(transfer)
+    this.newPayments.push(transfer)
     account.transfers.push(transfer)
     return this.note(account, amount, { kind: "payment_received", amount })
   }
@@ -74,10 +79,13 @@ export class Ledger {
   }
 
   bookCollectedDebit(account: OpenAccount, amount: number) {
-    if (amount !== account.debitAmount) return false
+    if (amount !== account.debitAmount || account.isCollected) return false
+    account.isCollected = true
     // The statement with its return was imported first.
-    if (account.debitState === "returned") return true
-    if (account.debitState !== "exported") return false
+    if (account.debitState === "returned") {
+      this.newPayments.push({ orderId: account.orderId, kind: "debit", amount, takenBack: true })
+      return true
+    }
     account.debitState = "settled"
     this.collectedOrderIds.push(account.orderId)
     return this.note(account, amount, { kind: "payment_received", amount })
@@ -104,7 +112,7 @@ export class Ledger {
     await unlessEmpty(this.collectedOrderIds, (orderIds) => settleDebits(tx, orderIds, now))
     await unlessEmpty(returned, (orderIds) => reverseDebits(tx, orderIds, now))
     await unlessEmpty(this.reversedTransferIds, (ids) => reverseTransfers(tx, ids))
-    await bookPayments(tx, this.newTransfers, now)
+    await bookPayments(tx, this.newPayments, now)
     await recordEvents(context, tx, events)
     await unlessEmpty(reopened, (orderIds) => closeRefundedReturns(context, tx, orderIds))
   }

@@ -61,8 +61,8 @@ export function matchMovement(ledger: Ledger, mentions: Mentions, movement: Move
   const [file] = mentions.file(movement)
   if (file?.kind === (amount > 0 ? "debits" : "refunds")) {
     if (file.total !== Math.abs(amount)) return "unexpected_amount"
-    for (const account of ledger.accountsOf(file.orderIds)) ledger.bookCollectedDebit(account, account.debitAmount)
-    return null
+    const fitted = ledger.accountsOf(file.orderIds).map((one) => ledger.bookCollectedDebit(one, one.debitAmount))
+    return file.kind === "refunds" || fitted.includes(true) ? null : "unexpected_amount"
   }
 
   if (amount < 0) return isReturn ? matchReversal(ledger, mentions, movement) : "outgoing"
