@@ -85,10 +85,13 @@ export const money = remembering((cell) => {
 const PIECES =
   /^([+\-−–])?\s*(?:([1-9]\d{0,2}(?:([.,'’\s])\d{3})(?:\3\d{3})*)|(\d+))(?:[.,]0+)?(?:\s*(?:st(?:ü?c?k)?|pcs?)\.?)?$/i
 const TRAILING_MINUS = /^(.*\d)-$/
+// German inventory systems write five pieces as 5,000.
+const THREE_DECIMALS = /(?<=^\d+),000(?![\d.,])/
 
 /** A number of pieces. They are whole, so `1.200` is 1200. A negative number counts as none. */
 export const quantity = remembering((cell) => {
-  const [isNumber, sign = "+", grouped, , plain] = PIECES.exec(unguarded(cell).replace(TRAILING_MINUS, "-$1")) ?? []
+  const text = unguarded(cell).replace(TRAILING_MINUS, "-$1").replace(THREE_DECIMALS, "")
+  const [isNumber, sign = "+", grouped, , plain] = PIECES.exec(text) ?? []
   if (!isNumber) throw new RowFault(causes.notAQuantity(cell))
   const pieces = sign === "+" ? Number(plain ?? grouped?.replace(/\D/g, "")) : 0
   if (pieces > MAX_QUANTITY) throw new RowFault(causes.quantityTooLarge(cell))

@@ -22,7 +22,7 @@ export const ean = (number) => withCheckDigit(String(401_234_500_000 + number))
 const escaped = (text) => text.replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll('"', "&quot;")
 
 /** An .xlsx file of `{ sheetName: rows }`. A cell is text, a number, `{ number, format }`, `{ xml }` or undefined. */
-export function workbookOf(sheets) {
+export function workbookOf(sheets, settingsXml = "") {
   const strings = []
   const formats = ["General"]
   const cellXml = (cell, place) => {
@@ -46,7 +46,7 @@ export function workbookOf(sheets) {
         `<worksheet><sheetData>${each(sheets[name], rowXml)}</sheetData></worksheet>`,
       ]),
     ),
-    "xl/workbook.xml": `<workbook><sheets>${each(names, (name, n) => `<sheet name="${name}" r:id="sheet${n}"/>`)}</sheets></workbook>`,
+    "xl/workbook.xml": `<workbook>${settingsXml}<sheets>${each(names, (name, n) => `<sheet name="${name}" r:id="sheet${n}"/>`)}</sheets></workbook>`,
     "xl/_rels/workbook.xml.rels": `<Relationships>${each(names, (_, n) => relation(`sheet${n}`, "worksheet"))}
       ${relation("strings", "sharedStrings")}${relation("styles", "styles")}</Relationships>`,
     "xl/strings.xml": `<sst>${each(strings, (text) => `<si><t>${escaped(text)}</t></si>`)}</sst>`,

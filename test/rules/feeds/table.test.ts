@@ -161,6 +161,18 @@ describe("a workbook", () => {
     expect(rows).toEqual([[2, "Kleid", text]])
   })
 
+  test.each([
+    ["1", "1988-04-12"],
+    ["true", "1988-04-12"],
+    ["false", "1984-04-11"],
+  ])("counts its days as it says, with date1904=%s", async (flag, day) => {
+    const Blatt = [
+      ["title", "price"],
+      ["Kleid", { number: 30_783, format: "dd.mm.yyyy" }],
+    ]
+    expect((await read(workbookOf({ Blatt }, `<workbookPr date1904="${flag}"/>`))).rows).toEqual([[2, "Kleid", day]])
+  })
+
   test("is refused if it is damaged", async () => {
     const workbook = Buffer.from(workbookOf({ Blatt: [["title", "price"]] }))
     expect(await refusalOf(workbook.subarray(0, 300))).toMatch(/not_a_workbook/)

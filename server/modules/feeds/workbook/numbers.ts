@@ -4,10 +4,13 @@ const DATE = "d"
 // ECMA-376 reserves these numbers for formats that a workbook doesn't spell out.
 const BUILT_IN_DATES = ["14", "15", "16", "17", "22"]
 
-const DAYS_BEFORE_1970 = 25_569
 const LAST_DAY = 2_958_465
 const DAY = 86_400_000
 const SIGNIFICANT_DIGITS = 15
+
+/** The day that a workbook counts its dates from. One that began on an older Mac says `date1904`. */
+export const epochOf = (date1904?: string) =>
+  date1904 === "1" || date1904 === "true" ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30)
 
 /** The number format of each cell style. */
 export async function readNumberFormats(path: string, part: string) {
@@ -28,10 +31,10 @@ export async function readNumberFormats(path: string, part: string) {
 }
 
 /** A number as text, with what its format adds to its meaning: a date, leading zeros, cents or a foreign currency. */
-export function numberText(value: number, format: string) {
+export function numberText(value: number, format: string, epoch: number) {
   const placeholders = format.replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, "")
   if (/[dy]/i.test(placeholders) && value >= 0 && value <= LAST_DAY) {
-    return new Date((value - DAYS_BEFORE_1970) * DAY).toISOString().slice(0, 10)
+    return new Date(epoch + value * DAY).toISOString().slice(0, 10)
   }
 
   const exact = (number: number) => Number(number.toPrecision(SIGNIFICANT_DIGITS))

@@ -2,13 +2,14 @@ import { posix } from "node:path"
 import { notAWorkbook } from "../fileFaults"
 import { HEAD_ROWS } from "../limits"
 import type { Line, Sheet } from "../sheet"
-import { numberText, readNumberFormats } from "./numbers"
+import { epochOf, numberText, readNumberFormats } from "./numbers"
 import { cellText, readPart, walkPart } from "./parts"
 
 interface Workbook {
   path: string
   strings: string[]
   formats: string[]
+  epoch: number
 }
 
 async function readRelations(path: string) {
@@ -35,7 +36,7 @@ async function readSharedStrings(path: string, part: string) {
 const columnOf = (reference: string) =>
   [...(/^[A-Z]{1,3}/.exec(reference)?.[0] ?? "")].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1
 
-function readLines({ path, strings, formats }: Workbook, part: string, firstRow: number) {
+function readLines({ path, strings, formats, epoch }: Workbook, part: string, firstRow: number) {
   const found: Line[] = []
   const content = cellText()
   let line: Line = { row: 0, cells: [] }
@@ -45,7 +46,7 @@ function readLines({ path, strings, formats }: Workbook, part: string, firstRow:
     if (text === "") return text
     if (cell.type === "s") return strings[Number(text)] ?? ""
     if (cell.type === "b") return String(text === "1")
-    return cell.type === "n" ? numberText(Number(text), formats[cell.style] ?? "") : text
+    return cell.type === "n" ? numberText(Number(text), formats[cell.style] ?? "", epoch) : text
   }
 
   return walkPart(path, part, {
@@ -78,8 +79,10 @@ async function readHead(workbook: Workbook, part: string) {
 export async function workbookSheets(path: string): Promise<Sheet[]> {
   const relations = await readRelations(path)
   const visible: { name: string; part: string }[] = []
+  let epoch = epochOf()
   await readPart(path, "xl/workbook.xml", {
-    open(element, { name = "", state = "visible", ...attributes }) {
+    open(element, { name = "", state = "visible", date1904, ...attributes }) {
+      if (date1904) epoch = epochOf(date1904)
       const id = Object.entries(attributes).find(([key]) => key.endsWith(":id"))?.[1]
       const part = relations.find((relation) => relation.id === id)?.part
       if (element === "sheet" && state === "visible" && part) visible.push({ name, part })
@@ -90,6 +93,7 @@ export async function workbookSheets(path: string): Promise<Sheet[]> {
   const partOf = (kind: string) => relations.find((relation) => relation.kind === kind)?.part ?? ""
   const workbook = {
     path,
+    epoch,
     strings: await readSharedStrings(path, partOf("sharedStrings")),
     formats: await readNumberFormats(path, partOf("styles")),
   }
