@@ -13,6 +13,17 @@ export class RowFault extends Error {
   }
 }
 
+/** What `read` gives, or nothing if it finds a fault. */
+export function unlessFaulty<Value>(read: () => Value, onFault?: (fault: RowFault) => void): Value | undefined {
+  try {
+    return read()
+  } catch (error) {
+    if (!(error instanceof RowFault)) throw error
+    onFault?.(error)
+    return undefined
+  }
+}
+
 /** Turns a cell that is not empty into its value, or throws a `RowFault`. */
 export type CellReader<Value> = (cell: string) => Value
 
@@ -61,6 +72,11 @@ export class Row<Field extends string> {
     return cell === "" ? undefined : this.readCell(field, reader, cell)
   }
 
+  /** For a row that has been refused: a faulty cell counts as empty. */
+  readIfSound<Value>(field: Field, reader: CellReader<Value>) {
+    return unlessFaulty(() => this.read(field, reader))
+  }
+
   readAll<Value>(field: Field, reader: CellReader<Value>) {
     return this.cells(field).map((cell) => this.readCell(field, reader, cell))
   }
@@ -85,14 +101,8 @@ export class Row<Field extends string> {
   }
 
   /** Gives what `work` makes of the row. If it finds a fault, the row is refused. */
-  attempt<Value>(work: () => Value): Value | undefined {
-    try {
-      return work()
-    } catch (error) {
-      if (!(error instanceof RowFault)) throw error
-      this.remarks.refuse(this.number, error.field as Field, error.reason)
-      return undefined
-    }
+  attempt<Value>(work: () => Value) {
+    return unlessFaulty(work, ({ field, reason }) => this.remarks.refuse(this.number, field as Field, reason))
   }
 
   private readCell<Value>(field: Field, reader: CellReader<Value>, cell: string) {

@@ -9,14 +9,21 @@ import type { Feed } from "./runImport"
 
 export type Staged<Column extends string> = Partial<Record<Column, Value>>
 
+interface RowReaders<Field extends string, Column extends string> {
+  /** Makes a row's values, or throws a `RowFault`. */
+  read: (row: Row<Field>) => Staged<Column>
+  /** Gives what a refused row names, so that a full feed doesn't take that for left out. */
+  readRefused: (row: Row<Field>) => Staged<Column>
+}
+
 /**
- * Streams the file into the table `staged`, which has a column `row` and those of `types`. `read` makes a row's values,
- * or throws a `RowFault`. Parallel workers can't read a temporary table; an unlogged one is the caller's to drop.
+ * Streams the file into the table `staged`, which has a column `row` and those of `types`. Parallel workers can't read
+ * a temporary table; an unlogged one is the caller's to drop.
  */
 export async function stage<Field extends string, Column extends string>(
   { tx, table, remarks, full, onProgress }: Feed<Field>,
   types: Record<Column, string>,
-  read: (row: Row<Field>) => Staged<NoInfer<Column>>,
+  { read, readRefused }: RowReaders<Field, NoInfer<Column>>,
   kind: "TEMPORARY" | "UNLOGGED" = "TEMPORARY",
 ) {
   const columns = Object.keys(types) as Column[]
@@ -31,13 +38,10 @@ export async function stage<Field extends string, Column extends string>(
       for (const line of batch) {
         const misfit = table.misfit(line)
         if (misfit === cutOff && full) throw cutOffFullFeed(line.row)
-        if (misfit) {
-          remarks.refuse(line.row, undefined, misfit)
-          continue
-        }
+        if (misfit) remarks.refuse(line.row, undefined, misfit)
         const row = new Row(line, table.placement, remarks)
-        const values = row.attempt(() => read(row))
-        if (values) text.addRow(line.row, columns, values)
+        const values = misfit ? undefined : row.attempt(() => read(row))
+        text.addRow(line.row, columns, values ?? readRefused(row))
       }
       onProgress({ step: "reading", done: (done += batch.length) })
       if (text.isWorthSending) yield text.take()

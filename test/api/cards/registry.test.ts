@@ -92,21 +92,24 @@ test("a list of blocks changes only the status, but new cards need a column of d
   expect((await load(["Karte;Aktiv", `${A};ja`])).differences).toMatchObject([{ after: "active" }])
 })
 
-test("a full file blocks what it leaves out, except refused rows and cards from the app", async () => {
-  const rows = [A, B, C, D].map((number) => `${number},1988-04-12,standard,active`)
-  await load([HEADER, ...rows])
-  await shop.call(cardRoutes.apply, { birthDate: "1988-04-12" }, await addCustomer(shop))
+test.each(["soon,,", "April 12, 1988,standard,active"])(
+  "a full file blocks what it leaves out, except cards from the app and the refused row %s",
+  async (cells) => {
+    const rows = [A, B, C, D].map((number) => `${number},1988-04-12,standard,active`)
+    await load([HEADER, ...rows])
+    await shop.call(cardRoutes.apply, { birthDate: "1988-04-12" }, await addCustomer(shop))
 
-  await load([HEADER, rows[0], rows[1], `${C},soon,,`], { full: true })
+    await load([HEADER, rows[0], rows[1], `${C},${cells}`], { full: true })
 
-  expect((await registry()).map((card) => card.split(",")[3])).toEqual([
-    "active",
-    "active",
-    "active",
-    "blocked",
-    "active",
-  ])
-})
+    expect((await registry()).map((card) => card.split(",")[3])).toEqual([
+      "active",
+      "active",
+      "active",
+      "blocked",
+      "active",
+    ])
+  },
+)
 
 test("an older file neither lifts an agent's block nor revives an erased card", async () => {
   const file = [HEADER, `${A},1988-04-12,standard,active`, `${B},1988-04-12,standard,active`]

@@ -56,6 +56,14 @@ describe("a file of stores", () => {
     await shop.stores("store_code\nDD1")
     expect(await stores()).toHaveLength(2)
   })
+
+  test("keeps a store open whose row a full feed refuses", async () => {
+    const others = ["K1", "K2", "K3"].map((code) => `${code},Dom,Köln,50.9,6.9\n`).join("")
+    await shop.stores(`code,name,city,lat,lng\nB1,Mitte, Alex,Berlin,52,13\n,Tal,München,48,11\n${others}`, {
+      full: true,
+    })
+    expect((await stores()).map(({ city }) => city)).toEqual(["Berlin", "Köln", "Köln", "Köln"])
+  })
 })
 
 describe("the stores' stock feed", () => {
@@ -71,7 +79,8 @@ describe("the stores' stock feed", () => {
       DD1;;K;;1;
       XX;${ean(1)};;;1;
       B1;${ean(2)};;;viele;
-      B1;${ean(3)};;;;`)
+      B1;${ean(3)};;;;
+      B1;${ean(3)};;;;bald`)
     expect(brief(report.refused)).toEqual([
       "5 EAN repeated_row",
       "6 EAN unknown_variant",
@@ -79,6 +88,7 @@ describe("the stores' stock feed", () => {
       "8 Filiale unknown_store",
       "9 Menge not_a_quantity",
       "10 Menge empty_cell",
+      "11 availability not_an_availability",
     ])
     expect(report).toMatchObject({
       accepted: 3,
@@ -103,6 +113,13 @@ describe("the stores' stock feed", () => {
     await shop.stock(`store,ean,quantity\nB1,${ean(1)},1\nB1,${ean(2)},2\nDD1,${ean(1)},3`)
     const { changes } = await shop.stock(`store,ean,quantity\nB1,${ean(2)},4`, { full: true })
     expect([changes.stock.removed, ...(await stock())]).toEqual([1, "B1 M 4", "DD1 L 3"])
+  })
+
+  test.each([`B1;4,01235E+12;K-L;7`, `B1;${ean(1)};;7;Stück`])("as a full feed, spares what %s names", async (row) => {
+    await shop.stock("store,sku,quantity\nB1,K-L,1")
+    const text = `store;ean;sku;quantity\nB1;${ean(2)};;2\n${row}\nB1;${ean(3)};;3`
+    expect((await shop.stock(text, { full: true })).refused).toHaveLength(1)
+    expect(await stock()).toEqual(["B1 L 1", "B1 M 2", "B1 S 3"])
   })
 
   test("takes turns with another that is sent at the same time", async () => {

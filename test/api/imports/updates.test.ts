@@ -50,6 +50,16 @@ describe("a file changes only what it names", () => {
     ])
   })
 
+  test.each(["K-L;nein", "K-L;nein\nK-M;ja", "K-M;ja\nK-L;nein"])(
+    "so %j takes one size off sale, and not its product",
+    async (rows) => {
+      await shop.catalogue(`Artikelnummer;Aktiv\n${rows}`)
+      expect(await shop.variants("p.active AND v.online_stock > 0")).toEqual([false, true, true])
+      await shop.catalogue("Artikelnummer;Aktiv\nK-L;nein\nK-M;nein")
+      expect(await shop.variants("p.active")).toEqual([false, false, true])
+    },
+  )
+
   test("and never puts back the pieces that orders hold", async () => {
     await shop.db.run("UPDATE variants SET reserved = 4")
     await shop.catalogue("sku,quantity\nK-L,9\nK-M,3")
@@ -91,6 +101,11 @@ test("a dry run reports what the import then does, and writes nothing", async ()
 test("a changed brand is reported by its names, and another letter case is no change", async () => {
   const { differences } = await shop.catalogue(feed(DRESS_L.replace("Auer", "AUER"), SKIRT.replace("Auer", "Brünn")))
   expect(differences).toEqual([{ row: 3, item: "Rock", field: "brand", before: "Auer", after: "Brünn" }])
+})
+
+test("a colour that changes together with its price is found by its new name", async () => {
+  await shop.catalogue(RANGE.replaceAll("Rot", "Salbei").replaceAll(",100,", ",90,"))
+  expect((await shop.call(listingRoutes.products, { q: "salbei" })).items).toMatchObject([{ colour: "Salbei" }])
 })
 
 describe("a variant stays the same one", () => {
@@ -166,6 +181,17 @@ describe("a full feed", () => {
       [true, 6],
       [false, 7],
     ])
+  })
+
+  test.each([
+    ["size_is_date", DRESS_L, DRESS_L.replace(",L,", ",10. Dez,")],
+    ["size_is_date", SKIRT, SKIRT.replace(",S,", ",10. Dez,")],
+    ["too_long", SKIRT, SKIRT.replace("Rock", "Rock".repeat(99))],
+    ["too_many_cells", DRESS_M, DRESS_M.replace(",80,", ",79,99,")],
+  ])("spares a row that is refused as %s", async (code, row, spoilt) => {
+    const before = await shop.snapshot()
+    expect((await shop.catalogue(RANGE.replace(row, spoilt), { full: true })).refused).toMatchObject([{ code }])
+    expect(await shop.snapshot()).toEqual(before)
   })
 
   test("is refused if it ends in the middle of a row", async () => {

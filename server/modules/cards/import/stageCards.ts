@@ -86,17 +86,17 @@ async function settleDateOrder({ tx, remarks }: Feed<Field>) {
   } else if (order.monthFirst) await tx.run("UPDATE staged SET birth_date = if_month_first WHERE written IS NOT NULL")
 }
 
-/** A refused row stays in `staged` if its number is sound, so that a full file doesn't take the card for left out. */
 export async function stageCards(feed: Feed<Field>) {
   const readBirthDate = birthDate(berlinDay(feed.now))
-  await stage(feed, COLUMNS, (row) => {
-    const number = row.require("card_number", cardNumber)
-    const details = row.attempt(() => ({
+  await stage(feed, COLUMNS, {
+    read: (row) => ({
+      refused: false,
+      card_number: row.require("card_number", cardNumber),
       ...row.read("birth_date", readBirthDate),
       status: statusOf(row),
       tier: row.readKnown("tier", tier)[0],
-    }))
-    return { card_number: number, refused: !details, ...details }
+    }),
+    readRefused: (row) => ({ refused: true, card_number: row.readIfSound("card_number", gtin) }),
   })
   await settleDateOrder(feed)
   await refuseRepeats(feed, "card_number")

@@ -42,6 +42,7 @@ const REPRICED = "SELECT colourway_id FROM new_prices"
 
 const RELISTED = `
   (TABLE touched_colourways EXCEPT ${REPRICED})
+  UNION SELECT id FROM changed_colourways
   UNION SELECT id FROM colourways WHERE product_id IN (SELECT id FROM changed_products UNION ALL TABLE deserted_products)
   UNION (${NEW} EXCEPT ${WHOLLY_NEW})`
 

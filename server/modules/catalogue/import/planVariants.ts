@@ -9,11 +9,18 @@ import type { CatalogueFeed } from "./layout"
 import { retirePrices } from "./repricing"
 import { OFFERS } from "./sift"
 
+// In a file without groups, a row speaks only for its variant. A product goes only if all of its variants do.
+const SPARE_PRODUCTS = `
+  UPDATE groups g SET withdrawn = NULL
+  FROM homes h JOIN colourways c USING (product_id) JOIN variants v ON v.colourway_id = c.id
+  WHERE g.withdrawn AND h.group_key = g.group_key
+    AND NOT EXISTS (SELECT FROM matches m JOIN staged s USING (row) WHERE m.variant_id = v.id AND s.withdrawn)`
+
 // A variant can't be withdrawn by itself, so an inactive row of an active product has no stock.
 const PLANNED = `
   SELECT o.row, o.group_key, o.ean, o.spare_ean, o.sku, o.size, o.size_key, o.pictures,
          o.price, o.sale_price, o.names_sale, o.member_price, o.at_least,
-         CASE WHEN o.withdrawn AND NOT g.withdrawn THEN 0 ELSE o.quantity END AS quantity,
+         CASE WHEN o.withdrawn AND g.withdrawn IS NOT TRUE THEN 0 ELSE o.quantity END AS quantity,
          m.variant_id, m.colourway_id AS origin,
          coalesce(CASE WHEN NOT o.names_group THEN m.product_id END, h.product_id) AS product_id,
          coalesce(o.colour, c.colour, '') AS colour, colour_key(coalesce(o.colour, c.colour, '')) AS colour_key,
@@ -31,7 +38,8 @@ const LOOKALIKES = `
 const UNCOUNTED = "SELECT row, 'quantity', NULL FROM planned_variants WHERE variant_id IS NULL AND quantity IS NULL"
 
 /** Puts each accepted row in `planned_variants`, with its product and colour. Gives their number. */
-export async function placeVariants({ tx, remarks }: CatalogueFeed) {
+export async function placeVariants({ tx, table, remarks }: CatalogueFeed) {
+  if (table.placement.active && !table.placement.item_group_id) await tx.run(SPARE_PRODUCTS)
   const accepted = await keep(tx, "planned_variants", PLANNED)
   await settleInHouseEans(tx)
   await remarks.warnAll(LOOKALIKES, sameOptions)

@@ -3,6 +3,7 @@ import { colourFamily } from "@zwirn/contract/catalogue/colours"
 import { sizeKey } from "@zwirn/contract/catalogue/sizes"
 import { foldedWords } from "@zwirn/contract/fold"
 import { availability, code, gtin, quantity, remembering } from "#modules/feeds/cells"
+import { unlessFaulty } from "#modules/feeds/row"
 import { stage, type Staged } from "#modules/feeds/staging"
 import type { Category } from "../categoryTree"
 import { notAGtin } from "./causes"
@@ -69,12 +70,15 @@ const keyOfSize = remembering(sizeKey)
 const keyOfName = remembering((name) => `${foldedWords(name).join("-").slice(0, 80)}-${hash("sha1", name).slice(0, 8)}`)
 const filled = (list: string[]) => (list.length > 0 ? list : undefined)
 
+const groupOfName = (row: CatalogueRow, name: string | undefined) =>
+  keyOfName([row.read("brand", brand), name, ...row.cells("gender")].join("\n").toLowerCase())
+
 /** A row without a group is a product of its own, unless the file has no groups at all: then its name gathers it. */
 function impliedGroup(row: CatalogueRow, { colour, size }: Options) {
   const name = row.read("title", title)
   const gathers = !row.hasColumn("item_group_id") && name && (colour ?? size)
   const own = gathers ? undefined : (row.read("sku", code) ?? row.read("gtin", gtin))
-  return own ?? keyOfName([row.read("brand", brand), name, ...row.cells("gender")].join("\n").toLowerCase())
+  return own ?? groupOfName(row, name)
 }
 
 function readGtin(row: CatalogueRow) {
@@ -89,6 +93,13 @@ function readStock(row: CatalogueRow): StagedRow {
   if (state === undefined) return { quantity: pieces }
   return state === "none" ? { quantity: 0 } : { at_least: 1 }
 }
+
+const readRefused = (row: CatalogueRow): StagedRow => ({
+  kind: "refused",
+  ean: row.readIfSound("gtin", gtin),
+  sku: row.readIfSound("sku", code),
+  group_key: unlessFaulty(() => row.read("item_group_id", code) ?? groupOfName(row, row.read("title", title))),
+})
 
 /** Streams the file into `staged`, and gives the categories that it names. */
 export async function stageCatalogue(feed: CatalogueFeed) {
@@ -108,7 +119,6 @@ export async function stageCatalogue(feed: CatalogueFeed) {
     return { has_facts: true, ...product.facts }
   }
 
-  // What was read before a fault is kept: a refused row may be the only one that carries its product's title.
   function fill(staged: StagedRow, row: CatalogueRow) {
     const group = row.read("item_group_id", code)
     const options = readOptions(row)
@@ -133,10 +143,13 @@ export async function stageCatalogue(feed: CatalogueFeed) {
     return "variant"
   }
 
-  await stage(feed, COLUMNS, (row) => {
+  // What was read before a fault is kept: a refused row may be the only one that carries its product's title.
+  function read(row: CatalogueRow) {
     const staged: StagedRow = {}
-    staged.kind = row.attempt(() => fill(staged, row)) ?? "refused"
-    return staged
-  })
+    row.attempt(() => (staged.kind = fill(staged, row)))
+    return staged.kind ? staged : { ...readRefused(row), ...staged }
+  }
+
+  await stage(feed, COLUMNS, { read, readRefused })
   return [...categories.values()]
 }

@@ -19,6 +19,12 @@ export const ambiguousSku = (cell: string): Cause => ({
   en: `Several variants have the SKU ${quoted(cell)}. Give the EAN.`,
 })
 
+export const notAnAvailability = (cell: string): Cause => ({
+  code: "not_an_availability",
+  de: `${quoted(cell)} ist keine Verfügbarkeit wie "auf Lager" oder "ausverkauft".`,
+  en: `${quoted(cell)} is not an availability such as "in stock" or "out of stock".`,
+})
+
 export const notHours = (cell: string): Cause => ({
   code: "not_hours",
   de: `${quoted(cell)} sind keine Öffnungszeiten wie "Mo-Fr 10:00-19:00; Sa 10:00-18:00".`,

@@ -57,19 +57,19 @@ function openingHours(cell: string) {
   return JSON.stringify(hours)
 }
 
-function readStore(row: Row<Field>) {
-  const key = row.require("store_code", storeCode)
-  const details = row.attempt(() => ({
-    name: row.read("name", line(200)),
-    street: row.read("street", line(200)),
-    postcode: row.read("postcode", postcode),
-    city: row.read("city", line(100)),
-    lat: row.read("lat", degrees(90)),
-    lng: row.read("lng", degrees(180)),
-    opening_hours: row.read("opening_hours", openingHours),
-  }))
-  return { store_code: key, refused: !details, ...details }
-}
+const read = (row: Row<Field>) => ({
+  refused: false,
+  store_code: row.require("store_code", storeCode),
+  name: row.read("name", line(200)),
+  street: row.read("street", line(200)),
+  postcode: row.read("postcode", postcode),
+  city: row.read("city", line(100)),
+  lat: row.read("lat", degrees(90)),
+  lng: row.read("lng", degrees(180)),
+  opening_hours: row.read("opening_hours", openingHours),
+})
+
+const readRefused = (row: Row<Field>) => ({ refused: true, store_code: row.readIfSound("store_code", storeCode) })
 
 const INCOMPLETE = `
   UPDATE staged SET refused = true
@@ -84,11 +84,11 @@ const values = assignments("s", {
 
 const NEW = "staged WHERE NOT refused AND store_code NOT IN (SELECT code FROM stores)"
 const IS_CHANGED = `r.store_code = s.code AND NOT refused AND ${values.differ}`
-const IS_LEFT_OUT = "NOT closed AND code NOT IN (SELECT store_code FROM staged)"
+const IS_LEFT_OUT = "NOT closed AND NOT EXISTS (SELECT FROM staged WHERE store_code = code)"
 
 async function planStores(feed: Feed<Field>): Promise<Plan> {
   const { tx, table, remarks, full } = feed
-  await stage(feed, { store_code: "text", refused: "boolean", ...DETAILS }, readStore)
+  await stage(feed, { store_code: "text", refused: "boolean", ...DETAILS }, { read, readRefused })
   const known = await countRows(tx, "staged JOIN stores ON code = store_code")
   const needs = NEW_STORE_NEEDS.map((field) => [field])
   if (known === 0) requireColumns(table, needs)

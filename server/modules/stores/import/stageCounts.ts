@@ -6,12 +6,12 @@ import { stockFields } from "#modules/catalogue/import/layout"
 import { emptyCell } from "#modules/feeds/causes"
 import { availability, code, gtin, quantity, remembering } from "#modules/feeds/cells"
 import type { Layout } from "#modules/feeds/columns"
-import { RowFault, type Row } from "#modules/feeds/row"
+import { RowFault, unlessFaulty, type Row } from "#modules/feeds/row"
 import type { Feed } from "#modules/feeds/runImport"
 import { stage } from "#modules/feeds/staging"
 import type { Queryable } from "#platform/database/database"
 import { Refusal } from "#platform/http/refusal"
-import { anotherStore, unknownStore } from "./causes"
+import { anotherStore, notAnAvailability, unknownStore } from "./causes"
 import { STORE_CODE_HEADERS, storeCode } from "./storeCode"
 
 const WAREHOUSE = 0
@@ -54,39 +54,48 @@ async function storeReader(db: Queryable, store: string | undefined) {
   return (row: Row<StockField>) => (row.hasColumn("store_code") ? row.require("store_code", readCell) : own)
 }
 
+// Some systems use the EAN as their article number.
+const variantNamed = (ean?: string, sku?: string) => ({ ean: ean ?? readEan(sku ?? "").ean, sku })
+
 function readVariant(row: Row<StockField>) {
   const ean = row.read("gtin", gtin)
   const sku = row.read("sku", code)
-  // Some systems use the EAN as their article number.
-  if (ean ?? sku) return { ean: ean ?? readEan(sku ?? "").ean, sku }
+  if (ean ?? sku) return variantNamed(ean, sku)
   const cell = row.cell("gtin")
   throw new RowFault(cell ? notAGtin(cell) : emptyCell, row.hasColumn("gtin") ? "gtin" : "sku")
+}
+
+function knownAvailability(cell: string) {
+  const status = availability(cell)
+  if (!status) throw new RowFault(notAnAvailability(cell))
+  return status
 }
 
 function readCount(row: Row<StockField>) {
   const pieces = row.read("quantity", quantity)
   if (pieces !== undefined) return { pieces, isExact: true }
-  const status = row.read("availability", availability)
+  const status = row.read("availability", knownAvailability)
   if (!status) throw new RowFault(emptyCell, row.hasColumn("quantity") ? "quantity" : "availability")
   return { pieces: LEAST_PIECES[status], isExact: status === "none" }
 }
 
 const COLUMNS = { store_number: "integer", quantity: "integer", is_exact: "boolean", ean: "text", sku: "text" }
 
-/**
- * Reads the file into the unlogged table `staged`, and gives the number of its counts. A row with a faulty count stays,
- * without a quantity, so that a full feed leaves its stock alone.
- */
+/** Reads the file into the unlogged table `staged`, and gives the number of its counts. A refused row has no quantity. */
 export async function stageCounts(feed: Feed<StockField>, onlyStore?: string) {
   const readStore = await storeReader(feed.tx, onlyStore)
   let counted = 0
   function read(row: Row<StockField>) {
     const store = readStore(row)
     const { ean, sku } = readVariant(row)
-    const count = row.attempt(() => readCount(row))
-    if (count) counted++
-    return { store_number: store, quantity: count?.pieces, is_exact: count?.isExact, ean, sku }
+    const { pieces, isExact } = readCount(row)
+    counted++
+    return { store_number: store, quantity: pieces, is_exact: isExact, ean, sku }
   }
-  await stage(feed, COLUMNS, read, "UNLOGGED")
+  const readRefused = (row: Row<StockField>) => ({
+    store_number: unlessFaulty(() => readStore(row)),
+    ...variantNamed(row.readIfSound("gtin", gtin), row.readIfSound("sku", code)),
+  })
+  await stage(feed, COLUMNS, { read, readRefused }, "UNLOGGED")
   return counted
 }
