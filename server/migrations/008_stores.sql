@@ -17,7 +17,9 @@ CREATE TABLE stores (
   counted_at timestamptz,
   counted_entries integer NOT NULL DEFAULT 0,
   -- Closed for good: shoppers no longer see it, but receipts may refer to it.
-  closed boolean NOT NULL DEFAULT false
+  closed boolean NOT NULL DEFAULT false,
+  -- Closed only because a full feed left it out, so the next file that names it brings it back.
+  left_out_of_feed boolean NOT NULL DEFAULT false
 );
 
 -- Feeds rewrite this table all day, so it has short keys and no foreign keys, whose checks would take longer than the

@@ -42,7 +42,8 @@ const UPSERT = `
   INSERT INTO stores (id, code, name, street, postcode, city, lat, lng, opening_hours, closed)
   VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
   ON CONFLICT (id) DO UPDATE
-  SET code = $2, name = $3, street = $4, postcode = $5, city = $6, lat = $7, lng = $8, opening_hours = $9, closed = $10`
+  SET code = $2, name = $3, street = $4, postcode = $5, city = $6, lat = $7, lng = $8, opening_hours = $9, closed = $10,
+      left_out_of_feed = stores.left_out_of_feed AND $10`
 
 export const storeRecords: RecordKind<StoreRow, StoreDraft> = {
   kind: "store",

@@ -57,6 +57,12 @@ describe("a file of stores", () => {
     expect(await stores()).toHaveLength(2)
   })
 
+  test("doesn't reopen a store that staff closed", async () => {
+    await shop.db.run("UPDATE stores SET closed = true WHERE code = 'DD1'")
+    await shop.stores("store_code,opening_hours\nDD1,Mo-Sa 10-19")
+    expect(await stores()).toMatchObject([{ city: "Berlin" }])
+  })
+
   test("keeps a store open whose row a full feed refuses", async () => {
     const others = ["K1", "K2", "K3"].map((code) => `${code},Dom,Köln,50.9,6.9\n`).join("")
     await shop.stores(`code,name,city,lat,lng\nB1,Mitte, Alex,Berlin,52,13\n,Tal,München,48,11\n${others}`, {

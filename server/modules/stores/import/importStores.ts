@@ -79,7 +79,7 @@ const INCOMPLETE = `
 const details = Object.keys(DETAILS)
 const values = assignments("s", {
   ...Object.fromEntries(details.map((column) => [column, `coalesce(r.${column}, s.${column})`])),
-  closed: "false",
+  closed: "s.closed AND NOT s.left_out_of_feed",
 })
 
 const NEW = "staged WHERE NOT refused AND store_code NOT IN (SELECT code FROM stores)"
@@ -108,11 +108,11 @@ async function planStores(feed: Feed<Field>): Promise<Plan> {
     differences: await values.list(tx, changed, "s.code"),
 
     async apply() {
-      await tx.run(`UPDATE stores s SET ${values.set} FROM staged r WHERE ${IS_CHANGED}`)
+      await tx.run(`UPDATE stores s SET ${values.set}, left_out_of_feed = false FROM staged r WHERE ${IS_CHANGED}`)
       await tx.run(
         `INSERT INTO stores (code, ${details.join(", ")}) SELECT store_code, ${details.join(", ")} FROM ${NEW} ORDER BY row`,
       )
-      if (full) await tx.run(`UPDATE stores SET closed = true WHERE ${IS_LEFT_OUT}`)
+      if (full) await tx.run(`UPDATE stores SET closed = true, left_out_of_feed = true WHERE ${IS_LEFT_OUT}`)
     },
   }
 }
