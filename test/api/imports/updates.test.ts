@@ -60,6 +60,12 @@ describe("a file changes only what it names", () => {
     },
   )
 
+  test("and a draft that is marked in its first row only is the same when it comes again", async () => {
+    const text = "title,size,price,quantity,status\nHose,S,70,3,draft\nHose,M,70,3,"
+    await shop.catalogue(text)
+    expect((await shop.catalogue(text)).differences).toEqual([])
+  })
+
   test("and never puts back the pieces that orders hold", async () => {
     await shop.db.run("UPDATE variants SET reserved = 4")
     await shop.catalogue("sku,quantity\nK-L,9\nK-M,3")

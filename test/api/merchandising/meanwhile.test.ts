@@ -1,4 +1,3 @@
-import { takeCatalogueTurn } from "@zwirn/server/modules/catalogue/editing/turn"
 import { describe, expect, it } from "vitest"
 import { addProduct } from "../../support/goods"
 import { deliveredOrder, placeOrder } from "../../support/orders"
@@ -61,13 +60,12 @@ describe("while a product is being edited", () => {
     expect([status, firstVariant(body.current).stock]).toEqual([409, 9])
   })
 
-  it("an import that takes long to save is named as the cause, and the same save goes through after it", async () => {
+  it("an import that has made its plan holds the save back, which goes through after it", async () => {
     const { form, submit } = await desk.openProduct(await addProduct(shop))
-    form.name = "Sommerkleid"
-    await shop.db.transaction(async (tx) => {
-      await takeCatalogueTurn(tx)
-      expect((await submit()).body).toMatchObject({ code: "held_by_import" })
-    })
-    expect((await submit()).body).toMatchObject({ name: "Sommerkleid" })
+    form.brand = "Brünn"
+    let held
+    await shop.catalogue("title,brand,price\nRock,Brünn,50", { onPlanned: async () => (held = await submit()) })
+    expect(held.body).toMatchObject({ code: "held_by_import" })
+    expect((await submit()).body).toMatchObject({ brand: "Brünn" })
   })
 })

@@ -1,8 +1,8 @@
 import type { Transaction } from "#platform/database/database"
 
 /**
- * Editors, and imports while they save, change the catalogue one at a time: neither could refresh the listings of
- * colourways that the other has not committed yet. It comes before any row lock. Orders and stock feeds don't take it.
+ * Editors and imports change the catalogue one at a time, so that what each has read still holds when it writes. The
+ * turn comes before any row lock. Orders and stock feeds don't take it.
  */
 export const takeCatalogueTurn = (tx: Transaction) => tx.run("SELECT pg_advisory_xact_lock(hashtext('catalogue'))")
 

@@ -47,13 +47,14 @@ const RELISTED = `
   UNION (${NEW} EXCEPT ${WHOLLY_NEW})`
 
 async function planCatalogue(feed: CatalogueFeed, department: Department | undefined): Promise<Plan> {
-  const { tx, table, full } = feed
+  const { tx, table, full, dryRun } = feed
   // A price list of which only the EAN was understood would be accepted whole and change nothing.
   if (Object.keys(table.placement).length === 1 && !full) requireColumns(table, [["price"]])
 
   const categories = await stageCatalogue(feed)
   if (full || (await countRows(tx, "staged")) >= LARGE_FILE) await allowNestedLoops(tx, false)
   await sift(feed)
+  if (!dryRun) await takeCatalogueTurn(tx)
   await match(feed)
 
   const accepted = await placeVariants(feed)
@@ -75,7 +76,6 @@ async function planCatalogue(feed: CatalogueFeed, department: Department | undef
       .sort((a, b) => a.row - b.row),
 
     async apply() {
-      await takeCatalogueTurn(tx)
       await keep(tx, "touched_colourways", TOUCHED)
 
       // What is new comes first, since nobody can be waiting for it.

@@ -14,7 +14,8 @@ const SPARE_PRODUCTS = `
   UPDATE groups g SET withdrawn = NULL
   FROM homes h JOIN colourways c USING (product_id) JOIN variants v ON v.colourway_id = c.id
   WHERE g.withdrawn AND h.group_key = g.group_key
-    AND NOT EXISTS (SELECT FROM matches m JOIN staged s USING (row) WHERE m.variant_id = v.id AND s.withdrawn)`
+    AND NOT EXISTS (SELECT FROM matches m JOIN staged USING (row) JOIN groups own USING (group_key)
+                    WHERE m.variant_id = v.id AND own.withdrawn)`
 
 // A variant can't be withdrawn by itself, so an inactive row of an active product has no stock.
 const PLANNED = `
