@@ -29,7 +29,7 @@ export const waitingBankWork = z.object({
   debits: tally,
   refunds: tally,
   unmatched: count,
-  /** Orders with a refund due for money that came without an IBAN, such as a cash deposit. */
+  /** Orders with a refund due for money that came from no SEPA account, such as a cash deposit. */
   refundsWithoutAccount: z.array(orderMention),
 })
 export type WaitingBankWork = z.infer<typeof waitingBankWork>
