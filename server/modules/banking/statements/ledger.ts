@@ -11,7 +11,7 @@ import type { Movement } from "./camt"
 /** One that has not been saved yet has no id. */
 type Transfer = Pick<Payment, "amount" | "sealedIban" | "takenBack"> & { id?: number }
 
-interface OpenAccount extends Account {
+export interface OpenAccount extends Account {
   /** Oldest first. */
   transfers: Transfer[]
   /** A statement has held its debit's money, even if that has gone back since. */
