@@ -1,5 +1,5 @@
 import { importers } from "@zwirn/server/modules/imports/importers"
-import { beforeEach, expect } from "vitest"
+import { beforeEach, expect, vi } from "vitest"
 import { fileWith } from "../../rules/feeds/files"
 import { shopPerFile } from "../../support/shopPerFile"
 
@@ -26,7 +26,8 @@ export const feedOf = (text, name) => fileWith(`${text.trim().replace(/^ +/gm, "
 /** A shop whose catalogue is empty before each test, with `shop.catalogue(text, options)` and the like. */
 export function importingShop(options = {}) {
   const shop = shopPerFile(options)
-  beforeEach(() => shop.db.run(`TRUNCATE ${TABLES}, search_documents, imports CASCADE`))
+  // Tried again, since it can deadlock with a scheduled job that is reading these tables.
+  beforeEach(() => vi.waitFor(() => shop.db.run(`TRUNCATE ${TABLES}, search_documents, imports CASCADE`), 60_000))
 
   for (const [kind, importer] of Object.entries(importers)) {
     shop[kind] = (text, options) => importer(shop.db, { path: feedOf(text), now: shop.clock.now(), ...options })
