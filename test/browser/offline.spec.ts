@@ -4,7 +4,7 @@ import { addCustomer } from "../support/people"
 import { expect, test } from "./support/journey"
 import { button, checkbox, field, fill, heading, inspect, link, openAs, text, tiles } from "./support/steps"
 
-const OFFLINE_BAR = "Offline · Sie sehen gespeicherte Inhalte"
+const OFFLINE_BAR = "Offline · nur gespeicherte Inhalte"
 
 const storedCache = (page) => page.evaluate(() => localStorage.getItem("zwirn.cache") ?? "")
 const isStored = (page, path) => expect.poll(() => storedCache(page)).toContain(`"queryKey":["${path}"`)

@@ -14,7 +14,7 @@ export const useCheckoutTexts = defineTexts("checkout", {
     de: "Wir bieten es Ihnen dann nicht mehr an. Bisherige Bestellungen buchen wir noch davon ab.",
     en: "We won't offer it to you again. Orders that you have placed are still debited from it.",
   },
-  removeMandate: { de: "Konto entfernen", en: "Remove account" },
+  removeMandate: { de: "Entfernen", en: "Remove" },
   checkEntries: { de: "Bitte prüfen Sie die markierten Angaben.", en: "Please check the marked entries." },
   // BGB §312j prescribes the German wording.
   placeOrder: { de: "Zahlungspflichtig bestellen", en: "Place order and pay" },

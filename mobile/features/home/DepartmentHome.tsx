@@ -9,9 +9,9 @@ import { Loaded } from "@/ui/feedback/Loaded"
 import { Bone, Skeleton } from "@/ui/feedback/Skeleton"
 import { usePullToRefresh } from "@/ui/feedback/usePullToRefresh"
 import { useColumn } from "@/ui/layout/useColumn"
+import { heroHeight } from "@/ui/media/Hero"
 import { useHome } from "./api"
 import { HomeFooter } from "./HomeFooter"
-import { heroHeight } from "./sections/Hero"
 import { HomeSection } from "./sections/HomeSection"
 
 const kindOf = ({ kind }: Section) => kind

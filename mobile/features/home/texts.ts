@@ -2,12 +2,7 @@ import { RETURN_DAYS } from "@zwirn/contract/orders/order"
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 export const useHomeTexts = defineTexts("home", {
-  until: { de: "Bis {{day}}", en: "Until {{day}}" },
-  from: { de: "Ab {{time}} Uhr", en: "From {{time}}" },
   welcome: { de: "Neu bei Zwirn", en: "New at Zwirn" },
-  discover: { de: "Jetzt entdecken", en: "Shop now" },
-  soon: { de: "Demnächst", en: "Coming soon" },
-  membersOnly: { de: "Nur mit Kundenkarte", en: "Card holders only" },
   ticker: {
     de: `${RETURN_DAYS} Tage kostenlose Rückgabe  ·  Gratis Versand mit Kundenkarte  ·  Kauf auf Rechnung`,
     en: `Free returns for ${RETURN_DAYS} days  ·  Free shipping with the customer card  ·  Pay by invoice`,

@@ -1,11 +1,11 @@
 import { inspirationRoutes, type Campaign } from "@zwirn/contract/inspiration/routes"
 import { listingRoutes } from "@zwirn/contract/listing/routes"
+import { Teaser } from "@/features/campaigns/Teaser"
 import { useRouteQuery } from "@/lib/api/queries"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { DeadEnd } from "@/ui/feedback/DeadEnd"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { Listing, ListingAhead } from "./Listing"
-import { Teaser } from "./Teaser"
 import type { Opening } from "./useListing"
 
 // A link brings its parameters as text, so they are read as the server would read them.

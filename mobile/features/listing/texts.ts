@@ -56,7 +56,4 @@ export const useListingTexts = defineTexts("listing", {
   newest: { de: "Neueste", en: "Newest" },
   price_asc: { de: "Preis aufsteigend", en: "Price, low to high" },
   price_desc: { de: "Preis absteigend", en: "Price, high to low" },
-
-  startsAt: { de: "Die Aktion beginnt am {{time}}\u00a0Uhr.", en: "This offer starts on {{time}} (Berlin time)." },
-  setUpAlerts: { de: "Mitteilungen einstellen", en: "Set up notifications" },
 })

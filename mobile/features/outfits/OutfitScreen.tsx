@@ -12,8 +12,8 @@ import { useGo } from "@/lib/navigation/useGo"
 import { Loaded } from "@/ui/feedback/Loaded"
 import { Bone } from "@/ui/feedback/Skeleton"
 import { Card } from "@/ui/layout/Card"
-import { Page } from "@/ui/layout/Page"
-import { PagePicture } from "@/ui/media/PagePicture"
+import { Page, usePageWidth } from "@/ui/layout/Page"
+import { Picture } from "@/ui/media/Picture"
 import { Badge } from "@/ui/primitives/Badge"
 import { Button } from "@/ui/primitives/Button"
 import { ArticleRow } from "@/ui/product/ArticleRow"
@@ -28,6 +28,7 @@ const PRICE_WIDTH = 76
 
 export function OutfitScreen({ route: { params } }: ScreenProps<"Outfit">) {
   const query = useRouteQuery(inspirationRoutes.outfit, { outfitId: params.outfitId })
+  const width = usePageWidth()
   const skeleton = (
     <ArticlesSkeleton>
       <Bone style={{ aspectRatio: OUTFIT_RATIO }} />
@@ -37,7 +38,7 @@ export function OutfitScreen({ route: { params } }: ScreenProps<"Outfit">) {
     <Loaded query={query} skeleton={skeleton}>
       {({ title, image, pieces }) => (
         <Page title={title}>
-          <PagePicture source={image} ratio={OUTFIT_RATIO} />
+          <Picture source={image} width={width} height={width / OUTFIT_RATIO} className="rounded-card" />
           {pieces.map((piece) => (
             <PieceCard key={piece.colourway.id} piece={piece} />
           ))}

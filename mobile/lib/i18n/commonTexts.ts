@@ -21,7 +21,7 @@ export const useCommonTexts = defineTexts("common", {
   nextSlide: { de: "weiterblättern", en: "show the next" },
 
   offline: { de: "Sie sind offline", en: "You're offline" },
-  offlineBar: { de: "Offline · Sie sehen gespeicherte Inhalte", en: "Offline · showing saved content" },
+  offlineBar: { de: "Offline · nur gespeicherte Inhalte", en: "Offline · saved content only" },
   offlineHint: {
     de: "Sobald Sie wieder Empfang haben, geht es hier weiter.",
     en: "You can carry on as soon as you have a connection again.",

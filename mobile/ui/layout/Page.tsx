@@ -2,15 +2,20 @@ import type { ReactNode } from "react"
 import { useWindowDimensions, View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { space, widths } from "@/theme/tokens"
 import { Heading, Text } from "../primitives/Text"
 import { PinnedBar } from "./PinnedBar"
 import { SpreadRow } from "./SpreadRow"
+import { useColumn } from "./useColumn"
 
 // Room for a field's error and the next control above the keyboard.
 export const KEYBOARD_CLEARANCE = 96
 
 // In a lower window, or with large text, a pinned footer would leave no room for the page. It then scrolls with it.
 const MIN_HEIGHT_TO_PIN = 480
+
+/** The width of a page's content. */
+export const usePageWidth = () => Math.min(useColumn().width, widths.form) - 2 * space.page
 
 interface Props {
   title?: string

@@ -1,53 +1,16 @@
 import { departmentNames } from "@zwirn/contract/catalogue/department"
-import type { Campaign } from "@zwirn/contract/inspiration/routes"
 import { View } from "react-native"
-import { useFormats } from "@/lib/i18n/formats"
+import { CampaignHero } from "@/features/campaigns/CampaignHero"
+import { useBannerTexts } from "@/features/campaigns/texts"
 import { useLanguage } from "@/lib/i18n/language"
 import { useGo } from "@/lib/navigation/useGo"
 import { useColumn } from "@/ui/layout/useColumn"
-import { BANNER_RATIO, Picture } from "@/ui/media/Picture"
-import { Scrim } from "@/ui/media/Scrim"
+import { Hero, heroHeight } from "@/ui/media/Hero"
+import { Picture } from "@/ui/media/Picture"
 import { Slides } from "@/ui/media/Slides"
 import { useHomeTexts } from "../texts"
-import { Hero, heroHeight } from "./Hero"
 import type { SectionProps } from "./props"
 import { Ticker } from "./Ticker"
-
-interface CampaignHeroProps {
-  campaign: Omit<Campaign, "id">
-  width: number
-  onPress?: () => void
-}
-
-export function CampaignHero({ campaign, width, onPress }: CampaignHeroProps) {
-  const t = useHomeTexts()
-  const { day, dayAndTime } = useFormats()
-  const { title, image, phase, startsAt, endsAt, membersOnly } = campaign
-  return (
-    <Hero
-      title={title}
-      // A campaign that ends at midnight has the day before as its last.
-      eyebrow={
-        phase === "coming"
-          ? t("from", { time: dayAndTime(startsAt) })
-          : t("until", { day: day(Date.parse(endsAt) - 1) })
-      }
-      action={t(phase === "coming" ? "soon" : "discover")}
-      badge={membersOnly ? t("membersOnly") : undefined}
-      width={width}
-      onPress={onPress}
-    >
-      <Picture
-        source={image}
-        width={width}
-        height={heroHeight(width)}
-        drawnWidth={Math.max(width, heroHeight(width) * BANNER_RATIO)}
-        contentPosition="right"
-      />
-      <Scrim />
-    </Hero>
-  )
-}
 
 export function Campaigns({ items, department }: SectionProps<"campaigns">) {
   const go = useGo()
@@ -71,6 +34,7 @@ export function Campaigns({ items, department }: SectionProps<"campaigns">) {
 
 export function Welcome({ items: [newest], department }: SectionProps<"welcome">) {
   const t = useHomeTexts()
+  const banner = useBannerTexts()
   const go = useGo()
   const language = useLanguage()
   const { width } = useColumn()
@@ -81,7 +45,7 @@ export function Welcome({ items: [newest], department }: SectionProps<"welcome">
       <Hero
         title={t("welcome")}
         eyebrow={departmentNames[department][language]}
-        action={t("discover")}
+        action={banner("discover")}
         width={width}
         onPress={() => go.navigate("Listing", { department, sort: "newest" })}
       >

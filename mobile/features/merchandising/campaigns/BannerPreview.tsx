@@ -1,7 +1,7 @@
 import type { CampaignDraft } from "@zwirn/contract/inspiration/staffRoutes"
 import { View } from "react-native"
-import { HERO_HEIGHT } from "@/features/home/sections/Hero"
-import { CampaignHero } from "@/features/home/sections/Openers"
+import { CampaignHero } from "@/features/campaigns/CampaignHero"
+import { HERO_HEIGHT } from "@/ui/media/Hero"
 import { PHONE_WIDTH } from "../editing/Appearance"
 
 /** Home's own banner as it is on a phone while the campaign runs, scaled to `width`. */

@@ -1,9 +1,9 @@
 import { cva } from "class-variance-authority"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Badge } from "@/ui/primitives/Badge"
-import { Tappable } from "@/ui/primitives/Tappable"
-import { Text } from "@/ui/primitives/Text"
+import { Badge } from "../primitives/Badge"
+import { Tappable } from "../primitives/Tappable"
+import { Text } from "../primitives/Text"
 
 export const HERO_HEIGHT = 360
 const USUAL_WIDTH = 390
