@@ -127,3 +127,8 @@ CREATE TABLE finance_statement_entries (
 );
 CREATE INDEX ON finance_statement_entries (id) WHERE unmatched_cause IS NOT NULL;
 CREATE INDEX ON finance_statement_entries (booked_on) WHERE sealed_details IS NOT NULL;
+
+-- The refunds whose money a statement has shown to leave the account.
+CREATE TABLE finance_paid_refunds (
+  refund_id bigint PRIMARY KEY REFERENCES finance_refunds
+);

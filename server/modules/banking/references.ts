@@ -4,7 +4,7 @@ export const debitId = (orderNumber: string) => `DD-${orderNumber}`
 export const orderOfDebit = (endToEndId: string) => /^DD-(Z-\d+)$/i.exec(endToEndId)?.[1]?.toUpperCase()
 
 export const refundId = (orderNumber: string, payoutId: number) => `RF-${orderNumber}-${payoutId}`
-export const isRefundId = (endToEndId: string) => /^RF-Z-\d+-\d+$/i.test(endToEndId)
+export const payoutOfRefund = (endToEndId: string) => /^RF-Z-\d+-(\d{1,15})$/i.exec(endToEndId)?.[1]
 
 /** A file's only batch is named after its message, with `.0` added. */
 export const messageOfBatch = (batchId: string) => batchId.replace(/\.0$/, "")

@@ -16,19 +16,30 @@ const details = ({ amount, text, endToEndId, mandate, instructed, isReturn, name
     ${tag("RmtInf", tag("Ustrd", text))}${isReturn ? "<RtrInf><Rsn><Cd>MS03</Cd></Rsn></RtrInf>" : ""}
   </TxDtls>`
 
-const entry = ({ reference = randomUUID().slice(4), status = "BOOK", currency, batchId, parts, ...payment }) => `
+const entry = ({
+  reference = randomUUID().slice(4),
+  status = "BOOK",
+  day = "2027-03-01",
+  currency,
+  batchId,
+  parts,
+  ...payment
+}) => `
   <Ntry>
     ${euros(payment.amount, currency)}<CdtDbtInd>${payment.amount < 0 ? "DBIT" : "CRDT"}</CdtDbtInd>
-    <Sts><Cd>${status}</Cd></Sts><BookgDt><Dt>2027-03-01</Dt></BookgDt>${tag("AcctSvcrRef", reference)}<BkTxCd/>
+    <Sts><Cd>${status}</Cd></Sts><BookgDt><Dt>${day}</Dt></BookgDt>${tag("AcctSvcrRef", reference)}<BkTxCd/>
     <NtryDtls>${tag("Btch", tag("PmtInfId", batchId)) || (parts ?? [payment]).map(details).join("")}</NtryDtls>
   </Ntry>`
 
 /** A camt.053.001.08 file. Amounts are in cents, and below 0 for money that left the account. */
-export const statementOf = (entries, account = devEnvironment.RETAILER_IBAN) => `<?xml version="1.0" encoding="UTF-8"?>
+export const statementOf = (
+  entries,
+  { account = devEnvironment.RETAILER_IBAN, opening = 0 } = {},
+) => `<?xml version="1.0" encoding="UTF-8"?>
 <Document xmlns="urn:iso:std:iso:20022:tech:xsd:camt.053.001.08"><BkToCstmrStmt>
   <GrpHdr><MsgId>1</MsgId><CreDtTm>2027-03-02T06:00:00+01:00</CreDtTm></GrpHdr>
   <Stmt><Id>${randomUUID().slice(4)}</Id><Acct><Id><IBAN>${account}</IBAN></Id></Acct>
-    <Bal><Tp><CdOrPrtry><Cd>CLBD</Cd></CdOrPrtry></Tp>${euros(0)}<CdtDbtInd>CRDT</CdtDbtInd><Dt><Dt>2027-03-01</Dt></Dt></Bal>
+    <Bal><Tp><CdOrPrtry><Cd>OPBD</Cd></CdOrPrtry></Tp>${euros(opening)}<CdtDbtInd>CRDT</CdtDbtInd><Dt><Dt>2027-03-01</Dt></Dt></Bal>
     ${entries.map(entry).join("")}
   </Stmt>
 </BkToCstmrStmt></Document>`

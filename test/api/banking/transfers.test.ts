@@ -149,6 +149,41 @@ describe("a statement", () => {
     expect((await paymentOf(order)).received).toBe(2000)
   })
 
+  it("without the bank's references books nothing again under another id, in any order or period", async () => {
+    const [order, other] = [await hundredEuros(), await hundredEuros()]
+    const payment = { amount: 1000, text: order.number, reference: null, day: "2027-03-02" }
+    const book = async (opening, ...entries) => (await bank.upload(statementOf(entries, { opening }))).body
+    expect(await book(500, payment)).toMatchObject({ booked: 1 })
+    expect(await book(500, { ...payment, text: other.number }, payment, payment)).toMatchObject({ booked: 2 })
+    const dayBefore = { ...payment, amount: 300, day: "2027-03-01" }
+    expect(await book(200, payment, payment, dayBefore)).toMatchObject({ booked: 1, repeated: 2 })
+    expect([(await paymentOf(order)).received, (await paymentOf(other)).received]).toEqual([2300, 1000])
+  })
+
+  it("that continues a day books a payment that equals one of the statement before", async () => {
+    const order = await hundredEuros()
+    const payment = { amount: 1000, text: order.number, reference: null }
+    for (const opening of [0, 1000, 1000]) await bank.upload(statementOf([payment], { opening }))
+    expect((await paymentOf(order)).received).toBe(2000)
+  })
+
+  const asSum = ({ total, batchId }) => [{ amount: -total, batchId }]
+  const singly = ({ items }) => items.map((item) => ({ ...item, amount: -item.amount }))
+  it.each([
+    ["as one sum", asSum, asSum],
+    ["singly", singly, singly],
+    ["as one sum and then singly", asSum, singly],
+    ["singly and then as one sum", singly, asSum],
+  ])("lists the refunds of a file that the bank pays twice, %s", async (_how, first, second) => {
+    for (const inOneStatement of [true, false]) {
+      await bank.book({ amount: 11_000, text: (await hundredEuros()).number })
+      const file = await bank.exportFile("refunds")
+      if (!inOneStatement) expect((await bank.book(...first(file))).unmatched).toEqual([])
+      const { unmatched } = await bank.book(...(inOneStatement ? first(file) : []), ...second(file))
+      expect(unmatched).toMatchObject(second(file).map(({ amount }) => ({ amount, cause: "unexpected_amount" })))
+    }
+  })
+
   it("of thousands of entries books each once, and none if its last is broken", async () => {
     const order = await hundredEuros()
     const entries = Array.from({ length: 2100 }, (_, n) => ({ amount: 2, text: order.number, reference: `R${n}` }))
@@ -183,7 +218,7 @@ describe("a statement", () => {
   })
 
   it("of another account is refused", async () => {
-    const { status, body } = await bank.upload(statementOf([], OTHER_IBAN))
+    const { status, body } = await bank.upload(statementOf([], { account: OTHER_IBAN }))
     expect([status, body.message]).toEqual([422, expect.stringContaining("2051")])
   })
 

@@ -1,7 +1,7 @@
-import { hash } from "node:crypto"
 import { sepaIban } from "@zwirn/contract/payments/iban"
 import { z } from "zod"
 import { brokenEntry, notAStatement } from "./faults"
+import { identify, type Unidentified } from "./identities"
 import { allAt, readXml, textAt, textsAt, type XmlElement } from "./xml"
 
 /** One payment on a statement. */
@@ -66,18 +66,14 @@ function partsOf(all: Details[], amount: number, sign: number): (Details & { amo
 
 const day = z.iso.date().regex(/^[12]/)
 
-function readEntry(
-  entry: XmlElement,
-  details: Details[],
-  account: string,
-  position: number,
-): Omit<Movement, "identity">[] {
+function readEntry(entry: XmlElement, details: Details[], account: string, position: number): Unidentified[] {
   if ((textAt(entry, "Sts/Cd", "Sts") ?? "BOOK") !== "BOOK") return []
   const [cents, currency, sign] = [centsAt(entry, "Amt"), allAt(entry, "Amt")[0]?.attributes.Ccy, signAt(entry)]
   const date = textAt(entry, "BookgDt/Dt", "BookgDt/DtTm", "ValDt/Dt", "ValDt/DtTm")
   const bookedOn = day.safeParse(date?.slice(0, 10)).data
   if (cents === undefined || !currency || !sign || !bookedOn) throw brokenEntry(position)
 
+  const bankReference = textsAt(entry, "AcctSvcrRef").find((one) => !/^(NONREF|NOTPROVIDED)$/.test(one))
   const isReversal = /^(true|1)$/.test(textAt(entry, "RvslInd") ?? "")
   const batchId = textAt(entry, "NtryDtls/Btch/PmtInfId", "NtryDtls/Btch/MsgId")
   const text = textAt(entry, "AddtlNtryInf") ?? ""
@@ -88,6 +84,7 @@ function readEntry(
     const parties = part.amount > 0 !== isReturn ? [part.debtor, part.creditor] : [part.creditor, part.debtor]
     const party = parties.find((one) => one?.iban !== account)
     return {
+      bankReference,
       bookedOn,
       amount: part.amount,
       currency,
@@ -103,31 +100,30 @@ function readEntry(
   })
 }
 
-/** The bank's own reference tells an entry in any file. Without one, only its statement does. */
-const originOf = (entry: XmlElement, statement: XmlElement) =>
-  textAt(entry, "AcctSvcrRef")?.replace(/^(NONREF|NOTPROVIDED)$/, "") || [
-    textAt(statement, "Id"),
-    textAt(statement, "StmtPgntn/PgNb"),
-  ]
+// A statement's later pages open with an interim balance.
+const OPENING_BALANCES = ["OPBD", "PRCD", "ITBD"]
+
+function openingOf(statement: XmlElement) {
+  const balances = allAt(statement, "Bal")
+  const [opening] = OPENING_BALANCES.flatMap((code) =>
+    balances.filter((one) => textAt(one, "Tp/CdOrPrtry/Cd") === code),
+  )
+  return opening && (centsAt(opening, "Amt") ?? 0) * (signAt(opening) ?? 1)
+}
 
 const accountOf = (statement: XmlElement) => textAt(statement, "Acct/Id/IBAN", "Acct/Id/Othr/Id") ?? ""
 
 /** Reads the booked entries of a camt.053 file, of version 2 or later. */
 export async function readStatements(file: AsyncIterable<Uint8Array>) {
   const statements: { id: string; account: string; movements: Movement[] }[] = []
-  const movements: Movement[] = []
+  const movements: Unidentified[] = []
   const details: Details[] = []
-  const seen = new Map<string, number>()
   let position = 0
 
   function takeEntry(entry: XmlElement, statement: XmlElement) {
-    const origin = originOf(entry, statement)
     for (const movement of readEntry(entry, details.splice(0), accountOf(statement), ++position)) {
-      const marks = JSON.stringify([origin, movement.bookedOn, movement.amount, movement.iban, movement.endToEndId])
-      const twins = seen.get(marks) ?? 0
-      seen.set(marks, twins + 1)
       // Without a copy, each text would keep its whole piece of the file in memory.
-      movements.push(structuredClone({ ...movement, identity: hash("sha256", `${marks}${twins}`, "base64url") }))
+      movements.push(structuredClone(movement))
     }
   }
 
@@ -135,9 +131,8 @@ export async function readStatements(file: AsyncIterable<Uint8Array>) {
     statements.push({
       id: textAt(statement, "Id") ?? "",
       account: accountOf(statement),
-      movements: movements.splice(0),
+      movements: identify(movements.splice(0), openingOf(statement), Number(textAt(statement, "StmtPgntn/PgNb") ?? 1)),
     })
-    seen.clear()
   }
 
   await readXml(

@@ -7,6 +7,7 @@ import { closeRefundedReturns } from "#modules/returns/refunding"
 import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
 import type { Movement } from "./camt"
+import { PaidRefunds } from "./paidRefunds"
 
 /** One that has not been saved yet has no id. */
 type Transfer = Pick<Payment, "amount" | "sealedIban" | "takenBack"> & { id?: number }
@@ -27,6 +28,7 @@ const unlessEmpty = async <Item>(items: Item[], work: (items: Item[]) => Promise
  * booking tells whether the money fitted the account, and changes nothing if it did not.
  */
 export class Ledger {
+  readonly paidRefunds = new PaidRefunds()
   private readonly newPayments: Payment[] = []
   private readonly reversedTransferIds: number[] = []
   private readonly collectedOrderIds: string[] = []
@@ -113,6 +115,7 @@ export class Ledger {
     await unlessEmpty(returned, (orderIds) => reverseDebits(tx, orderIds, now))
     await unlessEmpty(this.reversedTransferIds, (ids) => reverseTransfers(tx, ids))
     await bookPayments(tx, this.newPayments, now)
+    await this.paidRefunds.save(tx)
     await recordEvents(context, tx, events)
     await unlessEmpty(reopened, (orderIds) => closeRefundedReturns(context, tx, orderIds))
   }

@@ -1,5 +1,5 @@
 import type { UnmatchedCause } from "@zwirn/contract/banking/banking"
-import { isRefundId, orderOfDebit } from "../references"
+import { orderOfDebit, payoutOfRefund } from "../references"
 import type { Movement } from "./camt"
 import type { Ledger } from "./ledger"
 import type { Mentions } from "./mentions"
@@ -43,10 +43,12 @@ function findDebit(ledger: Ledger, mentions: Mentions, movement: Movement) {
 export function matchMovement(ledger: Ledger, mentions: Mentions, movement: Movement): Verdict {
   const { amount, isReturn } = movement
   if (movement.currency !== "EUR") return "other_currency"
-  if (isRefundId(movement.endToEndId)) {
+  if (payoutOfRefund(movement.endToEndId)) {
     if (amount >= 0) return "returned_refund"
     // The bank has undone a refund's return, which an agent may be about to pay again.
-    return isReturn ? "unexpected_amount" : null
+    if (isReturn) return "unexpected_amount"
+    const refunds = mentions.refund(movement).flatMap((found) => found.refunds)
+    return ledger.paidRefunds.tickOff(refunds, -amount) ? null : "unexpected_amount"
   }
 
   const debit = findDebit(ledger, mentions, movement)
@@ -60,9 +62,10 @@ export function matchMovement(ledger: Ledger, mentions: Mentions, movement: Move
   // A whole file of the shop's, booked as one sum.
   const [file] = mentions.file(movement)
   if (file?.kind === (amount > 0 ? "debits" : "refunds")) {
-    if (file.total !== Math.abs(amount)) return "unexpected_amount"
+    if (file.kind === "refunds") return ledger.paidRefunds.tickOff(file.refunds, -amount) ? null : "unexpected_amount"
+    if (file.total !== amount) return "unexpected_amount"
     const fitted = ledger.accountsOf(file.orderIds).map((one) => ledger.bookCollectedDebit(one, one.debitAmount))
-    return file.kind === "refunds" || fitted.includes(true) ? null : "unexpected_amount"
+    return fitted.includes(true) ? null : "unexpected_amount"
   }
 
   if (amount < 0) return isReturn ? matchReversal(ledger, mentions, movement) : "outgoing"

@@ -1,10 +1,15 @@
 import type { BankFileKind } from "@zwirn/contract/banking/banking"
 import type { Queryable } from "#platform/database/database"
-import { messageOfBatch, numbersIn, orderOfDebit } from "../references"
+import { messageOfBatch, numbersIn, orderOfDebit, payoutOfRefund } from "../references"
 import type { Movement } from "./camt"
+import { SENT_REFUND, type SentRefund } from "./paidRefunds"
 
 interface Mentioned {
   orderIds: string[]
+}
+
+interface WithRefunds extends Mentioned {
+  refunds: SentRefund[]
 }
 
 const BY_NUMBER = `
@@ -20,18 +25,25 @@ const BY_MANDATE = `
 
 const BY_MESSAGE = `
   SELECT message_id AS key, kind, total,
-         ARRAY(SELECT order_id FROM finance_accounts WHERE debit_file_id = f.id) AS "orderIds"
+         ARRAY(SELECT order_id FROM finance_accounts WHERE debit_file_id = f.id) AS "orderIds",
+         ARRAY(SELECT ${SENT_REFUND} FROM finance_refunds r WHERE file_id = f.id) AS refunds
   FROM finance_bank_files f WHERE message_id = ANY ($1)`
+
+// A refund changes no account, so none is locked for it.
+const BY_REFUND = `
+  SELECT id::text AS key, ARRAY[]::uuid[] AS "orderIds", ARRAY[${SENT_REFUND}] AS refunds
+  FROM finance_refunds r WHERE id = ANY ($1)`
 
 const given = (key: string | false | undefined) => (key ? [key] : [])
 
 const inText = ({ text, endToEndId }: Movement) => numbersIn(`${text} ; ${endToEndId}`)
 const asDebit = ({ endToEndId }: Movement) => given(orderOfDebit(endToEndId))
+const asRefund = ({ endToEndId }: Movement) => given(payoutOfRefund(endToEndId))
 const asMandate = ({ mandateReference, isReturn, amount }: Movement) =>
   given(isReturn && amount <= 0 && mandateReference)
-// An entry that names its own debit would otherwise bring in all others of its file.
+// An entry that names its own debit or refund would otherwise bring in all others of its file.
 const asFile = ({ batchId, isReturn, endToEndId }: Movement) =>
-  given(!isReturn && !orderOfDebit(endToEndId) && batchId && messageOfBatch(batchId))
+  given(!isReturn && !orderOfDebit(endToEndId) && !payoutOfRefund(endToEndId) && batchId && messageOfBatch(batchId))
 
 /** Looks up at once all that these movements mention of the shop's orders, mandates and files. */
 export async function findMentions(db: Queryable, movements: Movement[]) {
@@ -48,7 +60,8 @@ export async function findMentions(db: Queryable, movements: Movement[]) {
     numbersInText: await lookUp(BY_NUMBER, inText),
     debit: await lookUp(BY_NUMBER, asDebit),
     mandateOfReturn: await lookUp(BY_MANDATE, asMandate),
-    file: await lookUp<Mentioned & { kind: BankFileKind; total: number }>(BY_MESSAGE, asFile),
+    refund: await lookUp<WithRefunds>(BY_REFUND, asRefund),
+    file: await lookUp<WithRefunds & { kind: BankFileKind; total: number }>(BY_MESSAGE, asFile),
     orderIds: [...new Set(mentioned.flat().flatMap(({ orderIds }) => orderIds))],
   }
 }
