@@ -9,25 +9,22 @@ CREATE TABLE loyalty_cards (
   blocked_by_agent boolean NOT NULL DEFAULT false CHECK (NOT blocked_by_agent OR status <> 'active'),
   user_id uuid REFERENCES users,
   linked_at timestamptz,
+  -- Who applied for it, or had it until another took its place. It holds their date of birth, linked or not.
+  owner_id uuid REFERENCES users CHECK (owner_id = user_id),
   -- Set for a card that was made here, and didn't come from the registry.
   issued_at timestamptz,
   replaces text COLLATE "C",
   version integer NOT NULL DEFAULT 1,
   CHECK ((user_id IS NULL) = (linked_at IS NULL)),
-  CHECK (status <> 'closed' OR (user_id IS NULL AND birth_date IS NULL))
+  CHECK (status <> 'closed' OR (user_id, owner_id, birth_date) IS NULL)
 );
 CREATE UNIQUE INDEX ON loyalty_cards (user_id) WHERE user_id IS NOT NULL;
+CREATE UNIQUE INDEX ON loyalty_cards (replaces) WHERE replaces IS NOT NULL;
+CREATE INDEX ON loyalty_cards (owner_id) WHERE owner_id IS NOT NULL;
 CREATE INDEX ON loyalty_cards (status, card_number) WHERE status <> 'active';
 
 -- Those who get member prices and free shipping.
 CREATE VIEW members AS SELECT user_id FROM loyalty_cards WHERE status = 'active' AND user_id IS NOT NULL;
-
--- Cards that gave way to another. They still hold their last holder's date of birth, so erasure has to find them.
-CREATE TABLE former_cards (
-  card_id uuid PRIMARY KEY REFERENCES loyalty_cards,
-  user_id uuid NOT NULL REFERENCES users
-);
-CREATE INDEX ON former_cards (user_id);
 
 -- The ledger behind "savings so far". Rows are only added: a reversal is a row with negative pieces.
 CREATE TABLE card_savings (

@@ -5,9 +5,10 @@ import { recordAudit } from "#modules/audit/auditTrail"
 import { changedMeanwhile } from "#modules/audit/editedRecords"
 import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
-import { detachCard, issueCard, retireCard } from "./cards"
+import { notFound } from "#platform/http/refusal"
+import { issueCard, retireCard } from "./cards"
 import { getCardRecord } from "./records"
-import { cardClosed, ownCard } from "./refusals"
+import { cardClosed, cardReplaced, ownCard } from "./refusals"
 import { tellTill } from "./tillFeed"
 
 type CardVersion = CheckedInput<typeof cardRoutes.unlink>
@@ -20,21 +21,32 @@ interface Deed {
   resultId?: string
 }
 
+interface Lineage {
+  ownerId: string | null
+  /** The number of the card that has taken its place. */
+  replacedBy: string | null
+}
+
+const LOCK = `
+  SELECT owner_id AS "ownerId", (SELECT card_number FROM loyalty_cards WHERE replaces = c.card_number) AS "replacedBy"
+  FROM loyalty_cards c WHERE id = $1 FOR NO KEY UPDATE`
+
 /** Runs an agent's change on the version of the card that they saw, and leaves its audit row. */
 const actOnCard = (
   { db, clock }: Context,
   agentId: string,
   { cardId, version }: CardVersion,
-  act: (tx: Transaction, card: CardRecord) => Promise<Deed>,
+  act: (tx: Transaction, card: CardRecord & Lineage) => Promise<Deed>,
 ) =>
   db.transaction(async (tx) => {
-    await tx.run("SELECT FROM loyalty_cards WHERE id = $1 FOR NO KEY UPDATE", [cardId])
+    const lineage = await tx.first<Lineage>(LOCK, [cardId])
+    if (!lineage) throw notFound()
     const card = await getCardRecord(tx, cardId)
     if (card.version !== version) throw changedMeanwhile(card)
     if (card.status === "closed") throw cardClosed()
-    if (card.holder?.id === agentId) throw ownCard()
+    if ((card.holder?.id ?? lineage.ownerId) === agentId) throw ownCard()
 
-    const { resultId = cardId, ...deed } = await act(tx, card)
+    const { resultId = cardId, ...deed } = await act(tx, { ...card, ...lineage })
     await recordAudit(tx, { ...deed, actorId: agentId, subject: { kind: "card", id: cardId }, at: clock.now() })
     return getCardRecord(tx, resultId)
   })
@@ -63,20 +75,16 @@ export const changeCard = (context: Context, agentId: string, change: CardChange
   })
 
 export const unlinkCard = (context: Context, agentId: string, seen: CardVersion) =>
-  actOnCard(context, agentId, seen, async (tx, card) => {
-    // Who applied for a card gave their own date of birth. A card of the registry may have been someone else's.
-    const wasAppliedFor = await tx.run(
-      "SELECT FROM loyalty_cards WHERE id = $1 AND issued_at IS NOT NULL AND replaces IS NULL",
-      [card.id],
-    )
-    await (wasAppliedFor ? retireCard : detachCard)(tx, card.id)
+  actOnCard(context, agentId, seen, async (tx, { id }) => {
+    await tx.run("UPDATE loyalty_cards SET user_id = NULL, linked_at = NULL, version = version + 1 WHERE id = $1", [id])
     return { action: "unlink" }
   })
 
 export const replaceCard = (context: Context, agentId: string, seen: CardVersion) =>
-  actOnCard(context, agentId, seen, async (tx, { id, holder, birthDate, tier, cardNumber }) => {
-    await retireCard(tx, id)
+  actOnCard(context, agentId, seen, async (tx, lost) => {
+    if (lost.replacedBy) throw cardReplaced(lost.replacedBy)
+    await retireCard(tx, lost.id)
     await updateCard(tx, { ...seen, status: "blocked" }, context.clock.now())
-    const resultId = await issueCard(context, tx, { holderId: holder?.id, birthDate, tier, replaces: cardNumber })
+    const resultId = await issueCard(context, tx, { ...lost, holderId: lost.holder?.id, replaces: lost.cardNumber })
     return { action: "replace", details: { newCardId: resultId }, resultId }
   })

@@ -17,16 +17,13 @@ export async function getMembership(db: Queryable, userId: string): Promise<Memb
   return { card, savings: await sumSavings(db, userId) }
 }
 
-export const detachCard = (tx: Transaction, cardId: string) =>
-  tx.run("UPDATE loyalty_cards SET user_id = NULL, linked_at = NULL, version = version + 1 WHERE id = $1", [cardId])
-
-/** Takes a card off its account, and remembers whose it was. */
-export async function retireCard(tx: Transaction, cardId: string) {
-  await tx.run("INSERT INTO former_cards SELECT id, user_id FROM loyalty_cards WHERE id = $1 AND user_id IS NOT NULL", [
-    cardId,
-  ])
-  await detachCard(tx, cardId)
-}
+/** Takes a card that gives way to another off its account, and remembers whose it was. */
+export const retireCard = (tx: Transaction, cardId: string) =>
+  tx.run(
+    `UPDATE loyalty_cards SET owner_id = user_id, user_id = NULL, linked_at = NULL, version = version + 1
+     WHERE id = $1 AND user_id IS NOT NULL`,
+    [cardId],
+  )
 
 function drawNumber(prefix: string) {
   const digits = 12 - prefix.length
@@ -35,6 +32,7 @@ function drawNumber(prefix: string) {
 
 interface NewCard {
   holderId: string | undefined
+  ownerId: string | null
   birthDate: string | null
   tier: CustomerCard["tier"]
   /** The number of the card whose place it takes. */
@@ -48,13 +46,14 @@ export async function issueCard({ settings, clock }: Context, tx: Transaction, c
   const now = clock.now()
   for (let draw = 0; draw < MAX_DRAWS; draw++) {
     const issued = await tx.first<{ id: string }>(
-      `INSERT INTO loyalty_cards (card_number, birth_date, tier, replaces, user_id, linked_at, issued_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (card_number) DO NOTHING RETURNING id`,
+      `INSERT INTO loyalty_cards (card_number, birth_date, tier, replaces, owner_id, user_id, linked_at, issued_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT (card_number) DO NOTHING RETURNING id`,
       [
         drawNumber(settings.CARD_PREFIX),
         card.birthDate,
         card.tier,
         card.replaces,
+        card.ownerId,
         card.holderId,
         card.holderId && now,
         now,

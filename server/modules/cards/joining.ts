@@ -35,8 +35,10 @@ export async function linkCard(context: Context, userId: string, guess: CheckedI
 
     if (held) await retireCard(tx, held.id)
     await tx.run(
-      `WITH taken_up AS (DELETE FROM former_cards WHERE card_id = $1)
-       UPDATE loyalty_cards SET user_id = $2, linked_at = $3, version = version + 1 WHERE id = $1`,
+      `UPDATE loyalty_cards
+       SET user_id = $2, owner_id = CASE WHEN owner_id IS NOT NULL THEN $2::uuid END, linked_at = $3,
+           version = version + 1
+       WHERE id = $1`,
       [card.id, userId, context.clock.now()],
     )
     await context.jobs.enqueue(tx, memberJoined, { userId })
@@ -54,7 +56,7 @@ export async function applyForCard(context: Context, userId: string, birthDate: 
     const held = await findCardOf(tx, userId)
     if (held?.status === "blocked") throw cardBlocked()
     if (held) return
-    await issueCard(context, tx, { holderId: userId, birthDate, tier: "standard" })
+    await issueCard(context, tx, { holderId: userId, ownerId: userId, birthDate, tier: "standard" })
     await context.jobs.enqueue(tx, memberJoined, { userId })
   })
 }

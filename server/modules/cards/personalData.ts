@@ -1,14 +1,13 @@
 import type { PersonalData } from "#modules/accounts/personalData"
 import { tellTill } from "./tillFeed"
 
-const THEIR_CARDS =
-  "SELECT id FROM loyalty_cards WHERE user_id = $1 UNION SELECT card_id FROM former_cards WHERE user_id = $1"
+const IS_THEIRS = "$1 IN (user_id, owner_id)"
 
 export const cardData: PersonalData = {
   export: async ({ db }, userId) => ({
     customerCards: await db.all(
       `SELECT card_number AS "cardNumber", birth_date AS "birthDate", tier, status, linked_at AS "linkedAt"
-       FROM loyalty_cards WHERE id IN (${THEIR_CARDS}) ORDER BY linked_at`,
+       FROM loyalty_cards WHERE ${IS_THEIRS} ORDER BY linked_at`,
       [userId],
     ),
     cardSavings: await db.all(
@@ -23,11 +22,10 @@ export const cardData: PersonalData = {
   async erase({ clock }, tx, userId) {
     const closed = await tx.all<{ id: string }>(
       `UPDATE loyalty_cards
-       SET status = 'closed', birth_date = NULL, user_id = NULL, linked_at = NULL, version = version + 1
-       WHERE id IN (${THEIR_CARDS}) AND coalesce(user_id, $1) = $1 RETURNING id`,
+       SET status = 'closed', birth_date = NULL, user_id = NULL, owner_id = NULL, linked_at = NULL, version = version + 1
+       WHERE ${IS_THEIRS} RETURNING id`,
       [userId],
     )
-    await tx.run("DELETE FROM former_cards WHERE user_id = $1", [userId])
     await tx.run("DELETE FROM card_savings WHERE user_id = $1", [userId])
     for (const { id } of closed) await tellTill(tx, id, "closed", clock.now())
   },

@@ -1,4 +1,5 @@
 import { MIN_AGE } from "@zwirn/contract/cards/card"
+import { formatEan } from "@zwirn/contract/ean"
 import { Refusal } from "#platform/http/refusal"
 
 /** The same for an unknown number and a wrong date, so that it tells nobody which numbers exist. */
@@ -38,6 +39,12 @@ export const cardClosed = () =>
   new Refusal(409, "card_closed", {
     de: "Diese Karte ist geschlossen und lässt sich nicht mehr ändern.",
     en: "This card is closed and can no longer be changed.",
+  })
+
+export const cardReplaced = (newNumber: string) =>
+  new Refusal(409, "card_replaced", {
+    de: `Diese Karte wurde schon durch die Karte ${formatEan(newNumber)} ersetzt.`,
+    en: `This card has already been replaced by card ${formatEan(newNumber)}.`,
   })
 
 export const ownCard = () =>

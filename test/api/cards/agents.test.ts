@@ -23,6 +23,8 @@ async function recordOf({ email }) {
   return { cardId: record.id, version: record.version }
 }
 
+const latest = async (cardId) => ({ cardId, version: (await shop.call(cardRoutes.record, { cardId }, agent)).version })
+
 async function addHolder() {
   const [person, card] = [await addCustomer(shop), await addRegistryCard(shop, { tier: "premium" })]
   await shop.call(cardRoutes.link, card, person)
@@ -90,9 +92,24 @@ describe("an agent", () => {
     expect(await trailOf(seen.cardId)).toMatchObject([{ action: "replace" }])
   })
 
-  test("can't change their own card", async () => {
-    const { body } = await shop.send(cardRoutes.change, { ...(await recordOf(agent)), tier: "premium" }, agent)
-    expect(body.code).toBe("own_card")
+  test("can't replace a card twice, and is told the number that took its place", async () => {
+    const { seen } = await addHolder()
+    const { cardNumber } = await shop.call(cardRoutes.replace, seen, agent)
+
+    const { body } = await shop.send(cardRoutes.replace, await latest(seen.cardId), agent)
+
+    expect(body).toMatchObject({ code: "card_replaced", message: expect.stringContaining(formatEan(cardNumber)) })
+  })
+
+  test("can't change their own card, nor one that they have lost", async () => {
+    const colleague = await addCustomer(shop, { role: "agent", card: "active" })
+    const lost = await recordOf(colleague)
+    const { id } = await shop.call(cardRoutes.replace, lost, agent)
+
+    for (const cardId of [id, lost.cardId]) {
+      const change = { ...(await latest(cardId)), status: "active", tier: "premium" }
+      expect((await shop.send(cardRoutes.change, change, colleague)).body.code).toBe("own_card")
+    }
   })
 })
 
@@ -126,8 +143,27 @@ test("erasure closes a person's present and former cards, and takes their date o
     ["changed", "issued", "closed", "closed"].map((event) => [event, "closed", null]),
   )
   expect((await shop.send(cardRoutes.link, card, await addCustomer(shop))).body.code).toBe("card_mismatch")
-  const { version } = await shop.call(cardRoutes.record, seen, agent)
-  expect((await shop.send(cardRoutes.change, { ...seen, version, status: "active" }, agent)).body.code).toBe(
-    "card_closed",
-  )
+  const reopening = { ...(await latest(seen.cardId)), status: "active" }
+  expect((await shop.send(cardRoutes.change, reopening, agent)).body.code).toBe("card_closed")
 })
+
+test.each(["unlink", "replace, unlink", "unlink, replace", "replace, replace, unlink"])(
+  "erasure takes an applicant's date of birth off every card after: %s",
+  async (deeds) => {
+    const person = await addCustomer(shop)
+    await shop.call(cardRoutes.apply, { birthDate: BIRTH_DATE }, person)
+    let { cardId } = await recordOf(person)
+    const cardIds = new Set([cardId])
+    for (const deed of deeds.split(", ")) {
+      cardId = (await shop.call(cardRoutes[deed], await latest(cardId), agent)).id
+      cardIds.add(cardId)
+    }
+
+    await shop.db.transaction((tx) => cardData.erase(shop.context, tx, person.id))
+
+    for (const id of cardIds) {
+      const card = await shop.call(cardRoutes.record, { cardId: id }, agent)
+      expect(card).toMatchObject({ status: "closed", birthDate: null })
+    }
+  },
+)
