@@ -88,6 +88,12 @@ export const notAQuantity = (cell: string): Cause => ({
   en: `The quantity ${quoted(cell)} is not a number of whole pieces.`,
 })
 
+export const ambiguousQuantity = (cell: string): Cause => ({
+  code: "ambiguous_quantity",
+  de: `Die Menge ${quoted(cell)} ist mehrdeutig. Bitte schreiben Sie ganze Stücke ohne Punkt und Komma, etwa 5 oder 5000.`,
+  en: `The quantity ${quoted(cell)} is ambiguous. Write whole pieces without a point or comma, such as 5 or 5000.`,
+})
+
 export const quantityTooLarge = (cell: string): Cause => ({
   code: "quantity_too_large",
   de: `Die Menge ${quoted(cell)} ist zu groß.`,

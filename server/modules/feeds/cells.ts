@@ -3,7 +3,6 @@ import { parseMoney } from "@zwirn/contract/money"
 import { LRUCache } from "lru-cache"
 import * as causes from "./causes"
 import { looseSpelling } from "./columns"
-import { MAX_QUANTITY } from "./limits"
 import { RowFault, type CellReader } from "./row"
 
 /** A cell that is kept must be copied, or it keeps its whole piece of the file in memory. */
@@ -50,7 +49,7 @@ export const line = (maxLength: number) => (cell: string) => {
 }
 
 // Both keep a spreadsheet from taking a code for a number: '00710 and ="00710".
-const unguarded = (cell: string) => cell.replace(/^'|^="(.*)"$/, "$1")
+export const unguarded = (cell: string) => cell.replace(/^'|^="(.*)"$/, "$1")
 const SCIENTIFIC = /^\d(?:[.,](\d+)E\+?|E\+)(\d{1,3})$/i
 const codeLine = line(255)
 
@@ -80,22 +79,6 @@ export const money = remembering((cell) => {
   const { cents, fault } = parseMoney(unguarded(cell))
   if (fault) throw new RowFault(causes.moneyCauses[fault](cell))
   return cents
-})
-
-const PIECES =
-  /^([+\-−–])?\s*(?:([1-9]\d{0,2}(?:([.,'’\s])\d{3})(?:\3\d{3})*)|(\d+))(?:[.,]0+)?(?:\s*(?:st(?:ü?c?k)?|pcs?)\.?)?$/i
-const TRAILING_MINUS = /^(.*\d)-$/
-// German inventory systems write five pieces as 5,000.
-const THREE_DECIMALS = /(?<=^\d+),000(?![\d.,])/
-
-/** A number of pieces. They are whole, so `1.200` is 1200. A negative number counts as none. */
-export const quantity = remembering((cell) => {
-  const text = unguarded(cell).replace(TRAILING_MINUS, "-$1").replace(THREE_DECIMALS, "")
-  const [isNumber, sign = "+", grouped, , plain] = PIECES.exec(text) ?? []
-  if (!isNumber) throw new RowFault(causes.notAQuantity(cell))
-  const pieces = sign === "+" ? Number(plain ?? grouped?.replace(/\D/g, "")) : 0
-  if (pieces > MAX_QUANTITY) throw new RowFault(causes.quantityTooLarge(cell))
-  return pieces
 })
 
 /** Reads one of a few values, each with its spellings between commas. */

@@ -42,6 +42,7 @@ export class Row<Field extends string> {
     private readonly line: Line,
     private readonly placement: Placement<Field>,
     private readonly remarks: Remarks<Field>,
+    private readonly skipsFaults = false,
   ) {}
 
   get number() {
@@ -74,11 +75,18 @@ export class Row<Field extends string> {
 
   /** For a row that has been refused: a faulty cell counts as empty. */
   readIfSound<Value>(field: Field, reader: CellReader<Value>) {
-    return unlessFaulty(() => this.read(field, reader))
+    return this.soundCells().read(field, reader)
+  }
+
+  /** A refused row once more, with each faulty cell counting as empty, and without warnings. */
+  soundCells() {
+    return new Row(this.line, this.placement, this.remarks, true)
   }
 
   readAll<Value>(field: Field, reader: CellReader<Value>) {
-    return this.cells(field).map((cell) => this.readCell(field, reader, cell))
+    return this.cells(field)
+      .map((cell) => this.readCell(field, reader, cell))
+      .filter((value) => value !== undefined)
   }
 
   require<Value>(field: Field, reader: CellReader<Value | undefined>): Value {
@@ -97,7 +105,7 @@ export class Row<Field extends string> {
   }
 
   warn(field: Field, cause: Cause) {
-    this.remarks.warn(this.number, field, cause)
+    if (!this.skipsFaults) this.remarks.warn(this.number, field, cause)
   }
 
   /** Gives what `work` makes of the row. If it finds a fault, the row is refused. */
@@ -109,7 +117,9 @@ export class Row<Field extends string> {
     try {
       return reader(cell)
     } catch (error) {
-      if (error instanceof RowFault) error.field ??= field
+      if (!(error instanceof RowFault)) throw error
+      if (this.skipsFaults) return undefined
+      error.field ??= field
       throw error
     }
   }

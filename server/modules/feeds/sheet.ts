@@ -9,6 +9,7 @@ export interface Line {
 /** One way to read a file as a table: a sheet of a workbook, or a text split at one kind of separator. */
 export interface Sheet {
   name: string | null
+  separator?: string
   head: Line[]
   /** All lines from one of the head's on, in batches. */
   linesFrom(first: Line): AsyncIterable<Line[]>

@@ -13,10 +13,14 @@ import { workbookSheets } from "./workbook/sheets"
 export interface Table<Field extends string> {
   /** For a workbook, the sheet that was read. */
   sheet: string | null
+  /** For a text, what stands between its cells. */
+  separator: string | undefined
   headers: string[]
   placement: Placement<Field>
   /** Those that have a header, each with its field and its first value. */
   columns: SampledColumn[]
+  /** The values of a field in the first rows. */
+  examples(field: Field): string[]
   /** The lines below the header that hold something, in batches. */
   lines(): AsyncIterable<Line[]>
   /** Why a line's cells can't be taken for what their headers say. */
@@ -74,13 +78,15 @@ function misfitsIn(sheet: Sheet, header: Line) {
 
 const SAMPLE_LENGTH = 80
 
+const firstValues = ({ head }: Sheet, header: Line, column: number) =>
+  head.map(({ row, cells }) => (row > header.row ? (cells[column] ?? "").trim() : "")).filter(Boolean)
+
 function columnsOf(sheet: Sheet, header: Line, placement: Placement<string>) {
-  const below = sheet.head.filter(({ row }) => row > header.row)
   return header.cells
     .map((name, index) => ({
       header: name.trim(),
       field: Object.keys(placement).find((field) => placement[field]?.includes(index)) ?? null,
-      sample: below.map(({ cells }) => cells[index]?.trim().slice(0, SAMPLE_LENGTH)).find(Boolean) ?? "",
+      sample: firstValues(sheet, header, index)[0]?.slice(0, SAMPLE_LENGTH) ?? "",
     }))
     .filter((column) => column.header !== "")
 }
@@ -99,9 +105,11 @@ export async function openTable<Field extends string>(
   const { placement, fault } = placeColumns(layout, map, headers)
   const table = {
     sheet: sheet.name,
+    separator: sheet.separator,
     headers,
     placement,
     columns: columnsOf(sheet, header, placement),
+    examples: (field: Field) => placement[field]?.flatMap((column) => firstValues(sheet, header, column)) ?? [],
     misfit: misfitsIn(sheet, header),
     async *lines() {
       for await (const batch of sheet.linesFrom(header)) {

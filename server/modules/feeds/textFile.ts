@@ -65,6 +65,7 @@ export async function textSheets(path: string): Promise<Sheet[]> {
 
     return {
       name: null,
+      separator,
       head,
       linesFrom(first) {
         const text = createReadStream(path, { start: starts[first.row - 1], encoding: "utf8" }).iterator()

@@ -115,6 +115,25 @@ describe("Shopify columns", () => {
     expect(await shop.variants("c.colour")).toEqual(["black", "black", ""])
   })
 
+  test.each([
+    ["size_is_date", "10. Dez", "Weit"],
+    ["too_long", "36", "Weit".repeat(20_000)],
+  ])("keep what a first row that is refused as %s says of its product", async (code, size, body) => {
+    const { refused } = await shop.catalogue(`
+      ${HEADER}
+      mia,Kleid Mia,${body},Nordlys,Damen,Size,${size},Color,Sand,,80,,,https://b.example/1.jpg,,draft
+      mia,,,,,,Petite,,Sand,,80,,,,,`)
+    expect(refused).toMatchObject([{ row: 2, code }])
+    expect(await shop.variants("p.name, b.name, p.departments, p.withdrawn, v.size, c.images")).toEqual([
+      ["Kleid Mia", "Nordlys", ["women"], true, "Petite", ["https://b.example/1.jpg"]],
+    ])
+  })
+
+  test("prefer a good row's title to one that ends in a ruined size", async () => {
+    await shop.catalogue("Handle,Title,Size,Price\na,Hemd 10/12,10. Dez,30\na,Hemd 14/16,14/16,30")
+    expect(await shop.variants("p.name")).toEqual(["Hemd"])
+  })
+
   test("keep variants apart that differ in a further option, or share a SKU", async () => {
     const report = await shop.catalogue(`
       ${HEADER}

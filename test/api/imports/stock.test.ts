@@ -109,6 +109,47 @@ describe("the stores' stock feed", () => {
     ])
   })
 
+  test.each([
+    [";", ["5,000", "12,000", "1,000"], [5, 12, 1]],
+    [",", ["5.000", "12.000", "1.000"], [5, 12, 1]],
+    [";", ["5", "1.200", "1.000"], [5, 1200, 1000]],
+    [",", ["5", "1,200", "1,000"], [5, 1200, 1000]],
+    [";", ["5", "1,200", "1,000"], [5, 1200]],
+    [",", ["5", "1.200", "1.000"], [5, 1200]],
+    ["\t", ["5", "1.200", "1.000"], [5, 1200]],
+    [";", ["5,000", "12,000", "1,500"], [5, 12]],
+    [";", ["0.000", "5.000", "1.500"], [0]],
+    [";", ["3", "5.000", "12.000"], [3]],
+    [";", ["1,000"], []],
+  ])("with %j between cells, reads the quantities %j as %j and refuses the rest", async (separator, cells, pieces) => {
+    const rows = [["store", "ean", "quantity"], ...cells.map((cell, n) => ["B1", ean(n + 1), `"${cell}"`])]
+    const { refused } = await shop.stock(rows.map((row) => row.join(separator)).join("\n"))
+    expect(await stock()).toEqual(pieces.map((count, n) => `B1 ${"LMS"[n]} ${count}`))
+    expect(refused.map(({ code }) => code)).toEqual(cells.slice(pieces.length).map(() => "ambiguous_quantity"))
+  })
+
+  test("doesn't count an unknown EAN for another variant with its SKU, which a full feed spares", async () => {
+    await shop.stock("store,sku,quantity\nB1,K-L,1")
+    const text = `
+      store,ean,sku,quantity
+      B1,${ean(8)},K-L,8
+      B1,${ean(9)},K,9
+      DD1,${ean(8)},K-L,8
+      DD1,${ean(1)},K-L,4
+      DD1,${ean(2)},K,5
+      B1,${ean(2)},K,2
+      B1,${ean(3)},K,3`
+    const { refused } = await shop.stock(text, { full: true })
+    expect(brief(refused)).toEqual([2, 3, 4].map((row) => `${row} ean unknown_variant`))
+    expect(await stock()).toEqual(["B1 L 1", "B1 M 2", "B1 S 3", "DD1 L 4", "DD1 M 5"])
+  })
+
+  test("finds by its SKU a variant that came without an EAN, and one whose SKU looks like an EAN", async () => {
+    await shop.catalogue(`sku,title,gtin,size,price\nH,Hut,,56,30\n${ean(7)},Hut,${ean(4)},58,30`)
+    await shop.stock(`store,ean,sku,quantity\nB1,${ean(9)},H,1\nB1,,${ean(7)},2`)
+    expect(await stock()).toEqual(["B1 56 1", "B1 58 2"])
+  })
+
   test("writes nothing in a dry run", async () => {
     const before = await shop.snapshot()
     expect((await shop.stock("store,sku,quantity\nB1,K-L,9", { dryRun: true })).changes.stock.added).toBe(1)

@@ -1,5 +1,6 @@
 import { plainText } from "@zwirn/server/modules/catalogue/import/html"
-import { code, gtin, line, money, quantity } from "@zwirn/server/modules/feeds/cells"
+import { code, gtin, line, money } from "@zwirn/server/modules/feeds/cells"
+import { quantityReader } from "@zwirn/server/modules/feeds/quantities"
 import { RowFault } from "@zwirn/server/modules/feeds/row"
 import * as fc from "fast-check"
 import { expect, test } from "vitest"
@@ -43,8 +44,11 @@ test.each([
   ["100.0000", 100],
   ["0.000", 0],
   ["4 Stk.", 4],
-  ["5,000 ST", 5],
-  ["5.000", 5000],
+  ["5,000 ST", "ambiguous_quantity"],
+  ["5.000", "ambiguous_quantity"],
+  ["5 000", 5000],
+  ["1200,000", 1200],
+  ["-5,000", 0],
   ["1.200,000", 1200],
   ["1,000.00", 1000],
   ["-2", 0],
@@ -52,7 +56,9 @@ test.each([
   ["2,5", "not_a_quantity"],
   ["viele", "not_a_quantity"],
   ["4006381333931", "quantity_too_large"],
-])("the quantity %s is %s", (cell, expected) => expect(outcome(quantity, cell)).toBe(expected))
+])("the quantity %s by itself is %s", (cell, expected) =>
+  expect(outcome(quantityReader(";", [cell]), cell)).toBe(expected),
+)
 
 test.each([
   ["1.299,00 €", 129_900],
@@ -80,7 +86,7 @@ test("a line loses what can't be seen, and only an apostrophe that guards a form
 test("any cell gives a whole number that PostgreSQL can store, or a cause", () =>
   fc.assert(
     fc.property(
-      fc.constantFrom(quantity, money),
+      fc.constantFrom(quantityReader(";", []), money),
       fc.string({ unit: fc.constantFrom(..."0123456789.,' -eE€") }),
       (reader, cell) => {
         const value = outcome(reader, cell)

@@ -38,7 +38,8 @@ const firstFacts = Object.keys(FACTS)
 const GROUPS = `
   SELECT group_key, ${firstFacts.join(", ")}, bool_and(withdrawn) AS withdrawn,
          CASE WHEN min(name) = max(name) THEN min(name) ELSE first_given(coalesce(bare_name, name)) END AS name
-  FROM (SELECT * FROM staged WHERE has_facts ORDER BY group_key, row) AS in_order GROUP BY group_key`
+  FROM (SELECT * FROM staged WHERE has_facts ORDER BY group_key, is_salvaged NULLS FIRST, row) AS in_order
+  GROUP BY group_key`
 
 /** Looks at the file by itself: refuses rows that repeat others, and gathers each product's facts in `groups`. */
 export async function sift({ tx, remarks }: CatalogueFeed) {

@@ -2,8 +2,9 @@ import { hash } from "node:crypto"
 import { colourFamily } from "@zwirn/contract/catalogue/colours"
 import { sizeKey } from "@zwirn/contract/catalogue/sizes"
 import { foldedWords } from "@zwirn/contract/fold"
-import { availability, code, gtin, quantity, remembering } from "#modules/feeds/cells"
-import { unlessFaulty } from "#modules/feeds/row"
+import { availability, code, gtin, remembering } from "#modules/feeds/cells"
+import { quantityReader } from "#modules/feeds/quantities"
+import { unlessFaulty, type CellReader } from "#modules/feeds/row"
 import { stage, type Staged } from "#modules/feeds/staging"
 import type { Category } from "../categoryTree"
 import { notAGtin } from "./causes"
@@ -58,6 +59,8 @@ const COLUMNS = {
   pictures: "text[]",
   gallery: "text[]",
   has_facts: "boolean",
+  /** Its facts were read around a faulty cell, so those of other rows come first. */
+  is_salvaged: "boolean",
   ...FACTS,
 }
 
@@ -87,7 +90,7 @@ function readGtin(row: CatalogueRow) {
   return ean
 }
 
-function readStock(row: CatalogueRow): StagedRow {
+function readStock(row: CatalogueRow, quantity: CellReader<number>): StagedRow {
   const pieces = row.read("quantity", quantity)
   const [state] = pieces === undefined ? row.readKnown("availability", availability) : []
   if (state === undefined) return { quantity: pieces }
@@ -104,19 +107,25 @@ const readRefused = (row: CatalogueRow): StagedRow => ({
 /** Streams the file into `staged`, and gives the categories that it names. */
 export async function stageCatalogue(feed: CatalogueFeed) {
   const readOptions = optionsReader()
+  const quantity = quantityReader(feed.table.separator, feed.table.examples("quantity"))
   const categories = new Map<string, Category>()
   const factColumns = PRODUCT_FIELDS.flatMap((field) => feed.table.placement[field] ?? [])
   let described: { groupKey: string; row: CatalogueRow } | undefined
+
+  function factsOf(row: CatalogueRow, options: Options): StagedRow {
+    const product = readProduct(row, options)
+    for (const category of product.categories)
+      if (!categories.has(category.slug)) categories.set(category.slug, category)
+    return { has_facts: true, ...product.facts }
+  }
 
   // Most files repeat a product's texts in each of its rows.
   function newFacts(row: CatalogueRow, groupKey: string, options: Options): StagedRow {
     if (factColumns.length === 0) return { has_facts: true }
     if (described?.groupKey === groupKey && row.agreesWith(described.row, factColumns)) return {}
-    const product = readProduct(row, options)
-    for (const category of product.categories)
-      if (!categories.has(category.slug)) categories.set(category.slug, category)
+    const facts = factsOf(row, options)
     described = { groupKey, row }
-    return { has_facts: true, ...product.facts }
+    return facts
   }
 
   function fill(staged: StagedRow, row: CatalogueRow) {
@@ -135,7 +144,7 @@ export async function stageCatalogue(feed: CatalogueFeed) {
     const sku = (staged.sku = row.read("sku", code))
     staged.ean = readGtin(row)
     if (!staged.ean) staged.spare_ean = inHouseEan([groupKey, sku, colour, size].join("\n").toLowerCase())
-    Object.assign(staged, options, readPrices(row, feed.now), readStock(row), {
+    Object.assign(staged, options, readPrices(row, feed.now), readStock(row, quantity), {
       colour_family: colour && familyOf(colour),
       size_key: size && keyOfSize(size),
       pictures: filled(pictures),
@@ -143,11 +152,20 @@ export async function stageCatalogue(feed: CatalogueFeed) {
     return "variant"
   }
 
-  // What was read before a fault is kept: a refused row may be the only one that carries its product's title.
+  const salvage = (row: CatalogueRow): StagedRow => ({
+    ...factsOf(row, readOptions(row)),
+    withdrawn: readWithdrawn(row),
+    gallery: filled(readPictures(row, "image_src")),
+    is_salvaged: true,
+  })
+
+  // A refused row may be the only one that describes its product.
   function read(row: CatalogueRow) {
     const staged: StagedRow = {}
     row.attempt(() => (staged.kind = fill(staged, row)))
-    return staged.kind ? staged : { ...readRefused(row), ...staged }
+    if (staged.kind) return staged
+    const isUnread = !staged.group_key && row.readIfSound("item_group_id", code)
+    return { ...readRefused(row), ...(isUnread ? salvage(row.soundCells()) : staged) }
   }
 
   await stage(feed, COLUMNS, { read, readRefused })

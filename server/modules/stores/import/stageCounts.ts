@@ -4,9 +4,10 @@ import { LEAST_PIECES } from "@zwirn/contract/stores/store"
 import { notAGtin } from "#modules/catalogue/import/causes"
 import { stockFields } from "#modules/catalogue/import/layout"
 import { emptyCell } from "#modules/feeds/causes"
-import { availability, code, gtin, quantity, remembering } from "#modules/feeds/cells"
+import { availability, code, gtin, remembering } from "#modules/feeds/cells"
 import type { Layout } from "#modules/feeds/columns"
-import { RowFault, unlessFaulty, type Row } from "#modules/feeds/row"
+import { quantityReader } from "#modules/feeds/quantities"
+import { RowFault, unlessFaulty, type CellReader, type Row } from "#modules/feeds/row"
 import type { Feed } from "#modules/feeds/runImport"
 import { stage } from "#modules/feeds/staging"
 import type { Queryable } from "#platform/database/database"
@@ -71,7 +72,7 @@ function knownAvailability(cell: string) {
   return status
 }
 
-function readCount(row: Row<StockField>) {
+function readCount(row: Row<StockField>, quantity: CellReader<number>) {
   const pieces = row.read("quantity", quantity)
   if (pieces !== undefined) return { pieces, isExact: true }
   const status = row.read("availability", knownAvailability)
@@ -84,11 +85,12 @@ const COLUMNS = { store_number: "integer", quantity: "integer", is_exact: "boole
 /** Reads the file into the unlogged table `staged`, and gives the number of its counts. A refused row has no quantity. */
 export async function stageCounts(feed: Feed<StockField>, onlyStore?: string) {
   const readStore = await storeReader(feed.tx, onlyStore)
+  const quantity = quantityReader(feed.table.separator, feed.table.examples("quantity"))
   let counted = 0
   function read(row: Row<StockField>) {
     const store = readStore(row)
     const { ean, sku } = readVariant(row)
-    const { pieces, isExact } = readCount(row)
+    const { pieces, isExact } = readCount(row, quantity)
     counted++
     return { store_number: store, quantity: pieces, is_exact: isExact, ean, sku }
   }
