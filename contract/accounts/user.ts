@@ -10,13 +10,18 @@ export type Role = (typeof roles)[number]
 export const MIN_PASSWORD_LENGTH = 8
 export const CODE_MINUTES = 15
 
+// A German domain may have umlauts, which the mailer encodes.
+const isMailAddress = (address: string) =>
+  z.regexes.html5Email.test(address.replace(/[äöüß](?!.*@)/g, "x")) && /\.[a-z][a-z\d-]+$/.test(address)
+
 export const email = z
   .string()
   .trim()
+  .normalize()
   .toLowerCase()
   .max(254, { abort: true })
   .refine(
-    (address) => z.regexes.html5Email.test(address) && /\.[a-z][a-z\d-]+$/.test(address),
+    isMailAddress,
     saying({ de: "Bitte geben Sie eine gültige E-Mail-Adresse ein.", en: "Please enter a valid e-mail address." }),
   )
 

@@ -2,9 +2,9 @@ import { simpleParser } from "mailparser"
 import { once } from "node:events"
 import { SMTPServer } from "smtp-server"
 
-/** A real mail server on loopback. While `isAway`, it turns connections down. */
+/** A real mail server on loopback. While `isAway`, it turns connections down. The next recipients get `refusals`. */
 export async function startSmtpListener() {
-  const listener = { mails: [], isAway: false, turnedDown: 0 }
+  const listener = { mails: [], isAway: false, turnedDown: 0, refusals: [] }
   const smtp = new SMTPServer({
     disabledCommands: ["STARTTLS", "AUTH"],
     disableReverseLookup: true,
@@ -13,6 +13,10 @@ export async function startSmtpListener() {
       if (!listener.isAway) return done()
       listener.turnedDown++
       done(Object.assign(new Error("Try again later"), { responseCode: 451 }))
+    },
+    onRcptTo(_address, _session, done) {
+      const reply = listener.refusals.shift()
+      done(reply && Object.assign(new Error(reply.slice(4)), { responseCode: parseInt(reply) }))
     },
     async onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address)

@@ -42,8 +42,11 @@ export async function discardMail({ jobs, secrets }: Context, tx: Transaction, {
   await jobs.discard(tx, sendMail, { recipient: secrets.fingerprint(email) })
 }
 
-// RFC 5321: these replies to RCPT mean that there is no such mailbox, so another try is pointless.
-const unknownMailbox = z.object({ command: z.literal("RCPT TO"), responseCode: z.literal([550, 551, 553]) })
+// Only these statuses (RFC 3463) say that the address is no good. A bare 550 may as well mean a wrong SMTP_URL.
+const unknownMailbox = z.object({
+  command: z.literal("RCPT TO"),
+  response: z.string().regex(/^5\d\d[ -]5\.1\.(1|2|3|6|10)\b/),
+})
 
 export const mailWorker = (mailer: Mailer) =>
   work(sendMail, async ({ secrets, log }, { sealed }) => {
