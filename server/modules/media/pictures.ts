@@ -3,6 +3,7 @@ import { MAX_MEGAPIXELS, MAX_PICTURE_BYTES, PICTURE_PATH, pictureLimits } from "
 import sharp from "sharp"
 import { prepared, type Queryable } from "#platform/database/database"
 import { Refusal } from "#platform/http/refusal"
+import { inPixelTurn } from "./pixelWork"
 
 const FORMATS = ["jpeg", "png", "webp", "gif", "tiff"]
 
@@ -25,12 +26,15 @@ export interface CheckedPicture {
 export async function checkPicture(bytes: Uint8Array): Promise<CheckedPicture> {
   if (bytes.length > MAX_PICTURE_BYTES) throw pictureTooLarge()
   if (bytes.length === 0) throw notAPicture()
-  const { format, compression, width, height } = await sharp(bytes, { limitInputPixels: false })
-    .metadata()
-    .catch(() => Promise.reject(notAPicture()))
+  const picture = sharp(bytes, { limitInputPixels: false })
+  const refuse = () => Promise.reject(notAPicture())
+  const { format, compression, width, height } = await picture.metadata().catch(refuse)
   // AVIF shares its container with HEIC, which sharp can't decode.
-  if (!FORMATS.includes(format) && compression !== "av1") throw notAPicture()
+  const isAvif = compression === "av1"
+  if (!FORMATS.includes(format) && !isAvif) throw notAPicture()
   if (width * height > MAX_MEGAPIXELS * 1e6) throw pictureTooLarge()
+  // Of a damaged AVIF nothing at all can be shown, and its header doesn't tell.
+  if (isAvif) await inPixelTurn(() => picture.resize(1, 1).raw().toBuffer()).catch(refuse)
 
   const hash = createHash("sha256").update(bytes).digest("hex").slice(0, 32)
   return { hash, path: PICTURE_PATH + hash, bytes }

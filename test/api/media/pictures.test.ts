@@ -41,6 +41,9 @@ test("only raster images within the limits are stored", async () => {
   expect(await refusal('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')).toBe("not_a_picture")
   expect(await refusal("Guten Tag")).toBe("not_a_picture")
   expect(await refusal("")).toBe("not_a_picture")
+  const avif = await drawing("red", 60, 80).avif().toBuffer()
+  expect(await refusal(avif.subarray(0, -10))).toBe("not_a_picture")
+  expect((await served(await storePicture(shop.db, avif))).status).toBe(200)
   expect(await refusal(Buffer.alloc(21 * 1024 ** 2))).toBe("picture_too_large")
 
   const vast = await drawing("red").jpeg().toBuffer()
