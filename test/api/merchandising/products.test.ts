@@ -120,6 +120,22 @@ it("a refusal names its field, and nothing of the save stays", async () => {
   expect(await shop.snapshot()).toEqual(before)
 })
 
+it("two EANs or two colour names that were mixed up change places in one save", async () => {
+  const inColour = (colour) => ({ id: null, colour, images: [], variants: size("M") })
+  const colourways = { a: inColour("Rot"), b: inColour("Blau") }
+  const { form, submit } = await desk.openProduct(await desk.save(staffProductRoutes, newProduct({ colourways })))
+  const [first, second] = Object.values(form.colourways)
+  const [one, other] = [first, second].flatMap(({ variants }) => Object.values(variants))
+  ;[first.colour, second.colour, one.ean, other.ean] = [second.colour, first.colour, other.ean, one.ean]
+
+  expect((await submit()).body).toMatchObject({
+    colourways: [
+      { id: first.id, colour: "Blau", family: "blue", variants: [{ ean: one.ean }] },
+      { id: second.id, colour: "Rot", family: "red", variants: [{ ean: other.ean }] },
+    ],
+  })
+})
+
 it("a withdrawn product leaves the shop, and a later feed doesn't bring it back", async () => {
   const feed = "item_group_id,title,brand,price,gender,quantity\nk1,Kleid,Alma,10.00,female,4"
   await shop.catalogue(feed)

@@ -53,12 +53,31 @@ function factsOf(product: Saved) {
   return facts
 }
 
+/** The variants of a draft that the product has already, each beside what is saved of it. */
+function editedVariants(before: Saved, draft: ProductDraft) {
+  const drafts = new Map(Object.values(draft.colourways).flatMap(({ variants }) => Object.entries(variants)))
+  return before.colourways
+    .flatMap(({ variants }) => variants)
+    .flatMap((saved) => {
+      const typed = drafts.get(saved.id)
+      return typed ? [{ saved, typed }] : []
+    })
+}
+
 /** Whether a count that was typed would replace another than the one that the editor was shown. */
-function recountsMovedStock(before: Saved, draft: ProductDraft) {
-  const stock = new Map(before.colourways.flatMap(({ variants }) => variants).map((one) => [one.id, one.stock]))
-  return Object.values(draft.colourways)
-    .flatMap(({ variants }) => Object.entries(variants))
-    .some(([id, variant]) => isRecounted(variant) && stock.has(id) && stock.get(id) !== variant.seenStock)
+const recountsMovedStock = (before: Saved, draft: ProductDraft) =>
+  editedVariants(before, draft).some(({ saved, typed }) => isRecounted(typed) && saved.stock !== typed.seenStock)
+
+/** Frees the EANs and colour names that the draft gives up, so that two can change places in one save. */
+async function freeFormerNames(tx: Transaction, before: Saved, draft: ProductDraft) {
+  for (const { saved, typed } of editedVariants(before, draft)) {
+    if (!typed.ean || typed.ean === saved.ean) continue
+    await tx.run("UPDATE variants SET ean = lpad(number::text, 13, '-') WHERE id = $1", [saved.id])
+  }
+  for (const { id, colour } of Object.values(draft.colourways)) {
+    if (!before.colourways.some((saved) => saved.id === id && saved.colour !== colour)) continue
+    await tx.run("UPDATE colourways SET colour = gen_random_uuid() WHERE id = $1", [id])
+  }
 }
 
 // A product that was withdrawn by hand stays so, whatever a later feed lists.
@@ -89,6 +108,7 @@ async function write({ tx, id, draft, before, now }: Write<Saved, ProductDraft>)
     now,
   ])
 
+  if (before) await freeFormerNames(tx, before, draft)
   for (const [key, colourway] of Object.entries(draft.colourways)) {
     const known = before?.colourways.find((one) => one.id === colourway.id)
     if (colourway.id !== null && !known) throw notFound()
