@@ -1,6 +1,7 @@
 import { formatMoney } from "@zwirn/contract/money"
 import { RETURN_DAYS } from "@zwirn/contract/orders/order"
 import { CLAIM_DAYS } from "@zwirn/contract/receipts/claim"
+import { INVOICE_DAYS } from "#modules/finance/howToPay"
 import type { Settings } from "#platform/settings"
 import { contactLines, postalLines, section, type Draft } from "./draft"
 import { disputeResolution } from "./imprint"
@@ -44,8 +45,8 @@ export function terms(settings: Settings): Draft {
       section(
         { de: "Zahlung", en: "Payment" },
         {
-          de: "Eine Rechnung ist 14 Tage nach dem Versand fällig. Kauf auf Rechnung ist bis zu einem Höchstbetrag offener Rechnungen möglich. Eine SEPA-Lastschrift ziehen wir erst nach dem Versand ein, abzüglich der Artikel, die bis dahin wieder bei uns sind. Bis zur vollständigen Zahlung bleibt die Ware unser Eigentum.",
-          en: "An invoice is due 14 days after shipping. You can buy on invoice up to a limit of open amounts. We collect a SEPA direct debit only after shipping, less the items that are back with us by then. The goods remain our property until they are paid in full.",
+          de: `Eine Rechnung ist ${INVOICE_DAYS} Tage nach dem Versand fällig. Kauf auf Rechnung ist bis zu einem Höchstbetrag offener Rechnungen möglich. Eine SEPA-Lastschrift ziehen wir erst nach dem Versand ein, abzüglich der Artikel, die bis dahin wieder bei uns sind. Bis zur vollständigen Zahlung bleibt die Ware unser Eigentum.`,
+          en: `An invoice is due ${INVOICE_DAYS} days after shipping. You can buy on invoice up to a limit of open amounts. We collect a SEPA direct debit only after shipping, less the items that are back with us by then. The goods remain our property until they are paid in full.`,
         },
       ),
       section(
