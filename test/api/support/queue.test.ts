@@ -13,8 +13,13 @@ const idsOf = (items) => items.map(({ id }) => id)
 
 beforeAll(async () => {
   agent = await addCustomer(shop, { role: "agent" })
-  juergen = await addCustomer(shop, { email: "j.mueller@kunden.example", firstName: "Jürgen", lastName: "Müller" })
-  tickets.push(await shop.call(supportRoutes.openTicket, { subject: "Reißverschluss", text: "Er klemmt." }, juergen))
+  juergen = await addCustomer(shop, {
+    email: "j.mueller@kunden.example",
+    firstName: "Jürgen",
+    lastName: "Müller-Yılmaz",
+  })
+  const complaint = { subject: "Reißverschluss", text: "Er klemmt, in Z-200417 wie in z200533." }
+  tickets.push(await shop.call(supportRoutes.openTicket, complaint, juergen))
   const other = await addCustomer(shop)
   while (tickets.length < 31)
     tickets.push(await shop.call(supportRoutes.openTicket, { subject: "Frage", text: "?" }, other))
@@ -44,6 +49,9 @@ it.each([
   " J.Mueller@Kunden.example ",
   "reissverschluss",
   "klemmt",
+  "Yilmaz",
+  "z200417",
+  "Z-200533",
   "S-10001",
   "s 10001",
   "#10001",
