@@ -2,7 +2,7 @@ import pMap from "p-map"
 import type { PersonalData } from "#modules/accounts/personalData"
 import { cancelOrder } from "./cancelling"
 import { allows } from "./history"
-import { getOrder, lockOrder } from "./reading"
+import { getOrder, lockOrdersOf } from "./reading"
 
 export const orderData: PersonalData = {
   async export({ db }, userId) {
@@ -11,14 +11,9 @@ export const orderData: PersonalData = {
     return { orders: orders.map(({ customerId, isListed, ...order }) => order) }
   },
   async erase(context, tx, userId) {
-    // Without its address, an order could never be sent.
-    const unshipped = await tx.all<{ id: string }>(
-      "SELECT id FROM orders WHERE user_id = $1 AND status IN ('pending_payment', 'paid') ORDER BY serial",
-      [userId],
-    )
-    for (const { id } of unshipped) {
-      const order = await lockOrder(tx, id)
-      if (allows(order.status, "cancelled")) await cancelOrder(context, tx, order)
+    for (const { id, status } of await lockOrdersOf(tx, userId)) {
+      // Without its address, an order could never be sent.
+      if (allows(status, "cancelled")) await cancelOrder(context, tx, await getOrder(tx, id))
     }
     await tx.run(
       `UPDATE orders SET user_id = NULL, idempotency_key = NULL, address = NULL, name_words = NULL, tracking = NULL

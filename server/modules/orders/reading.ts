@@ -89,13 +89,18 @@ export async function getOrder(db: Queryable, orderId: string) {
 }
 
 // Bank work can hold an account for a while, so that is waited for before any stock is locked.
-const LOCK = prepared("SELECT FROM orders JOIN finance_accounts ON order_id = id WHERE id = $1 FOR NO KEY UPDATE")
+const lockWhere = (condition: string) =>
+  `SELECT id, status FROM orders o JOIN finance_accounts ON order_id = id WHERE ${condition} FOR NO KEY UPDATE`
+const LOCK = prepared(lockWhere("id = $1"))
 
 /** All that changes an order or its returns takes turns here. Whoever also locks the cart does that first. */
 export async function lockOrder(tx: Transaction, orderId: string) {
   await tx.run(LOCK, [orderId])
   return getOrder(tx, orderId)
 }
+
+export const lockOrdersOf = (tx: Transaction, customerId: string) =>
+  tx.all<Pick<StoredOrder, "id" | "status">>(lockWhere("o.user_id = $1 ORDER BY id"), [customerId])
 
 export const hasCustomer = (order: StoredOrder): order is CustomersOrder => order.customerId !== null
 

@@ -1,7 +1,11 @@
 import { staffOrderRoutes } from "@zwirn/contract/orders/staffRoutes"
 import { privacyRoutes } from "@zwirn/contract/privacy/routes"
 import { warehouseRoutes } from "@zwirn/contract/warehouse/routes"
+import { lockAccounts } from "@zwirn/server/modules/finance/accounts"
+import { recordEvent } from "@zwirn/server/modules/orders/history"
+import { lockOrder } from "@zwirn/server/modules/orders/reading"
 import { eraseDueAccounts } from "@zwirn/server/modules/privacy/erasure"
+import { rejectReturn } from "@zwirn/server/modules/returns/receiving"
 import { expect, test } from "vitest"
 import { addVariant } from "../../support/goods"
 import {
@@ -64,4 +68,43 @@ test("an order that has not shipped when its address is erased is cancelled, ref
   expect((await shop.call(warehouseRoutes.orders, {}, warehouse)).items).toEqual([])
   expect(await stock()).toEqual(before)
   await expect.poll(() => shop.card.refunded(order.id), { timeout: 20_000 }).toEqual([order.total])
+})
+
+/** Starts the erasure while a transaction holds what `lock` takes, and goes on with `work` once the erasure waits. */
+async function eraseDuring(customer, lock, work) {
+  const waiting = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+  let erasure
+  await shop.db.transaction(async (tx) => {
+    const locked = await lock(tx)
+    erasure = erase(customer)
+    await expect.poll(() => shop.db.run(waiting), { timeout: 20_000 }).toBeGreaterThan(0)
+    await work(tx, locked)
+  })
+  await erasure
+}
+
+const asAgentSees = async ({ id }) =>
+  shop.call(staffOrderRoutes.order, { orderId: id }, await addCustomer(shop, { role: "agent" }))
+
+test("an erasure waits for a bank statement that is being booked, and neither fails", async () => {
+  const mara = await addCustomer(shop)
+  const order = await deliveredOrder(shop, mara)
+  await eraseDuring(
+    mara,
+    (tx) => lockAccounts(tx, [order.id]),
+    (tx) => recordEvent(shop.context, tx, order.id, { kind: "payment_received" }),
+  )
+  expect((await asAgentSees(order)).customer).toBeNull()
+})
+
+test("a note that the warehouse is writing just then is erased too", async () => {
+  const mara = await addCustomer(shop)
+  const order = await deliveredOrder(shop, mara)
+  const parcel = await requestReturn(shop, mara, order)
+  await eraseDuring(
+    mara,
+    (tx) => lockOrder(tx, order.id),
+    (tx, locked) => rejectReturn(shop.context, tx, locked, parcel.id, "Gruß von Frau Vogel"),
+  )
+  expect(await asAgentSees(order)).toMatchObject({ customer: null, returns: [{ status: "rejected", note: null }] })
 })
