@@ -19,20 +19,18 @@ const OPEN = prepared(`
 export const openAccount = (tx: Transaction, { order, customer, addressee, method, mandateId }: NewAccount) =>
   tx.run(OPEN, [order.id, order.number, order.total, customer.id, customer.language, addressee, method, mandateId])
 
-const lockWhere = (condition: string) =>
-  `SELECT ${ACCOUNT} FROM finance_accounts a WHERE ${condition} FOR NO KEY UPDATE`
-const LOCK = prepared(lockWhere("order_id = $1"))
+const LOCK = `SELECT ${ACCOUNT} FROM finance_accounts a WHERE order_id = ANY ($1) ORDER BY order_id FOR NO KEY UPDATE`
 
-/** All that happens to an order's money takes turns here. */
-export const lockAccount = async (tx: Transaction, orderId: string) =>
-  (await tx.one<{ account: Account }>(LOCK, [orderId])).account
-
+/** All that happens to an order's money takes turns at its account. Locking the order locks that too. */
 export const lockAccounts = async (tx: Transaction, orderIds: string[]) =>
-  (await tx.all<{ account: Account }>(lockWhere("order_id = ANY ($1)"), [orderIds])).map(({ account }) => account)
+  (await tx.all<{ account: Account }>(LOCK, [orderIds])).map(({ account }) => account)
 
-/** Lowers what the customer has to pay for the order. */
+/** Lowers what the customer has to pay for the order, and gives what is left of its total. */
 export const creditAccount = (tx: Transaction, orderId: string, amount: number) =>
-  tx.run("UPDATE finance_accounts SET credited = credited + $2 WHERE order_id = $1", [orderId, amount])
+  tx.one<{ rest: number }>(
+    "UPDATE finance_accounts SET credited = credited + $2 WHERE order_id = $1 RETURNING total - credited AS rest",
+    [orderId, amount],
+  )
 
 /** Nothing is owed for a cancelled order, and it gets no invoice. */
 export const cancelAccount = (tx: Transaction, orderId: string) =>

@@ -28,7 +28,7 @@ export function howToPay({ settings, clock }: Context, account: Account, { manda
   const { open } = standingOf(account)
   const { dueOn, orderNumber, debitState } = account
   if (open === 0) return null
-  if (mandate && debitState !== "returned") {
+  if (mandate && (debitState === "waiting" || debitState === "exported")) {
     return { kind: "debit", dueOn, creditorId: settings.SEPA_CREDITOR_ID, ...mandate }
   }
   return {

@@ -2,7 +2,16 @@ import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { paymentRoutes } from "@zwirn/contract/payments/routes"
 import { describe, expect, it } from "vitest"
 import { orderFor } from "../../support/carts"
-import { byDebit, deliveredOrder, fillCart, IBAN, placeOrder, readOrder, sendBack } from "../../support/orders"
+import {
+  byDebit,
+  deliveredOrder,
+  fillCart,
+  IBAN,
+  placeOrder,
+  readOrder,
+  sendBack,
+  tellWarehouse,
+} from "../../support/orders"
 import { addCustomer } from "../../support/people"
 import { shopPerFile } from "../../support/shopPerFile"
 import { bankClerk } from "../banking/bank"
@@ -80,5 +89,24 @@ describe("a mandate", () => {
     await bank.book(...(await bank.exportFile("debits")).items, { amount: 100, text: IBAN })
     const { everything } = await shop.db.one("SELECT schema_to_xml('public', false, false, '')::text AS everything")
     expect([everything.includes("DE•• •••• 3000"), everything.includes(IBAN.slice(4))]).toEqual([true, false])
+  })
+})
+
+describe("a debit", () => {
+  it("is announced two days ahead, however late the warehouse reports the shipping", async () => {
+    shop.clock.set("2027-04-01T10:00:00+02:00")
+    const mara = await addCustomer(shop)
+    const order = await placeOrder(shop, mara, { payment: byDebit() })
+    shop.clock.advance({ days: 5 })
+    await tellWarehouse(shop, "order.shipped", order, { timestamp: order.placedAt })
+    expect((await readOrder(shop, mara, order)).payment.howToPay).toMatchObject({ kind: "debit", dueOn: "2027-04-08" })
+  })
+
+  it("is not promised again for what is open after it has been collected", async () => {
+    const [mara, bank] = [await addCustomer(shop), await bankClerk(shop)]
+    const order = await deliveredOrder(shop, mara, { payment: byDebit() })
+    await bank.book({ amount: 1000, text: order.number })
+    await bank.book(...(await bank.exportFor("debits", order)), { amount: -1000, text: order.number, isReturn: true })
+    expect((await readOrder(shop, mara, order)).payment).toMatchObject({ open: 1000, howToPay: { kind: "transfer" } })
   })
 })

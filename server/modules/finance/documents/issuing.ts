@@ -3,9 +3,9 @@ import type { Language } from "@zwirn/contract/language"
 import { berlinDay, later } from "#platform/berlinTime"
 import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
-import { creditAccount, lockAccount } from "../accounts"
+import { creditAccount } from "../accounts"
 import { DEBIT_NOTICE_DAYS, howToPay, INVOICE_DAYS, PAYMENT_TERMS, type PaymentTerms } from "../howToPay"
-import { standingOf } from "../standing"
+import { ACCOUNT, standingOf, type Account } from "../standing"
 import { sellerFrom, VAT_PERCENT, vatIn, type Amounts, type DocumentContent } from "./content"
 
 const PREFIXES = { invoice: "RE", credit_note: "RK" }
@@ -39,7 +39,10 @@ async function issue({ settings, clock }: Context, tx: Transaction, draft: Draft
   )
 }
 
-/** Makes a shipped order due, and issues its invoice. */
+type Billing = PaymentTerms & { account: Account; addressee: PostalAddress; language: Language }
+const BILLING = `SELECT ${ACCOUNT}, addressee, language, ${PAYMENT_TERMS} FROM finance_accounts a WHERE order_id = $1`
+
+/** Makes a locked order that has shipped due, and issues its invoice. */
 export async function issueInvoice(
   context: Context,
   tx: Transaction,
@@ -47,11 +50,11 @@ export async function issueInvoice(
   amounts: Amounts,
   shippedAt: Date,
 ) {
-  const account = await lockAccount(tx, orderId)
-  const { addressee, language, ...terms } = await tx.one<
-    PaymentTerms & { addressee: PostalAddress; language: Language }
-  >(`SELECT addressee, language, ${PAYMENT_TERMS} FROM finance_accounts a WHERE order_id = $1`, [orderId])
-  const dueOn = berlinDay(later(shippedAt, { days: terms.mandate ? DEBIT_NOTICE_DAYS : INVOICE_DAYS }))
+  const { account, addressee, language, ...terms } = await tx.one<Billing>(BILLING, [orderId])
+  // A debit's notice runs from this invoice, which announces it, and the shipping may be reported late.
+  const dueOn = berlinDay(
+    terms.mandate ? later(context.clock.now(), { days: DEBIT_NOTICE_DAYS }) : later(shippedAt, { days: INVOICE_DAYS }),
+  )
   await tx.run("UPDATE finance_accounts SET due_on = $2, addressee = NULL WHERE order_id = $1", [orderId, dueOn])
 
   const how = howToPay(context, { ...account, dueOn }, terms)
@@ -69,7 +72,7 @@ export async function issueInvoice(
   await issue(context, tx, draft, orderId)
 }
 
-/** Takes returned goods off the order's account, and corrects its invoice. */
+/** Takes returned goods off a locked order's account, and corrects its invoice. */
 export async function issueCreditNote(
   context: Context,
   tx: Transaction,
@@ -77,16 +80,14 @@ export async function issueCreditNote(
   amounts: Amounts,
   returnId: string,
 ) {
-  const { credited } = await lockAccount(tx, orderId)
-  await creditAccount(tx, orderId, amounts.total)
+  const { rest } = await creditAccount(tx, orderId, amounts.total)
   const { content: invoice } = await tx.one<{ content: DocumentContent }>(
     "SELECT content FROM finance_documents WHERE order_id = $1 AND return_id IS NULL",
     [orderId],
   )
 
   // Taken as a difference, so that the credit notes of a whole order add up to its invoice's tax, to the cent.
-  const standing = invoice.total - credited
-  const vat = vatIn(standing, invoice.vatPercent) - vatIn(standing - amounts.total, invoice.vatPercent)
+  const vat = vatIn(rest + amounts.total, invoice.vatPercent) - vatIn(rest, invoice.vatPercent)
   const corrects = { number: invoice.number, issuedOn: invoice.issuedOn }
   const draft: Draft = { ...invoice, ...amounts, kind: "credit_note", vat, corrects, payment: undefined }
   await issue(context, tx, draft, orderId, returnId)
