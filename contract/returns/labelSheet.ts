@@ -36,16 +36,11 @@ function cuttingLine({ x, y, width, height }: Box): Box[] {
   ]
 }
 
-// Of a bold capital, as a share of the font's size.
-const WIDE_LETTER = 0.75
-
-/** A long address gets smaller letters, so that it stays within its box. */
+/** A long address gets smaller letters, so that it stays within its box even if each is as wide as the font is high. */
 function address({ name, street, postcode, city }: PostalAddress, box: Box, largest: number): SheetText {
   const lines = [name, street, `${postcode} ${city}`]
   const heightAt = (size: number) =>
-    lines.reduce((sum, { length }) => sum + Math.ceil((length * size * WIDE_LETTER) / box.width), 0) *
-    size *
-    LINE_HEIGHT
+    lines.reduce((sum, { length }) => sum + Math.ceil((length * size) / box.width), 0) * size * LINE_HEIGHT
   let size = largest
   while (heightAt(size) > box.height) size -= 0.5
   return { ...box, text: lines.join("\n"), size }

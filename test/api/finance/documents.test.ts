@@ -74,12 +74,12 @@ describe("an invoice", () => {
     const mara = await addCustomer(shop)
     const colours = Array.from({ length: 40 }, (_, count) => `Farbe${count}x`)
     const { variants } = await addProduct(shop, { variants: colours.map((colour) => ({ colour })) })
-    const address = { ...ADDRESS, name: "Олена Nguyễn 李" }
+    const address = { ...ADDRESS, name: "Олена Nguyễn 李 Ελένη Παππά 👩🏽‍🦰" }
     const text = await textOf(
       await pdfOf(mara, await deliveredOrder(shop, mara, { items: variants, address, payment: byCard() })),
     )
     expect(text.match(/Farbe\d+x/g)).toEqual(colours)
-    expect(text).toMatch(/Олена Nguyễn Li.*beglichen.*Seite 3 von 3/)
+    expect(text).toMatch(/Олена Nguyễn Li Eleni Pappa Altmarkt.*beglichen.*Seite 3 von 3/)
   })
 
   it("has a number without a gap, when many ship at once and one fails, and from 1 in Berlin's new year", async () => {

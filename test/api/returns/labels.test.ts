@@ -1,6 +1,6 @@
 import { returnRoutes } from "@zwirn/contract/returns/routes"
 import { issueWaitingLabels } from "@zwirn/server/modules/returns/labels"
-import { extractText } from "unpdf"
+import { extractText, getDocumentProxy } from "unpdf"
 import { expect, it } from "vitest"
 import { codesInPicture, firstPageOf } from "../../support/independentReader"
 import { deliveredOrder, readOrder, requestReturn, tellWarehouse } from "../../support/orders"
@@ -44,6 +44,24 @@ it("labelUrl gives a PDF whose codes can be read, until the return is decided, a
   expect((await fetchAs(await addCustomer(shop))).status).toBe(404)
   await tellWarehouse(shop, "return.received", parcel)
   expect(await (await fetchAs(mara)).json()).toMatchObject({ code: "no_label" })
+})
+
+it.each([
+  [
+    "grows when it is spelled out",
+    { name: "上海市浦东新区张江高科技园区".repeat(2), street: "杜塞尔多夫市中心国王大道".repeat(3) },
+  ],
+  ["has the widest letters", { name: "W".repeat(120), street: "M".repeat(120), city: "W".repeat(80) }],
+  ["holds line separators", { name: "Mara\u2028c/o\u2029Vogel" }],
+])("a sender that %s stays above the recipient", async (_kind, sender) => {
+  const mara = await addCustomer(shop)
+  const order = await deliveredOrder(shop, mara, { address: { ...ADDRESS, ...sender } })
+  const pdf = await shop.call(returnRoutes.label, { returnId: (await requestReturn(shop, mara, order)).id }, mara)
+  const page = await (await getDocumentProxy(new Uint8Array(pdf))).getPage(1)
+  const lines = (await page.getTextContent()).items.filter(({ str }) => str.trim())
+  const heading = lines.findIndex(({ str }) => str === "Empfänger")
+  const [senderEnds, recipientBegins] = [lines[heading - 1], lines[heading]].map(({ transform }) => transform[5])
+  expect(senderEnds - recipientBegins).toBeGreaterThan(22)
 })
 
 it("gives each number of the carrier's range once, and a return beyond it waits for the next range", async () => {

@@ -14,13 +14,18 @@ function geist(cut: string) {
 const FONTS = { regular: geist("400Regular"), bold: geist("700Bold") }
 export type FontName = keyof typeof FONTS
 
-/** Geist has the Latin and Cyrillic alphabets. Other scripts are transliterated, which beats empty boxes. */
+// Of Greek, the font has only the few letters that formulas use, which would leave a name half transliterated.
+const isInFont = (letter: string) =>
+  !/\p{Script=Greek}/u.test(letter) && FONTS.regular.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0)
+
+const spelledOut = (letter: string) => (/\p{Emoji}/u.test(letter) ? "" : anyAscii(letter))
+
+/** Geist has the Latin and Cyrillic alphabets. Other scripts are transliterated, and emoji are left out. */
 export const printable = (text: string) =>
   text
     .normalize()
-    .replace(/[^\n -~]/gu, (letter) =>
-      FONTS.regular.hasGlyphForCodePoint(letter.codePointAt(0) ?? 0) ? letter : anyAscii(letter),
-    )
+    .replace(/[\p{Zl}\p{Zp}]/gu, " ")
+    .replace(/[^\n -~]/gu, (letter) => (isInFont(letter) ? letter : spelledOut(letter)))
 
 export interface AboutPdf {
   title: string
