@@ -4,10 +4,10 @@ import { accountRoutes } from "@zwirn/contract/accounts/routes"
 import { privacyRoutes } from "@zwirn/contract/privacy/routes"
 import { fill } from "../../../browser/support/steps"
 import { deliveredOrder } from "../../../support/orders"
-import { addCustomer, newEmail, PASSWORD } from "../../../support/people"
-import { demoVariants, inTurn, press } from "./support"
+import { addCustomer, PASSWORD } from "../../../support/people"
+import { demoVariants, inTurn, press, shortEmail } from "./support"
 
-const enterEmail = ({ page, say }) => fill(page, { [say("E-Mail-Adresse", "E-mail address")]: newEmail().slice(28) })
+const enterEmail = ({ page, say }) => fill(page, { [say("E-Mail-Adresse", "E-mail address")]: shortEmail() })
 const enterPassword = ({ page, say }) => fill(page, { [say("Passwort", "Password")]: PASSWORD })
 const enterName = ({ page, say }) =>
   fill(page, { [say("Vorname", "First name")]: "Mara", [say("Nachname", "Last name")]: "Vogel" })

@@ -5,11 +5,11 @@ import { drawReceipt } from "../../../../dev/demo/receiptPicture"
 import { button, fill } from "../../../browser/support/steps"
 import { newCardNumber } from "../../../support/cards"
 import { addCustomer } from "../../../support/people"
-import { inTurn, press } from "./support"
+import { inTurn, press, shortEmail } from "./support"
 
 const PRINTED = { purchaseDate: "2027-01-04", receiptNumber: "0318-52964", amount: 4995 }
 
-const withCard = (card) => (shop) => addCustomer(shop, { card })
+const withCard = (card) => (shop) => addCustomer(shop, { card, email: shortEmail() })
 const enterUnknownCard = ({ page, say }) =>
   fill(page, {
     [say("Kartennummer", "Card number")]: newCardNumber(),

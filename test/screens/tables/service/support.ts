@@ -1,4 +1,8 @@
 import { button } from "../../../browser/support/steps"
+import { newEmail } from "../../../support/people"
+
+/** A whole `newEmail` would count as a raw id wherever it shows, the console's lists included. */
+export const shortEmail = () => newEmail().slice(28)
 
 /** A step that presses the button with this German or English label. */
 export const press =
