@@ -24,27 +24,48 @@ const SAME_OPTIONS = `
   colour_key(c.colour) = colour_key(coalesce(o.colour, '')) AND v.size_key = coalesce(o.size_key, '${ONE_SIZE}')`
 const NO_OTHER_EAN = "(o.ean IS NULL OR v.ean_is_in_house)"
 
-/** How a row without a known EAN finds its variant, from the surest way down. */
-const WAYS = [
-  `p.group_key = o.group_key AND ${SAME_OPTIONS} AND (v.sku = o.sku OR v.sku IS NULL AND o.sku IS NULL AND ${NO_OTHER_EAN})`,
-  `v.sku = o.sku AND NOT ${OTHER_PRODUCT} AND (${NO_OTHER_EAN} OR o.colour IS NULL AND o.size IS NULL OR ${SAME_OPTIONS})`,
-  `p.group_key = o.group_key AND ${SAME_OPTIONS} AND ${NO_OTHER_EAN}`,
-]
+const IS_FREE = "NOT EXISTS (SELECT FROM matches m WHERE m.variant_id = found.variant_id)"
 
-// A match counts only if it is the only one, for the row and for the variant: many files repeat a SKU.
-const matchBy = (way: string) => `
-  INSERT INTO matches
+// Many files repeat a SKU, so it counts by itself only if one row of the file and one variant of the shop have it.
+const BY_SKU = `
   SELECT row, variant_id, colourway_id, product_id
-  FROM (SELECT o.row, v.id AS variant_id, v.colourway_id, c.product_id,
-               count(*) OVER (PARTITION BY o.row) + count(*) OVER (PARTITION BY v.id) AS candidates
-        FROM unmatched o JOIN groups g USING (group_key), variants v
+  FROM (SELECT o.row, v.id AS variant_id, v.colourway_id, c.product_id, count(*) OVER (PARTITION BY o.row) AS namesakes,
+               ${NO_OTHER_EAN} OR o.colour IS NULL AND o.size IS NULL OR ${SAME_OPTIONS} AS fits
+        FROM unmatched o JOIN groups g USING (group_key)
+        JOIN (SELECT sku FROM ${OFFERS} o GROUP BY sku HAVING count(*) < 2) AS single USING (sku)
+        JOIN variants v USING (sku)
         JOIN colourways c ON c.id = v.colourway_id
         JOIN products p ON p.id = c.product_id
         JOIN brands b ON b.id = p.brand_id
-        WHERE ${way}
-          AND NOT EXISTS (SELECT FROM matches m WHERE m.row = o.row)
-          AND NOT EXISTS (SELECT FROM matches m WHERE m.variant_id = v.id)) AS found
-  WHERE candidates = 2`
+        WHERE NOT ${OTHER_PRODUCT}) AS found
+  WHERE namesakes < 2 AND fits AND ${IS_FREE}`
+
+const withSameOptions = (condition: string) => `
+  (SELECT *
+   FROM (SELECT o.row, v.id AS variant_id, v.colourway_id, c.product_id, v.number
+         FROM unmatched o JOIN homes USING (group_key) JOIN colourways c USING (product_id)
+         JOIN variants v ON v.colourway_id = c.id
+         WHERE ${SAME_OPTIONS} AND ${condition} AND NOT EXISTS (SELECT FROM matches m WHERE m.row = o.row)) AS found
+   WHERE ${IS_FREE}) AS candidates`
+
+const theOldest = (condition: string) => `
+  SELECT DISTINCT ON (variant_id) row, variant_id, colourway_id, product_id
+  FROM (SELECT DISTINCT ON (row) * FROM ${withSameOptions(condition)} ORDER BY row, number) AS chosen
+  ORDER BY variant_id, row`
+
+const theOnly = (condition: string) => `
+  SELECT row, variant_id, colourway_id, product_id
+  FROM (SELECT *, count(*) OVER (PARTITION BY row) + count(*) OVER (PARTITION BY variant_id) AS parties
+        FROM ${withSameOptions(condition)}) AS counted
+  WHERE parties = 2`
+
+/** How a row finds its variant in its product, from the surest way down. */
+const BY_OPTIONS = [
+  // Even among several, or each import would add one more.
+  theOldest("o.ean IS NULL AND v.sku IS NOT DISTINCT FROM o.sku"),
+  theOnly("o.ean IS NOT NULL AND (v.sku = o.sku OR v.sku IS NULL AND o.sku IS NULL AND v.ean_is_in_house)"),
+  theOnly(NO_OTHER_EAN),
+]
 
 const UNMATCHED = `
   SELECT row, group_key, ean, sku, colour, size, size_key
@@ -91,13 +112,15 @@ export async function match(feed: CatalogueFeed) {
   await tx.run(SET_NAMESAKES_APART)
 
   let unmatched = await keep(tx, "unmatched", UNMATCHED)
-  for (const way of WAYS) {
-    if (unmatched === 0) break
-    unmatched -= await tx.run(matchBy(way))
+  async function matchBy(way: string) {
+    if (unmatched === 0) return
+    unmatched -= await tx.run(`INSERT INTO matches ${way}`)
     await tx.run("ANALYZE matches")
   }
-  if ((await countRows(tx, "matches")) === 0) requireColumns(table, [["title", "title_en"], ["price"]])
-
+  await matchBy(BY_SKU)
   await keep(tx, "homes", HOMES)
+  for (const way of BY_OPTIONS) await matchBy(way)
+
+  if ((await countRows(tx, "matches")) === 0) requireColumns(table, [["title", "title_en"], ["price"]])
   await refuseIncomplete(feed)
 }
