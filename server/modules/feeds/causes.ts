@@ -53,6 +53,12 @@ export const ruinedNumber = (cell: string): Cause => ({
   en: `A spreadsheet ruined the number by rounding it to ${quoted(cell)} (scientific notation); its digits are lost. Format the column as text and enter it again.`,
 })
 
+export const formulaError = (cell: string): Cause => ({
+  code: "formula_error",
+  de: `${quoted(cell)} ist die Fehlermeldung einer Formel. Bitte korrigieren Sie die Formel oder tragen Sie den Wert ein.`,
+  en: `${quoted(cell)} is the error of a spreadsheet formula. Correct the formula, or enter the value.`,
+})
+
 export const wrongCheckDigit = (cell: string): Cause => ({
   code: "wrong_check_digit",
   de: `Die EAN ${quoted(cell)} hat eine falsche Prüfziffer.`,

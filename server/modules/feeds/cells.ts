@@ -39,28 +39,40 @@ function withinLength(value: string, maxLength: number) {
 
 const visible = (cell: string) => cell.replace(GUARD, "").replace(INVISIBLE, "").normalize("NFC").trim()
 
+const FORMULA_ERROR = /^#(?:(?:REF|BEZUG|VALUE|WERT|DIV\/0|NUM|ZAHL|NULL|SPILL|ÜBERLAUF|ERROR)!|NAME\?)$/
+
+function unlessFormulaError(cell: string) {
+  if (FORMULA_ERROR.test(cell)) throw new RowFault(causes.formulaError(cell))
+  return cell
+}
+
 /** Text that keeps its line breaks. */
 export const paragraphs = (maxLength: number) => (cell: string) =>
-  withinLength(visible(cell).replace(/\r\n?|\v/g, "\n"), maxLength)
+  withinLength(visible(unlessFormulaError(cell)).replace(/\r\n?|\v/g, "\n"), maxLength)
 
-export const line = (maxLength: number) => (cell: string) => {
+function oneLine(cell: string, maxLength: number) {
   if (cell.includes("\n") && /([,;\t|]).*\1/s.test(cell)) throw new RowFault(causes.swallowedRows)
   return withinLength(visible(cell).replace(/\s+/g, " "), maxLength)
 }
 
+export const line = (maxLength: number) => (cell: string) => oneLine(unlessFormulaError(cell), maxLength)
+
 // Both keep a spreadsheet from taking a code for a number: '00710 and ="00710".
 export const unguarded = (cell: string) => cell.replace(/^'|^="(.*)"$/, "$1")
 const SCIENTIFIC = /^\d(?:[.,](\d+)E\+?|E\+)(\d{1,3})$/i
-const codeLine = line(255)
+const MAX_CODE_LENGTH = 255
 
 /** A number or name by which something is found again. It is text, so its zeros stay. */
 export function code(cell: string) {
   const text = unguarded(cell)
   const [isScientific, decimals = "", exponent] = SCIENTIFIC.exec(text) ?? []
-  if (!isScientific) return codeLine(text)
+  if (!isScientific) return oneLine(text, MAX_CODE_LENGTH)
   if (decimals.length !== Number(exponent)) throw new RowFault(causes.ruinedNumber(cell))
   return text.charAt(0) + decimals
 }
+
+/** A code that is stored, and not only looked up. */
+export const storedCode = (cell: string) => code(unlessFormulaError(cell))
 
 /** The EAN-13, or nothing for a number that was never meant as one. */
 export function gtin(cell: string) {

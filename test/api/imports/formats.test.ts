@@ -129,6 +129,12 @@ describe("Shopify columns", () => {
     ])
   })
 
+  test("take no formula's error for a number or a name", async () => {
+    const { refused } = await shop.catalogue("Handle,Title,Price\n#BEZUG!,Hemd,30\na,#NAME?,30\nb,#1 Fan!,30")
+    expect(brief(refused)).toEqual(["2 Handle formula_error", "3 Title formula_error"])
+    expect(await shop.variants("p.name")).toEqual(["#1 Fan!"])
+  })
+
   test("prefer a good row's title to one that ends in a ruined size", async () => {
     await shop.catalogue("Handle,Title,Size,Price\na,Hemd 10/12,10. Dez,30\na,Hemd 14/16,14/16,30")
     expect(await shop.variants("p.name")).toEqual(["Hemd"])

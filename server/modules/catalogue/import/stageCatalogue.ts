@@ -2,7 +2,7 @@ import { hash } from "node:crypto"
 import { colourFamily } from "@zwirn/contract/catalogue/colours"
 import { sizeKey } from "@zwirn/contract/catalogue/sizes"
 import { foldedWords } from "@zwirn/contract/fold"
-import { availability, code, gtin, remembering } from "#modules/feeds/cells"
+import { availability, gtin, remembering, storedCode } from "#modules/feeds/cells"
 import { quantityReader } from "#modules/feeds/quantities"
 import { unlessFaulty, type CellReader } from "#modules/feeds/row"
 import { stage, type Staged } from "#modules/feeds/staging"
@@ -80,7 +80,7 @@ const groupOfName = (row: CatalogueRow, name: string | undefined) =>
 function impliedGroup(row: CatalogueRow, { colour, size }: Options) {
   const name = row.read("title", title)
   const gathers = !row.hasColumn("item_group_id") && name && (colour ?? size)
-  const own = gathers ? undefined : (row.read("sku", code) ?? row.read("gtin", gtin))
+  const own = gathers ? undefined : (row.read("sku", storedCode) ?? row.read("gtin", gtin))
   return own ?? groupOfName(row, name)
 }
 
@@ -100,8 +100,8 @@ function readStock(row: CatalogueRow, quantity: CellReader<number>): StagedRow {
 const readRefused = (row: CatalogueRow): StagedRow => ({
   kind: "refused",
   ean: row.readIfSound("gtin", gtin),
-  sku: row.readIfSound("sku", code),
-  group_key: unlessFaulty(() => row.read("item_group_id", code) ?? groupOfName(row, row.read("title", title))),
+  sku: row.readIfSound("sku", storedCode),
+  group_key: unlessFaulty(() => row.read("item_group_id", storedCode) ?? groupOfName(row, row.read("title", title))),
 })
 
 /** Streams the file into `staged`, and gives the categories that it names. */
@@ -129,7 +129,7 @@ export async function stageCatalogue(feed: CatalogueFeed) {
   }
 
   function fill(staged: StagedRow, row: CatalogueRow) {
-    const group = row.read("item_group_id", code)
+    const group = row.read("item_group_id", storedCode)
     const options = readOptions(row)
     const { colour, size } = options
     const groupKey = group ?? impliedGroup(row, options)
@@ -141,7 +141,7 @@ export async function stageCatalogue(feed: CatalogueFeed) {
     staged.gallery = filled([...readPictures(row, "image_src"), ...(isAddition ? pictures : [])])
     if (isAddition) return "addition"
 
-    const sku = (staged.sku = row.read("sku", code))
+    const sku = (staged.sku = row.read("sku", storedCode))
     staged.ean = readGtin(row)
     if (!staged.ean) staged.spare_ean = inHouseEan([groupKey, sku, colour, size].join("\n").toLowerCase())
     Object.assign(staged, options, readPrices(row, feed.now), readStock(row, quantity), {
@@ -164,7 +164,7 @@ export async function stageCatalogue(feed: CatalogueFeed) {
     const staged: StagedRow = {}
     row.attempt(() => (staged.kind = fill(staged, row)))
     if (staged.kind) return staged
-    const isUnread = !staged.group_key && row.readIfSound("item_group_id", code)
+    const isUnread = !staged.group_key && row.readIfSound("item_group_id", storedCode)
     return { ...readRefused(row), ...(isUnread ? salvage(row.soundCells()) : staged) }
   }
 
