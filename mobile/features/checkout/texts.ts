@@ -30,7 +30,7 @@ export const useCheckoutTexts = defineTexts("checkout", {
   notPlaced: { de: "Die Bestellung ist nicht zustande gekommen", en: "The order did not go through" },
   notPlacedHint: { de: "Sie zahlen nichts dafür.", en: "You pay nothing for it." },
   toCart: { de: "Zum Warenkorb", en: "Go to the cart" },
-  followOrder: { de: "Bestellung verfolgen", en: "Follow the order" },
+  followOrder: { de: "Bestellung verfolgen", en: "Track order" },
   thanks: { de: "Vielen Dank für Ihre Bestellung", en: "Thank you for your order" },
   number: { de: "Bestellnummer {{number}}", en: "Order number {{number}}" },
   mailed: { de: "Die Bestätigung senden wir an {{email}}.", en: "We are sending the confirmation to {{email}}." },

@@ -4,9 +4,11 @@ import { formatMoney } from "@zwirn/contract/money"
 import { useLanguage } from "./language"
 
 function formatsIn(language: Language) {
-  // The shop's days are Berlin days, wherever the phone is.
+  // The shop's days are Berlin days, wherever the phone is. A day stays on one line with its month.
   const inBerlin = (options: Intl.DateTimeFormatOptions) => (instant: string | number) =>
-    new Date(instant).toLocaleString(locales[language], { ...options, timeZone: "Europe/Berlin" })
+    new Date(instant)
+      .toLocaleString(locales[language], { ...options, timeZone: "Europe/Berlin" })
+      .replace(" ", "\u00a0")
 
   return {
     money: (cents: number) => formatMoney(cents, language),

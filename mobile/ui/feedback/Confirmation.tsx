@@ -11,6 +11,8 @@ interface Question {
   message: string
   /** The label of the button that goes ahead. */
   action: string
+  /** The label of the other button, where "Cancel" could be misread. */
+  refusal?: string
   onConfirm: () => void
 }
 
@@ -42,7 +44,7 @@ export function ConfirmationOutlet() {
     <Sheet title={question.title} onClose={close}>
       <Text tone="secondary">{question.message}</Text>
       <Button variant="danger" label={question.action} onPress={confirm} className="mt-2" />
-      <Button variant="outline" label={t("cancel")} onPress={close} />
+      <Button variant="outline" label={question.refusal ?? t("cancel")} onPress={close} />
     </Sheet>
   )
 }
