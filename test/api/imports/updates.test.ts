@@ -141,6 +141,15 @@ describe("a variant stays the same one", () => {
     expect(await tiles()).toEqual(["Rock Blau 5000", "Kleid grün 8000"])
   })
 
+  test("when its EAN turns up under another brand and name, which its product doesn't take", async () => {
+    await shop.catalogue(`sku,gtin,title,brand,size\n,${ean(1)},Kappe,Brünn,L\nK-M,,Kleid,Auer,M`)
+    expect(await shop.variants("p.name, v.sku")).toEqual([
+      ["Kappe", "K-L"],
+      ["Kleid", "K-M"],
+      ["Rock", null],
+    ])
+  })
+
   test("when another supplier uses its numbers", async () => {
     const text = feed("K-M,K,Kappe,Brünn,,male,Rot,M,20,,1")
     await shop.catalogue(text)

@@ -12,11 +12,24 @@ const BY_EAN = `
   SELECT o.row, v.id AS variant_id, v.colourway_id, c.product_id
   FROM ${OFFERS} o JOIN variants v USING (ean) JOIN colourways c ON c.id = v.colourway_id`
 
-const SET_NAMESAKES_APART = `
+// An EAN under another brand and name moves there, and doesn't rename a product that the file still describes.
+const LET_STRAYS_MOVE = `
+  UPDATE staged s SET names_group = true
+  FROM groups g, matches m JOIN products p ON p.id = m.product_id JOIN brands b ON b.id = p.brand_id
+  WHERE m.row = s.row AND g.group_key = s.group_key AND NOT s.names_group AND ${OTHER_PRODUCT}
+    AND (b.key, p.name) IN (SELECT brand_key, name FROM groups)`
+
+const OWN_KEY = "g.group_key || ' (' || g.brand_key || ')'"
+const WAS_NAMESAKE = `EXISTS (SELECT FROM products apart WHERE apart.group_key = ${OWN_KEY})`
+const IS_NAMESAKE = `
+  ${OTHER_PRODUCT}
+  AND NOT EXISTS (SELECT FROM matches JOIN staged s USING (row) WHERE product_id = p.id AND s.group_key = g.group_key)`
+
+const setApart = (condition: string) => `
   WITH renamed AS (
-    UPDATE groups g SET group_key = g.group_key || ' (' || g.brand_key || ')'
+    UPDATE groups g SET group_key = ${OWN_KEY}
     FROM products p JOIN brands b ON b.id = p.brand_id
-    WHERE p.group_key = g.group_key AND ${OTHER_PRODUCT} AND NOT EXISTS (SELECT FROM matches WHERE product_id = p.id)
+    WHERE p.group_key = g.group_key AND ${condition}
     RETURNING p.group_key AS taken, g.group_key)
   UPDATE staged s SET group_key = renamed.group_key FROM renamed WHERE s.group_key = taken`
 
@@ -24,7 +37,7 @@ const SAME_OPTIONS = `
   colour_key(c.colour) = colour_key(coalesce(o.colour, '')) AND v.size_key = coalesce(o.size_key, '${ONE_SIZE}')`
 const NO_OTHER_EAN = "(o.ean IS NULL OR v.ean_is_in_house)"
 
-const IS_FREE = "NOT EXISTS (SELECT FROM matches m WHERE m.variant_id = found.variant_id)"
+const IS_FREE = "NOT EXISTS (SELECT FROM matches m WHERE m.variant_id = v.id)"
 
 // Many files repeat a SKU, so it counts by itself only if one row of the file and one variant of the shop have it.
 const BY_SKU = `
@@ -37,16 +50,15 @@ const BY_SKU = `
         JOIN colourways c ON c.id = v.colourway_id
         JOIN products p ON p.id = c.product_id
         JOIN brands b ON b.id = p.brand_id
-        WHERE NOT ${OTHER_PRODUCT}) AS found
-  WHERE namesakes < 2 AND fits AND ${IS_FREE}`
+        WHERE NOT ${OTHER_PRODUCT} AND ${IS_FREE}) AS found
+  WHERE namesakes < 2 AND fits`
 
 const withSameOptions = (condition: string) => `
-  (SELECT *
-   FROM (SELECT o.row, v.id AS variant_id, v.colourway_id, c.product_id, v.number
-         FROM unmatched o JOIN homes USING (group_key) JOIN colourways c USING (product_id)
-         JOIN variants v ON v.colourway_id = c.id
-         WHERE ${SAME_OPTIONS} AND ${condition} AND NOT EXISTS (SELECT FROM matches m WHERE m.row = o.row)) AS found
-   WHERE ${IS_FREE}) AS candidates`
+  (SELECT o.row, v.id AS variant_id, v.colourway_id, c.product_id, v.number
+   FROM unmatched o JOIN homes USING (group_key) JOIN colourways c USING (product_id)
+   JOIN variants v ON v.colourway_id = c.id
+   WHERE ${SAME_OPTIONS} AND ${condition} AND ${IS_FREE}
+     AND NOT EXISTS (SELECT FROM matches m WHERE m.row = o.row)) AS candidates`
 
 const theOldest = (condition: string) => `
   SELECT DISTINCT ON (variant_id) row, variant_id, colourway_id, product_id
@@ -109,7 +121,8 @@ async function refuseIncomplete({ table, remarks }: CatalogueFeed) {
 export async function match(feed: CatalogueFeed) {
   const { tx, table } = feed
   await keep(tx, "matches", BY_EAN)
-  await tx.run(SET_NAMESAKES_APART)
+  if (table.placement.brand) await tx.run(LET_STRAYS_MOVE)
+  for (const condition of [WAS_NAMESAKE, IS_NAMESAKE]) await tx.run(setApart(condition))
 
   let unmatched = await keep(tx, "unmatched", UNMATCHED)
   async function matchBy(way: string) {
