@@ -32,10 +32,11 @@ export function syncCart(
   const today = berlinDay(context.clock.now())
 
   return context.db.transaction(async (tx) => {
-    const cart = await lockCart(tx, userId ? { userId } : { deviceId }, today)
+    // Before any cart is locked, since the same changes can come from the guest and, after sign-in, for the account.
     const changeIds = input.changes.map(({ id }) => id)
     const unapplied = await claimChanges(tx, changeIds, today)
     const changes = input.changes.filter(({ id }) => unapplied.delete(id))
+    const cart = await lockCart(tx, userId ? { userId } : { deviceId }, today)
     if (!userId) return settleCart(context, tx, cart, audience, apply(cart.items, changes, replace))
 
     const guestCart = await takeGuestCart(tx, deviceId)
