@@ -38,6 +38,12 @@ export const ordersWithBankRefund = (db: Queryable, limit: number) =>
     [limit],
   )
 
+export const ordersWithProviderRefund = (db: Queryable) =>
+  db.all<{ orderId: string }>(
+    `SELECT order_id AS "orderId" FROM finance_accounts JOIN finance_payments USING (order_id)
+     WHERE balance < 0 AND kind = 'provider'`,
+  )
+
 interface Destinations {
   provider: { method: string; providerReference: string }
   bank: { payer: string; sealedIban: string }

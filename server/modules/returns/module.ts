@@ -7,7 +7,7 @@ import { work, workOnSchedule } from "#platform/jobs/worker"
 import type { ServerModule } from "#platform/module"
 import { issueWaitingLabels, labelFile } from "./labels"
 import { getOwnReturn } from "./ownReturn"
-import { payOutThroughProvider } from "./refunding"
+import { payOutThroughProvider, requeueProviderRefunds } from "./refunding"
 import { requestReturn, withdraw } from "./requesting"
 
 export const returnsModule = (methods: PaymentMethod[]): ServerModule => ({
@@ -25,6 +25,7 @@ export const returnsModule = (methods: PaymentMethod[]): ServerModule => ({
   ],
   workers: [
     work(refundThroughProvider, (context, { orderId }) => payOutThroughProvider(context, methods, orderId)),
+    workOnSchedule("requeue-provider-refunds", "45 3 * * *", requeueProviderRefunds),
     workOnSchedule("issue-waiting-labels", "*/5 * * * *", issueWaitingLabels),
   ],
 })

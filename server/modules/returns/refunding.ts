@@ -1,6 +1,7 @@
 import { lockAccounts } from "#modules/finance/accounts"
-import { markSent, planPayouts, type Payout } from "#modules/finance/refunds"
+import { markSent, ordersWithProviderRefund, planPayouts, type Payout } from "#modules/finance/refunds"
 import { standingOf } from "#modules/finance/standing"
+import { refundThroughProvider } from "#modules/orders/cancelling"
 import { recordEvents } from "#modules/orders/history"
 import { providerFor, type PaymentMethod } from "#modules/payments/paymentMethod"
 import type { Context } from "#platform/context"
@@ -33,3 +34,7 @@ export async function payOutThroughProvider(context: Context, methods: PaymentMe
     await db.transaction((tx) => bookPayouts(context, tx, [payout]))
   }
 }
+
+/** A job is given up after some days, but the money is owed until it is paid. */
+export const requeueProviderRefunds = ({ db, jobs }: Context) =>
+  db.transaction(async (tx) => jobs.enqueue(tx, refundThroughProvider, await ordersWithProviderRefund(tx)))

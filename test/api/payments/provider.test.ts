@@ -1,6 +1,8 @@
 import { catalogueRoutes } from "@zwirn/contract/catalogue/routes"
 import { orderRoutes } from "@zwirn/contract/orders/routes"
-import { payOutThroughProvider } from "@zwirn/server/modules/returns/refunding"
+import { cancelOrder, refundThroughProvider } from "@zwirn/server/modules/orders/cancelling"
+import { lockOrder } from "@zwirn/server/modules/orders/reading"
+import { payOutThroughProvider, requeueProviderRefunds } from "@zwirn/server/modules/returns/refunding"
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
 import { orderFor, sync } from "../../support/carts"
 import { addVariant } from "../../support/goods"
@@ -129,5 +131,16 @@ describe("when the provider can't be heard", () => {
     await untilRefunded(paid)
     await payOutThroughProvider(shop.context, [shop.card], paid.id)
     expect([refund.mock.calls.length, shop.card.refunded(paid.id)]).toEqual([2, [5495]])
+  })
+
+  it("a refund whose job has run out of tries is taken up again", async () => {
+    const paid = await order("succeed")
+    await shop.db.transaction(async (tx) => {
+      await cancelOrder(shop.context, tx, await lockOrder(tx, paid.id))
+      await shop.context.jobs.discard(tx, refundThroughProvider, { orderId: paid.id })
+    })
+    await requeueProviderRefunds(shop.context)
+    await untilRefunded(paid)
+    expect(shop.card.refunded(paid.id)).toEqual([5495])
   })
 })
