@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { MAX_LINES, MAX_PER_LINE } from "../cart/cart"
+import { typedEan } from "../catalogue/routes"
 import { count, instant, line, lineOrEmpty } from "../fields"
 
 const event = <Type extends string, Data extends z.ZodRawShape>(type: Type, data: Data) =>
@@ -26,7 +27,7 @@ export const warehouseEvent = z.discriminatedUnion("type", [
     returnCode: reference,
     /** The pieces that were taken back, if not all were. */
     items: z
-      .array(z.object({ ean: line(13), quantity: count.max(MAX_PER_LINE) }))
+      .array(z.object({ ean: typedEan, quantity: count.max(MAX_PER_LINE) }))
       .max(MAX_LINES * MAX_PER_LINE)
       .nullish(),
     /** False for pieces that are refunded but can't be sold again. */

@@ -115,3 +115,11 @@ test("of a parcel that lacks a piece, only what came is refunded, and the rest c
     returns: [{ items: [{ qty: 3, acceptedQty: 2 }] }],
   })
 })
+
+test("the warehouse may name a piece by its UPC-A or its GTIN-14", async () => {
+  const jeans = await addVariant(shop, { ean: "0036000291452" })
+  const order = await bought(mara, [{ ...jeans, quantity: 3 }])
+  const items = ["036000291452", "00036000291452"].map((ean) => ({ ean, quantity: 1 }))
+  await tellWarehouse(shop, "return.received", await requestReturn(shop, mara, order, [3]), { items })
+  expect(await refundsAtCard(order)).toEqual([10_000])
+})
