@@ -77,6 +77,13 @@ it("a look at the earlier receipts leads back to the form that was begun", async
   expect(await screen.findByLabelText("Total amount in €")).toHaveDisplayValue("49,9")
 })
 
+it("a missing store is also named beside the button", async () => {
+  standIn.answer(cardRoutes.mine, membership)
+  await openApp(standIn, "card/receipts/new", { signedIn: true })
+  await press("Submit receipt")
+  expect(await screen.findByText("Please choose the store above.")).toBeOnTheScreen()
+})
+
 it("someone without a card is led to one", async () => {
   await openApp(standIn, "card/receipts/new", { signedIn: true })
   await press("Go to the customer card")

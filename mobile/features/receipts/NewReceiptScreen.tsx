@@ -12,6 +12,7 @@ import { useGo } from "@/lib/navigation/useGo"
 import { useMembership } from "@/store/card"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { feelSuccess } from "@/ui/feedback/haptics"
+import { Notice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { DateField } from "@/ui/forms/DateField"
 import { Field } from "@/ui/forms/Field"
@@ -100,6 +101,8 @@ function ReceiptForm() {
         enterKeyHint="done"
       />
       <PhotoField {...photoChoice} />
+      {/* A picker takes no focus, so its own error may be scrolled out of sight. */}
+      {store.fieldState.invalid && <Notice kind="danger" message={t("storeMissing")} />}
       <SubmitButton form={form} label={t("submit")} disabled={isPicking} onPress={submit} />
       <TextLink label={t("earlier")} onPress={() => go.navigate("Receipts")} className="self-center" />
     </Page>

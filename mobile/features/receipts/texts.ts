@@ -14,8 +14,9 @@ export const useReceiptTexts = defineTexts("receipts", {
   store: { de: "Filiale", en: "Store" },
   pleaseChoose: { de: "Bitte wählen", en: "Please choose" },
   chooseStore: { de: "Filiale wählen", en: "Choose a store" },
+  storeMissing: { de: "Bitte wählen Sie oben die Filiale.", en: "Please choose the store above." },
   searchStores: { de: "Stadt oder Filiale", en: "City or store" },
-  noStore: { de: "Dazu finden wir keine unserer Filialen.", en: "None of our stores matches that." },
+  noStore: { de: "Keine Filiale passt zu Ihrer Suche.", en: "No store matches your search." },
   date: { de: "Kaufdatum", en: "Purchase date" },
   dateHint: { de: "Wie auf dem Bon", en: "As on the receipt" },
   today: { de: "Heute", en: "Today" },
@@ -63,7 +64,7 @@ export const useReceiptTexts = defineTexts("receipts", {
   noPurchases: { de: "Noch keine Einkäufe", en: "No purchases yet" },
   noPurchasesHint: {
     de: "Hier sehen Sie Ihre Bestellungen mit Karte und die Kassenbons, die wir genehmigt haben.",
-    en: "Your orders with the card show here, and so do the receipts that we have approved.",
+    en: "Orders placed with your card and approved receipts will appear here.",
   },
   order: { de: "Bestellung {{number}}", en: "Order {{number}}" },
 })
