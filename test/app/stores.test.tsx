@@ -42,7 +42,7 @@ beforeEach(() => {
 
 it.each([
   ["2027-01-09T12:30+01:00", "Today 10:00–13:00, 14:00–18:00, Updated yesterday"],
-  ["2027-01-09T13:30+01:00", "Today 10:00–13:00, 14:00–18:00 · closed now, Updated yesterday"],
+  ["2027-01-09T13:30+01:00", "Today 10:00–13:00, 14:00–18:00 · closed\u00a0now, Updated yesterday"],
   ["2027-01-10T12:30+01:00", "Closed today, Updated 2 days ago"],
 ])("at %s a store's card says: %s", async (now, facts) => {
   useNow.mockReturnValue(new Date(now))

@@ -27,7 +27,8 @@ export function StoreCard({ store, stock, isMine, kilometres, now, onPress }: Pr
   const t = useStoreTexts()
   const words = useStoreWords()
   const visit = inOneLine(kilometres !== undefined && words.distance(kilometres), words.today(store, now))
-  const counted = stock && inOneLine(words.updated(stock, now), words.sizesThere(stock.otherSizes))
+  const instead = stock?.status === "none" && words.sizesThere(stock.otherSizes)
+  const counted = stock && inOneLine(words.updated(stock, now), instead)
   const warning = stock?.outdated && stock.updatedAt !== null && t("outdated")
   const spoken = [isMine && t("mine"), store.name, stock ? t(stock.status) : addressOf(store), visit, counted, warning]
 

@@ -53,7 +53,7 @@ export const useStoreTexts = defineTexts("stores", {
 
   today: { de: "Heute {{hours}}", en: "Today {{hours}}" },
   closedToday: { de: "Heute geschlossen", en: "Closed today" },
-  closedNow: { de: "jetzt geschlossen", en: "closed now" },
+  closedNow: { de: "jetzt\u00a0geschlossen", en: "closed\u00a0now" },
   closed: { de: "Geschlossen", en: "Closed" },
   openingHours: { de: "Öffnungszeiten", en: "Opening hours" },
   hoursUnknown: { de: "Öffnungszeiten nicht bekannt", en: "Opening hours not known" },
