@@ -36,7 +36,7 @@ function CustomerContact() {
       <Card padding="rows">
         <LinkRow icon="edit-3" label={t("write")} detail={t("writeHint")} onPress={() => go.navigate("NewTicket")} />
       </Card>
-      {tickets.length > 0 && (
+      {(tickets.length > 0 || query.isLoadingError) && (
         <Heading level={2} className="mt-2">
           {t("messages")}
         </Heading>

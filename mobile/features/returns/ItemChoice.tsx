@@ -1,5 +1,6 @@
 import type { OrderItem } from "@zwirn/contract/orders/order"
 import { returnReasons, type ReturnReason } from "@zwirn/contract/returns/return"
+import { cx } from "class-variance-authority"
 import { View } from "react-native"
 import { Labelled } from "@/ui/forms/Labelled"
 import { Card } from "@/ui/layout/Card"
@@ -30,7 +31,7 @@ export function ItemChoice({ item, draft, needsReason, onChange }: Props) {
   return (
     <Card role="group" aria-label={item.name} padding="tight" className="gap-1">
       <ArticleRow article={item} />
-      <View className="flex-row flex-wrap items-center">
+      <View className={cx("flex-row flex-wrap items-center", !isChosen && "-mb-2")}>
         <View className="min-w-36 grow">
           <ChoiceRow
             role="checkbox"
