@@ -137,7 +137,7 @@ test("a label that is read without reception is looked up when it returns", asyn
 
   await context.setOffline(true)
   await shutter(page).click()
-  await expect(text(page, "Sie sind offline. Die Nummer ist gespeichert.")).toBeVisible()
+  await expect(text(page, "Sie sind offline. Die Nummer ist notiert")).toBeVisible()
   await expect(button(page, "Zuletzt gescannt, 1 wartet auf Empfang")).toBeVisible()
   await inspect(page, "scanner-offline")
 

@@ -30,8 +30,8 @@ export const useAlertTexts = defineTexts("alerts", {
     en: "As soon as a campaign begins, once a day at most",
   },
   ordersHint: {
-    de: "Zu Versand und Zustellung, Rücksendung und Erstattung",
-    en: "On shipping and delivery, returns and refunds",
+    de: "Versand, Zustellung, Retouren und Erstattungen",
+    en: "Shipping, delivery, returns and refunds",
   },
   priceDropsHint: {
     de: "Wenn ein Favorit mindestens 10\u00a0% günstiger wird",

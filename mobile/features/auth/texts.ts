@@ -38,7 +38,7 @@ export const useAuthTexts = defineTexts("auth", {
   confirm: { de: "Bestätigen", en: "Confirm" },
   sendAgain: { de: "Neuen Code senden", en: "Send a new code" },
   sentAgain: { de: "Ein neuer Code ist unterwegs.", en: "A new code is on its way." },
-  changeEmail: { de: "Andere Adresse eingeben", en: "Use another address" },
+  changeEmail: { de: "Adresse ändern", en: "Use another address" },
   forgotPassword: { de: "Passwort vergessen?", en: "Forgot your password?" },
   forgotIntro: {
     de: "Wir senden Ihnen einen Code, mit dem Sie ein neues Passwort wählen.",

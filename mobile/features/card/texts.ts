@@ -49,7 +49,7 @@ export const useCardTexts = defineTexts("card", {
   birthDate: { de: "Geburtsdatum", en: "Date of birth" },
   birthDateProof: { de: "Wie in Ihrem Kartenantrag", en: "As on your card application" },
   lockNote: {
-    de: `Nach ${MAX_LINK_FAILURES} Fehlversuchen pausiert das Verknüpfen für eine Stunde.`,
+    de: `Nach ${MAX_LINK_FAILURES} Fehlversuchen ist das Verknüpfen eine Stunde lang gesperrt.`,
     en: `After ${MAX_LINK_FAILURES} failed attempts, linking is locked for an hour.`,
   },
   linked: { de: "Ihre Karte ist verknüpft.", en: "Your card is linked." },

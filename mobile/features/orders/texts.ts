@@ -16,7 +16,7 @@ export const useOrderTexts = defineTexts("orders", {
   address: { de: "Lieferadresse", en: "Delivery address" },
   trackingNumber: { de: "Sendungsnummer", en: "Tracking number" },
   track: { de: "Sendung verfolgen", en: "Track the parcel" },
-  stillToCome: { de: "steht aus", en: "to come" },
+  stillToCome: { de: "steht aus", en: "pending" },
 
   returnItems: { de: "Artikel zurückgeben", en: "Return items" },
   returnUntil_one: { de: "Kostenlos bis {{day}} · noch 1 Tag", en: "Free until {{day}} · 1 day left" },
@@ -109,7 +109,7 @@ export const usePaymentTexts = defineTexts("order-payment", {
   received: { de: "Zahlungseingang", en: "Payments received" },
   refundDue: { de: "Wir erstatten Ihnen", en: "We will refund" },
   toPay: { de: "Noch zu zahlen", en: "Still to pay" },
-  transferBy: { de: "Bitte überweisen Sie bis zum {{day}}.", en: "Please transfer the amount by {{day}}." },
+  transferBy: { de: "Bitte überweisen Sie bis zum {{day}}.", en: "Please pay by {{day}}." },
   overdue: {
     de: "Der Betrag war am {{day}} fällig. Bitte überweisen Sie ihn jetzt.",
     en: "The amount was due on {{day}}. Please transfer it now.",

@@ -24,12 +24,12 @@ export const useReturnTexts = defineTexts("returns", {
   refund: { de: "Erstattung", en: "Refund" },
   withShipping: { de: "Darin sind {{amount}} Versand enthalten.", en: "This includes {{amount}} for shipping." },
   refundLater: {
-    de: "Wir erstatten auf dem Weg, auf dem Sie bezahlt haben, sobald das Paket bei uns ist.",
+    de: "Sobald das Paket bei uns ist, erstatten wir den Betrag über Ihre ursprüngliche Zahlungsart.",
     en: "We'll refund your original payment method once the parcel has reached us.",
   },
   lowersOpenAmount: {
-    de: "Sobald das Paket bei uns ist, ziehen wir den Betrag zuerst von dem ab, was noch offen ist.",
-    en: "Once the parcel has reached us, the amount first comes off what is still to pay.",
+    de: "Sobald das Paket bei uns ist, verrechnen wir die Erstattung zuerst mit dem offenen Betrag.",
+    en: "Once the parcel has reached us, we first deduct this from what is still to pay.",
   },
   confirm: { de: "Rückgabe anmelden", en: "Request the return" },
 

@@ -36,7 +36,7 @@ export const useScannerTexts = defineTexts("scanner", {
 
   typeNumber: { de: "Nummer eintippen", en: "Type the number" },
   number: { de: "Nummer unter dem Barcode", en: "Number under the barcode" },
-  numberHint: { de: "13 Ziffern, auch die einzelne ganz links", en: "13 digits, including the one on the far left" },
+  numberHint: { de: "13 Ziffern, auch die einzelne ganz links", en: "All 13 digits, from the far left" },
   find: { de: "Artikel suchen", en: "Find the item" },
 
   denied: { de: "Kein Zugriff auf die Kamera", en: "No access to the camera" },
@@ -54,7 +54,7 @@ export const useScannerTexts = defineTexts("scanner", {
   unknown: { de: "Artikel nicht im Online-Sortiment gefunden.", en: "Item not found in the online range." },
   numberRead: { de: "Nummer {{number}}", en: "Number {{number}}" },
   kept: {
-    de: "Die Nummer ist gespeichert. Wir suchen den Artikel, sobald es wieder geht.",
+    de: "Die Nummer ist notiert, wir suchen den Artikel später.",
     en: "The number is saved. We'll look for the item as soon as we can.",
   },
   found: { de: "Wir haben den Artikel jetzt gefunden.", en: "We have now found the item." },
@@ -76,7 +76,7 @@ export const useScannerTexts = defineTexts("scanner", {
   forgetAllTitle: { de: "Alle Scans entfernen?", en: "Remove all scans?" },
   forgetAllHint: {
     de: "Die Liste wird von diesem Gerät gelöscht. Warenkorb und Favoriten bleiben.",
-    en: "The list is deleted from this device. Your cart and favourites stay.",
+    en: "The list will be deleted from this device. Your cart and favourites stay.",
   },
   none: { de: "Noch nichts gescannt", en: "Nothing scanned yet" },
   noneHint: {
