@@ -5,7 +5,6 @@ import { View } from "react-native"
 import { live } from "@/features/consoleKit/api"
 import { Remark } from "@/features/consoleKit/forms/Remark"
 import { MAX_SEARCH_LENGTH } from "@/features/consoleKit/list/RecordList"
-import { ActionButton } from "@/features/consoleKit/record/ActionButton"
 import { Panel } from "@/features/consoleKit/record/Panel"
 import { useKitTexts } from "@/features/consoleKit/texts"
 import { useOrderTexts } from "@/features/orders/texts"
@@ -22,32 +21,27 @@ import { useStatementTexts } from "./texts"
 
 const SHOWN_ORDERS = 4
 
-interface Props {
-  entry: BankEntry
-  onAssign: (orderId: string) => Promise<unknown>
-}
+type Choice = NonNullable<ReturnType<typeof useOrderChoice>>
 
-/** Starts with the payer's orders. Those on which about this amount is open come first. */
-export function OrderChoice({ entry, onAssign }: Props) {
-  const t = useStatementTexts()
-  const [agent, lookup, orderText] = [useAgentTexts(), useStaffOrderTexts(), useOrderTexts()]
-  const kit = useKitTexts()
-  const { money, day } = useFormats()
-  const [typed, setTyped] = useState(entry.name ?? "")
-  const [chosenId, setChosenId] = useState<string>()
+/** Starts with the payer's orders, those with about this amount open first. Gives nothing if none can be assigned. */
+export function useOrderChoice({ name, amount, currency, cause }: BankEntry) {
+  const [typed, setTyped] = useState(name ?? "")
+  const [chosenId, choose] = useState<string>()
+  const isAssignable = Boolean(cause) && currency === "EUR"
   const q = useSettled(typed.trim())
-  const found = useRouteQuery(staffOrderRoutes.lookup, { q }, { ...live, enabled: q !== "" })
+  const found = useRouteQuery(staffOrderRoutes.lookup, { q }, { ...live, enabled: isAssignable && q !== "" })
+  if (!isAssignable) return undefined
 
   const misfit = ({ open, total }: { open: number; total: number }) =>
-    entry.amount < 0 ? Math.abs(total + entry.amount) : Math.abs((open || Number.MAX_SAFE_INTEGER) - entry.amount)
+    amount < 0 ? Math.abs(total + amount) : Math.abs((open || Number.MAX_SAFE_INTEGER) - amount)
   const orders = [...(found.data?.items ?? [])].sort((a, b) => misfit(a) - misfit(b)).slice(0, SHOWN_ORDERS)
-  const chosen = orders.find(({ id }) => id === chosenId)
+  return { typed, setTyped, found, orders, chosen: orders.find(({ id }) => id === chosenId), choose }
+}
 
-  function outcome(open: number) {
-    const left = open - entry.amount
-    if (entry.amount < 0) return t("reopens")
-    return left === 0 ? t("settles") : t(left > 0 ? "leavesOpen" : "leavesRefund", { amount: money(Math.abs(left)) })
-  }
+export function OrderChoice({ typed, setTyped, found, orders, chosen, choose }: Choice) {
+  const t = useStatementTexts()
+  const [agent, lookup, orderText, kit] = [useAgentTexts(), useStaffOrderTexts(), useOrderTexts(), useKitTexts()]
+  const { money, day } = useFormats()
 
   return (
     <Panel title={t("findOrder")}>
@@ -64,19 +58,13 @@ export function OrderChoice({ entry, onAssign }: Props) {
               role="radio"
               label={`${number} · ${open > 0 ? orderText("openAmount", { amount: money(open) }) : t("nothingOpen")}`}
               detail={`${customer?.name ?? agent("erased")} · ${t("placed", { total: money(total), day: day(placedAt) })}`}
-              checked={id === chosenId}
-              onPress={() => setChosenId(id)}
+              checked={id === chosen?.id}
+              onPress={() => choose(id)}
             />
           ))}
         </View>
       )}
       {found.data && found.data.items.length > SHOWN_ORDERS && <Remark hint={kit("narrowDown")} />}
-      {chosen && (
-        <>
-          <Notice kind={chosen.open === entry.amount ? "success" : "warning"} message={outcome(chosen.open)} />
-          <ActionButton label={t("assign", { number: chosen.number })} action={() => onAssign(chosen.id)} />
-        </>
-      )}
     </Panel>
   )
 }

@@ -88,7 +88,7 @@ export const useStatementTexts = defineTexts("agent-payments", {
     en: "A refund came back. Please ask the customer for a valid account.",
   },
   outgoing: {
-    de: "Ein Ausgang, der nicht vom Shop stammt, etwa eine Gebühr.",
+    de: "Eine Abbuchung, die nicht vom Shop stammt, etwa eine Gebühr.",
     en: "Money that left the account but not through the shop, such as a fee.",
   },
 })
