@@ -69,7 +69,7 @@ test("a merchandiser publishes a campaign and an outfit and changes a price, and
   await field(page, "Titel").fill("Morgen am Fluss")
   await upload(page, "Aus Fotos")
   await button(page, "Teile hinzufügen").click()
-  await field(page, "Name, Marke, Farbe oder EAN").fill("nebelkleid")
+  await field(page, "Name, Marke, Farbe, EAN").fill("nebelkleid")
   await checkbox(page, /^Nebelkleid/).click()
   await button(page, /^Fertig/).click()
   await checkbox(page, /^Im Shop zeigen/).click()

@@ -4,7 +4,7 @@ import { defineTexts } from "@/lib/i18n/defineTexts"
 export const emptyQueue: EmptyList = {
   icon: "check",
   title: { de: "Alles erledigt", en: "All done" },
-  hint: { de: "Neues erscheint hier von selbst.", en: "Anything new appears here by itself." },
+  hint: { de: "Neues erscheint hier automatisch.", en: "Anything new appears here automatically." },
 }
 
 export const useAgentTexts = defineTexts("agent", {
@@ -13,8 +13,8 @@ export const useAgentTexts = defineTexts("agent", {
   erased: { de: "Gelöschtes Konto", en: "Deleted account" },
   card: { de: "Kundenkarte", en: "Customer card" },
   now: { de: "gerade eben", en: "just now" },
-  minutes: { de: "seit {{count}} Min.", en: "for {{count}} min" },
-  hours: { de: "seit {{count}} Std.", en: "for {{count}} h" },
-  days_one: { de: "seit gestern", en: "since yesterday" },
-  days_other: { de: "seit {{count}} Tagen", en: "for {{count}} days" },
+  minutes: { de: "seit {{count}} Min.", en: "{{count}} min ago" },
+  hours: { de: "seit {{count}} Std.", en: "{{count}} h ago" },
+  days_one: { de: "seit gestern", en: "yesterday" },
+  days_other: { de: "seit {{count}} Tagen", en: "{{count}} days ago" },
 })

@@ -41,7 +41,7 @@ interface Definition<Item, Filter extends object, Saved, Address extends object>
   "Screen" | "title"
 > {
   /** `choose` and `hint` stand beside the list until a record is chosen. */
-  texts: ListTexts & { choose: Text; hint: Text }
+  texts: ListTexts & { choose: Text }
   routes: { list: Reading<PageOf<Item>, Filter>; read: Reading<Saved, Address> }
   /** What `routes.read` calls the id, if not `recordId`. */
   idField?: NoInfer<keyof Address & string>

@@ -21,8 +21,8 @@ export const useKitTexts = defineTexts("consoleKit", {
   unsaved: { de: "Nicht gespeicherte Änderungen", en: "Unsaved changes" },
   checkFields: { de: "Bitte prüfen Sie die markierten Felder.", en: "Please check the marked fields." },
   overtaken: {
-    de: "Nicht gespeichert: Jemand war schneller. Sie sehen jetzt den neuen Stand mit Ihren Änderungen. Bitte prüfen Sie ihn und speichern Sie erneut.",
-    en: "Not saved: someone else was quicker. You now see the newer version with your changes. Please check it and save again.",
+    de: "Nicht gespeichert: Jemand war schneller. Prüfen Sie den neuen Stand mit Ihren Änderungen und speichern Sie erneut.",
+    en: "Not saved: someone else was quicker. Check the newer version with your changes, and save again.",
   },
   changedMeanwhile: { de: "Auch das wurde inzwischen geändert.", en: "This was changed in the meantime too." },
   changedMeanwhileTo: { de: "Inzwischen geändert zu „{{value}}“.", en: "Changed in the meantime to “{{value}}”." },

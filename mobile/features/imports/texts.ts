@@ -136,7 +136,10 @@ export const useImportTexts = defineTexts("imports", {
 
   columns: { de: "Spalten", en: "Columns" },
   ofSheet: { de: "Aus dem Blatt „{{sheet}}“", en: "From the sheet “{{sheet}}”" },
-  columnsHint: { de: "Tippen Sie eine an, um sie anders zuzuordnen.", en: "Tap one to assign it differently." },
+  columnsHint: {
+    de: "Tippen Sie eine Spalte an, um sie anders zuzuordnen.",
+    en: "Tap a column to assign it differently.",
+  },
   column: { de: "Spalte „{{header}}“", en: "Column “{{header}}”" },
   sample: { de: "Erster Wert: {{sample}}", en: "First value: {{sample}}" },
   unused: { de: "Nicht verwendet", en: "Not used" },

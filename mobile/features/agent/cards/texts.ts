@@ -1,20 +1,21 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
-const searchHint = {
-  de: "Suchen Sie nach dem Anfang einer Kartennummer oder E-Mail-Adresse.",
-  en: "Search by the start of a card number or an e-mail address.",
-}
-
 export const sectionTexts = {
   title: { de: "Kundenkarten", en: "Cards" },
   search: { de: "Kartennummer oder E-Mail", en: "Card number or e-mail" },
-  searchHint,
+  searchHint: {
+    de: "Suchen Sie nach dem Anfang einer Kartennummer oder E-Mail-Adresse.",
+    en: "Search by the start of a card number or an e-mail address.",
+  },
   empty: {
     title: { de: "Noch keine Karten", en: "No cards yet" },
     hint: { de: "Das Kartenregister lesen Sie unter „Importe“ ein.", en: "Load the card registry under “Imports”." },
   },
   choose: { de: "Wählen Sie eine Karte", en: "Choose a card" },
-  hint: searchHint,
+  hint: {
+    de: "Hier sperren, ersetzen und berichtigen Sie Kundenkarten.",
+    en: "This is where you block, replace and correct customer cards.",
+  },
 }
 
 export const viewTexts = {

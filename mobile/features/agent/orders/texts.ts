@@ -1,8 +1,8 @@
 import { defineTexts } from "@/lib/i18n/defineTexts"
 
 const searchHint = {
-  de: "Suchen Sie nach ganzen Namen, einer E-Mail-Adresse, einem Retourencode oder der Nummer einer Bestellung, einer Rechnung oder eines Retourenpakets.",
-  en: "Search by whole names, an e-mail address, a return code, or the number of an order, an invoice or a return parcel.",
+  de: "Suchen Sie nach Vor- oder Nachname, E-Mail-Adresse oder der Nummer von Bestellung, Rechnung, Retoure oder Retourenpaket.",
+  en: "Search by first or last name, e-mail address, or the number of an order, invoice, return or return parcel.",
 }
 
 export const sectionTexts = {
@@ -11,7 +11,10 @@ export const sectionTexts = {
   searchHint,
   empty: { title: { de: "Noch keine Bestellungen", en: "No orders yet" } },
   choose: { de: "Wählen Sie eine Bestellung", en: "Choose an order" },
-  hint: searchHint,
+  hint: {
+    de: "Hier sehen Sie Verlauf und Zahlung und erfassen Versand, Zustellung und Retouren.",
+    en: "See its timeline and payment, and enter its shipment, delivery and returns.",
+  },
 }
 
 export const viewTexts = {
@@ -37,8 +40,8 @@ export const useStaffOrderTexts = defineTexts("agent-orders", {
   dueOn: { de: "Fällig am", en: "Due on" },
   overdue: { de: "Die Zahlung ist überfällig.", en: "The payment is overdue." },
   cancelHint: {
-    de: "Sie wird nicht versendet, und die Artikel gehen zurück in den Verkauf. Bezahltes wird erstattet.",
-    en: "It won't be shipped, and its items go back on sale. Anything paid is refunded.",
+    de: "Die Bestellung wird nicht versendet, und die Artikel gehen zurück in den Verkauf. Bezahltes wird erstattet.",
+    en: "The order won't be shipped, and its items go back on sale. Anything paid is refunded.",
   },
 
   ship: { de: "Versand erfassen", en: "Enter the shipment" },
@@ -73,7 +76,10 @@ export const useStaffOrderTexts = defineTexts("agent-orders", {
     de: "Bitte nennen Sie den Grund, aus dem nicht alles angenommen wird.",
     en: "Please say why not everything is accepted.",
   },
-  reasonHint: { de: "Steht in der App bei der Retoure.", en: "The customer sees it beside the return." },
+  reasonHint: {
+    de: "Die Kundin oder der Kunde sieht ihn bei der Retoure.",
+    en: "The customer sees it beside the return.",
+  },
   expectedRefund: { de: "Erwartete Erstattung", en: "Expected refund" },
   applied: { de: "Gebucht", en: "Booked" },
   repeated: { de: "Das war schon gebucht", en: "That had been booked already" },

@@ -69,7 +69,7 @@ function RailItem({
 }: TappableProps & { icon: IconName; title: string; count?: number }) {
   const selected = props["aria-selected"]
   return (
-    <Tappable {...props} className="items-center gap-0.5 px-1 py-1.5">
+    <Tappable {...props} className="items-center gap-0.5 p-1">
       <View className={pill({ selected })}>
         <Icon name={icon} colour={selected ? "surface" : "secondary"} />
       </View>
@@ -82,7 +82,7 @@ function RailItem({
         {title}
       </Text>
       {count > 0 && (
-        <View className="absolute left-1/2 top-0.5 ml-3 min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
+        <View className="absolute left-1/2 top-0 ml-3 min-w-5 items-center rounded-full bg-accent px-1.5 py-0.5">
           <Text size="caption" weight="bold" tone="surface" allowFontScaling={false}>
             {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </Text>

@@ -18,12 +18,15 @@ import { ToggleChip } from "@/ui/primitives/Chip"
 import type { IconName } from "@/ui/primitives/Icon"
 import { Heading } from "@/ui/primitives/Text"
 import { useKitTexts } from "../texts"
+import { useRoom } from "../useRoom"
 import type { EmptyList, ListFilter } from "./useListFilter"
 
 export const MAX_SEARCH_LENGTH = 100
 
 export interface ListTexts {
   title: Text
+  /** Says what the section is for. */
+  hint: Text
   /** Stands in the search field. Without it, the list has none. */
   search?: Text
   /** Says what can be searched for, when nothing matches. */
@@ -97,10 +100,11 @@ function Views({ views, view: chosen, setView }: ListFilter) {
   )
 }
 
-function Rows<Item extends { id: string | number }>({ texts, icon, filter, query, children }: Props<Item>) {
+function Rows<Item extends { id: string | number }>({ texts, icon, filter, query, onAdd, children }: Props<Item>) {
   const t = useKitTexts()
   const language = useLanguage()
   const { bottom } = useSafeAreaInsets()
+  const { isStacked } = useRoom()
   const refresh = usePullToRefresh(query.refetch)
   const items = query.data?.pages.flatMap((page) => page.items)
 
@@ -113,7 +117,8 @@ function Rows<Item extends { id: string | number }>({ texts, icon, filter, query
     )
   }
   if (items.length === 0) {
-    const empty = filter.view?.empty ?? texts.empty
+    // On a tablet, the section's hint stands beside the list already.
+    const empty = filter.view?.empty ?? { hint: isStacked && onAdd ? texts.hint : undefined, ...texts.empty }
     return <EmptyState icon={empty.icon ?? icon} title={empty.title[language]} hint={empty.hint?.[language]} />
   }
 

@@ -31,7 +31,7 @@ function NoSuchRecord() {
   const { moveOn } = useConsole()
   return (
     <EmptyState icon="compass" title={t("gone")} hint={common("deadEndHint")}>
-      <Button variant="outline" label={t("toOverview")} onPress={() => moveOn(undefined)} />
+      <Button label={t("toOverview")} onPress={() => moveOn(undefined)} />
     </EmptyState>
   )
 }

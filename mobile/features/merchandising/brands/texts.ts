@@ -8,15 +8,15 @@ export const sectionTexts = {
   choose: { de: "Wählen Sie eine Marke", en: "Choose a brand" },
   hint: {
     de: "Der Shop zeigt eine Marke, sobald es von ihr etwas zu kaufen gibt.",
-    en: "The shop shows a brand as soon as it has something to buy.",
+    en: "The shop shows a brand as soon as one of its items can be bought.",
   },
 }
 
 export const useBrandTexts = defineTexts("brandEditor", {
   add: sectionTexts.add,
   nameHint: {
-    de: "Ändern Sie den Namen auch in Ihren Feeds, sonst legt der nächste Import die alte Marke wieder an.",
-    en: "Change the name in your feeds too, or the next import adds the old brand again.",
+    de: "Tragen Sie einen neuen Namen auch in Ihre Feeds ein, sonst legt der nächste Import die alte Marke wieder an.",
+    en: "If you rename it, do so in your feeds too, or the next import adds the old brand again.",
   },
   exclusiveHint: {
     de: "Alle Artikel der Marke tragen dieses Etikett.",

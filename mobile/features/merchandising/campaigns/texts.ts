@@ -18,10 +18,10 @@ export const useCampaignTexts = defineTexts("campaignEditor", {
   coming: { de: "Geplant", en: "Scheduled" },
   running: { de: "Läuft", en: "Running" },
   ended: { de: "Beendet", en: "Ended" },
-  cancelled: { de: "Abgesagt", en: "Cancelled" },
+  cancelled: { de: "Abgesagt", en: "Called off" },
   pictureHint: {
-    de: "Querformat, am besten 1600 × 1000, mit dem Motiv rechts. Den Titel setzt die App.",
-    en: "Landscape, ideally 1600 × 1000, with the subject on the right. The app sets the title.",
+    de: "Querformat, am besten 1600 × 1000, mit dem Motiv rechts. Den Titel fügt die App ein.",
+    en: "Landscape, ideally 1600 × 1000, with the subject on the right. The app adds the title.",
   },
   from: { de: "Ab {{time}}", en: "From {{time}}" },
   until: { de: "bis {{time}}", en: "to {{time}}" },

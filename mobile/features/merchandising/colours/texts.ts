@@ -15,7 +15,7 @@ export const useColourTexts = defineTexts("colourEditor", {
   open: { de: "Offen", en: "Open" },
   familyHint: {
     de: "Gilt für alle Produkte mit diesem Farbnamen, auch aus späteren Importen. Der Name selbst bleibt.",
-    en: "Holds for all products with this colour name, in later imports too. The name itself stays.",
+    en: "Applies to all products with this colour name, in later imports too. The name itself stays.",
   },
   samples: { de: "So sieht die Farbe aus", en: "What the colour looks like" },
 })

@@ -31,7 +31,7 @@ const fieldNames = {
   startsAt: { de: "Beginn", en: "Start" },
   endsAt: { de: "Ende", en: "End" },
   membersOnly: { de: "Nur mit Kundenkarte", en: "Card holders only" },
-  cancelled: { de: "Abgesagt", en: "Cancelled" },
+  cancelled: { de: "Abgesagt", en: "Called off" },
   publishedAt: { de: "Sichtbar ab", en: "Shown from" },
   department: { de: "Abteilung", en: "Department" },
   pieces: { de: "Teile", en: "Pieces" },

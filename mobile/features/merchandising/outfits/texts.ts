@@ -16,7 +16,7 @@ export const useOutfitEditorTexts = defineTexts("outfitEditor", {
   add: sectionTexts.add,
   pictureHint: { de: "Querformat, am besten 1600 × 1200.", en: "Landscape, ideally 1600 × 1200." },
   addPieces: { de: "Teile hinzufügen", en: "Add pieces" },
-  searchPieces: { de: "Name, Marke, Farbe oder EAN", en: "Name, brand, colour or EAN" },
+  searchPieces: { de: "Name, Marke, Farbe, EAN", en: "Name, brand, colour, EAN" },
   noPieces: {
     de: "In dieser Abteilung ist nichts Passendes lieferbar.",
     en: "Nothing of the kind is in stock in this department.",

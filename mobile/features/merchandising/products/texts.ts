@@ -7,7 +7,7 @@ export const sectionTexts = {
   empty: { title: { de: "Noch keine Produkte", en: "No products yet" } },
   choose: { de: "Wählen Sie ein Produkt", en: "Choose a product" },
   hint: {
-    de: "Hier pflegen Sie Preise, Bestand, Bilder und Texte. Viele Produkte auf einmal ändert ein Import.",
+    de: "Hier pflegen Sie Preise, Bestand, Bilder und Texte. Für viele Produkte auf einmal nutzen Sie einen Import.",
     en: "This is where you edit prices, stock, pictures and texts. An import changes many products at once.",
   },
 }
@@ -56,7 +56,10 @@ export const useProductEditorTexts = defineTexts("productEditor", {
 
   picture: { de: "Bild {{number}}", en: "Picture {{number}}" },
   moveForward: { de: "{{name}} nach vorn", en: "Move {{name}} forward" },
-  picturesHint: { de: "Hochformat 3:4. Listen zeigen das erste.", en: "Portrait, 3:4. Lists show the first." },
+  picturesHint: {
+    de: "Hochformat 3:4. Listen zeigen das erste Bild.",
+    en: "Portrait, 3:4. Lists show the first picture.",
+  },
 
   cell: { de: "{{field}}, Größe {{size}}", en: "{{field}}, size {{size}}" },
   numbersOf: { de: "Größe {{size}}, {{ean}}: bearbeiten", en: "Size {{size}}, {{ean}}: edit" },

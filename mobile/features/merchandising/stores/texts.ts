@@ -15,7 +15,7 @@ export const sectionTexts = {
 export const useStoreEditorTexts = defineTexts("storeEditor", {
   add: sectionTexts.add,
   address: { de: "Anschrift", en: "Address" },
-  codeHint: { de: "Daran erkennen Bestands-Feeds die Filiale.", en: "Stock feeds know the store by this." },
+  codeHint: { de: "Daran erkennen Bestands-Feeds die Filiale.", en: "Stock feeds identify the store by this code." },
   closedHint: { de: "Der Shop zeigt die Filiale nicht mehr.", en: "The shop no longer shows the store." },
   hoursHint: {
     de: "Etwa 10–19 oder 9:30–13, 14–18:30. An Sonntagen und bundesweiten Feiertagen gilt jede Filiale als geschlossen.",
