@@ -22,7 +22,7 @@ const uploading =
     const { page, say, state } = visit
     await chooseFile(page, say("Datei wählen", "Choose a file"), "Sommer 2027.csv", await fileFor(visit))
     if (state !== "full") return
-    await button(page, say("Verwerfen", "Discard")).waitFor()
+    await button(page, say(/^(Verwerfen|Andere Datei wählen)$/, /^(Discard|Choose another file)$/)).waitFor()
     await pressing(...names)(visit)
   }
 
