@@ -51,7 +51,8 @@ test("the form keeps its content through every refusal, and sends a large photo 
   await openAs(page, jonas.email, "/card/receipts/new")
   await fill(page, { Kaufdatum: "31.2.", "Gesamtbetrag in €": "0" })
   await button(page, "Bon einreichen").click()
-  await expect(page.getByRole("alert")).toHaveText([/füllen Sie/, /gültiges Datum/, /füllen Sie/, /größer als 0/])
+  const objections = [/füllen Sie/, /gültiges Datum/, /füllen Sie/, /größer als 0/, /oben die Filiale/]
+  await expect(page.getByRole("alert")).toHaveText(objections)
   await inspect(page, "receipt-errors-narrow")
   await button(page, "Filiale: Bitte wählen").click()
   await inspect(page, "receipt-stores-narrow")
