@@ -77,6 +77,7 @@ function WaysOut({ order: { id: orderId, canCancel, canWithdraw } }: { order: Or
       title: t("cancelTitle"),
       message: t("cancelHint"),
       action: t("cancelNow"),
+      refusal: t("keep"),
       onConfirm: () => cancelling.mutate({ orderId }),
     })
 

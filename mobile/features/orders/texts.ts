@@ -38,6 +38,7 @@ export const useOrderTexts = defineTexts("orders", {
     en: "We won't ship it. Anything that you have already paid is refunded.",
   },
   cancelNow: { de: "Ja, stornieren", en: "Yes, cancel it" },
+  keep: { de: "Bestellung behalten", en: "Keep the order" },
   // BGB §356a prescribes the German wording of these two.
   withdraw: { de: "Vertrag widerrufen", en: "Withdraw from contract here" },
   confirmWithdrawal: { de: "Widerruf bestätigen", en: "Confirm withdrawal" },
