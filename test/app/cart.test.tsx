@@ -70,6 +70,21 @@ it("an order is sent again after a time-out under the key that was stored before
   expect(standIn.callsTo(orderRoutes.place)[1].body.expectedTotal).toBe(cart.total)
 })
 
+it("a total that has changed since a failed try can be ordered only with the binding button", async () => {
+  takeOverTimers()
+  await openApp(standIn, "checkout", { signedIn: true })
+  await screen.findByText("€54.94")
+  standIn.fail()
+  await press(PLACE_ORDER)
+  await screen.findByText("Try again")
+
+  standIn.recover()
+  standIn.answer(cartRoutes.sync, { ...cart, shipping: cart.shipping + 100, total: cart.total + 100 })
+  await passTime(5_000)
+  await screen.findByText("€55.94")
+  expect(screen.queryByText("Try again")).toBeNull()
+})
+
 it("a declined payment shows its reason and keeps the cart", async () => {
   standIn.refuse(orderRoutes.place, 422, { code: "payment_declined", message: "The limit is reached." })
   await openApp(standIn, "checkout", { signedIn: true })
