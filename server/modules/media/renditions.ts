@@ -29,13 +29,14 @@ async function render(db: Queryable, hash: string, width: number) {
 export function createRenditions() {
   const underWay = new Map<string, Promise<Buffer>>()
 
-  const load = async (db: Queryable, hash: string, width: number) =>
-    (await db.first<{ bytes: Buffer }>(RENDITION, [hash, width]))?.bytes ?? inPixelTurn(() => render(db, hash, width))
-
-  return (db: Queryable, hash: string, width: number) => {
+  function renderOnce(db: Queryable, hash: string, width: number) {
     const key = `${hash}/${width}`
-    const rendition = underWay.get(key) ?? load(db, hash, width).finally(() => underWay.delete(key))
+    const rendition =
+      underWay.get(key) ?? inPixelTurn(() => render(db, hash, width)).finally(() => underWay.delete(key))
     underWay.set(key, rendition)
     return rendition
   }
+
+  return async (db: Queryable, hash: string, width: number) =>
+    (await db.first<{ bytes: Buffer }>(RENDITION, [hash, width]))?.bytes ?? renderOnce(db, hash, width)
 }
