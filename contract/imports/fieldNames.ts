@@ -21,7 +21,7 @@ export const fieldNames = {
     colour: { de: "Farbe", en: "Colour" },
     size: { de: "Größe", en: "Size" },
     variant: { de: "Farbe und Größe", en: "Colour and size" },
-    sale_price: { de: "Aktionspreis", en: "Sale price" },
+    sale_price: { de: "Sale-Preis", en: "Sale price" },
     sale_price_effective_date: { de: "Aktionszeitraum", en: "Sale period" },
     compare_at_price: { de: "Streichpreis", en: "Compare-at price" },
     member_price: { de: "Kartenpreis", en: "Card price" },

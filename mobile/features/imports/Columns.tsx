@@ -94,7 +94,7 @@ function ColumnRow({ kind, column: { header, field, sample }, onPress }: ColumnP
         </Text>
       </View>
       <Text size="small" tone={field ? "ink" : "muted"} className="shrink">
-        {meaning}
+        {field ? `→ ${meaning}` : meaning}
       </Text>
     </SpreadRow>
   )

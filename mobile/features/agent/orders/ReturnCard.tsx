@@ -31,7 +31,7 @@ export function ReturnCard({ sentBack, items }: { sentBack: OrderReturn; items: 
   return (
     <Panel title={statusText("return", { code })} badge={badgeOf(status)}>
       {verdict === "receive" ? (
-        <ReceiptForm returnCode={code} lines={lines} onCancel={cancel} />
+        <ReceiptForm returnCode={code} lines={lines} refund={money(refund.total)} onCancel={cancel} />
       ) : (
         lines.map((line, index) => <ReturnedLine key={index} line={line} />)
       )}

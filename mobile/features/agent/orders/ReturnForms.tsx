@@ -5,6 +5,7 @@ import { Tick } from "@/features/consoleKit/forms/Tick"
 import { useEntry } from "@/features/consoleKit/forms/useEntry"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import { Field } from "@/ui/forms/Field"
+import { FactRow } from "@/ui/layout/FactRow"
 import { SpreadRow } from "@/ui/layout/SpreadRow"
 import { Stepper } from "@/ui/primitives/Stepper"
 import { Text } from "@/ui/primitives/Text"
@@ -17,7 +18,7 @@ interface Props {
   onCancel: () => void
 }
 
-export function ReceiptForm({ returnCode, lines, onCancel }: Props & { lines: ReturnLine[] }) {
+export function ReceiptForm({ returnCode, lines, refund, onCancel }: Props & { lines: ReturnLine[]; refund: string }) {
   const t = useStaffOrderTexts()
   const isWhole = (accepted: number[]) => lines.every(({ qty }, index) => accepted[index] === qty)
   const entries = z
@@ -58,7 +59,11 @@ export function ReceiptForm({ returnCode, lines, onCancel }: Props & { lines: Re
         </ReturnedLine>
       ))}
       <Remark error={counts.error} />
-      {!isWhole(counts.value) && <Field form={form} name="note" label={t("reason")} hint={t("reasonHint")} />}
+      {isWhole(counts.value) ? (
+        <FactRow label={t("expectedRefund")} value={refund} />
+      ) : (
+        <Field form={form} name="note" label={t("reason")} hint={t("reasonHint")} />
+      )}
       <Tick {...useEntry(form, "restock")} label={t("restock")} />
     </EventForm>
   )

@@ -7,7 +7,7 @@ const searchHint = {
 
 export const sectionTexts = {
   title: { de: "Bestellungen", en: "Orders" },
-  search: { de: "Nummer, Name, E-Mail", en: "Number, name or e-mail" },
+  search: { de: "Nummer, Name, E-Mail", en: "Number, name, e-mail" },
   searchHint,
   empty: { title: { de: "Noch keine Bestellungen", en: "No orders yet" } },
   choose: { de: "Wählen Sie eine Bestellung", en: "Choose an order" },

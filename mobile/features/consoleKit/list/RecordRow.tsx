@@ -69,7 +69,7 @@ export function RecordRow({ id, title, aside, detail, note, badge, lead }: Props
               </Text>
             ) : null}
             {note ? (
-              <Text size="caption" tone="muted" numberOfLines={1}>
+              <Text size="caption" tone="muted" numberOfLines={lines}>
                 {note}
               </Text>
             ) : null}

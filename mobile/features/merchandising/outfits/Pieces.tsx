@@ -6,9 +6,9 @@ import { ChoiceChips } from "@/features/consoleKit/forms/ChoiceChips"
 import { Remark } from "@/features/consoleKit/forms/Remark"
 import type { Entry } from "@/features/consoleKit/forms/useEntry"
 import { Panel } from "@/features/consoleKit/record/Panel"
-import { useRoom } from "@/features/consoleKit/useRoom"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { useLanguage } from "@/lib/i18n/language"
+import { useLargeText } from "@/ui/layout/useLargeText"
 import { Button } from "@/ui/primitives/Button"
 import { IconButton } from "@/ui/primitives/IconButton"
 import { RemoveButton } from "@/ui/primitives/RemoveButton"
@@ -22,7 +22,7 @@ import { useOutfitEditorTexts } from "./texts"
 export function Pieces({ department, pieces }: { department: Entry<Department>; pieces: Entry<StaffPiece[]> }) {
   const t = useOutfitEditorTexts()
   const common = useCommonTexts()
-  const { isWide } = useRoom()
+  const needsRoom = useLargeText()
   const nameOf = useFieldNames()
   const language = useLanguage()
   const [isSearching, setSearching] = useState(false)
@@ -50,7 +50,7 @@ export function Pieces({ department, pieces }: { department: Entry<Department>; 
               </Text>
             )}
           </View>
-          <View className={isWide ? "flex-row" : "flex-col"}>
+          <View className={needsRoom ? "flex-col" : "flex-row"}>
             <IconButton
               icon="arrow-up"
               iconSize={18}
