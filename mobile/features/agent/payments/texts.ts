@@ -42,6 +42,7 @@ export const useStatementTexts = defineTexts("agent-payments", {
   },
 
   unknownPayer: { de: "Ohne Namen", en: "No name" },
+  quotedText: { de: "„{{text}}“", en: "“{{text}}”" },
   noText: { de: "Ohne Verwendungszweck", en: "No payment reference" },
   bookedOn: { de: "Buchungstag {{day}}", en: "Booked on {{day}}" },
   waiting: { de: "Zu klären", en: "Unmatched" },

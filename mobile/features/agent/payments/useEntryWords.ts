@@ -7,7 +7,7 @@ export function useEntryWords() {
   const { money, date } = useFormats()
   return (entry: Omit<UnmatchedEntry, "cause">) => ({
     payer: entry.name ?? t("unknownPayer"),
-    text: entry.text || t("noText"),
+    text: entry.text ? t("quotedText", { text: entry.text }) : t("noText"),
     day: date(entry.bookedOn),
     amount: entry.currency === "EUR" ? money(entry.amount) : money(entry.amount).replace("€", entry.currency),
   })
