@@ -35,7 +35,7 @@ export const typeScale = {
   body: [16, 22],
   small: [14, 20],
   caption: [12, 16],
-}
+} as const
 
 /** iOS enlarges text to over 350 %, at which a heading's words no longer fit on a line. */
 export const MAX_FONT_SCALE = 2

@@ -1,6 +1,7 @@
 import { cva } from "class-variance-authority"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { typeScale } from "@/theme/tokens"
 import { Badge } from "../primitives/Badge"
 import { Tappable } from "../primitives/Tappable"
 import { Text } from "../primitives/Text"
@@ -17,7 +18,18 @@ const MAX_TEXT_SCALE = 1.3
 const MAX_TITLE_SCALE = 1.1
 const SMALL_PHONE = 360
 
-const words = cva("absolute inset-y-0 w-[54%] items-start", {
+const WORDS_SHARE = 0.54
+// The mean width of a bold letter, as a share of the font size.
+const LETTER_WIDTH = 0.55
+
+/** The largest size at which the longest word, often a German compound, stays on one line. */
+function titleSize(title: string, width: number) {
+  const letters = Math.max(...title.split(/[ -]/).map((word) => word.length))
+  const sizes = (["display", "title", "heading"] as const).slice(width < SMALL_PHONE ? 1 : 0)
+  return sizes.find((size) => letters * LETTER_WIDTH * typeScale[size][0] <= width * WORDS_SHARE) ?? "body"
+}
+
+const words = cva("absolute inset-y-0 items-start", {
   variants: { hasGrown: { true: "left-14 justify-center gap-3", false: "left-5 justify-end gap-2 pb-11" } },
 })
 
@@ -44,7 +56,7 @@ export function Hero({ eyebrow, title, action, badge, width, onPress, children }
       style={{ width, height: heroHeight(width) }}
     >
       {children}
-      <View className={words({ hasGrown: heroHeight(width) > HERO_HEIGHT })}>
+      <View className={words({ hasGrown: heroHeight(width) > HERO_HEIGHT })} style={{ width: width * WORDS_SHARE }}>
         {badge ? <Badge shape="tag" look="surface" label={badge} /> : null}
         <Text
           size="caption"
@@ -56,7 +68,7 @@ export function Hero({ eyebrow, title, action, badge, width, onPress, children }
           {eyebrow}
         </Text>
         <Text
-          size={width < SMALL_PHONE ? "title" : "display"}
+          size={titleSize(title, width)}
           weight="bold"
           tone="surface"
           numberOfLines={4}
