@@ -13,7 +13,10 @@ const shoot = (page, path) => page.screenshot({ path, type: "jpeg", quality: 90,
 
 async function show(page, view) {
   await resize(page, view)
-  if (view.fontScale) await page.evaluate(enlargeText, view.fontScale)
+  await settle(page)
+  if (!view.fontScale) return
+  // Only now, since a text may take another size at this width.
+  await page.evaluate(enlargeText, view.fontScale)
   await settle(page)
 }
 
@@ -53,12 +56,14 @@ export async function lookAt(page, { screen, state, language }, views, out) {
     await show(page, VIEWS[view])
     // Only the console has other parts at another width.
     const hasNewParts = view === views[0] || (view === "tablet" && screen.name.startsWith("console/"))
+    // axe would take the tour's own enlarging for the app's styles.
+    const asksAxe = hasNewParts && !VIEWS[view].fontScale
     const found = [
       await page.evaluate(faultsOfLayout),
       await page.evaluate(faultsOfSafeArea, VIEWS[view].insets),
       await page.evaluate(faultsOfWording),
       ["error", "offline"].includes(state) ? await page.evaluate(faultsOfDeadEnd, VIEWS[view].insets) : [],
-      hasNewParts ? await violationsOn(page) : [],
+      asksAxe ? await violationsOn(page) : [],
     ]
     for (const fault of new Set(found.flat()))
       if (!screen.meant?.test(fault)) faults.set(fault, [...(faults.get(fault) ?? []), view])
