@@ -114,6 +114,8 @@ CREATE TABLE finance_statement_entries (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   -- The same in every file that holds the entry.
   identity text COLLATE "C" NOT NULL UNIQUE,
+  -- Finds an entry without the bank's reference in a download that breaks its day into other pages.
+  place text COLLATE "C",
   booked_on date NOT NULL,
   amount bigint NOT NULL,
   currency text NOT NULL,
@@ -125,6 +127,7 @@ CREATE TABLE finance_statement_entries (
   dealt_with boolean NOT NULL DEFAULT false,
   assigned_to uuid REFERENCES finance_accounts
 );
+CREATE INDEX ON finance_statement_entries (place) WHERE place IS NOT NULL;
 CREATE INDEX ON finance_statement_entries (id) WHERE unmatched_cause IS NOT NULL;
 CREATE INDEX ON finance_statement_entries (booked_on) WHERE sealed_details IS NOT NULL;
 

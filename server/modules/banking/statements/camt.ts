@@ -8,6 +8,8 @@ import { allAt, readXml, textAt, textsAt, type XmlElement } from "./xml"
 export interface Movement {
   /** The same in every file that holds it. */
   identity: string
+  /** For an entry without the bank's reference: the same wherever a download breaks its day into pages. */
+  place?: string
   bookedOn: string
   /** In cents, and below 0 for money that left the account. */
   amount: number

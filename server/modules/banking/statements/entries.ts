@@ -24,21 +24,26 @@ function presentEntry(context: Context, row: EntryRow): UnmatchedEntry {
   return { ...entry, maskedIban: iban && maskIban(iban) }
 }
 
-/** Those that neither an earlier file held, nor an earlier statement of this one. */
-export async function unknownMovements(db: Queryable, movements: Movement[]) {
-  const rows = await db.all<{ identity: string }>(
-    "SELECT identity FROM finance_statement_entries WHERE identity = ANY ($1)",
-    [movements.map(({ identity }) => identity)],
+/** Those that neither an earlier file held, nor an earlier statement of this one, whose identities are `inFile`. */
+export async function unknownMovements(db: Queryable, movements: Movement[], inFile: Set<string>) {
+  const rows = await db.all<{ identity: string; place: string | null }>(
+    "SELECT identity, place FROM finance_statement_entries WHERE identity = ANY ($1) OR place = ANY ($2)",
+    [movements.map(({ identity }) => identity), movements.flatMap(({ place }) => place ?? [])],
   )
   const known = new Set(rows.map(({ identity }) => identity))
-  return movements.filter(({ identity }) => !known.has(identity) && known.add(identity))
+  // A stored entry stands for one of the file's, so one that is found by its identity doesn't hold its place too.
+  const taken = new Set(rows.filter(({ identity }) => !inFile.has(identity)).map(({ place }) => place))
+  return movements.filter(
+    ({ identity, place }) => !(place && taken.has(place)) && !known.has(identity) && known.add(identity),
+  )
 }
 
 const STORE = `
   WITH stored AS (
-    INSERT INTO finance_statement_entries (identity, booked_on, amount, currency, sealed_details, unmatched_cause)
+    INSERT INTO finance_statement_entries
+      (identity, place, booked_on, amount, currency, sealed_details, unmatched_cause)
     SELECT * FROM json_to_recordset($1)
-      AS entry (identity text, "bookedOn" date, amount bigint, currency text, sealed text, cause text)
+      AS entry (identity text, place text, "bookedOn" date, amount bigint, currency text, sealed text, cause text)
     RETURNING ${ENTRY})
   SELECT * FROM stored WHERE cause IS NOT NULL ORDER BY id`
 
@@ -48,9 +53,9 @@ export async function storeEntries(
   tx: Transaction,
   movements: (Movement & { cause: UnmatchedCause | null })[],
 ) {
-  const entries = movements.map(({ identity, bookedOn, amount, currency, cause, name, iban, text }) => {
+  const entries = movements.map(({ identity, place, bookedOn, amount, currency, cause, name, iban, text }) => {
     const sealed = context.secrets.seal(JSON.stringify({ name, iban, text }))
-    return { identity, bookedOn, amount, currency, cause, sealed }
+    return { identity, place, bookedOn, amount, currency, cause, sealed }
   })
   return (await tx.all<EntryRow>(STORE, [JSON.stringify(entries)])).map((row) => presentEntry(context, row))
 }

@@ -12,8 +12,9 @@ import { findMentions } from "./mentions"
 
 async function bookAll(context: Context, tx: Transaction, movements: Movement[]) {
   const report: StatementReport = { booked: 0, repeated: 0, unmatched: [] }
+  const inFile = new Set(movements.map(({ identity }) => identity))
   for (const slice of inSlices(movements)) {
-    const fresh = await unknownMovements(tx, slice)
+    const fresh = await unknownMovements(tx, slice, inFile)
     report.repeated += slice.length - fresh.length
     if (fresh.length === 0) continue
 
