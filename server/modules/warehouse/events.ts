@@ -1,5 +1,6 @@
 import type { WarehouseEvent } from "@zwirn/contract/warehouse/events"
 import { recordAudit } from "#modules/audit/auditTrail"
+import { refuseOwnOrder } from "#modules/orders/ownOrder"
 import { lockOrder, type StoredOrder } from "#modules/orders/reading"
 import { deliverOrder, shipOrder } from "#modules/orders/shipping"
 import { receiveReturn, rejectReturn } from "#modules/returns/receiving"
@@ -41,6 +42,7 @@ function apply(context: Context, tx: Transaction, order: StoredOrder, subjectId:
 export const applyWarehouseEvent = (context: Context, event: WarehouseEvent, agentId?: string) =>
   context.db.transaction(async (tx) => {
     const { orderId, id, reference } = await subjectOf(tx, event)
+    if (agentId) await refuseOwnOrder(tx, agentId, orderId)
     const outcome = await apply(context, tx, await lockOrder(tx, orderId), id, event)
     if (agentId && outcome === "applied") {
       const entry = { actorId: agentId, action: event.type, details: { reference }, at: context.clock.now() }

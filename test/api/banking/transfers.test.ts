@@ -167,6 +167,32 @@ describe("a statement", () => {
     expect((await paymentOf(order)).received).toBe(2000)
   })
 
+  const [whole, paged] = [[[0, 1, 2]], [[0], [1, 2]]]
+  it.each([
+    ["whole and then in pages", [...whole, ...paged]],
+    ["in pages and then whole", [...paged, ...whole]],
+  ])("without the bank's references books a day once that comes %s", async (_how, pages) => {
+    const order = await hundredEuros()
+    const payment = { amount: 1000, text: order.number, reference: null }
+    for (const page of pages)
+      await bank.upload(
+        statementOf(
+          page.map(() => payment),
+          { opening: page[0] * 1000 },
+        ),
+      )
+    expect((await paymentOf(order)).received).toBe(3000)
+  })
+
+  it("without the bank's references books a new payment that stands where an equal one stood before", async () => {
+    const order = await hundredEuros()
+    const payment = { amount: 1000, text: order.number, reference: null }
+    const other = { ...payment, text: (await hundredEuros()).number }
+    await bank.upload(statementOf([other, payment]))
+    await bank.upload(statementOf([payment, payment, other]))
+    expect((await paymentOf(order)).received).toBe(2000)
+  })
+
   const asSum = ({ total, batchId }) => [{ amount: -total, batchId }]
   const singly = ({ items }) => items.map((item) => ({ ...item, amount: -item.amount }))
   it.each([
@@ -209,6 +235,14 @@ describe("a statement", () => {
     expect(unmatched).toMatchObject([{ amount }])
     await shop.call(bankingRoutes.assign, { entryId: unmatched[0].id, orderId: order.id }, bank.agent)
     expect(await paymentOf(order)).toMatchObject({ state: "settled", received: amount })
+  })
+
+  it("has no entry that an agent could assign to an order of their own", async () => {
+    const order = await deliveredOrder(shop, bank.agent, { payment: { method: "invoice" } })
+    const { unmatched } = await bank.book({ amount: 1000, text: "Danke" })
+    const input = { entryId: unmatched[0].id, orderId: order.id }
+    expect((await shop.send(bankingRoutes.assign, input, bank.agent)).body.code).toBe("own_order")
+    await shop.call(bankingRoutes.assign, input, await addCustomer(shop, { role: "agent" }))
   })
 
   it("lists a refund whose return the bank has reversed, so that nobody pays it a second time", async () => {

@@ -99,6 +99,12 @@ describe("events", () => {
     const audit = await shop.db.all("SELECT action, subject_id FROM audit_trail WHERE actor_id = $1", [agent.id])
     expect(audit).toEqual([{ action: "order.shipped", subject_id: order.id }])
   })
+
+  it("can't be entered by the agent whose order it is", async () => {
+    await shop.db.run("UPDATE users SET role = 'agent' WHERE id = $1", [mara.id])
+    expect((await shop.send(warehouseRoutes.eventByHand, shipped(), mara)).body.code).toBe("own_order")
+    expect((await current()).status).toBe("paid")
+  })
 })
 
 it("the pretend warehouse takes a minute for each step", async () => {

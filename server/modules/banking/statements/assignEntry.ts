@@ -1,4 +1,5 @@
 import { recordAudit, type AuditEntry } from "#modules/audit/auditTrail"
+import { refuseOwnOrder } from "#modules/orders/ownOrder"
 import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
 import { notFound, Refusal } from "#platform/http/refusal"
@@ -52,6 +53,7 @@ export const assignEntry = (context: Context, actorId: string, entryId: number, 
 
     const entry = await findUnmatched(context, tx, entryId)
     if (!entry) throw alreadyDealtWith()
+    if (orderId) await refuseOwnOrder(tx, actorId, orderId)
     const number = orderId ? await bookToOrder(context, tx, entry, orderId) : undefined
     await markDealtWith(tx, entryId, orderId)
     if (orderId) await audit({ kind: "order", id: orderId }, "bank_entry_assigned", { entryId, amount: entry.amount })
