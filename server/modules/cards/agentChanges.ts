@@ -7,6 +7,7 @@ import type { Context } from "#platform/context"
 import type { Transaction } from "#platform/database/database"
 import { notFound } from "#platform/http/refusal"
 import { issueCard, retireCard } from "./cards"
+import { memberJoined } from "./joining"
 import { getCardRecord } from "./records"
 import { cardClosed, cardReplaced, ownCard } from "./refusals"
 import { tellTill } from "./tillFeed"
@@ -66,6 +67,8 @@ export const changeCard = (context: Context, agentId: string, change: CardChange
   actOnCard(context, agentId, change, async (tx, before) => {
     await updateCard(tx, change, context.clock.now())
     const { tier, status, birthDate = before.birthDate } = change
+    if (before.holder && before.status !== "active" && status === "active")
+      await context.jobs.enqueue(tx, memberJoined, { userId: before.holder.id })
     const details = {
       tier: tier === before.tier ? undefined : tier,
       status: status === before.status ? undefined : status,
@@ -86,5 +89,7 @@ export const replaceCard = (context: Context, agentId: string, seen: CardVersion
     await retireCard(tx, lost.id)
     await updateCard(tx, { ...seen, status: "blocked" }, context.clock.now())
     const resultId = await issueCard(context, tx, { ...lost, holderId: lost.holder?.id, replaces: lost.cardNumber })
+    if (lost.holder && lost.status !== "active")
+      await context.jobs.enqueue(tx, memberJoined, { userId: lost.holder.id })
     return { action: "replace", details: { newCardId: resultId }, resultId }
   })

@@ -75,6 +75,17 @@ it.each([
   await expect.poll(() => toldPrices(customer), { timeout: 20_000 }).toEqual(["90.00"])
 })
 
+it.each([
+  ["unblocking", cardRoutes.change, { status: "active", tier: "standard" }],
+  ["replacing", cardRoutes.replace, {}],
+])("follows from %s a blocked card", async (_name, route, input) => {
+  const customer = await fanOf(await addVariant(shop, { price: 10000, memberPrice: 9000 }), { card: "blocked" })
+  const agent = await addCustomer(shop, { role: "agent" })
+  const [{ id: cardId, version }] = (await shop.call(cardRoutes.search, { q: customer.email }, agent)).items
+  await shop.call(route, { cardId, version, ...input }, agent)
+  await expect.poll(() => toldPrices(customer), { timeout: 20_000 }).toEqual(["90.00"])
+})
+
 it("waits for consent", async () => {
   const variant = await addVariant(shop)
   const customer = await addCustomer(shop, { language: "en" })
