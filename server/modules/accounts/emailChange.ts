@@ -2,13 +2,14 @@ import type { accountRoutes } from "@zwirn/contract/accounts/routes"
 import type { CheckedInput } from "@zwirn/contract/route"
 import { z } from "zod"
 import type { Context } from "#platform/context"
+import { refuseIfTaken } from "#platform/database/faults"
 import { countAttempt } from "#platform/http/rateLimits"
 import { queueMail } from "#platform/mail/outbox"
 import { checkPassword } from "./checkPassword"
 import { emailChangedLetter, emailChangeLetter, emailTakenLetter } from "./letters"
 import { codesPerAddress, emailChangesPerAccount } from "./limits"
 import { deleteCodesOf, issueCode, redeemCode } from "./mailedCodes"
-import { sameEmail, wrongPassword } from "./refusals"
+import { sameEmail, wrongCode, wrongPassword } from "./refusals"
 import { findUserByEmail, getUser, lockUser, setEmail } from "./users"
 
 const emailChange = { name: "email-change", request: z.object({ userId: z.string() }) }
@@ -47,7 +48,7 @@ export async function confirmEmailChange(
     if (request.userId !== userId) return undefined
     await lockUser(tx, userId)
     const before = await getUser(tx, userId)
-    const changed = await setEmail(tx, userId, input.email)
+    const changed = await setEmail(tx, userId, input.email).catch(refuseIfTaken(wrongCode))
     if (!changed) return undefined
     await deleteCodesOf(tx, before)
     await queueMail(context, tx, before, emailChangedLetter(before.language))

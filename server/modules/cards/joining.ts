@@ -5,6 +5,7 @@ import { z } from "zod"
 import { lockUser } from "#modules/accounts/users"
 import { berlinDay, later } from "#platform/berlinTime"
 import type { Context } from "#platform/context"
+import { refuseIfTaken } from "#platform/database/faults"
 import { defineJob } from "#platform/jobs/queue"
 import { findCardOf, issueCard, retireCard } from "./cards"
 import { admitGuess } from "./linkLock"
@@ -12,6 +13,11 @@ import { alreadyHasCard, cardBlocked, cardMismatch, cardTaken, tooYoung } from "
 
 /** From now on this person pays member prices. */
 export const memberJoined = defineJob("member-joined", z.object({ userId: z.string() }))
+
+const LINK = `
+  UPDATE loyalty_cards
+  SET user_id = $2, owner_id = CASE WHEN owner_id IS NOT NULL THEN $2::uuid END, linked_at = $3, version = version + 1
+  WHERE id = $1`
 
 /** Links a card of the registry. A blocked card that the account holds gives way to it. Safe to repeat. */
 export async function linkCard(context: Context, userId: string, guess: CheckedInput<typeof cardRoutes.link>) {
@@ -34,13 +40,8 @@ export async function linkCard(context: Context, userId: string, guess: CheckedI
     if (card.isTaken) throw cardTaken()
 
     if (held) await retireCard(tx, held.id)
-    await tx.run(
-      `UPDATE loyalty_cards
-       SET user_id = $2, owner_id = CASE WHEN owner_id IS NOT NULL THEN $2::uuid END, linked_at = $3,
-           version = version + 1
-       WHERE id = $1`,
-      [card.id, userId, context.clock.now()],
-    )
+    // An agent may just have replaced the blocked card.
+    await tx.run(LINK, [card.id, userId, context.clock.now()]).catch(refuseIfTaken(alreadyHasCard))
     await context.jobs.enqueue(tx, memberJoined, { userId })
     return true
   })

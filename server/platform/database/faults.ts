@@ -3,8 +3,14 @@ import pg from "pg"
 export const NO_SUCH_DATABASE = "3D000"
 export const NOT_PERMITTED = "42501"
 export const LOCK_NOT_AVAILABLE = "55P03"
+const UNIQUE_VIOLATION = "23505"
 
 export const hasSqlState = (error: unknown, state: string) => error instanceof pg.DatabaseError && error.code === state
+
+/** For a write whose unique value another transaction can take after it was seen to be free. */
+export const refuseIfTaken = (refusal: () => Error) => (error: unknown) => {
+  throw hasSqlState(error, UNIQUE_VIOLATION) ? refusal() : error
+}
 
 // Connection exceptions, insufficient resources, operator intervention, and the socket's own faults.
 const OUTAGE_CODE = /^(08|53|57P|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN))/

@@ -1,9 +1,12 @@
 import { cardRoutes } from "@zwirn/contract/cards/routes"
 import { formatEan, readEan } from "@zwirn/contract/ean"
+import { findCardOf, issueCard, retireCard } from "@zwirn/server/modules/cards/cards"
+import { alreadyHasCard } from "@zwirn/server/modules/cards/refusals"
 import { describe, expect, test } from "vitest"
 import { addRegistryCard, BIRTH_DATE, newCardNumber } from "../../support/cards"
 import { change, sync } from "../../support/carts"
 import { addVariant } from "../../support/goods"
+import { overtaken } from "../../support/locks"
 import { addCustomer } from "../../support/people"
 import { shopPerFile } from "../../support/shopPerFile"
 
@@ -126,5 +129,14 @@ describe("a blocked card", () => {
     expect((await link(await addRegistryCard(shop, { status: "blocked" }), mara)).body.code).toBe("card_blocked")
     expect((await shop.send(cardRoutes.apply, { birthDate: BIRTH_DATE }, mara)).body.code).toBe("card_blocked")
     expect((await link(await addRegistryCard(shop), mara)).body.card.status).toBe("active")
+  })
+
+  test("that an agent replaces just then leaves no room for another", async () => {
+    const [mara, card] = [await addCustomer(shop, { card: "blocked" }), await addRegistryCard(shop)]
+    async function replace(tx) {
+      await retireCard(tx, (await findCardOf(tx, mara.id)).id)
+      await issueCard(shop.context, tx, { holderId: mara.id, ownerId: null, birthDate: BIRTH_DATE, tier: "standard" })
+    }
+    expect((await overtaken(shop, replace, () => link(card, mara))).body.code).toBe(alreadyHasCard().code)
   })
 })

@@ -4,6 +4,7 @@ import { randomUUID } from "node:crypto"
 import { describe, expect, it } from "vitest"
 import { change, newGuest, sync } from "../../support/carts"
 import { addVariant, changeVariant } from "../../support/goods"
+import { untilWaiting } from "../../support/locks"
 import { addCustomer } from "../../support/people"
 import { shopPerFile } from "../../support/shopPerFile"
 
@@ -94,14 +95,13 @@ describe("at sign-in", () => {
 
   it("a change that is sent again while the guest's call is still running counts once, and neither call fails", async () => {
     const [customer, phone, adding] = [await addCustomer(shop), newGuest(), change(await addVariant(shop), 2)]
-    const waiting = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
     const calls = []
     await sync(shop, phone)
     await shop.db.transaction(async (tx) => {
       await tx.run("SELECT FROM carts WHERE device_id = $1 FOR UPDATE", [phone.deviceId])
       for (const caller of [phone, { ...customer, ...phone }]) {
         calls.push(sync(shop, caller, { ...adding, asGuest: true }))
-        await expect.poll(() => shop.db.run(waiting), { timeout: 20_000 }).toBe(calls.length)
+        await untilWaiting(shop, calls.length)
       }
     })
     expect((await Promise.all(calls)).map(quantities)).toEqual([[2], [2]])

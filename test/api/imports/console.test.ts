@@ -10,7 +10,8 @@ import { dirname, join } from "node:path"
 import sharp from "sharp"
 import { beforeAll, expect, test } from "vitest"
 import { search } from "../privacy/database"
-import { brief, ean, feedOf, importingShop, WAITING } from "./importing"
+import { WAITING } from "../../support/locks"
+import { brief, ean, feedOf, importingShop } from "./importing"
 import { staffAtConsole } from "./uploading"
 
 const shop = importingShop({ environment: { LOG_LEVEL: "silent" } })

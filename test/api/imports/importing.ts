@@ -1,6 +1,7 @@
 import { importers } from "@zwirn/server/modules/imports/importers"
-import { beforeEach, expect, vi } from "vitest"
+import { beforeEach, vi } from "vitest"
 import { fileWith } from "../../rules/feeds/files"
+import { untilWaiting } from "../../support/locks"
 import { shopPerFile } from "../../support/shopPerFile"
 
 export { ean, fileWith, workbookOf } from "../../rules/feeds/files"
@@ -17,8 +18,6 @@ const TABLES = [
   "stores",
   "pictures",
 ]
-
-export const WAITING = "FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
 
 /** A file of the lines of a template, without their indentation. */
 export const feedOf = (text, name) => fileWith(`${text.trim().replace(/^ +/gm, "")}\n`, name)
@@ -46,7 +45,7 @@ export function importingShop(options = {}) {
   shop.snapshot = () =>
     shop.db.all(TABLES.map((table) => `SELECT xmin::text, t::text FROM ${table} t`).join(" UNION ALL ") + " ORDER BY 2")
 
-  shop.untilWaiting = (count) => expect.poll(() => shop.db.run(`SELECT ${WAITING}`), { timeout: 60_000 }).toBe(count)
+  shop.untilWaiting = (count) => untilWaiting(shop, count)
 
   return shop
 }

@@ -3,9 +3,10 @@ import { orderRoutes } from "@zwirn/contract/orders/routes"
 import { refreshStaleListings } from "@zwirn/server/modules/catalogue/import/staleListings"
 import { expect, test } from "vitest"
 import { orderFor } from "../../support/carts"
+import { WAITING } from "../../support/locks"
 import { fillCart, placeOrder } from "../../support/orders"
 import { addCustomer } from "../../support/people"
-import { importingShop, WAITING } from "./importing"
+import { importingShop } from "./importing"
 
 const shop = importingShop({ environment: { LOG_LEVEL: "silent", DATABASE_POOL_SIZE: "4" } })
 

@@ -8,6 +8,7 @@ import { eraseDueAccounts } from "@zwirn/server/modules/privacy/erasure"
 import { rejectReturn } from "@zwirn/server/modules/returns/receiving"
 import { expect, test } from "vitest"
 import { addVariant } from "../../support/goods"
+import { WAITING } from "../../support/locks"
 import {
   byCard,
   byDebit,
@@ -72,12 +73,11 @@ test("an order that has not shipped when its address is erased is cancelled, ref
 
 /** Starts the erasure while a transaction holds what `lock` takes, and goes on with `work` once the erasure waits. */
 async function eraseDuring(customer, lock, work) {
-  const waiting = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
   let erasure
   await shop.db.transaction(async (tx) => {
     const locked = await lock(tx)
     erasure = erase(customer)
-    await expect.poll(() => shop.db.run(waiting), { timeout: 20_000 }).toBeGreaterThan(0)
+    await expect.poll(() => shop.db.run(`SELECT ${WAITING}`), { timeout: 20_000 }).toBeGreaterThan(0)
     await work(tx, locked)
   })
   await erasure

@@ -1,5 +1,7 @@
 import { accountRoutes } from "@zwirn/contract/accounts/routes"
+import { setEmail } from "@zwirn/server/modules/accounts/users"
 import { describe, expect, it } from "vitest"
+import { overtaken } from "../../support/locks"
 import { addCustomer, newEmail, PASSWORD } from "../../support/people"
 import { codeIn } from "../../support/shop"
 import { shopPerFile } from "../../support/shopPerFile"
@@ -99,6 +101,12 @@ describe("a new e-mail address", () => {
     const { email, confirm } = await changeUnderWay()
     await addCustomer(shop, { email })
     expect((await confirm()).body.code).toBe("wrong_code")
+  })
+
+  it("is refused if it gets an account at that very moment", async () => {
+    const [{ email, confirm }, other] = [await changeUnderWay(), await addCustomer(shop)]
+    const answer = await overtaken(shop, (tx) => setEmail(tx, other.id, email), confirm)
+    expect(answer.body.code).toBe("wrong_code")
   })
 
   it("can be confirmed only by the account that asked", async () => {
