@@ -1,4 +1,5 @@
 import { user, type Session, type User } from "@zwirn/contract/accounts/user"
+import { useState } from "react"
 import { z } from "zod"
 import { create } from "zustand"
 import type { Credentials } from "@/lib/api/client"
@@ -20,6 +21,15 @@ export const useFullName = () =>
   useProfile((state) => (state.user ? `${state.user.firstName} ${state.user.lastName}` : ""))
 export const currentUser = () => useProfile.getState().user
 export const useSessionRejection = () => useToken((state) => state.rejection)
+
+/** Whose screen it is. When the server ends their session, it stays theirs until someone signs in. */
+export function useLastUser() {
+  const user = useUser()
+  const hasLapsed = useSessionRejection() !== null
+  const [last, setLast] = useState(user)
+  if (user !== last && !hasLapsed) setLast(user)
+  return last
+}
 
 export function updateUser(changed: User) {
   if (changed.id === currentUser()?.id) useProfile.setState({ user: changed })

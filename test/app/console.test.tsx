@@ -95,7 +95,7 @@ describe("an unsent answer", () => {
 
   describe("when the session has ended", () => {
     beforeEach(async () => {
-      standIn.refuse(staffSupportRoutes.answer, 401, { message: "Please sign in again." })
+      standIn.refuse(staffSupportRoutes.answer, 401, { code: "session_ended", message: "Please sign in again." })
       await press("Send the answer")
       await screen.findByText("Please sign in again.")
     })

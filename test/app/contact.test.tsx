@@ -1,10 +1,13 @@
-import { describe, expect, it } from "@jest/globals"
-import { screen, waitFor } from "@testing-library/react-native"
+import { beforeEach, describe, expect, it } from "@jest/globals"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { supportRoutes } from "@zwirn/contract/support/routes"
 import { openURL } from "expo-linking"
+import { outdate } from "@/lib/api/queries"
 import { order } from "../stand-in/orderSamples"
+import { sampleId } from "../stand-in/samples"
 import { ticket } from "../stand-in/ticketSamples"
 import { openApp, passTime, press, standInPerTest, takeOverTimers, type } from "./support/app"
+import { signInAs } from "./support/staff"
 
 const standIn = standInPerTest()
 
@@ -66,4 +69,29 @@ it("a reply that is reworded after a failure gets a new id, so that the server d
   }
   const [first, second] = sentTo(supportRoutes.reply)
   expect(second.messageId).not.toBe(first.messageId)
+})
+
+describe.each([
+  ["as it is sent", supportRoutes.reply, () => press("Send message")],
+  ["as the conversation is read again", supportRoutes.ticket, () => act(() => outdate(supportRoutes.ticket))],
+])("a reply whose session ends %s", (_when, route, setOff) => {
+  beforeEach(async () => {
+    await openApp(standIn, `tickets/${ticket.id}`, { signedIn: true })
+    await type("Your message", "Size M, please")
+    standIn.refuse(route, 401, { code: "session_ended", message: "Please sign in again." })
+    await setOff()
+    await screen.findByText("Please sign in again.")
+    standIn.recover(route)
+  })
+
+  it("is still there after signing in again", async () => {
+    await signInAs(standIn, {})
+    expect(await screen.findByLabelText("Your message")).toHaveDisplayValue("Size M, please")
+    expect(screen.queryByText("Please sign in again.")).toBeNull()
+  })
+
+  it("is not shown to someone else who signs in", async () => {
+    await signInAs(standIn, { id: sampleId(61) })
+    expect(await screen.findByLabelText("Your message")).toHaveDisplayValue("")
+  })
 })

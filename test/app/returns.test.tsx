@@ -47,6 +47,15 @@ it("a return shows its refund first, needs a reason, and is sent again under the
   expect(await screen.findByText(/The label will follow by e-mail/)).toBeOnTheScreen()
 })
 
+it("leaving a return with chosen items asks first", async () => {
+  standIn.answer(orderRoutes.order, deliveredOrder)
+  await openApp(standIn, `orders/${deliveredOrder.id}/return`, { signedIn: true })
+  await press("Return this", "checkbox")
+  await press("Back")
+  expect(await screen.findByText("Discard your entries?")).toBeOnTheScreen()
+  await press("Cancel")
+})
+
 it("the label is printed on A4 and shared as a named PDF, which goes on sign-out", async () => {
   const printed = new File(Paths.cache, "printed.pdf")
   printToFileAsync.mockImplementation(async () => {

@@ -4,6 +4,7 @@ import { accountRoutes } from "@zwirn/contract/accounts/routes"
 import { cartRoutes } from "@zwirn/contract/cart/routes"
 import * as SecureStore from "expo-secure-store"
 import { phone } from "@/adapters/phone"
+import { queryClient } from "@/lib/api/queryClient"
 import { emptyCart, session } from "../stand-in/samples"
 import { openApp, press, standInPerTest, storedOnPhone, type } from "./support/app"
 
@@ -102,6 +103,7 @@ it("signing out asks first while a change of the cart is unsent, and sends it on
   standIn.recover()
   await press("Sign out")
   await screen.findByText("You are signed out.")
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0))
   expect(standIn.callsTo(cartRoutes.sync)[failed]).toMatchObject({
     headers: { authorization: `Bearer ${session.token}` },
     body: { changes: [{ quantity: 2 }] },

@@ -6,7 +6,7 @@ import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
 import { askFirst } from "@/ui/feedback/Confirmation"
-import { Loaded } from "@/ui/feedback/Loaded"
+import { LoadedForm } from "@/ui/feedback/Loaded"
 import { FailureNotice } from "@/ui/feedback/Notice"
 import { PageSkeleton } from "@/ui/feedback/Skeleton"
 import { showToast } from "@/ui/feedback/Toast"
@@ -21,9 +21,9 @@ import { useAddressTexts } from "./texts"
 
 export function EditAddressScreen({ route: { params } }: ScreenProps<"EditAddress">) {
   return (
-    <Loaded query={useAddresses()} skeleton={<PageSkeleton />}>
+    <LoadedForm query={useAddresses()} skeleton={<PageSkeleton />}>
       {(addresses) => <AddressEditor existing={addresses.find(({ id }) => id === params?.addressId)} />}
-    </Loaded>
+    </LoadedForm>
   )
 }
 

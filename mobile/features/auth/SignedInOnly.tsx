@@ -1,6 +1,6 @@
-import { Fragment, type ReactNode } from "react"
+import { Activity, type ReactNode } from "react"
 import { useGo } from "@/lib/navigation/useGo"
-import { useUser } from "@/store/session"
+import { useLastUser, useUser } from "@/store/session"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { Button } from "@/ui/primitives/Button"
 import { useAuthTexts } from "./texts"
@@ -16,15 +16,27 @@ export function SignInButtons() {
   )
 }
 
-/** Stands before a screen that a link can lead a guest to. The screen appears once they have signed in. */
+/**
+ * Stands before a screen that a link can lead a guest to. The screen appears once they have signed in. When the server
+ * ends a session, the screen is hidden and not closed, so that nothing typed into it is lost.
+ */
 export function SignedInOnly({ children }: { children: ReactNode }) {
   const t = useAuthTexts()
-  const user = useUser()
-  if (user) return <Fragment key={user.id}>{children}</Fragment>
+  const isSignedIn = useUser() !== null
+  const owner = useLastUser()
 
   return (
-    <EmptyState icon="user" title={t("signInFirst")} hint={t("signInBenefits")}>
-      <SignInButtons />
-    </EmptyState>
+    <>
+      {owner && (
+        <Activity key={owner.id} mode={isSignedIn ? "visible" : "hidden"}>
+          {children}
+        </Activity>
+      )}
+      {!isSignedIn && (
+        <EmptyState icon="user" title={t("signInFirst")} hint={t("signInBenefits")}>
+          <SignInButtons />
+        </EmptyState>
+      )}
+    </>
   )
 }

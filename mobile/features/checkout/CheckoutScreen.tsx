@@ -12,7 +12,7 @@ import { DeliveryTime, OrderedItems } from "@/features/orders/OrderedItems"
 import { useAction } from "@/lib/forms/useAction"
 import { useCart } from "@/store/cart"
 import { useOrderAttempt } from "@/store/orderAttempt"
-import { ErrorState, Loaded } from "@/ui/feedback/Loaded"
+import { ErrorState, LoadedForm } from "@/ui/feedback/Loaded"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
 import { CardsSkeleton } from "@/ui/feedback/Skeleton"
 import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
@@ -28,9 +28,11 @@ export function CheckoutScreen() {
   const terms = useCheckoutTerms()
   const addresses = useAddresses()
   return (
-    <Loaded query={terms}>
-      {(loadedTerms) => <Loaded query={addresses}>{(saved) => <Checkout {...loadedTerms} saved={saved} />}</Loaded>}
-    </Loaded>
+    <LoadedForm query={terms}>
+      {(loadedTerms) => (
+        <LoadedForm query={addresses}>{(saved) => <Checkout {...loadedTerms} saved={saved} />}</LoadedForm>
+      )}
+    </LoadedForm>
   )
 }
 

@@ -1,8 +1,8 @@
-import { Activity, useState } from "react"
+import { Activity } from "react"
 import { useAuthTexts } from "@/features/auth/texts"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
-import { useSessionRejection, useUser } from "@/store/session"
+import { useLastUser, useUser } from "@/store/session"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { BackButton } from "@/ui/nav/BackButton"
 import { KeepShoppingButton } from "@/ui/nav/KeepShoppingButton"
@@ -10,15 +10,6 @@ import { TopBar } from "@/ui/nav/TopBar"
 import { Button } from "@/ui/primitives/Button"
 import { Frame } from "./frame/Frame"
 import { useConsoleTexts } from "./texts"
-
-/** Whose console it is. When the server ends their session, it stays theirs until someone signs in. */
-function useLastUser() {
-  const user = useUser()
-  const hasLapsed = useSessionRejection() !== null
-  const [last, setLast] = useState(user)
-  if (user !== last && !hasLapsed) setLast(user)
-  return last
-}
 
 /** A console whose session has ended is hidden and not closed, so that nothing typed into it is lost. */
 export function ConsoleScreen({ route: { params = {} } }: ScreenProps<"Console">) {

@@ -2,7 +2,7 @@ import type { Query } from "@tanstack/react-query"
 import type { Text } from "@zwirn/contract/language"
 import type { Route, RouteInput } from "@zwirn/contract/route"
 import { api } from "@/lib/api/client"
-import { isFinalRefusal, Refused } from "@/lib/api/errors"
+import { endsSession, isFinalRefusal, Refused } from "@/lib/api/errors"
 import { isLongList } from "@/lib/api/longLists"
 import { fleeting, isStaffKey } from "@/lib/api/queries"
 import { queryClient } from "@/lib/api/queryClient"
@@ -37,18 +37,10 @@ export async function refreshConsole() {
 export const objection = (status: number, text: Text) =>
   new Refused(status, { code: "objection", message: text[currentLanguage()] })
 
-// It is read only after signing in again, when the server's request to do so would confuse.
-const SESSION_HAD_ENDED = {
-  de: "Das ging nicht, weil Ihre Anmeldung abgelaufen war. Bitte versuchen Sie es noch einmal.",
-  en: "That didn't work because your session had ended. Please try again.",
-}
-
 /** Makes a change and waits until the console shows it. A refusal refreshes too, since a colleague may have been first. */
 export async function change<R extends Route>(route: R, input: RouteInput<R>) {
   const answer = await api(route, input).catch(async (error: unknown) => {
-    if (!isFinalRefusal(error)) throw error
-    if (error.status === 401) throw objection(401, SESSION_HAD_ENDED)
-    await refreshConsole()
+    if (isFinalRefusal(error) && !endsSession(error)) await refreshConsole()
     throw error
   })
   await refreshConsole()

@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { useCheckedForm } from "@/lib/forms/useCheckedForm"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { useGo } from "@/lib/navigation/useGo"
-import { Loaded } from "@/ui/feedback/Loaded"
+import { LoadedForm } from "@/ui/feedback/Loaded"
 import { Notice } from "@/ui/feedback/Notice"
 import { showToast } from "@/ui/feedback/Toast"
 import { Field } from "@/ui/forms/Field"
@@ -20,7 +20,9 @@ import { TicketBadge } from "./TicketCard"
 
 export function TicketScreen({ route: { params } }: ScreenProps<"Ticket">) {
   return (
-    <Loaded query={useConversation(params.ticketId)}>{(ticket) => <Conversation key={ticket.id} {...ticket} />}</Loaded>
+    <LoadedForm key={params.ticketId} query={useConversation(params.ticketId)}>
+      {(ticket) => <Conversation {...ticket} />}
+    </LoadedForm>
   )
 }
 

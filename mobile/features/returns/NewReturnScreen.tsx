@@ -10,8 +10,9 @@ import { outdate, useRouteMutation } from "@/lib/api/queries"
 import { leaveSteps } from "@/lib/navigation/root"
 import type { ScreenProps } from "@/lib/navigation/routes"
 import { noteReturns, useOpenReturns } from "@/store/openReturns"
-import { Loaded } from "@/ui/feedback/Loaded"
+import { LoadedForm } from "@/ui/feedback/Loaded"
 import { FailureNotice, Notice } from "@/ui/feedback/Notice"
+import { useLeaveGuard } from "@/ui/forms/useLeaveGuard"
 import { Page } from "@/ui/layout/Page"
 import { Button } from "@/ui/primitives/Button"
 import { ItemChoice, type ItemDraft } from "./ItemChoice"
@@ -30,19 +31,19 @@ export function NewReturnScreen({ route: { params } }: ScreenProps<"NewReturn">)
   }, [exists, orderId, returnId])
 
   return (
-    <Loaded query={useOrder(orderId)}>
+    <LoadedForm key={orderId} query={useOrder(orderId)}>
       {(order) =>
         order.canReturn ? (
-          <ReturnForm order={order} returnId={returnId} />
+          <ReturnForm order={order} returnId={returnId} isSent={exists} />
         ) : (
           <NotPossible orderId={orderId} title={t("nothingLeft")} hint={t("nothingLeftHint")} />
         )
       }
-    </Loaded>
+    </LoadedForm>
   )
 }
 
-function ReturnForm({ order, returnId }: { order: Order; returnId: string }) {
+function ReturnForm({ order, returnId, isSent }: { order: Order; returnId: string; isSent: boolean }) {
   const t = useReturnTexts()
   const [drafts, setDrafts] = useState<Record<string, ItemDraft>>({})
   const [hasTried, setTried] = useState(false)
@@ -55,6 +56,7 @@ function ReturnForm({ order, returnId }: { order: Order; returnId: string }) {
   const draftOf = (orderItemId: string) => drafts[orderItemId] ?? { qty: 0 }
   const chosen = offered.map(({ id }) => ({ orderItemId: id, ...draftOf(id) })).filter(({ qty }) => qty > 0)
   const items = returnItem.array().min(1).safeParse(chosen).data
+  useLeaveGuard({ isDirty: chosen.length > 0 && !isSent, isSubmitting: request.isPending })
 
   function send() {
     setTried(true)

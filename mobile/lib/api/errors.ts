@@ -18,3 +18,5 @@ export class TimedOut extends Error {}
 /** Whether asking again would get the same answer. */
 export const isFinalRefusal = (error: unknown): error is Refused =>
   error instanceof Refused && error.status < 500 && error.status !== 429
+
+export const endsSession = (error: unknown) => error instanceof Refused && error.body.code === "session_ended"

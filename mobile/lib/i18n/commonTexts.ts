@@ -33,6 +33,10 @@ export const useCommonTexts = defineTexts("common", {
   },
   failed: { de: "Das hat nicht geklappt", en: "That didn't work" },
   failedHint: { de: "Bitte versuchen Sie es noch einmal.", en: "Please try again." },
+  sessionHadEnded: {
+    de: "Das ging nicht, weil Ihre Anmeldung abgelaufen war",
+    en: "That didn't work because your session had ended",
+  },
   deadEnd: { de: "Diese Seite gibt es nicht", en: "This page doesn't exist" },
   deadEndHint: { de: "Der Link ist veraltet oder unvollständig.", en: "The link is out of date or incomplete." },
   unavailable: { de: "Nicht verfügbar", en: "Not available" },

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
-import { isFinalRefusal, Unreachable } from "@/lib/api/errors"
+import { endsSession, isFinalRefusal, Unreachable } from "@/lib/api/errors"
 import { useErrorTexts } from "@/lib/api/errorTexts"
+import { useLastAnswer } from "@/lib/api/useLastAnswer"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { KeepShoppingButton } from "../nav/KeepShoppingButton"
 import { Button } from "../primitives/Button"
@@ -30,4 +31,9 @@ interface Props<Data> {
 export function Loaded<Data>({ query: { data, error, refetch }, skeleton = <CardsSkeleton />, children }: Props<Data>) {
   if (data && !isFinalRefusal(error)) return children(data)
   return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton
+}
+
+/** Like `Loaded`, but the form stays while its person signs in again. It needs a `key` if its query can change. */
+export function LoadedForm<Data>({ query: { data, error, refetch }, ...props }: Props<Data>) {
+  return <Loaded {...props} query={{ data: useLastAnswer(data), error: endsSession(error) ? null : error, refetch }} />
 }

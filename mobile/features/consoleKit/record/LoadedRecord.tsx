@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from "react"
+import type { ReactNode } from "react"
 import { isFinalRefusal } from "@/lib/api/errors"
+import { useLastAnswer } from "@/lib/api/useLastAnswer"
 import { useCommonTexts } from "@/lib/i18n/commonTexts"
 import { EmptyState } from "@/ui/feedback/EmptyState"
 import { ErrorState } from "@/ui/feedback/Loaded"
@@ -15,9 +16,7 @@ interface Props<Data> {
 
 /** Shows the chosen record, or that it is on its way, or why there is none. */
 export function LoadedRecord<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
-  // An ended session empties the cache, and the page has to outlast that with all that was typed into it.
-  const [shown, setShown] = useState(data)
-  if (data && data !== shown) setShown(data)
+  const shown = useLastAnswer(data)
 
   // A link with a garbled id is refused as invalid.
   if (isFinalRefusal(error) && [404, 422].includes(error.status)) return <NoSuchRecord />
