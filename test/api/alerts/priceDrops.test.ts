@@ -82,6 +82,7 @@ it.each([
   const customer = await fanOf(await addVariant(shop, { price: 10000, memberPrice: 9000 }), { card: "blocked" })
   const agent = await addCustomer(shop, { role: "agent" })
   const [{ id: cardId, version }] = (await shop.call(cardRoutes.search, { q: customer.email }, agent)).items
+  expect(await toldPrices(customer)).toEqual([])
   await shop.call(route, { cardId, version, ...input }, agent)
   await expect.poll(() => toldPrices(customer), { timeout: 20_000 }).toEqual(["90.00"])
 })
