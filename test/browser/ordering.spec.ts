@@ -124,6 +124,22 @@ test("a session that the server ended leads to sign-in, with the cart kept", asy
   await expect.poll(() => shop.db.all("SELECT quantity FROM cart_items")).toEqual([{ quantity: 2 }])
 })
 
+test("a session that ends at the checkout keeps the typed address for after signing in", async ({ page, shop }) => {
+  const { email } = await reachCheckout(page, shop, await addVariant(shop))
+  await page.waitForLoadState("networkidle")
+  await shop.db.run("DELETE FROM sessions")
+  await placeOrder(page).click()
+  await expect(text(page, "Ihre Anmeldung ist abgelaufen.")).toBeVisible()
+
+  await signIn(page, email)
+  await expect(field(page, "Straße und Hausnummer")).toHaveValue("Altmarkt 7")
+  await expect(text(page, "weil Ihre Anmeldung abgelaufen war")).toBeVisible()
+  await inspect(page, "checkout-after-new-sign-in")
+  await placeOrder(page).click()
+  await expect(thanks(page)).toBeVisible()
+  expect(await ordersOf(shop, email)).toHaveLength(1)
+})
+
 test("offline, the cart can be edited but not ordered, and it syncs by itself afterwards", async ({
   page,
   shop,
