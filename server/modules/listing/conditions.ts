@@ -94,7 +94,10 @@ export function sizesInStore(filters: Criteria[], bind: Bind) {
 
 /** Whether the filters leave few rows, whatever the size. */
 export const isNarrow = (filters: Criteria[]) =>
-  filters.some(({ terms, brand, category, colour }) => terms || brand?.length || (category && !WIDE_CATEGORIES.includes(category) && colour?.length))
+  filters.some(
+    ({ terms, brand, category, colour }) =>
+      terms || brand?.length || (category && !WIDE_CATEGORIES.includes(category) && colour?.length),
+  )
 
 export function sizeCondition(filters: Criteria[], bind: Bind): Condition {
   const accepted = acceptedSizes(filters)
