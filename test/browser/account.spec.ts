@@ -3,7 +3,20 @@ import { DEMO_PASSWORD, demoLogins } from "../../dev/demo/logins"
 import { addCustomer, PASSWORD } from "../support/people"
 import { codeIn } from "../support/shop"
 import { expect, test } from "./support/journey"
-import { button, checkbox, field, fill, heading, inspect, openAs, radio, signIn, tab, text } from "./support/steps"
+import {
+  button,
+  checkbox,
+  field,
+  fill,
+  heading,
+  inspect,
+  openAccount,
+  openAs,
+  radio,
+  signIn,
+  tab,
+  text,
+} from "./support/steps"
 
 const email = "mara.vogel@kunden.example"
 const NEW_PASSWORD = "garn und schere"
@@ -30,7 +43,7 @@ test("Acceptance 12: deleting the account signs out, and signing in again shows 
 
   await button(page, "Konto behalten").click()
   await expect(tab(page, "Damen")).toBeVisible()
-  await button(page, "Mein Konto").click()
+  await openAccount(page)
   await expect(text(page, email)).toBeVisible()
 })
 
@@ -108,7 +121,7 @@ test("signing out takes the person's data off the device, and ends the session",
 
   await openAs(page, email, "/", DEMO_PASSWORD)
   await tab(page, "Karte").click()
-  await button(page, "Mein Konto").click()
+  await openAccount(page)
   await inspect(page, "account")
   await button(page, /^Adressen/).click()
   await expect.poll(tracesOnDevice).toEqual(traces)

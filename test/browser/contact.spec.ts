@@ -5,7 +5,7 @@ import { change, orderFor, sync } from "../support/carts"
 import { addVariant } from "../support/goods"
 import { addCustomer } from "../support/people"
 import { expect, test } from "./support/journey"
-import { button, field, fill, heading, inspect, link, openAs, radio, text } from "./support/steps"
+import { button, field, fill, heading, inspect, link, openAccount, openAs, radio, text } from "./support/steps"
 
 test("a customer asks about an order, is told of the answer, and replies", async ({ page, shop }) => {
   const customer = await addCustomer(shop)
@@ -31,7 +31,7 @@ test("a customer asks about an order, is told of the answer, and replies", async
   const answer = "Ja, der Paketdienst hinterlässt Ihnen dann eine Karte."
   await shop.call(staffSupportRoutes.answer, { ticketId: ticket.id, version: 1, text: answer }, agent)
 
-  await button(page, "Mein Konto").click()
+  await openAccount(page)
   await button(page, /^Hilfe & Kontakt, 1 neue Antwort/).click()
   await link(page, /^Neue Antwort.*Abgabe beim Nachbarn/).click()
   await field(page, "Ihre Nachricht").fill("Vielen Dank!")
@@ -40,7 +40,7 @@ test("a customer asks about an order, is told of the answer, and replies", async
   await expect(field(page, "Ihre Nachricht")).toHaveValue("")
   await inspect(page, "contact-conversation")
 
-  await button(page, "Mein Konto").click()
+  await openAccount(page)
   await expect(button(page, "Hilfe & Kontakt, Anrufen oder schreiben")).toBeVisible()
 })
 

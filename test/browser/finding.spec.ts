@@ -6,7 +6,7 @@ import { firstOnHome } from "../support/home"
 import { addCustomer } from "../support/people"
 import { expect, test } from "./support/journey"
 import { scrollTo } from "./support/scrolling"
-import { button, checkbox, heading, inspect, signIn, tab, text, tiles } from "./support/steps"
+import { button, checkbox, heading, inspect, openAccount, signIn, tab, text, tiles } from "./support/steps"
 
 test("a search with a typing error leads to a product, which Home then remembers", async ({ page }) => {
   await page.goto("/")
@@ -81,7 +81,7 @@ test("a guest's favourite joins the account, and shows when its price has droppe
   await checkbox(page, "Favorit: Wickelkleid").click()
   await expect(checkbox(page, "Favorit: Wickelkleid")).toBeChecked()
 
-  await button(page, "Mein Konto").click()
+  await openAccount(page)
   await button(page, "Anmelden").click()
   await signIn(page, customer.email)
   await changeVariant(shop, variants[1], { salePrice: 8000 })
@@ -130,7 +130,7 @@ test("a members' campaign is closed to guests, and a teaser until it starts", as
   await page.goto(`/campaigns/${id}`)
   await expect(text(page, /Kundenkarte/)).toBeVisible()
   await inspect(page, "campaign-closed")
-  await button(page, "Mein Konto").click()
+  await openAccount(page)
   await button(page, "Anmelden").click()
   await signIn(page, member.email)
   await button(page, "Zurück").click()

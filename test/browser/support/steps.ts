@@ -23,6 +23,9 @@ export async function fill(page, entries) {
   for (const [label, value] of Object.entries(entries)) await field(page, label).fill(value)
 }
 
+// Once Home has loaded, its footer has a button of the same name.
+export const openAccount = (page) => button(page, "Mein Konto").first().click()
+
 /** Signs in on the open sign-in screen. */
 export async function signIn(page, email, password = PASSWORD) {
   await fill(page, { "E-Mail-Adresse": email, Passwort: password })
