@@ -11,6 +11,7 @@ import { addProduct, changeVariant } from "../../support/goods"
 import { firstOnHome } from "../../support/home"
 import { fillCart } from "../../support/orders"
 import { addCustomer } from "../../support/people"
+import { shortEmail } from "./service/support"
 
 const DRESSES = "/products?department=women&category=dresses"
 
@@ -69,7 +70,7 @@ async function withFavourites(shop) {
 }
 
 const withCart = (card, code) => async (shop) => {
-  const person = await addCustomer(shop, { card })
+  const person = await addCustomer(shop, { card, email: shortEmail() })
   const [lastPiece] = (await addAwkwardProduct(shop)).variants
   const plenty = (await outfitPieces(shop))[1].colourway.variants.find(({ onlineStock }) => onlineStock > 2)
   await fillCart(shop, person, { items: [{ ...plenty, quantity: 2 }, lastPiece], code })
