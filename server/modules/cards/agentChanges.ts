@@ -34,7 +34,7 @@ const LOCK = `
 
 /** Runs an agent's change on the version of the card that they saw, and leaves its audit row. */
 const actOnCard = (
-  { db, clock }: Context,
+  { db, clock, jobs }: Context,
   agentId: string,
   { cardId, version }: CardVersion,
   act: (tx: Transaction, card: CardRecord & Lineage) => Promise<Deed>,
@@ -49,7 +49,10 @@ const actOnCard = (
 
     const { resultId = cardId, ...deed } = await act(tx, { ...card, ...lineage })
     await recordAudit(tx, { ...deed, actorId: agentId, subject: { kind: "card", id: cardId }, at: clock.now() })
-    return getCardRecord(tx, resultId)
+    const result = await getCardRecord(tx, resultId)
+    if (result.holder && result.status === "active" && card.status !== "active")
+      await jobs.enqueue(tx, memberJoined, { userId: result.holder.id })
+    return result
   })
 
 async function updateCard(tx: Transaction, { cardId, tier, status, birthDate }: CardChange, now: Date) {
@@ -67,8 +70,6 @@ export const changeCard = (context: Context, agentId: string, change: CardChange
   actOnCard(context, agentId, change, async (tx, before) => {
     await updateCard(tx, change, context.clock.now())
     const { tier, status, birthDate = before.birthDate } = change
-    if (before.holder && before.status !== "active" && status === "active")
-      await context.jobs.enqueue(tx, memberJoined, { userId: before.holder.id })
     const details = {
       tier: tier === before.tier ? undefined : tier,
       status: status === before.status ? undefined : status,
@@ -89,7 +90,5 @@ export const replaceCard = (context: Context, agentId: string, seen: CardVersion
     await retireCard(tx, lost.id)
     await updateCard(tx, { ...seen, status: "blocked" }, context.clock.now())
     const resultId = await issueCard(context, tx, { ...lost, holderId: lost.holder?.id, replaces: lost.cardNumber })
-    if (lost.holder && lost.status !== "active")
-      await context.jobs.enqueue(tx, memberJoined, { userId: lost.holder.id })
     return { action: "replace", details: { newCardId: resultId }, resultId }
   })
